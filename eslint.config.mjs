@@ -1,0 +1,63 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TOOLING = '(^|/)(dev|test|bench)/';
+const APP = '(\\.\\./app/|^@foldline/app)';
+const SERVER = '(\\.\\./server/|^@foldline/server)';
+const HTTP_AND_SQL = '^(express|sequelize|pg)$|\\.\\./(db|routes|services)/';
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: patterns.map(regex => ({
+            regex,
+            message: 'See the dependency rules in docs/architecture.md.',
+          })),
+        },
+      ],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '.data/', 'test-results/', 'app/{ios,android}/']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['{app,dev}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  restrictImports(['app/**/*.{js,ts,tsx}'], [TOOLING, SERVER]),
+  restrictImports(['server/**/*.ts'], [TOOLING, APP]),
+  restrictImports(['contract/**/*.ts'], [TOOLING, APP, SERVER]),
+  restrictImports(
+    ['server/src/{recognition,valuation}/**/*.ts'],
+    [TOOLING, APP, HTTP_AND_SQL],
+  ),
+);

@@ -1,0 +1,17 @@
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: [
+        '<rootDir>/contract/src',
+        '<rootDir>/server/src',
+        '<rootDir>/dev',
+        '<rootDir>/test',
+      ],
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.ts$': '@swc/jest' },
+    },
+    '<rootDir>/app',
+  ],
+};
