@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { timestampSchema } from './dates';
+import { SIGN_IN_CODE_LENGTH } from './limits';
+
+const EMAIL_MESSAGE = 'Enter a valid e-mail address';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .pipe(z.email(EMAIL_MESSAGE));
+
+export const requestCodeSchema = z.object({ email: emailSchema });
+
+export const createSessionSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .trim()
+    .regex(
+      new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
+      `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail`,
+    ),
+});
+
+export const planSchema = z.enum(['free', 'premium']);
+export type Plan = z.infer<typeof planSchema>;
+
+export const entitlementSchema = z.object({
+  productId: z.string().nullable(),
+  status: z.enum(['active', 'grace', 'expired', 'none']),
+  expiresAt: timestampSchema.nullable(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const accountSchema = z.object({
+  id: z.uuid(),
+  email: z.string(),
+  createdAt: timestampSchema,
+  plan: planSchema,
+  scansThisMonth: z.int(),
+  /** The current UTC month, as YYYY-MM. */
+  scanMonth: z.string(),
+  scansResetAt: timestampSchema,
+  entitlement: entitlementSchema,
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  account: accountSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const submitPurchaseSchema = z.object({
+  proof: z.string().min(1).max(20_000),
+});

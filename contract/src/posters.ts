@@ -1,0 +1,114 @@
+import { z } from 'zod';
+import {
+  createYearSchema,
+  identitySchema,
+  kindSchema,
+  raritySchema,
+  titleSchema,
+} from './catalog';
+import { isoDateSchema, timestampSchema, type IsoDate } from './dates';
+import { gradeSchema } from './grades';
+import { MAX_LENGTH, MAX_PURCHASE_PRICE_CENTS, MAX_TAG_COUNT } from './limits';
+import { formatDollars } from './money';
+import { createNullableTextSchema, createTextSchema } from './text';
+import { estimateSchema, printingIdSchema } from './valuation';
+
+export const posterSchema = identitySchema.extend({
+  id: z.uuid(),
+  userId: z.uuid(),
+  collectionId: z.uuid(),
+  imageKey: z.uuid(),
+  /** The straightened poster, or `imageKey` when no sheet was found. */
+  displayImageKey: z.uuid(),
+  rarity: raritySchema,
+  isRarityEstimated: z.boolean(),
+  conditionGrade: gradeSchema,
+  purchasePriceCents: z.int().nullable(),
+  purchaseCurrency: z.literal('USD'),
+  purchaseDate: isoDateSchema.nullable(),
+  seller: z.string().nullable(),
+  tags: z.array(z.string()),
+  notes: z.string(),
+  currentValueCents: z.int().nullable(),
+  estimate: estimateSchema.nullable(),
+  valueUpdatedAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+  /** Changed only by a user's edit. */
+  updatedAt: timestampSchema,
+});
+export type Poster = z.infer<typeof posterSchema>;
+
+export const posterPageQuerySchema = z.object({ cursor: z.uuid().optional() });
+
+export const posterPageSchema = z.object({
+  posters: z.array(posterSchema),
+  nextCursor: z.uuid().nullable(),
+});
+export type PosterPage = z.infer<typeof posterPageSchema>;
+
+export const savePosterSchema = z.object({
+  scanId: z.uuid(),
+  collectionId: z.uuid(),
+  /** Defaults to the printing selected on the scan. */
+  printingId: printingIdSchema.optional(),
+});
+export type SavePosterInput = z.infer<typeof savePosterSchema>;
+
+export const tagsSchema = z
+  .array(
+    z
+      .string()
+      .toLowerCase()
+      .pipe(createTextSchema(MAX_LENGTH.tag).min(1, 'Enter a tag')),
+  )
+  .transform(tags => [...new Set(tags)])
+  .refine(
+    tags => tags.length <= MAX_TAG_COUNT,
+    `Use at most ${MAX_TAG_COUNT} tags`,
+  );
+
+const PRICE_MESSAGE = `Use $0 to ${formatDollars(MAX_PURCHASE_PRICE_CENTS)}`;
+
+/** `today` is the phone's local date, or the date at UTC+14 on the server. */
+export function createPosterChangesSchema(today: IsoDate) {
+  return z
+    .strictObject({
+      title: titleSchema,
+      kind: kindSchema,
+      year: createYearSchema(Number(today.slice(0, 4))),
+      edition: createNullableTextSchema(MAX_LENGTH.edition),
+      sizeLabel: createNullableTextSchema(MAX_LENGTH.sizeLabel),
+      conditionGrade: gradeSchema,
+      purchasePriceCents: z
+        .int(PRICE_MESSAGE)
+        .min(0, PRICE_MESSAGE)
+        .max(MAX_PURCHASE_PRICE_CENTS, PRICE_MESSAGE)
+        .nullable(),
+      purchaseDate: isoDateSchema
+        .refine(date => date <= today, 'Use today or an earlier date')
+        .refine(date => date >= `${MIN_YEAR}`, `Use ${MIN_YEAR} or later`)
+        .nullable(),
+      seller: createNullableTextSchema(MAX_LENGTH.seller),
+      tags: tagsSchema,
+      notes: createTextSchema(MAX_LENGTH.notes),
+      collectionId: z.uuid(),
+    })
+    .partial();
+}
+export type PosterChanges = z.infer<
+  ReturnType<typeof createPosterChangesSchema>
+>;
+
+export function createPosterEditSchema(today: IsoDate) {
+  return z.object({
+    /** A repeated id is answered with success and applied only once. */
+    editId: z.uuid(),
+    baseUpdatedAt: timestampSchema,
+    changes: createPosterChangesSchema(today),
+  });
+}
+export type PosterEdit = z.infer<ReturnType<typeof createPosterEditSchema>>;
+
+export const deletePosterQuerySchema = z
+  .object({ editId: z.uuid(), baseUpdatedAt: timestampSchema })
+  .partial();

@@ -1,0 +1,20 @@
+/** Lower-cased words without accents or punctuation, joined by one space. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’`]/gu, '')
+    .replace(/&/g, ' and ')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/**
+ * The key on which works, sales and posters are matched. "The Birds",
+ * "Birds, The" and "BIRDS" share a key; "Alien" and "Aliens" do not.
+ */
+export function normalizeTitle(title: string): string {
+  const key = normalizeText(title.replace(/,\s*(the|an?)\s*$/i, ''));
+  // A title made only of symbols must not match every other such title.
+  return key.replace(/^(the|an?) /, '') || title.trim();
+}

@@ -1,0 +1,66 @@
+import type {
+  ConditionFinding,
+  Grade,
+  MatchEvidence,
+  PhotoProblem,
+  Prefill,
+  PrintingType,
+} from '@foldline/contract';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The upright poster's top left, top right, bottom right and bottom left. */
+export type Quad = [Point, Point, Point, Point];
+
+/** Interleaved 8-bit sRGB, three bytes per pixel. */
+export interface RgbImage {
+  data: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export interface WorkMatch {
+  workId: string;
+  /** The calibrated probability that the photo shows this work. */
+  confidence: number;
+  evidence: MatchEvidence;
+}
+
+/** What the photo shows about the printing. Null fields were not observed. */
+export interface PrintingHints {
+  /** Width divided by height of the whole sheet. */
+  aspectRatio: number | null;
+  type: PrintingType | null;
+  /** A copyright or NSS year from the border. */
+  year: number | null;
+  /** The border text that `type` and `year` come from, such as "R79/120". */
+  borderText: string | null;
+}
+
+export interface ConditionAssessment {
+  /** Null when the photo does not show the condition. */
+  grade: Grade | null;
+  findings: ConditionFinding[];
+}
+
+export interface Recognition {
+  /** Distinct works, best first, at most four. */
+  matches: WorkMatch[];
+  prefill: Prefill | null;
+  printingHints: PrintingHints;
+  condition: ConditionAssessment;
+  photoProblem: PhotoProblem | null;
+  /** True when blur or darkness left nothing to match or read. */
+  isUnreadable: boolean;
+  /** The straightened poster as JPEG, or null when no sheet was found. */
+  straightenedJpeg: Uint8Array | null;
+}
+
+export interface Recognizer {
+  /** `photo` holds the bytes of an encoded image. */
+  recognize(photo: Uint8Array): Promise<Recognition>;
+  close(): Promise<void>;
+}
