@@ -8,7 +8,12 @@ import {
 } from './catalog';
 import { isoDateSchema, timestampSchema, type IsoDate } from './dates';
 import { gradeSchema } from './grades';
-import { MAX_LENGTH, MAX_PURCHASE_PRICE_CENTS, MAX_TAG_COUNT } from './limits';
+import {
+  MAX_LENGTH,
+  MAX_PURCHASE_PRICE_CENTS,
+  MAX_TAG_COUNT,
+  MIN_YEAR,
+} from './limits';
 import { formatDollars } from './money';
 import { createNullableTextSchema, createTextSchema } from './text';
 import { estimateSchema, printingIdSchema } from './valuation';
