@@ -1,0 +1,199 @@
+import type { Entitlement, IsoDate } from '@foldline/contract';
+import type { ComponentType, Ref } from 'react';
+
+/** Everything that the app needs from the device. An entry point supplies it. */
+export interface AppServices {
+  config: AppConfig;
+  camera: Camera;
+  photoPicker: PhotoPicker;
+  photoResizer: PhotoResizer;
+  photoFiles: PhotoFiles;
+  uploader: Uploader;
+  imageLoader: ImageLoader;
+  tokenStore: TokenStore;
+  storage: KeyValueStore;
+  network: NetworkStatus;
+  datePicker: DatePicker;
+  sharing: Sharing;
+  /** Returns a random UUID. */
+  createId(): string;
+  /** Null when the build has no billing provider. */
+  billing: Billing | null;
+}
+
+export interface AppConfig {
+  /** Without a trailing slash. */
+  apiUrl: string;
+  termsUrl: string;
+  privacyUrl: string;
+  version: string;
+}
+
+/** An absolute URL with its Authorization header. */
+export interface AuthorizedRequest {
+  url: string;
+  headers: Record<string, string>;
+}
+
+export interface HttpResponse {
+  status: number;
+  body: string;
+}
+
+export interface CameraHandle {
+  /** Resolves with the URI of a temporary JPEG. */
+  capturePhoto(): Promise<string>;
+}
+
+export interface CameraPreviewProps {
+  ref: Ref<CameraHandle>;
+  /** False releases the camera. */
+  isActive: boolean;
+  isFlashOn: boolean;
+  /** Called when there is no camera or it cannot start. */
+  onError(error: Error): void;
+}
+
+export interface Camera {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
+  /** Prompts if the system still allows it. Resolves true when granted. */
+  requestPermission(): Promise<boolean>;
+  openSettings(): Promise<void>;
+  /** Fills its parent. */
+  Preview: ComponentType<CameraPreviewProps>;
+}
+
+export interface PhotoPicker {
+  /** Resolves with the photo's URI, or null when the user cancels. */
+  pickPhoto(): Promise<string | null>;
+}
+
+export interface PhotoResizer {
+  /**
+   * Resolves with the URI of an upright temporary JPEG without location data,
+   * whose long edge is at most MAX_IMAGE_EDGE. Never enlarges.
+   */
+  resizePhoto(uri: string): Promise<string>;
+}
+
+/** Photos that await upload, in the documents directory, by file name. */
+export interface PhotoFiles {
+  /** Moves the temporary file at `sourceUri` to `fileName`. */
+  saveFile(sourceUri: string, fileName: string): Promise<void>;
+  /** A URI for `<Image>` and `Uploader`, or null when the file is missing. */
+  getFileUri(fileName: string): Promise<string | null>;
+  /** Succeeds when the file is missing. */
+  deleteFile(fileName: string): Promise<void>;
+}
+
+export interface UploadRequest extends AuthorizedRequest {
+  fieldName: string;
+  fileUri: string;
+  signal: AbortSignal;
+  /** `fraction` runs from 0 to 1. */
+  onProgress(fraction: number): void;
+}
+
+export interface Uploader {
+  /**
+   * POSTs a JPEG as multipart form data. Resolves for every HTTP status.
+   * Rejects on a network failure and on abort. The caller sets the timeout.
+   */
+  uploadFile(request: UploadRequest): Promise<HttpResponse>;
+}
+
+export interface ImageRequest extends AuthorizedRequest {
+  userId: string;
+  fileName: string;
+}
+
+/** A persistent image cache with one directory for each user. */
+export interface ImageLoader {
+  /** Maps the file name of each cached image to its local URI. */
+  listImages(userId: string): Promise<Record<string, string>>;
+  /**
+   * Resolves with the local URI. Rejects, leaving no file, on a network
+   * failure, a timeout or a status other than 200.
+   */
+  downloadImage(request: ImageRequest): Promise<string>;
+  deleteImage(userId: string, fileName: string): Promise<void>;
+  deleteAllImages(userId: string): Promise<void>;
+}
+
+/** One secret string in the keychain or keystore. */
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+/** The part of AsyncStorage 3 that the app uses. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+export interface NetworkStatus {
+  /**
+   * Reports whether the device has a network connection, initially and on each
+   * change. Returns the function that unsubscribes. The app probes the server
+   * itself, so no reachability check is needed here.
+   */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface DatePickerProps {
+  value: IsoDate;
+  minimumDate: IsoDate;
+  maximumDate: IsoDate;
+  onConfirm(date: IsoDate): void;
+  onCancel(): void;
+}
+
+export interface DatePicker {
+  /** Open while mounted. */
+  Picker: ComponentType<DatePickerProps>;
+}
+
+export interface ShareRequest extends AuthorizedRequest {
+  fileName: string;
+  mimeType: string;
+}
+
+export interface Sharing {
+  /**
+   * Downloads the file and, on status 200, opens the share sheet. Resolves for
+   * every HTTP status (`body` is empty for 200) and when the user closes the
+   * sheet. Rejects on a network failure.
+   */
+  shareDownload(request: ShareRequest): Promise<HttpResponse>;
+}
+
+export interface BillingPlan {
+  id: string;
+  name: string;
+  /** As formatted by the store: "$4.99". */
+  priceText: string;
+  period: 'month' | 'year';
+}
+
+export interface StoreEntitlement {
+  status: Entitlement['status'];
+  /** For the server's verifier. Null when `status` is "none". */
+  proof: string | null;
+}
+
+export type PurchaseResult =
+  { status: 'purchased'; proof: string } | { status: 'cancelled' | 'refused' };
+
+export interface Billing {
+  getPlans(): Promise<BillingPlan[]>;
+  purchase(planId: string): Promise<PurchaseResult>;
+  /** May ask the user to sign in to the store. */
+  restore(): Promise<StoreEntitlement>;
+  /** Never prompts. */
+  getEntitlement(): Promise<StoreEntitlement>;
+}
