@@ -1,0 +1,3 @@
+export { decodeImage } from './decodeImage';
+export { ImageError, type ImageErrorReason } from './ImageError';
+export { encodeJpeg, limitLongEdge, openPixels, readPixels } from './pixels';
