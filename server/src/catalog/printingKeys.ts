@@ -1,0 +1,58 @@
+import type { PrintingType } from '@foldline/contract';
+import { normalizeText } from './normalizeTitle';
+import { findSize } from './sizes';
+
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
+
+const NUMBERED_PRINTING = new RegExp(
+  `\\b(?:(${ORDINALS.join('|')}|\\d(?:st|nd|rd|th)) (?:print(?:ing)?|edition|release|issue)|[or]p ?(\\d))\\b`,
+);
+const REPRODUCTION =
+  /\b(?:re ?print(?:ed)?|repro(?:duction)?|replica|facsimile|restrike|bootleg|commercial|rp)\b/;
+const RERELEASE =
+  /\b(?:(?:\d{4} )?re ?(?:released?|issued?)(?: \d{4})?|rr|r ?(?:19|20)?\d\ds?)\b/g;
+const ORIGINAL =
+  /\b(?:orig(?:inal)?(?: theatrical)?(?: (?:release|issue|print(?:ing)?|edition))?|printing 1)\b/g;
+
+/** Rewrites "second printing", "2nd print" and "RP-2" as "printing 2". */
+function normalizePrintingNumber(text: string): string {
+  return text.replace(NUMBERED_PRINTING, (_match, ordinal, digit) => {
+    const word: string = ordinal ?? digit;
+    return `printing ${ORDINALS.indexOf(word) + 1 || word.charAt(0)}`;
+  });
+}
+
+/**
+ * The key on which editions are matched: "original" (also for blank text),
+ * "rerelease", "reproduction", or normalized text such as "teaser",
+ * "printing 2" or "rerelease style b". A key normalizes to itself.
+ */
+export function normalizeEdition(text: string | null): string {
+  const edition = normalizePrintingNumber(normalizeText(text ?? ''));
+  const isLaterPrinting = /\bprinting [2-9]\b/.test(edition);
+  if (REPRODUCTION.test(edition) && !isLaterPrinting) return 'reproduction';
+
+  const withoutRerelease = edition.replace(RERELEASE, '');
+  const variant = withoutRerelease
+    .replace(ORIGINAL, '')
+    .replace(REPRODUCTION, '');
+  const prefix = withoutRerelease === edition ? '' : 'rerelease';
+  return normalizeText(`${prefix} ${variant}`) || 'original';
+}
+
+/** Teasers, styles and variants are originals; later printings are not. */
+export function getPrintingType(editionKey: string): PrintingType {
+  if (editionKey === 'reproduction') return 'reproduction';
+  return /\b(?:rerelease|printing \d|later|anniversary)\b/.test(editionKey)
+    ? 'rerelease'
+    : 'original';
+}
+
+/**
+ * The key on which sizes are matched, or null for blank text. "1sh",
+ * "One Sheet" and `27" x 41"` give "one sheet"; "36 x 24 in" gives "24x36".
+ */
+export function normalizeSize(text: string | null): string | null {
+  if (text === null) return null;
+  return findSize(text) ?? (normalizeText(text) || null);
+}
