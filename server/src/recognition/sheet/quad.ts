@@ -1,0 +1,70 @@
+import type { Point, Quad } from '../types';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/**
+ * Maps (u, v) of the unit square to the image point
+ * ((a·u + b·v + c) / w, (d·u + e·v + f) / w), where w = g·u + h·v + 1.
+ */
+export type Projection = Record<
+  'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h',
+  number
+>;
+
+export function getProjection([p0, p1, p2, p3]: Quad): Projection {
+  const sumX = p0.x - p1.x + p2.x - p3.x;
+  const sumY = p0.y - p1.y + p2.y - p3.y;
+  const determinant =
+    (p1.x - p2.x) * (p3.y - p2.y) - (p3.x - p2.x) * (p1.y - p2.y);
+  const g = (sumX * (p3.y - p2.y) - (p3.x - p2.x) * sumY) / determinant;
+  const h = ((p1.x - p2.x) * sumY - sumX * (p1.y - p2.y)) / determinant;
+  return {
+    a: p1.x - p0.x + g * p1.x,
+    b: p3.x - p0.x + h * p3.x,
+    c: p0.x,
+    d: p1.y - p0.y + g * p1.y,
+    e: p3.y - p0.y + h * p3.y,
+    f: p0.y,
+    g,
+    h,
+  };
+}
+
+export function getDistance(start: Point, end: Point): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** The mean lengths of opposite sides. */
+export function getQuadSize([p0, p1, p2, p3]: Quad): Size {
+  return {
+    width: (getDistance(p0, p1) + getDistance(p3, p2)) / 2,
+    height: (getDistance(p0, p3) + getDistance(p1, p2)) / 2,
+  };
+}
+
+export function getImageQuad({ width, height }: Size): Quad {
+  return [
+    { x: 0, y: 0 },
+    { x: width, y: 0 },
+    { x: width, y: height },
+    { x: 0, y: height },
+  ];
+}
+
+export function mapQuad(
+  [p0, p1, p2, p3]: Quad,
+  transform: (corner: Point) => Point,
+): Quad {
+  return [transform(p0), transform(p1), transform(p2), transform(p3)];
+}
+
+/** Renumbers the corners, so that corner `quarterTurnCount` is the top left. */
+export function rotateQuad(quad: Quad, quarterTurnCount: number): Quad {
+  const [p0, p1, p2, p3] = quad;
+  return quarterTurnCount === 0
+    ? quad
+    : rotateQuad([p1, p2, p3, p0], quarterTurnCount - 1);
+}
