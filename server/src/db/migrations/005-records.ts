@@ -1,4 +1,54 @@
 export const createRecordTables = `
+-- A row outlives its user until the clean-up job has removed the files.
+CREATE TABLE images (
+  key uuid PRIMARY KEY,
+  user_id uuid REFERENCES users ON DELETE SET NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX images_user_id ON images (user_id);
+
+CREATE TABLE collections (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  name text NOT NULL,
+  name_key text NOT NULL,
+  theme text,
+  is_unsorted boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL,
+  UNIQUE (user_id, name_key)
+);
+
+CREATE TABLE scans (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  image_key uuid NOT NULL,
+  display_image_key uuid NOT NULL,
+  status text NOT NULL,
+  error_code text,
+  retry_count integer NOT NULL DEFAULT 0,
+  -- The queue job of the current attempt. Only it may finish the scan.
+  job_id uuid,
+  -- Renewed by the worker that is running the job.
+  heartbeat_at timestamptz,
+  -- How often the current attempt was queued again after losing its worker.
+  recovery_count integer NOT NULL DEFAULT 0,
+  candidates jsonb NOT NULL DEFAULT '[]',
+  chosen_index integer,
+  identity jsonb,
+  work_id uuid REFERENCES works ON DELETE SET NULL,
+  prefill jsonb,
+  photo_problem text,
+  printing_hints jsonb,
+  printing_evidence text,
+  is_printing_confirmed boolean NOT NULL DEFAULT false,
+  condition_grade text NOT NULL,
+  grade_source text NOT NULL,
+  condition_findings jsonb NOT NULL DEFAULT '[]',
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX scans_user_id ON scans (user_id, status);
+CREATE INDEX scans_identifying ON scans (id) WHERE status = 'identifying';
+
 CREATE TABLE posters (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -29,4 +79,15 @@ CREATE TABLE posters (
 );
 CREATE INDEX posters_user_id ON posters (user_id, id);
 CREATE INDEX posters_title_key ON posters (title_key);
+CREATE INDEX posters_collection_id ON posters (collection_id);
+
+-- Lets a phone repeat an edit whose reply was lost.
+CREATE TABLE applied_edits (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  edit_id uuid NOT NULL,
+  record_id uuid NOT NULL,
+  -- For a poster, the updated_at that the edit produced.
+  applied_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, record_id, edit_id)
+);
 `;

@@ -1,0 +1,73 @@
+import type { Transaction } from 'sequelize';
+import { Umzug, type UmzugStorage } from 'umzug';
+import { getDatabase, queryRows } from './connection';
+import { createAccountTables } from './migrations/001-accounts';
+import { createCatalogTables } from './migrations/002-catalog';
+import { createReferenceTables } from './migrations/003-references';
+import { createSalesTables } from './migrations/004-sales';
+import { createRecordTables } from './migrations/005-records';
+import { createValuationTables } from './migrations/006-valuation';
+
+const MIGRATIONS = {
+  '001-accounts': createAccountTables,
+  '002-catalog': createCatalogTables,
+  '003-references': createReferenceTables,
+  '004-sales': createSalesTables,
+  '005-records': createRecordTables,
+  '006-valuation': createValuationTables,
+};
+
+/** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */
+function createStorage(transaction: Transaction): UmzugStorage {
+  const run = (sql: string, name?: string) =>
+    queryRows<{ name: string }>(sql, { name }, transaction);
+  return {
+    executed: async () =>
+      (await run('SELECT name FROM migrations')).map(row => row.name),
+    logMigration: async ({ name }) => {
+      await run('INSERT INTO migrations VALUES ($name)', name);
+    },
+    unlogMigration: async ({ name }) => {
+      await run('DELETE FROM migrations WHERE name = $name', name);
+    },
+  };
+}
+
+/** One transaction under a lock, so a concurrent or interrupted run is safe. */
+function withMigrator<Result>(
+  action: (migrator: Umzug) => Promise<Result>,
+): Promise<Result> {
+  const database = getDatabase();
+  return database.transaction(async transaction => {
+    await database.query(
+      `SELECT pg_advisory_xact_lock(hashtext('migrations'));
+       CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)`,
+      { transaction },
+    );
+    return action(
+      new Umzug({
+        migrations: Object.entries(MIGRATIONS).map(([name, sql]) => ({
+          name,
+          up: () => database.query(sql, { transaction }),
+        })),
+        storage: createStorage(transaction),
+        logger: undefined,
+      }),
+    );
+  });
+}
+
+/** Applies the pending migrations and returns their names. */
+export async function migrateDatabase(): Promise<string[]> {
+  const applied = await withMigrator(migrator => migrator.up());
+  return applied.map(migration => migration.name);
+}
+
+export async function assertMigrated(): Promise<void> {
+  const pending = await withMigrator(migrator => migrator.pending());
+  if (pending.length > 0) {
+    throw new Error(
+      'The database has pending migrations. Run "npm run db:migrate".',
+    );
+  }
+}

@@ -1,0 +1,32 @@
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+
+export class Image extends Model<
+  InferAttributes<Image>,
+  InferCreationAttributes<Image>
+> {
+  declare key: CreationOptional<string>;
+  declare userId: string | null;
+  declare createdAt: Date;
+}
+
+export function initImage(sequelize: Sequelize): void {
+  Image.init(
+    {
+      key: {
+        type: DataTypes.UUID,
+        primaryKey: true,
+        defaultValue: DataTypes.UUIDV4,
+      },
+      userId: DataTypes.UUID,
+      createdAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'images' },
+  );
+}

@@ -1,0 +1,77 @@
+import type { Grade, IsoDate, Kind, Rarity } from '@foldline/contract';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+
+export class Poster extends Model<
+  InferAttributes<Poster>,
+  InferCreationAttributes<Poster>
+> {
+  declare id: CreationOptional<string>;
+  declare userId: string;
+  declare collectionId: string;
+  declare scanId: string | null;
+  declare imageKey: string;
+  declare displayImageKey: string;
+  declare workId: string | null;
+  declare title: string;
+  declare titleKey: string;
+  declare kind: Kind;
+  declare year: number | null;
+  declare edition: string | null;
+  declare sizeLabel: string | null;
+  declare credits: CreationOptional<string[]>;
+  declare rarity: Rarity;
+  declare isRarityEstimated: boolean;
+  declare conditionGrade: Grade;
+  declare purchasePriceCents: number | null;
+  declare purchaseDate: IsoDate | null;
+  declare seller: string | null;
+  declare tags: CreationOptional<string[]>;
+  declare notes: CreationOptional<string>;
+  declare refreshedAt: Date | null;
+  declare createdAt: Date;
+  declare updatedAt: Date;
+}
+
+export function initPoster(sequelize: Sequelize): void {
+  Poster.init(
+    {
+      id: {
+        type: DataTypes.UUID,
+        primaryKey: true,
+        defaultValue: DataTypes.UUIDV4,
+      },
+      userId: DataTypes.UUID,
+      collectionId: DataTypes.UUID,
+      scanId: DataTypes.UUID,
+      imageKey: DataTypes.UUID,
+      displayImageKey: DataTypes.UUID,
+      workId: DataTypes.UUID,
+      title: DataTypes.TEXT,
+      titleKey: DataTypes.TEXT,
+      kind: DataTypes.TEXT,
+      year: DataTypes.INTEGER,
+      edition: DataTypes.TEXT,
+      sizeLabel: DataTypes.TEXT,
+      credits: DataTypes.ARRAY(DataTypes.TEXT),
+      rarity: DataTypes.TEXT,
+      isRarityEstimated: DataTypes.BOOLEAN,
+      conditionGrade: DataTypes.TEXT,
+      purchasePriceCents: DataTypes.BIGINT,
+      purchaseDate: DataTypes.DATEONLY,
+      seller: DataTypes.TEXT,
+      tags: DataTypes.ARRAY(DataTypes.TEXT),
+      notes: DataTypes.TEXT,
+      refreshedAt: DataTypes.DATE,
+      createdAt: DataTypes.DATE,
+      updatedAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'posters' },
+  );
+}

@@ -1,0 +1,3 @@
+import type { Route } from './defineRoute';
+
+export const routes: Route[] = [];
