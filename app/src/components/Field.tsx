@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors, radius, sizes, space } from '../styles/tokens';
+import { AppText } from './AppText';
+
+export interface FieldProps extends Pick<ViewProps, 'style'> {
+  label: string;
+  /** Quiet text after the label, such as "Optional" or "2 of 20". */
+  note?: string;
+  error?: string;
+}
+
+/** A label above a control and its error below. */
+export function Field({
+  label,
+  note,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="label">
+        {label}
+        {note !== undefined && (
+          <AppText variant="caption" color="secondary">{`  ${note}`}</AppText>
+        )}
+      </AppText>
+      {children}
+      {error !== undefined && (
+        <AppText role="alert" variant="detail" color="down">
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });
+
+/** The box shared by every control inside a `Field`. */
+export const fieldStyles = StyleSheet.create({
+  box: {
+    minHeight: sizes.field,
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius.button,
+    backgroundColor: colors.white,
+  },
+  invalid: { borderColor: colors.down },
+});

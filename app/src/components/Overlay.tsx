@@ -1,0 +1,77 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { create } from 'zustand';
+import { layout } from '../styles/layout';
+import { KeyboardSafeView } from './KeyboardSafeView';
+
+const useOverlayCount = create(() => 0);
+
+/** Draws overlays above its children, which it then hides from screen readers. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const overlayCount = useOverlayCount();
+  return (
+    <PortalProvider>
+      <View
+        aria-hidden={overlayCount > 0}
+        collapsable={false}
+        style={layout.fill}>
+        {children}
+      </View>
+    </PortalProvider>
+  );
+}
+
+interface OverlayProps {
+  label: string;
+  /** Called for Android's back button and VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal layer. It is not a native `Modal`, because iOS cannot present one of
+ * those, or the share sheet, while another is being dismissed.
+ */
+export function Overlay({ label, onDismiss, children }: OverlayProps) {
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    useOverlayCount.setState(count => count + 1);
+    return () => useOverlayCount.setState(count => count - 1);
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        accessibilityViewIsModal
+        onAccessibilityEscape={onDismiss}
+        exiting={FadeOut.duration(150)}
+        style={StyleSheet.absoluteFill}>
+        <KeyboardSafeView>{children}</KeyboardSafeView>
+      </Animated.View>
+    </Portal>
+  );
+}

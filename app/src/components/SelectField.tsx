@@ -1,0 +1,42 @@
+import { layout } from '../styles/layout';
+import { AppText } from './AppText';
+import { Field, fieldStyles, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface SelectFieldProps extends FieldProps {
+  value: string | null;
+  placeholder?: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** A field whose value is chosen in a sheet or a system picker. */
+export function SelectField({
+  value,
+  placeholder = 'Choose',
+  icon = 'chevron-down',
+  onPress,
+  ...fieldProps
+}: SelectFieldProps) {
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${value ?? placeholder}`}
+        onPress={onPress}
+        style={[
+          fieldStyles.box,
+          layout.row,
+          fieldProps.error !== undefined && fieldStyles.invalid,
+        ]}>
+        <AppText
+          color={value === null ? 'secondary' : 'ink'}
+          numberOfLines={1}
+          style={layout.fill}>
+          {value ?? placeholder}
+        </AppText>
+        <Icon name={icon} size={14} />
+      </Touchable>
+    </Field>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colors, fonts, typography } from '../styles/tokens';
+import { Field, fieldStyles, type FieldProps } from './Field';
+
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  inputStyle?: TextInputProps['style'];
+}
+
+export function TextField({
+  label,
+  note,
+  error,
+  style,
+  inputStyle,
+  ...inputProps
+}: TextFieldProps) {
+  return (
+    <Field label={label} note={note} error={error} style={style}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        maxFontSizeMultiplier={2}
+        style={[
+          fieldStyles.box,
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          error !== undefined && fieldStyles.invalid,
+          inputStyle,
+        ]}
+        {...inputProps}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // No line height: it pushes single-line text off center on iOS.
+  input: {
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    color: colors.ink,
+  },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+});

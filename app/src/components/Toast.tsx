@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { layout } from '../styles/layout';
+import { colors, radius, shadows, space } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const TOAST_TYPES = {
+  success: { icon: 'circle-check', durationMs: 3000 },
+  notice: { icon: 'circle-exclamation', durationMs: 6000 },
+} as const;
+
+interface Toast {
+  message: string;
+  type: keyof typeof TOAST_TYPES;
+}
+
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, type: Toast['type'] = 'success') {
+  useToastStore.setState({ toast: { message, type } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost() {
+  const { toast } = useToastStore();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => useToastStore.setState({ toast: null }),
+      TOAST_TYPES[toast.type].durationMs,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  // At the top, where neither the keyboard nor a sheet can cover it.
+  return (
+    <View
+      role="status"
+      style={[layout.row, styles.toast, { top: insets.top + space.sm }]}>
+      <Icon name={TOAST_TYPES[toast.type].icon} color="accentOnInk" />
+      <AppText variant="label" color="white" style={layout.fill}>
+        {toast.message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    padding: space.lg,
+    borderRadius: radius.button,
+    backgroundColor: colors.ink,
+    boxShadow: shadows.raised,
+    pointerEvents: 'none',
+  },
+});

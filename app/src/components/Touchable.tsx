@@ -1,0 +1,38 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { sizes } from '../styles/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a thumb-sized target, press feedback. */
+export function Touchable({ style, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.5 },
+});
