@@ -1,0 +1,3 @@
+export * from './motifs';
+export * from './shapes';
+export * from './text';

@@ -1,0 +1,69 @@
+import { inverse, type Matrix } from 'ml-matrix';
+import type { Random } from '../random';
+import { PHOTO_HEIGHT, PHOTO_WIDTH, projectPoint } from './camera';
+
+export const CHANNEL_COUNT = 3;
+const NOISE_AMPLITUDE = 5;
+
+interface RgbImage {
+  data: Buffer;
+  width: number;
+  height: number;
+}
+
+function interpolateLinear(start = 0, end = 0, fraction: number) {
+  return start + (end - start) * fraction;
+}
+
+/** Warps `poster` onto `photo` in place, with bilinear sampling. */
+export function compositePoster(
+  photo: Uint8ClampedArray,
+  { data, width, height }: RgbImage,
+  homography: Matrix,
+) {
+  const photoToPoster = inverse(homography);
+  for (let row = 0; row < PHOTO_HEIGHT; row++) {
+    for (let column = 0; column < PHOTO_WIDTH; column++) {
+      const { x, y } = projectPoint(photoToPoster, column, row);
+      // Partial coverage of the outermost pixels antialiases the edge.
+      const coverage = Math.min(1, x, y, width - 1 - x, height - 1 - y);
+      if (coverage <= 0) {
+        continue;
+      }
+      const left = Math.floor(x);
+      const top = Math.floor(y);
+      for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+        const upper = (top * width + left) * CHANNEL_COUNT + channel;
+        const lower = upper + width * CHANNEL_COUNT;
+        const value = interpolateLinear(
+          interpolateLinear(data[upper], data[upper + CHANNEL_COUNT], x - left),
+          interpolateLinear(data[lower], data[lower + CHANNEL_COUNT], x - left),
+          y - top,
+        );
+        const offset = (row * PHOTO_WIDTH + column) * CHANNEL_COUNT + channel;
+        photo[offset] = interpolateLinear(photo[offset], value, coverage);
+      }
+    }
+  }
+}
+
+/** Applies an off-center lamp, a color cast and sensor noise in place. */
+export function applyLighting(photo: Uint8ClampedArray, random: Random) {
+  const lampX = random.getNumber(0, PHOTO_WIDTH);
+  const lampY = random.getNumber(0, PHOTO_HEIGHT / 3);
+  const falloff = random.getNumber(0.35, 0.65) / PHOTO_HEIGHT ** 2;
+  const warmth = random.getNumber(-0.015, 0.05);
+  for (let row = 0; row < PHOTO_HEIGHT; row++) {
+    for (let column = 0; column < PHOTO_WIDTH; column++) {
+      const squaredDistance = (column - lampX) ** 2 + (row - lampY) ** 2;
+      const gain = 0.97 / (1 + falloff * squaredDistance);
+      // Light reflected by the paper's surface lifts the black level.
+      const bias =
+        10 * gain + random.getNumber(-NOISE_AMPLITUDE, NOISE_AMPLITUDE);
+      const offset = (row * PHOTO_WIDTH + column) * CHANNEL_COUNT;
+      photo[offset] = (photo[offset] ?? 0) * gain * (1 + warmth) + bias;
+      photo[offset + 1] = (photo[offset + 1] ?? 0) * gain + bias;
+      photo[offset + 2] = (photo[offset + 2] ?? 0) * gain * (1 - warmth) + bias;
+    }
+  }
+}
