@@ -2,6 +2,8 @@ import type { PrintingType } from '@foldline/contract';
 import { normalizeText } from './normalizeTitle';
 import { findSize } from './sizes';
 
+export { getSizeInches } from './sizes';
+
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 
 const NUMBERED_PRINTING = new RegExp(
@@ -55,4 +57,28 @@ export function getPrintingType(editionKey: string): PrintingType {
 export function normalizeSize(text: string | null): string | null {
   if (text === null) return null;
   return findSize(text) ?? (normalizeText(text) || null);
+}
+
+/** Upper-cases the first letter, style letters and codes such as "b2". */
+function capitalizeKey(key: string): string {
+  return key.replace(/^.|(?<= )[a-z]\d?(?= |$)/g, text => text.toUpperCase());
+}
+
+/** Display text that `normalizeEdition` maps back to `editionKey`. */
+export function getEditionLabel(editionKey: string): string | null {
+  if (editionKey === 'original') return null;
+  return capitalizeKey(
+    editionKey
+      .replace('rerelease', 're-release')
+      .replace(
+        /printing ([2-9])/,
+        (_match, digit) =>
+          `${ORDINALS[Number(digit) - 1] ?? `${digit}th`} printing`,
+      ),
+  );
+}
+
+/** Display text that `normalizeSize` maps back to `sizeKey`. */
+export function getSizeLabel(sizeKey: string): string {
+  return capitalizeKey(sizeKey).replace(/^(\d+)x(\d+)$/, '$1 × $2 in');
 }

@@ -1,52 +1,58 @@
-interface Format {
+export interface SizeInches {
+  width: number;
+  height: number;
+}
+
+interface Format extends SizeInches {
   key: string;
   /** Regular expression source for the names that sellers use. */
   names: string;
-  /** Short and long edge in inches, where those identify the format. */
-  inches?: [number, number][];
+}
+
+function defineFormat(
+  key: string,
+  names: string,
+  width: number,
+  height: number,
+): Format {
+  return { key, names, width, height };
 }
 
 const SHEET = '[ -]?(?:sheet|sht|sh)s?';
 
-// Longer names come before the names that they contain.
-const FORMATS: Format[] = [
-  { key: 'half sheet', names: `(?:half|1/2|½)${SHEET}`, inches: [[22, 28]] },
-  {
-    key: 'one sheet',
-    names: `(?:one|1)${SHEET}`,
-    inches: [
-      [27, 41],
-      [27, 40],
-    ],
-  },
-  { key: 'two sheet', names: `two${SHEET}|2-?sh(?:eet)?` },
-  { key: 'three sheet', names: `(?:three|3)${SHEET}`, inches: [[41, 81]] },
-  { key: 'six sheet', names: `(?:six|6)${SHEET}`, inches: [[81, 81]] },
-  { key: 'mini window card', names: 'mini window ?card', inches: [[8, 14]] },
-  { key: 'jumbo window card', names: 'jumbo window ?card' },
-  { key: 'window card', names: 'window ?card|wc', inches: [[14, 22]] },
-  { key: 'title card', names: 'title (?:lobby )?card|tc' },
-  { key: 'lobby card', names: 'lobby(?: ?cards?)?|lcs?', inches: [[11, 14]] },
-  { key: 'insert', names: 'insert', inches: [[14, 36]] },
-  // 30x40 inches alone is not a quad: an upright US format has that size too.
-  { key: 'quad', names: '(?:british |uk )?quad' },
-  { key: 'french grande', names: 'french (?:grande|1p)', inches: [[47, 63]] },
-  { key: 'locandina', names: '(?:italian )?locandina' },
-  { key: 'japanese b2', names: '(?:japanese )?b2' },
-  { key: 'daybill', names: '(?:australian )?day ?bill' },
+/** Formats that their dimensions alone identify. */
+const MEASURED_FORMATS = [
+  // 27x41 until about 1985, and 27x40 since.
+  defineFormat('one sheet', `(?:one|1)${SHEET}`, 27, 40.5),
+  defineFormat('half sheet', `(?:half|1/2|½)${SHEET}`, 28, 22),
+  defineFormat('three sheet', `(?:three|3)${SHEET}`, 41, 81),
+  defineFormat('six sheet', `(?:six|6)${SHEET}`, 81, 81),
+  defineFormat('insert', 'insert', 14, 36),
+  defineFormat('window card', 'window ?card|wc', 14, 22),
+  defineFormat('mini window card', 'mini window ?card', 8, 14),
+  defineFormat('lobby card', 'lobby(?: ?cards?)?|lcs?', 14, 11),
+  defineFormat('french grande', 'french (?:grande|1p)', 47, 63),
 ];
 
-function createWordPattern(source: string, flags: string): RegExp {
-  return new RegExp(`(?<![a-z0-9])(?:${source})(?![a-z0-9])`, flags);
-}
+const FORMATS = [
+  ...MEASURED_FORMATS,
+  // "30x40" alone is not a quad: an upright US format has that size too.
+  defineFormat('british quad', '(?:british |uk )?quad', 40, 30),
+  defineFormat('title card', 'title (?:lobby )?card|tc', 14, 11),
+  defineFormat('mini lobby card', 'mini[ -]+lobby(?: cards?)?|mlc', 10, 8),
+  defineFormat('jumbo window card', 'jumbo window ?card', 22, 28),
+  defineFormat('locandina', '(?:italian )?locandina', 13, 27),
+  defineFormat('japanese b2', '(?:japanese )?b2', 20, 29),
+  defineFormat('daybill', '(?:aus(?:t|tralian)? )?day ?bill', 13, 30),
+];
 
 const FORMAT_PATTERNS = FORMATS.map(({ key, names }) => ({
   key,
-  pattern: createWordPattern(names, 'i'),
+  pattern: new RegExp(`^(?:${names})$`, 'i'),
 }));
 
-export const FORMAT_NAME = createWordPattern(
-  FORMATS.map(format => format.names).join('|'),
+export const FORMAT_NAME = new RegExp(
+  `(?<![a-z0-9])(?:${FORMATS.map(format => format.names).join('|')})(?![a-z0-9])`,
   'i',
 );
 
@@ -61,7 +67,7 @@ const FRACTIONS: Record<string, number> = { '¼': 0.25, '½': 0.5, '¾': 0.75 };
 const UNITS_PER_INCH: Record<string, number> = { cm: 2.54, mm: 25.4 };
 
 /** Copies of one format differ by about half an inch. */
-const TOLERANCE_INCHES = 0.6;
+const TOLERANCE_INCHES = 0.8;
 
 function parseLength(groups: (string | undefined)[]): number {
   const [whole = '', numerator = 0, denominator = 1, symbol = ''] = groups;
@@ -78,12 +84,10 @@ function findDimensions(text: string): string | null {
   );
   const shortEdge = Math.min(...edges);
   const longEdge = Math.max(...edges);
-  const format = FORMATS.find(({ inches }) =>
-    inches?.some(
-      ([formatShortEdge, formatLongEdge]) =>
-        Math.abs(shortEdge - formatShortEdge) <= TOLERANCE_INCHES &&
-        Math.abs(longEdge - formatLongEdge) <= TOLERANCE_INCHES,
-    ),
+  const format = MEASURED_FORMATS.find(
+    ({ width, height }) =>
+      Math.abs(shortEdge - Math.min(width, height)) <= TOLERANCE_INCHES &&
+      Math.abs(longEdge - Math.max(width, height)) <= TOLERANCE_INCHES,
   );
   return format?.key ?? `${Math.round(shortEdge)}x${Math.round(longEdge)}`;
 }
@@ -94,4 +98,12 @@ export function findSize(text: string): string | null {
   const format =
     name && FORMAT_PATTERNS.find(({ pattern }) => pattern.test(name));
   return format ? format.key : findDimensions(text);
+}
+
+/** A key such as "24x36" has no orientation and is returned as upright. */
+export function getSizeInches(sizeKey: string): SizeInches | null {
+  const format = FORMATS.find(({ key }) => key === sizeKey);
+  if (format) return { width: format.width, height: format.height };
+  const match = /^(\d+)x(\d+)$/.exec(sizeKey);
+  return match && { width: Number(match[1]), height: Number(match[2]) };
 }

@@ -7,7 +7,7 @@ CREATE TABLE sale_imports (
 );
 
 CREATE TABLE sales (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   import_id integer NOT NULL REFERENCES sale_imports ON DELETE CASCADE,
   is_sample boolean NOT NULL,
   source text NOT NULL,
@@ -33,8 +33,12 @@ CREATE TABLE sales (
   condition_text text,
   grade text,
   url text,
-  UNIQUE (source, source_item_id, sold_at)
+  -- What the file stated beside the title, kept for relinking after a catalog
+  -- import.
+  stated_facts jsonb NOT NULL DEFAULT '{}'
 );
+CREATE UNIQUE INDEX sales_identity
+  ON sales (source_item_id, sold_at, lower(source));
 CREATE INDEX sales_title_key ON sales (title_key, sold_at);
 CREATE INDEX sales_import_id ON sales (import_id);
 `;

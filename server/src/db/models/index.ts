@@ -4,10 +4,14 @@ import { initCollection } from './Collection';
 import { initEntitlement } from './Entitlement';
 import { initImage } from './Image';
 import { initPoster } from './Poster';
+import { initPrinting } from './Printing';
+import { initSale } from './Sale';
+import { initSaleImport } from './SaleImport';
 import { initScan } from './Scan';
 import { initSession } from './Session';
 import { initSignInCode } from './SignInCode';
 import { initUser } from './User';
+import { initWork } from './Work';
 
 /** Models map columns only. Constraints and defaults are in the migrations. */
 export function initModels(sequelize: Sequelize): void {
@@ -16,8 +20,12 @@ export function initModels(sequelize: Sequelize): void {
   initEntitlement(sequelize);
   initImage(sequelize);
   initPoster(sequelize);
+  initPrinting(sequelize);
+  initSale(sequelize);
+  initSaleImport(sequelize);
   initScan(sequelize);
   initSession(sequelize);
   initSignInCode(sequelize);
   initUser(sequelize);
+  initWork(sequelize);
 }

@@ -1,0 +1,67 @@
+import type { Grade, Kind } from '@foldline/contract';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+
+export class Sale extends Model<
+  InferAttributes<Sale>,
+  InferCreationAttributes<Sale>
+> {
+  declare id: CreationOptional<number>;
+  declare importId: number;
+  declare isSample: boolean;
+  declare source: string;
+  declare sourceItemId: string;
+  declare title: string;
+  declare titleKey: string | null;
+  declare workId: string | null;
+  declare kind: Kind | null;
+  declare year: number | null;
+  declare editionKey: string | null;
+  declare sizeKey: string | null;
+  declare credits: CreationOptional<string[]>;
+  declare isLot: CreationOptional<boolean>;
+  declare isSigned: CreationOptional<boolean>;
+  declare soldPriceCents: number;
+  declare currency: string;
+  declare country: string;
+  declare soldAt: string;
+  declare conditionText: string | null;
+  declare grade: Grade | null;
+  declare url: string | null;
+}
+
+export function initSale(sequelize: Sequelize): void {
+  Sale.init(
+    {
+      id: { type: DataTypes.BIGINT, primaryKey: true, autoIncrement: true },
+      importId: DataTypes.INTEGER,
+      isSample: DataTypes.BOOLEAN,
+      source: DataTypes.TEXT,
+      sourceItemId: DataTypes.TEXT,
+      title: DataTypes.TEXT,
+      titleKey: DataTypes.TEXT,
+      workId: DataTypes.UUID,
+      kind: DataTypes.TEXT,
+      year: DataTypes.INTEGER,
+      editionKey: DataTypes.TEXT,
+      sizeKey: DataTypes.TEXT,
+      credits: DataTypes.ARRAY(DataTypes.TEXT),
+      isLot: DataTypes.BOOLEAN,
+      isSigned: DataTypes.BOOLEAN,
+      soldPriceCents: DataTypes.BIGINT,
+      currency: DataTypes.TEXT,
+      country: DataTypes.TEXT,
+      soldAt: DataTypes.DATEONLY,
+      conditionText: DataTypes.TEXT,
+      grade: DataTypes.TEXT,
+      url: DataTypes.TEXT,
+    },
+    { sequelize, tableName: 'sales' },
+  );
+}

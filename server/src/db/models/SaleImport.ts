@@ -1,0 +1,30 @@
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+
+export class SaleImport extends Model<
+  InferAttributes<SaleImport>,
+  InferCreationAttributes<SaleImport>
+> {
+  declare id: CreationOptional<number>;
+  declare fileName: string;
+  declare isSample: boolean;
+  declare createdAt: CreationOptional<Date>;
+}
+
+export function initSaleImport(sequelize: Sequelize): void {
+  SaleImport.init(
+    {
+      id: { type: DataTypes.INTEGER, primaryKey: true, autoIncrement: true },
+      fileName: DataTypes.TEXT,
+      isSample: DataTypes.BOOLEAN,
+      createdAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'sale_imports' },
+  );
+}
