@@ -1,10 +1,12 @@
+import type { ComponentClass } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
 import { colors, radius } from '../styles/tokens';
 import { Gradient } from './Gradient';
 
-const Shimmer = createShimmerPlaceholder(Gradient);
+// The library renders any component, but its types admit only classes.
+const Shimmer = createShimmerPlaceholder(Gradient as unknown as ComponentClass);
 const SHIMMER_COLORS = [
   colors.pill,
   colors.pill,

@@ -1,0 +1,79 @@
+import {
+  ASSUMED_GRADE,
+  formatDate,
+  formatDollars,
+  type Grade,
+  type Sale,
+} from '@foldline/contract';
+import { Linking, StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { space } from '../../styles/tokens';
+import { joinDetails } from '../../utils/labels';
+import { AppText } from '../AppText';
+import { DividedList } from '../Divider';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+function describeCondition({ conditionText, grade }: Sale): string {
+  if (grade === null) return `No grade, taken as ${ASSUMED_GRADE}`;
+  return conditionText && conditionText !== grade
+    ? `${conditionText} (${grade})`
+    : grade;
+}
+
+function SaleRow({ sale, grade }: { sale: Sale; grade: Grade }) {
+  const { url } = sale;
+  const row = (
+    <View style={[layout.row, styles.row]}>
+      <View style={layout.fill}>
+        <View style={styles.source}>
+          <AppText variant="label" numberOfLines={1} style={layout.shrink}>
+            {sale.source}
+          </AppText>
+          {url !== null && (
+            <Icon
+              name="arrow-up-right-from-square"
+              size={10}
+              color="secondary"
+            />
+          )}
+        </View>
+        <AppText variant="caption" color="secondary" numberOfLines={2}>
+          {joinDetails(formatDate(sale.soldAt), describeCondition(sale))}
+        </AppText>
+      </View>
+      <View style={layout.alignEnd}>
+        <AppText variant="label">{formatDollars(sale.soldPriceCents)}</AppText>
+        <AppText
+          variant="caption"
+          color="secondary">{`${formatDollars(sale.adjustedCents)} at ${grade}`}</AppText>
+      </View>
+    </View>
+  );
+  if (url === null) return row;
+  return (
+    <Touchable
+      role="link"
+      accessibilityHint="Opens the sale in your browser"
+      onPress={() => void Linking.openURL(url)}>
+      {row}
+    </Touchable>
+  );
+}
+
+/** Each sale with its sold price and its price at the poster's `grade`. */
+export function SaleList({
+  sales,
+  grade,
+}: {
+  sales: readonly Sale[];
+  grade: Grade;
+}) {
+  return (
+    <DividedList>
+      {sales.map(sale => (
+        <SaleRow key={sale.id} sale={sale} grade={grade} />
+      ))}
+    </DividedList>
+  );
+}

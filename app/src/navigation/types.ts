@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type PaywallReason = 'scan_limit' | 'trends' | 'refresh' | 'settings';
+
+export type TabRoutes = {
+  Collections: undefined;
+  Trends: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  SignInEmail: undefined;
+  SignInCode: { email: string };
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Scan: { collectionId?: string } | undefined;
+  /** `collectionId` preselects where the result is saved. */
+  Processing: { scanId: string; collectionId?: string };
+  Result: { scanId: string; collectionId?: string };
+  ManualEntry: { scanId: string };
+  CollectionDetail: { collectionId: string };
+  Search: undefined;
+  PosterDetail: { posterId: string };
+  PhotoViewer: { imageKey: string; displayImageKey: string; title: string };
+  EditPoster: { posterId: string };
+  Paywall: { reason: PaywallReason };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- Types `useNavigation`.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
