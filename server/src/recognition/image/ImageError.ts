@@ -1,6 +1,7 @@
 import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from '@foldline/contract';
 
 const MESSAGES = {
+  unreadable_file: 'This file does not exist or cannot be read.',
   not_an_image: 'This file is not a JPEG, PNG, WebP or HEIC photo.',
   truncated: 'This photo is cut short or damaged.',
   too_many_bytes: `This photo is larger than ${MAX_IMAGE_BYTES / 1024 ** 2} MB.`,

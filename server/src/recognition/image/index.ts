@@ -1,3 +1,4 @@
 export { decodeImage } from './decodeImage';
 export { ImageError, type ImageErrorReason } from './ImageError';
 export { encodeJpeg, limitLongEdge, openPixels, readPixels } from './pixels';
+export { readImageFile } from './readImageFile';

@@ -1,0 +1,77 @@
+import type { GrayImage } from '../grayImage';
+
+const KERNEL_RADIUS = 4;
+/** A wider Gaussian does not fit the kernel and is applied in several steps. */
+const MAX_STEP_SIGMA = 1.9;
+
+/** The weights at distances 0 to KERNEL_RADIUS. */
+function createKernel(sigma: number): Float64Array {
+  const weights = Float64Array.from(
+    { length: KERNEL_RADIUS + 1 },
+    (_, distance) => Math.exp(-(distance ** 2) / (2 * sigma ** 2)),
+  );
+  const total = 2 * weights.reduce((sum, weight) => sum + weight) - 1;
+  return weights.map(weight => weight / total);
+}
+
+/**
+ * Convolves each row and writes it as a column, so that two calls blur both
+ * axes. The nine samples slide through local variables, which reads each pixel
+ * once instead of nine times.
+ */
+function convolveAndTranspose(
+  image: GrayImage,
+  kernel: Float64Array,
+): GrayImage {
+  const { data, width, height } = image;
+  const output = new Float32Array(data.length);
+  const weight0 = kernel[0]!;
+  const weight1 = kernel[1]!;
+  const weight2 = kernel[2]!;
+  const weight3 = kernel[3]!;
+  const weight4 = kernel[4]!;
+  for (let row = 0; row < height; row++) {
+    const first = row * width;
+    const last = first + width - 1;
+    let center = data[first]!;
+    let left1 = center;
+    let left2 = center;
+    let left3 = center;
+    let left4 = center;
+    let right1 = data[first + 1]!;
+    let right2 = data[first + 2]!;
+    let right3 = data[first + 3]!;
+    for (let column = 0; column < width; column++) {
+      const right4 = data[Math.min(first + column + KERNEL_RADIUS, last)]!;
+      output[column * height + row] =
+        weight0 * center +
+        weight1 * (left1 + right1) +
+        weight2 * (left2 + right2) +
+        weight3 * (left3 + right3) +
+        weight4 * (left4 + right4);
+      left4 = left3;
+      left3 = left2;
+      left2 = left1;
+      left1 = center;
+      center = right1;
+      right1 = right2;
+      right2 = right3;
+      right3 = right4;
+    }
+  }
+  return { data: output, width: height, height: width };
+}
+
+/** Gaussian blur. Both sides of `image` must be at least KERNEL_RADIUS. */
+export function blurImage(image: GrayImage, sigma: number): GrayImage {
+  const stepCount = Math.ceil((sigma / MAX_STEP_SIGMA) ** 2);
+  const kernel = createKernel(sigma / Math.sqrt(stepCount));
+  let blurred = image;
+  for (let step = 0; step < stepCount; step++) {
+    blurred = convolveAndTranspose(
+      convolveAndTranspose(blurred, kernel),
+      kernel,
+    );
+  }
+  return blurred;
+}

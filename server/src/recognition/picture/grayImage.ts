@@ -1,0 +1,51 @@
+import { openPixels } from '../image';
+import type { RgbImage } from '../types';
+
+/** Intensities from 0 to 255, row by row. */
+export interface GrayImage {
+  data: Float32Array;
+  width: number;
+  height: number;
+}
+
+export function convertToGray({ data, width, height }: RgbImage): GrayImage {
+  const gray = new Float32Array(width * height);
+  for (let pixel = 0; pixel < gray.length; pixel++) {
+    const offset = pixel * 3;
+    gray[pixel] =
+      0.3 * data[offset]! + 0.59 * data[offset + 1]! + 0.11 * data[offset + 2]!;
+  }
+  return { data: gray, width, height };
+}
+
+/** Shrinks or enlarges `image` to a long edge of exactly `longEdge` pixels. */
+export async function resizeToGray(
+  image: RgbImage,
+  longEdge: number,
+): Promise<GrayImage> {
+  const { data, info } = await openPixels(image)
+    .greyscale()
+    .resize(longEdge, longEdge, { fit: 'inside', kernel: 'cubic' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return {
+    data: new Float32Array(data),
+    width: info.width,
+    height: info.height,
+  };
+}
+
+/** Bilinear interpolation. Points outside take the nearest edge pixel. */
+export function samplePixel(image: GrayImage, x: number, y: number): number {
+  const { data, width, height } = image;
+  const clampedX = x < 0 ? 0 : x < width - 1 ? x : width - 1.001;
+  const clampedY = y < 0 ? 0 : y < height - 1 ? y : height - 1.001;
+  const column = clampedX | 0;
+  const row = clampedY | 0;
+  const weightX = clampedX - column;
+  const offset = row * width + column;
+  const upper = data[offset]! * (1 - weightX) + data[offset + 1]! * weightX;
+  const lower =
+    data[offset + width]! * (1 - weightX) + data[offset + width + 1]! * weightX;
+  return upper + (lower - upper) * (clampedY - row);
+}

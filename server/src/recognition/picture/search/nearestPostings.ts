@@ -1,0 +1,85 @@
+import {
+  countSetBits,
+  DESCRIPTOR_BITS,
+  DESCRIPTOR_WORDS,
+} from '../features/descriptor';
+import type { ExtractedFeatures } from '../features/extractFeatures';
+import { POSTING_WORDS, type PictureIndex } from './pictureIndex';
+
+const PROBE_COUNT = 32;
+const FLIPPABLE_BIT_COUNT = 10;
+const MAX_DISTANCE = 24;
+const NEIGHBOR_COUNT = 6;
+/** A larger bucket holds a shape too common to tell references apart. */
+const MAX_BUCKET_SIZE = 200;
+
+/**
+ * The sets of key bits to flip, most likely first. Bits are given by rank, with
+ * 0 for the least reliable, and a set costs the sum of its 1-based ranks.
+ */
+const PROBES = Array.from({ length: 2 ** FLIPPABLE_BIT_COUNT }, (_, subset) => {
+  const ranks = [...Array(FLIPPABLE_BIT_COUNT).keys()].filter(
+    rank => subset & (1 << rank),
+  );
+  return { ranks, cost: ranks.reduce((sum, rank) => sum + rank + 1, 0) };
+})
+  .sort((first, second) => first.cost - second.cost)
+  .slice(0, PROBE_COUNT)
+  .map(({ ranks }) => ranks);
+
+export interface Neighbor {
+  /** The offset of the posting in `PictureIndex.postings`. */
+  offset: number;
+  /** The Hamming distance between the descriptors. */
+  distance: number;
+}
+
+/** The feature's own key, then the keys that another view most likely has. */
+function listProbeKeys(
+  features: ExtractedFeatures,
+  featureIndex: number,
+  keyBitCount: number,
+): number[] {
+  const { descriptors, coefficients } = features;
+  const key =
+    descriptors[featureIndex * DESCRIPTOR_WORDS]! >>> (32 - keyBitCount);
+  const start = featureIndex * DESCRIPTOR_BITS;
+  const masks = [...Array(keyBitCount).keys()]
+    .sort(
+      (first, second) =>
+        Math.abs(coefficients[start + first]!) -
+        Math.abs(coefficients[start + second]!),
+    )
+    .map(bit => 1 << (keyBitCount - 1 - bit));
+  return PROBES.map(ranks =>
+    ranks.reduce((probe, rank) => probe ^ masks[rank]!, key),
+  );
+}
+
+/** The indexed features most similar to one feature of the photo, nearest first. */
+export function findNearestPostings(
+  { keyBitCount, bucketStarts, postings }: PictureIndex,
+  features: ExtractedFeatures,
+  featureIndex: number,
+): Neighbor[] {
+  const word0 = features.descriptors[featureIndex * DESCRIPTOR_WORDS]!;
+  const word1 = features.descriptors[featureIndex * DESCRIPTOR_WORDS + 1]!;
+  const word2 = features.descriptors[featureIndex * DESCRIPTOR_WORDS + 2]!;
+  const neighbors: Neighbor[] = [];
+  for (const key of listProbeKeys(features, featureIndex, keyBitCount)) {
+    const start = bucketStarts[key]!;
+    const end = bucketStarts[key + 1]!;
+    if (end - start > MAX_BUCKET_SIZE) continue;
+    for (let posting = start; posting < end; posting++) {
+      const offset = posting * POSTING_WORDS;
+      const distance =
+        countSetBits(postings[offset]! ^ word0) +
+        countSetBits(postings[offset + 1]! ^ word1) +
+        countSetBits(postings[offset + 2]! ^ word2);
+      if (distance <= MAX_DISTANCE) neighbors.push({ offset, distance });
+    }
+  }
+  return neighbors
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, NEIGHBOR_COUNT);
+}

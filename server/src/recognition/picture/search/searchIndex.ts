@@ -1,0 +1,59 @@
+import { DESCRIPTOR_WORDS } from '../features/descriptor';
+import type { ExtractedFeatures } from '../features/extractFeatures';
+import { RECORD_WORDS, unpackKeypoint } from '../features/featureRecords';
+import { findConsistentGroup, type Correspondence } from './consistency';
+import { findNearestPostings } from './nearestPostings';
+import type { PictureIndex } from './pictureIndex';
+
+const MIN_GROUP_SIZE = 3;
+const MAX_CANDIDATE_COUNT = 8;
+
+export interface Candidate {
+  referenceId: number;
+  /** They agree on roughly one placement of the reference in the photo. */
+  correspondences: Correspondence[];
+}
+
+function collectCorrespondences(
+  index: PictureIndex,
+  features: ExtractedFeatures,
+) {
+  const byReference = new Map<number, Correspondence[]>();
+  features.keypoints.forEach((photo, featureIndex) => {
+    for (const { offset, distance } of findNearestPostings(
+      index,
+      features,
+      featureIndex,
+    )) {
+      const referenceId = index.postings[offset + RECORD_WORDS]!;
+      const correspondences = byReference.get(referenceId) ?? [];
+      // A repeated pattern counts once, by its nearest instance.
+      if (correspondences.at(-1)?.photo === photo) continue;
+      const reference = unpackKeypoint(
+        index.postings[offset + DESCRIPTOR_WORDS]!,
+      );
+      correspondences.push({ photo, reference, distance });
+      byReference.set(referenceId, correspondences);
+    }
+  });
+  return byReference;
+}
+
+/** The references worth verifying, most promising first. */
+export function searchIndex(
+  index: PictureIndex,
+  features: ExtractedFeatures,
+): Candidate[] {
+  return [...collectCorrespondences(index, features)]
+    .filter(([, correspondences]) => correspondences.length >= MIN_GROUP_SIZE)
+    .map(([referenceId, correspondences]) => ({
+      referenceId,
+      correspondences: findConsistentGroup(correspondences),
+    }))
+    .filter(({ correspondences }) => correspondences.length >= MIN_GROUP_SIZE)
+    .sort(
+      (first, second) =>
+        second.correspondences.length - first.correspondences.length,
+    )
+    .slice(0, MAX_CANDIDATE_COUNT);
+}
