@@ -1,0 +1,20 @@
+import { revalueAllPosters } from './revalueAllPosters';
+
+export { applyPrinting } from '../../valuation/printings/options';
+export type { Subject } from '../../valuation/types';
+export { revaluePoster } from './revaluePosters';
+export {
+  getSelectedPrinting,
+  preselectPrinting,
+  valueSubject,
+} from './valueSubject';
+
+/** Refits the price models and revalues every poster. Safe to run concurrently. */
+export async function runNightlyValuation(now: Date): Promise<void> {
+  await revalueAllPosters(now);
+}
+
+/** Call after committing a change to the sales or the catalog. */
+export async function applySalesChange(now: Date): Promise<void> {
+  await runNightlyValuation(now);
+}

@@ -1,0 +1,58 @@
+import type { Transaction } from 'sequelize';
+import { normalizeTitle } from '../../catalog/normalizeTitle';
+import { queryRows } from '../../db/connection';
+import { toEpochDay } from '../../valuation/days';
+import { groupBy } from '../../valuation/groupBy';
+import { createMarket, type Market } from '../../valuation/market';
+import { expandSaleGroup, type SaleGroupRow } from '../../valuation/saleGroups';
+import type { CatalogWork, Subject, TitleRecords } from '../../valuation/types';
+import { loadPriceModels } from './priceModels';
+import { getSaleGroupsSql } from './saleGroupsSql';
+
+const WORKS_SQL = `
+  SELECT id, title_key AS "titleKey", kind, year, credits, (
+    SELECT coalesce(json_agg(json_build_object(
+      'id', id, 'year', year, 'edition', edition, 'sizeLabel', size_label,
+      'rarity', rarity, 'howToTell', how_to_tell
+    ) ORDER BY id), '[]')
+    FROM printings WHERE work_id = works.id
+  ) AS printings
+  FROM works WHERE title_key = ANY($titleKeys)`;
+
+const SALE_GROUPS_SQL = getSaleGroupsSql(
+  'sales WHERE title_key = ANY($titleKeys)',
+);
+
+/** Loads the works and sales of `titleKeys` and returns a look-up by key. */
+export async function loadTitleRecords(
+  titleKeys: string[],
+  transaction?: Transaction,
+): Promise<(titleKey: string) => TitleRecords> {
+  const works = await queryRows<CatalogWork & { titleKey: string }>(
+    WORKS_SQL,
+    { titleKeys },
+    transaction,
+  );
+  const saleGroups = await queryRows<SaleGroupRow>(
+    SALE_GROUPS_SQL,
+    { titleKeys },
+    transaction,
+  );
+  const worksByTitle = groupBy(works, work => work.titleKey);
+  const saleGroupsByTitle = groupBy(saleGroups, group => group.titleKey);
+  return titleKey => ({
+    works: worksByTitle.get(titleKey) ?? [],
+    sales: saleGroupsByTitle.get(titleKey)?.flatMap(expandSaleGroup) ?? [],
+  });
+}
+
+export async function loadMarket(
+  subject: Subject,
+  now: Date,
+  transaction?: Transaction,
+): Promise<Market> {
+  const titleKey = normalizeTitle(subject.title);
+  const getRecords = await loadTitleRecords([titleKey], transaction);
+  const models = await loadPriceModels(transaction);
+  return createMarket(subject, getRecords(titleKey), models, toEpochDay(now));
+}

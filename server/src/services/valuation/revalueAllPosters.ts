@@ -1,0 +1,102 @@
+import { getDatabase, queryRows } from '../../db/connection';
+import type { RarityRating } from '../../valuation/printings/describePrintings';
+import { revaluePosters, type PosterSubject } from './revaluePosters';
+
+/** Bounds how long an edit can wait for the lock on its poster. */
+const BATCH_SIZE = 200;
+
+interface PageKey {
+  titleKey: string;
+  id: string;
+}
+
+const FIRST_PAGE_KEY: PageKey = {
+  titleKey: '',
+  id: '00000000-0000-0000-0000-000000000000',
+};
+
+// In title order, so that a title's sales are loaded about once.
+const PAGE_SQL = `
+  SELECT title_key AS "titleKey", id FROM posters
+  WHERE (title_key, id) > ($titleKey, $id)
+  ORDER BY title_key, id LIMIT ${BATCH_SIZE}`;
+
+const LOCK_POSTERS_SQL = `
+  SELECT id, work_id AS "workId", title, kind, year, edition,
+    size_label AS "sizeLabel", credits, condition_grade AS "conditionGrade",
+    rarity, is_rarity_estimated AS "isRarityEstimated"
+  FROM posters WHERE id = ANY($posterIds) FOR NO KEY UPDATE`;
+
+const UPDATE_RARITY_SQL = `
+  UPDATE posters
+  SET rarity = rating.rarity, is_rarity_estimated = rating."isRarityEstimated"
+  FROM json_to_recordset($rows)
+    AS rating("posterId" uuid, rarity text, "isRarityEstimated" boolean)
+  WHERE id = rating."posterId"`;
+
+/**
+ * Reads the posters under their row locks, so the result of a concurrent edit
+ * is never overwritten. Returns the ids that `lockSql` locked.
+ */
+function revalueBatch(
+  posterIds: string[],
+  lockSql: string,
+  now: Date,
+): Promise<Set<string>> {
+  const database = getDatabase();
+  return database.transaction(async transaction => {
+    const posters = await queryRows<PosterSubject & RarityRating>(
+      lockSql,
+      { posterIds },
+      transaction,
+    );
+    const postersById = new Map(posters.map(poster => [poster.id, poster]));
+    const updates = await revaluePosters(posters, now, transaction);
+    const changedRatings = updates
+      .map(({ posterId, rarity, isRarityEstimated }) => ({
+        posterId,
+        rarity,
+        isRarityEstimated,
+      }))
+      .filter(({ posterId, rarity, isRarityEstimated }) => {
+        const poster = postersById.get(posterId);
+        return (
+          poster?.rarity !== rarity ||
+          poster.isRarityEstimated !== isRarityEstimated
+        );
+      });
+    if (changedRatings.length > 0) {
+      await database.query(UPDATE_RARITY_SQL, {
+        bind: { rows: JSON.stringify(changedRatings) },
+        transaction,
+      });
+    }
+    return new Set(postersById.keys());
+  });
+}
+
+async function revaluePage(posterIds: string[], now: Date): Promise<void> {
+  const revaluedIds = await revalueBatch(
+    posterIds,
+    `${LOCK_POSTERS_SQL} SKIP LOCKED`,
+    now,
+  );
+  // Waiting for one lock while holding no other cannot cause a deadlock.
+  for (const posterId of posterIds.filter(id => !revaluedIds.has(id))) {
+    await revalueBatch([posterId], LOCK_POSTERS_SQL, now);
+  }
+}
+
+/** Brings every poster's estimate, rarity and history up to date. Idempotent. */
+export async function revalueAllPosters(now: Date): Promise<void> {
+  let pageKey: PageKey | undefined = FIRST_PAGE_KEY;
+  while (pageKey) {
+    const page: PageKey[] = await queryRows(PAGE_SQL, { ...pageKey });
+    if (page.length > 0)
+      await revaluePage(
+        page.map(({ id }) => id),
+        now,
+      );
+    pageKey = page.at(-1);
+  }
+}

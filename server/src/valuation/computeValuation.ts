@@ -1,0 +1,56 @@
+import { GRADES, type Valuation } from '@foldline/contract';
+import { estimateValue } from './estimate';
+import { getMarketItem, type Market } from './market';
+import { describePrintings } from './printings/describePrintings';
+import { listOptions } from './printings/listOptions';
+import { applyPrinting } from './printings/options';
+import {
+  countExclusions,
+  isInCompWindow,
+  selectMatchingSales,
+} from './selectComps';
+import type { SaleRecord, Subject } from './types';
+
+const MAX_LISTED_COMP_COUNT = 100;
+const MAX_LISTED_OLDER_SALE_COUNT = 20;
+
+/** A valuation whose sales still lack their source, title and link. */
+export interface ComputedValuation extends Omit<
+  Valuation,
+  'comps' | 'olderSales'
+> {
+  comps: SaleRecord[];
+  olderSales: SaleRecord[];
+}
+
+/** Values the printing with `printingId` or, failing that, the subject's own. */
+export function computeValuation(
+  subject: Subject,
+  market: Market,
+  now: Date,
+  printingId?: string | null,
+): ComputedValuation {
+  const { options, ownOption } = listOptions(subject, market);
+  const option = options.find(({ id }) => id === printingId) ?? ownOption;
+  const printings = describePrintings(options, subject, market, now);
+
+  const item = getMarketItem(applyPrinting(subject, option), market);
+  const newestFirst = selectMatchingSales(item, market.sales).reverse();
+  const comps = newestFirst.filter(sale => isInCompWindow(sale, market.today));
+  return {
+    estimate: printings.find(({ id }) => id === option.id)?.estimate ?? null,
+    compCount: comps.length,
+    basis: null,
+    comps: comps.slice(0, MAX_LISTED_COMP_COUNT),
+    olderSales: newestFirst
+      .slice(comps.length)
+      .slice(0, MAX_LISTED_OLDER_SALE_COUNT),
+    exclusions: countExclusions(item, market.sales, market.today),
+    gradeValues: GRADES.flatMap(grade => {
+      const estimate = estimateValue(item, grade, market);
+      return estimate ? { grade, fairCents: estimate.fairCents } : [];
+    }),
+    printings,
+    printingId: option.id,
+  };
+}

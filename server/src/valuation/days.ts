@@ -1,0 +1,23 @@
+import {
+  addDays,
+  countDaysBetween,
+  toUtcDate,
+  type IsoDate,
+} from '@foldline/contract';
+
+/** A UTC date as the number of days since `EPOCH_DATE`. */
+export type EpochDay = number;
+
+export const EPOCH_DATE = '1970-01-01';
+
+export function toEpochDay(instant: Date): EpochDay {
+  return countDaysBetween(EPOCH_DATE, toUtcDate(instant));
+}
+
+export function toIsoDate(day: EpochDay): IsoDate {
+  return addDays(EPOCH_DATE, day);
+}
+
+export function getCalendarYear(day: EpochDay): number {
+  return Number(toIsoDate(day).slice(0, 4));
+}

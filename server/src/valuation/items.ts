@@ -1,0 +1,99 @@
+import type { Identity, PrintingType } from '@foldline/contract';
+import { normalizeText, normalizeTitle } from '../catalog/normalizeTitle';
+import {
+  getPrintingType,
+  normalizeEdition,
+  normalizeSize,
+} from '../catalog/printingKeys';
+import type { Item } from './types';
+
+/** A sale's identity as it is stored. */
+export type ItemColumns = Omit<Item, 'creditKeys'> & { credits: string[] };
+
+const SIGNATURE = /\b(?:hand )?(?:signed|autographed)\b/;
+
+/** Ignores word order, so that "Warhol, Andy" equals "Andy Warhol". */
+export function getCreditKey(credit: string): string {
+  return normalizeText(credit).split(' ').sort().join(' ');
+}
+
+/** Moves a signature out of the edition, so "Signed" is a signed original. */
+export function createItem(columns: ItemColumns): Item {
+  const { titleKey, workId, kind, year, editionKey, sizeKey } = columns;
+  const isSignedEdition = editionKey !== null && SIGNATURE.test(editionKey);
+  return {
+    titleKey,
+    workId,
+    kind,
+    year,
+    editionKey: isSignedEdition
+      ? normalizeEdition(editionKey.replace(SIGNATURE, ''))
+      : editionKey,
+    sizeKey,
+    creditKeys: [...new Set(columns.credits.map(getCreditKey))],
+    isSigned: columns.isSigned || isSignedEdition,
+  };
+}
+
+export function createSubjectItem(
+  identity: Identity,
+  workId: string | null,
+): Item {
+  return createItem({
+    titleKey: normalizeTitle(identity.title),
+    workId,
+    kind: identity.kind,
+    year: identity.year,
+    editionKey: normalizeEdition(identity.edition),
+    sizeKey: normalizeSize(identity.sizeLabel),
+    credits: identity.credits,
+    isSigned: false,
+  });
+}
+
+export function getItemType(item: Item): PrintingType | null {
+  return item.editionKey === null ? null : getPrintingType(item.editionKey);
+}
+
+export function isReproduction(item: Pick<Item, 'editionKey'>): boolean {
+  return item.editionKey === 'reproduction';
+}
+
+/** True unless both values are stated and differ. */
+export function areCompatible<T>(first: T | null, second: T | null): boolean {
+  return first === null || second === null || first === second;
+}
+
+/** "other" is the default kind of a typed title, so it contradicts no kind. */
+export function areKindsCompatible(
+  first: Item['kind'],
+  second: Item['kind'],
+): boolean {
+  return (
+    first === 'other' || second === 'other' || areCompatible(first, second)
+  );
+}
+
+/** True unless both lists have names and share none. */
+export function areCreditsCompatible(
+  firstKeys: readonly string[],
+  secondKeys: readonly string[],
+): boolean {
+  return (
+    firstKeys.length === 0 ||
+    secondKeys.length === 0 ||
+    firstKeys.some(key => secondKeys.includes(key))
+  );
+}
+
+/**
+ * A film's credits may name its cast on one side and its poster's artist on the
+ * other, so a link to the same catalog film settles the question.
+ */
+export function hasOtherArtist(item: Item, sold: Item): boolean {
+  const isSameFilm =
+    item.kind === 'movie' &&
+    item.workId !== null &&
+    item.workId === sold.workId;
+  return !isSameFilm && !areCreditsCompatible(item.creditKeys, sold.creditKeys);
+}

@@ -1,0 +1,67 @@
+import type { EpochDay } from './days';
+import { areCompatible, createSubjectItem, hasOtherArtist } from './items';
+import type { PriceModel, PriceModels } from './model/types';
+import { resolveWork } from './resolveWork';
+import type {
+  CatalogWork,
+  Item,
+  SaleRecord,
+  Subject,
+  TitleRecords,
+} from './types';
+
+/** What one work's printings are valued from: all real, or all samples. */
+export interface Market {
+  today: EpochDay;
+  work: CatalogWork | null;
+  /** The sales of the work's title up to `today`, oldest first. */
+  sales: SaleRecord[];
+  isSample: boolean;
+  model: PriceModel | null;
+}
+
+/** Samples are used only where the work has no real sale. */
+function shouldUseSamples(
+  item: Item,
+  sales: readonly SaleRecord[],
+  models: PriceModels,
+): boolean {
+  const hasRealSale = sales.some(
+    sale =>
+      !sale.isSample &&
+      areCompatible(item.workId, sale.item.workId) &&
+      !hasOtherArtist(item, sale.item),
+  );
+  if (hasRealSale) return false;
+  if (sales.some(sale => sale.isSample)) return true;
+  return models.real === null && models.sample !== null;
+}
+
+export function createMarket(
+  subject: Subject,
+  records: TitleRecords,
+  models: PriceModels,
+  today: EpochDay,
+): Market {
+  const item = createSubjectItem(subject, subject.workId);
+  const work = resolveWork(item, records.works);
+  const sales = records.sales.filter(sale => sale.soldDay <= today);
+  const isSample = shouldUseSamples(
+    { ...item, workId: work?.id ?? null },
+    sales,
+    models,
+  );
+  return {
+    today,
+    work,
+    sales: sales
+      .filter(sale => sale.isSample === isSample)
+      .sort((a, b) => a.soldDay - b.soldDay || a.id - b.id),
+    isSample,
+    model: isSample ? models.sample : models.real,
+  };
+}
+
+export function getMarketItem(subject: Subject, market: Market): Item {
+  return createSubjectItem(subject, market.work?.id ?? null);
+}

@@ -1,0 +1,104 @@
+import { MIN_YEAR } from '@foldline/contract';
+import { getEditionLabel, getSizeLabel } from '../../catalog/printingKeys';
+import { getCalendarYear } from '../days';
+import { groupBy } from '../groupBy';
+import {
+  areCreditsCompatible,
+  areKindsCompatible,
+  isReproduction,
+} from '../items';
+import type { Market } from '../market';
+import { isYearPlausible } from '../resolveWork';
+import type { Item } from '../types';
+import {
+  createOption,
+  findOption,
+  getCatalogOptions,
+  isSameRelease,
+  type PrintingOption,
+} from './options';
+
+/** Keeps the list readable when listings spell editions in many ways. */
+const MAX_SOLD_OPTION_COUNT = 8;
+
+function isOfWork(sold: Item, item: Item, { work }: Market): boolean {
+  if (work && sold.workId !== null) return sold.workId === work.id;
+  return (
+    areKindsCompatible(item.kind, sold.kind) &&
+    areCreditsCompatible(item.creditKeys, sold.creditKeys) &&
+    isYearPlausible(sold, work?.year ?? null)
+  );
+}
+
+/** The genuine printings that single US sales show, most sold first. */
+function getSoldOptions(item: Item, market: Market): PrintingOption[] {
+  const soldItems = market.sales
+    .filter(sale => sale.isUsSale && !sale.isLot)
+    .map(sale => sale.item)
+    .filter(sold => !sold.isSigned && !isReproduction(sold))
+    .filter(sold => isOfWork(sold, item, market));
+  const groups = groupBy(
+    soldItems,
+    sold => `${sold.year}|${sold.editionKey}|${sold.sizeKey}`,
+  );
+  return [...groups.values()]
+    .sort((a, b) => b.length - a.length)
+    .flatMap(([{ year, editionKey, sizeKey }]) =>
+      editionKey === null
+        ? []
+        : createOption({
+            year,
+            edition: getEditionLabel(editionKey),
+            sizeLabel: sizeKey && getSizeLabel(sizeKey),
+          }),
+    );
+}
+
+/** True when another option already has the same sales as comps. */
+function isRedundant(
+  option: PrintingOption,
+  soldOptions: readonly PrintingOption[],
+  catalogOptions: readonly PrintingOption[],
+): boolean {
+  const soldSizeCount = soldOptions.filter(
+    other => isSameRelease(other, option) && other.sizeKey !== null,
+  ).length;
+  if (option.sizeKey === null) {
+    return (
+      soldSizeCount > 0 ||
+      catalogOptions.some(other => isSameRelease(other, option))
+    );
+  }
+  const catalogOption = findOption(catalogOptions, option);
+  if (!catalogOption) return false;
+  return catalogOption.sizeKey !== null || soldSizeCount === 1;
+}
+
+/** False for a year that the poster form would refuse. */
+export function isYearAllowed(year: number | null, market: Market): boolean {
+  return (
+    year === null || (year >= MIN_YEAR && year <= getCalendarYear(market.today))
+  );
+}
+
+/**
+ * The printings of `item`'s work that the catalog or the sales show. The
+ * result does not depend on the year, edition or size of `item`.
+ */
+export function getKnownOptions(item: Item, market: Market): PrintingOption[] {
+  const catalogOptions = getCatalogOptions(market.work);
+  const soldOptions = getSoldOptions(item, market);
+  const options = [
+    ...catalogOptions,
+    ...soldOptions
+      .filter(option => isYearAllowed(option.year, market))
+      .filter(option => !isRedundant(option, soldOptions, catalogOptions))
+      .slice(0, MAX_SOLD_OPTION_COUNT),
+  ];
+  if (market.work && options.every(option => option.type === 'reproduction')) {
+    options.push(
+      createOption({ year: market.work.year, edition: null, sizeLabel: null }),
+    );
+  }
+  return options;
+}

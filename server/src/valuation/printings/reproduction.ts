@@ -1,0 +1,42 @@
+import { countCharacters, MAX_LENGTH } from '@foldline/contract';
+import type { CatalogWork } from '../types';
+import { createOption, type PrintingOption } from './options';
+
+const EDITION = 'Reproduction';
+const EDITION_WITH_SOURCE = /^Reproduction \((.+)\)$/;
+
+/**
+ * Creates the Reproduction option. A printing that only the poster describes
+ * is passed as `source`, and the option keeps its year, size and edition
+ * ("Reproduction (Teaser)"), so that `getSourceOption` can restore it.
+ */
+export function createReproductionOption(
+  source: PrintingOption | null,
+): PrintingOption {
+  const option = createOption({
+    year: source?.year ?? null,
+    edition: EDITION,
+    sizeLabel: source?.sizeLabel ?? null,
+  });
+  if (!source || source.editionKey === 'original') return option;
+  const edition = `${EDITION} (${source.edition})`;
+  const optionWithSource = createOption({ ...option, edition });
+  return optionWithSource.type === 'reproduction' &&
+    countCharacters(edition) <= MAX_LENGTH.edition
+    ? optionWithSource
+    : option;
+}
+
+/** The printing that `reproduction` copies, or null if its fields name none. */
+export function getSourceOption(
+  reproduction: PrintingOption,
+  work: CatalogWork | null,
+): PrintingOption | null {
+  const edition =
+    EDITION_WITH_SOURCE.exec(reproduction.edition ?? '')?.[1] ?? null;
+  const isWorkYear =
+    reproduction.year !== null && reproduction.year === work?.year;
+  return edition !== null || work === null || isWorkYear
+    ? createOption({ ...reproduction, edition })
+    : null;
+}

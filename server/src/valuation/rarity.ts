@@ -1,0 +1,55 @@
+import type { Grade, Rarity } from '@foldline/contract';
+import { adjustPrice } from './compsRule';
+import { getCalendarYear } from './days';
+import { isReproduction } from './items';
+import type { Market } from './market';
+import { selectMatchingSales } from './selectComps';
+import { getMedian } from './statistics';
+import type { Item } from './types';
+
+// Each threshold that a printing reaches adds one point.
+const AGE_THRESHOLDS_YEARS = [30, 50, 80];
+const PRICE_THRESHOLDS_CENTS = [250_00, 1_000_00, 5_000_00, 20_000_00];
+
+/** Formats printed in small numbers, or pasted up and destroyed. */
+const SCARCE_SIZE_KEYS = new Set([
+  'two sheet',
+  'three sheet',
+  'six sheet',
+  '30x40',
+  '40x60',
+]);
+
+const TIERS: { minPoints: number; rarity: Rarity }[] = [
+  { minPoints: 6, rarity: 'very_rare' },
+  { minPoints: 4, rarity: 'rare' },
+  { minPoints: 2, rarity: 'uncommon' },
+];
+
+/** Fixed, so that a copy's condition never changes its printing's rarity. */
+const REFERENCE_GRADE: Grade = 'C8';
+
+function countReached(thresholds: readonly number[], value: number): number {
+  return thresholds.filter(threshold => value >= threshold).length;
+}
+
+function getPricePoints(item: Item, market: Market): number {
+  const prices = selectMatchingSales(item, market.sales).map(sale =>
+    adjustPrice(sale, REFERENCE_GRADE),
+  );
+  return prices.length === 0
+    ? 0
+    : countReached(PRICE_THRESHOLDS_CENTS, getMedian(prices));
+}
+
+/** Rates a printing by age, format and price. Missing facts add no points. */
+export function estimateRarity(item: Item, market: Market): Rarity {
+  if (isReproduction(item)) return 'common';
+  const age =
+    item.year === null ? 0 : getCalendarYear(market.today) - item.year;
+  const points =
+    countReached(AGE_THRESHOLDS_YEARS, age) +
+    (SCARCE_SIZE_KEYS.has(item.sizeKey ?? '') ? 1 : 0) +
+    getPricePoints(item, market);
+  return TIERS.find(tier => points >= tier.minPoints)?.rarity ?? 'common';
+}

@@ -1,0 +1,60 @@
+import {
+  areCreditsCompatible,
+  areKindsCompatible,
+  getCreditKey,
+  getItemType,
+  isReproduction,
+} from './items';
+import type { CatalogWork, Item } from './types';
+
+/** A teaser or a foreign first release can be this far from the work's year. */
+const RELEASE_SPAN_YEARS = 2;
+
+/** False when `item` is dated as a remake or a predecessor would be. */
+export function isYearPlausible(item: Item, workYear: number | null): boolean {
+  if (item.year === null || workYear === null || isReproduction(item)) {
+    return true;
+  }
+  return getItemType(item) === 'rerelease'
+    ? item.year >= workYear
+    : Math.abs(item.year - workYear) <= RELEASE_SPAN_YEARS;
+}
+
+function hasYear(work: CatalogWork, year: number | null): boolean {
+  return (
+    year !== null &&
+    (work.year === year ||
+      work.printings.some(printing => printing.year === year))
+  );
+}
+
+function isWorkPlausible(item: Item, work: CatalogWork): boolean {
+  return (
+    areKindsCompatible(item.kind, work.kind) &&
+    (hasYear(work, item.year) || isYearPlausible(item, work.year)) &&
+    areCreditsCompatible(item.creditKeys, work.credits.map(getCreditKey))
+  );
+}
+
+/**
+ * The work among `works` (all of one title) that `item` is a printing of, or
+ * null when that is ambiguous. A link holds unless the item's year belongs
+ * only to another work, as after a user corrects a film to its remake.
+ */
+export function resolveWork(
+  item: Item,
+  works: readonly CatalogWork[],
+): CatalogWork | null {
+  const linkedWork = works.find(work => work.id === item.workId);
+  if (linkedWork && (isReproduction(item) || hasYear(linkedWork, item.year))) {
+    return linkedWork;
+  }
+  const plausibleWorks = works.filter(work => isWorkPlausible(item, work));
+  const worksOfYear = plausibleWorks.filter(work => hasYear(work, item.year));
+  const isCorrected =
+    worksOfYear.length === 1 && getItemType(item) === 'original';
+  if (linkedWork && !isCorrected) return linkedWork;
+  const [work, ...others] =
+    worksOfYear.length > 0 ? worksOfYear : plausibleWorks;
+  return work && others.length === 0 ? work : null;
+}
