@@ -130,8 +130,9 @@ export interface TokenStore {
 
 /** The part of AsyncStorage 3 that the app uses. */
 export interface KeyValueStore {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Atomic: writes every entry or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
 }

@@ -1,0 +1,28 @@
+import type { WorkSummary } from '@foldline/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { TIMING } from '../config/timing';
+import { useUserServices } from './contexts';
+
+/** Catalog titles for `text`, debounced. Empty when blank, offline or failed. */
+export function useCatalogSuggestions(text: string): WorkSummary[] {
+  const { api } = useUserServices();
+  const trimmedText = text.trim();
+  const [query, setQuery] = useState(trimmedText);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setQuery(trimmedText),
+      TIMING.suggestionDelayMs,
+    );
+    return () => clearTimeout(timer);
+  }, [trimmedText]);
+
+  const { data } = useQuery({
+    queryKey: ['catalog', query],
+    queryFn: () => api.searchWorks(query),
+    enabled: query !== '',
+    placeholderData: keepPreviousData,
+  });
+  return trimmedText && query && data ? data : [];
+}

@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { ScanProgress } from '../services/scans/scanProgress';
+import { useUserServices } from './contexts';
+import { useImageUri } from './useImages';
+
+/**
+ * Returns an async check to run before opening the camera: false means Paywall.
+ * It asks the server only when the cached count says that no scan is left.
+ */
+export function useCanStartScan(): () => Promise<boolean> {
+  return useUserServices().scans.canStartScan;
+}
+
+/**
+ * Takes the URI from the camera or picker, and resolves once the photo is
+ * stored. The scan continues when the screen unmounts.
+ */
+export function useStartScan() {
+  const { scans } = useUserServices();
+  return useMutation({ mutationFn: scans.startScan });
+}
+
+/** Every scan that is neither saved nor discarded, newest first. */
+export function useScansToReview(): ScanProgress[] {
+  return useStore(useUserServices().scans.store, state => state.scans);
+}
+
+/**
+ * Null once the scan is saved or discarded. Here `photoUri` falls back to the
+ * server's image, and `uploadFraction` runs from 0 to 1.
+ */
+export function useScanProgress(id: string) {
+  const { scans } = useUserServices();
+  const progress = useStore(scans.store, state =>
+    state.scans.find(scan => scan.id === id),
+  );
+  const fraction = useStore(scans.uploadStore, upload =>
+    upload.scanId === id ? upload.fraction : 0,
+  );
+  const serverUri = useImageUri(
+    progress?.photoUri ? null : progress?.imageKey,
+    'full',
+  );
+
+  // Covers a scan that was opened from the review list.
+  const isIdentifying = progress?.stage === 'identifying';
+  useEffect(() => {
+    if (isIdentifying) void scans.pollScan(id);
+  }, [scans, id, isIdentifying]);
+
+  if (!progress) return null;
+  return {
+    ...progress,
+    photoUri: progress.photoUri ?? serverUri,
+    uploadFraction: progress.imageKey ? 1 : fraction,
+  };
+}
+
+/** Takes the scan's id, and resumes it from the step that failed. */
+export function useRetryScan() {
+  const { scans } = useUserServices();
+  return useMutation({ mutationFn: scans.retryScan });
+}
+
+/** Takes the scan's id. Works in every stage, and cancels a running upload. */
+export function useDiscardScan() {
+  const { scans } = useUserServices();
+  return useMutation({ mutationFn: scans.discardScan });
+}

@@ -1,0 +1,35 @@
+import { useStore } from 'zustand';
+import { isQueued } from '../services/edits/types';
+import { useDataContext, useUserServices } from './contexts';
+
+/**
+ * Usable while signed out. The actions reject with AppError. `endReason` tells
+ * Sign-in whether the last session expired or its account was deleted.
+ */
+export function useSession() {
+  const { status, endReason, session } = useDataContext();
+  const { requestCode, verifyCode, signOut, deleteAccount } = session;
+  return { status, endReason, requestCode, verifyCode, signOut, deleteAccount };
+}
+
+/**
+ * What the server does not have yet. After sign-out it stays on the phone, and
+ * is sent when the same user signs in again.
+ */
+export function useUnsentWork() {
+  const { editQueue, scans, purchases } = useUserServices();
+  const editCount = useStore(
+    editQueue.store,
+    state => state.items.filter(isQueued).length,
+  );
+  const scanCount = useStore(
+    scans.store,
+    state => state.scans.filter(scan => scan.imageKey === null).length,
+  );
+  const purchaseCount = useStore(
+    purchases.outboxStore,
+    state => state.items.length,
+  );
+  const totalCount = editCount + scanCount + purchaseCount;
+  return { editCount, scanCount, purchaseCount, totalCount };
+}

@@ -1,0 +1,95 @@
+import {
+  accountSchema,
+  collectionListSchema,
+  collectionSchema,
+  posterPageSchema,
+  posterSchema,
+  scanListSchema,
+  scanSchema,
+  sessionSchema,
+  trendRankingSchema,
+  trendSchema,
+  valuationSchema,
+  workListSchema,
+  type CollectionFields,
+  type PosterEdit,
+  type SavePosterInput,
+  type ScanChanges,
+  type TrendWindow,
+} from '@foldline/contract';
+import type { z } from 'zod';
+import type { HttpClient } from './httpClient';
+import { parseBody } from './responses';
+
+/** One function for each JSON call of the API. */
+export function createApi({ sendRequest }: HttpClient) {
+  const getJson = async <T>(
+    schema: z.ZodType<T>,
+    path: string,
+    params?: object,
+  ) => parseBody(schema, await sendRequest('GET', path, { params }));
+  const postJson = async <T>(schema: z.ZodType<T>, path: string, data = {}) =>
+    parseBody(schema, await sendRequest('POST', path, { data }));
+  const patchJson = async <T>(
+    schema: z.ZodType<T>,
+    path: string,
+    data: object,
+  ) => parseBody(schema, await sendRequest('PATCH', path, { data }));
+  const deleteResource = (path: string, params?: object) =>
+    sendRequest('DELETE', path, { params });
+
+  return {
+    requestCode: (email: string) =>
+      sendRequest('POST', '/auth/code', { data: { email } }),
+    createSession: (email: string, code: string) =>
+      postJson(sessionSchema, '/auth/session', { email, code }),
+    deleteSession: () => deleteResource('/auth/session'),
+
+    getAccount: () => getJson(accountSchema, '/me'),
+    deleteAccount: () => deleteResource('/account'),
+    submitProof: (proof: string) =>
+      postJson(accountSchema, '/entitlement', { proof }),
+
+    listCollections: async () =>
+      (await getJson(collectionListSchema, '/collections')).collections,
+    createCollection: (id: string, fields: CollectionFields) =>
+      postJson(collectionSchema, '/collections', { id, ...fields }),
+    updateCollection: (id: string, editId: string, changes: CollectionFields) =>
+      patchJson(collectionSchema, `/collections/${id}`, { editId, changes }),
+    deleteCollection: (id: string, editId: string) =>
+      deleteResource(`/collections/${id}`, { editId }),
+
+    getPosterPage: (cursor?: string) =>
+      getJson(posterPageSchema, '/posters', { cursor }),
+    getPoster: (id: string) => getJson(posterSchema, `/posters/${id}`),
+    savePoster: (input: SavePosterInput) =>
+      postJson(posterSchema, '/posters', input),
+    updatePoster: (id: string, edit: PosterEdit) =>
+      patchJson(posterSchema, `/posters/${id}`, edit),
+    deletePoster: (id: string, editId: string, baseUpdatedAt: string) =>
+      deleteResource(`/posters/${id}`, { editId, baseUpdatedAt }),
+
+    getValuation: (id: string) =>
+      getJson(valuationSchema, `/posters/${id}/valuation`),
+    refreshValue: (id: string) =>
+      postJson(posterSchema, `/posters/${id}/refresh-value`),
+    getTrend: (id: string, window: TrendWindow) =>
+      getJson(trendSchema, `/posters/${id}/trend`, { window }),
+    getTrendRanking: (window: TrendWindow, offset: number) =>
+      getJson(trendRankingSchema, '/trends', { window, offset }),
+
+    listScans: async () => (await getJson(scanListSchema, '/scans')).scans,
+    startScan: (id: string, imageKey: string) =>
+      postJson(scanSchema, '/scans', { id, imageKey }),
+    getScan: (id: string) => getJson(scanSchema, `/scans/${id}`),
+    updateScan: (id: string, changes: ScanChanges) =>
+      patchJson(scanSchema, `/scans/${id}`, changes),
+    retryScan: (id: string) => postJson(scanSchema, `/scans/${id}/retry`),
+    discardScan: (id: string) => deleteResource(`/scans/${id}`),
+
+    searchWorks: async (query: string) =>
+      (await getJson(workListSchema, '/catalog/works', { query })).works,
+  };
+}
+
+export type Api = ReturnType<typeof createApi>;

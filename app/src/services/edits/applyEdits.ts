@@ -1,0 +1,62 @@
+import type { Collection, Poster } from '@foldline/contract';
+import { indexById } from '../records/lists';
+import type { Edit } from './types';
+
+interface PendingFlag {
+  /** True while an edit of this record awaits the server's confirmation. */
+  isPending?: boolean;
+}
+
+export type PosterView = Poster & PendingFlag;
+export type EditedCollection = Omit<Collection, 'posterCount' | 'totalCents'> &
+  PendingFlag;
+
+function mergeChanges<T>(
+  records: Map<string, T>,
+  id: string,
+  changes: Partial<T>,
+) {
+  const record = records.get(id);
+  if (record) records.set(id, { ...record, ...changes, isPending: true });
+}
+
+/** Overlays `edits` on server data. Unedited records keep their reference. */
+export function applyEdits(
+  serverCollections: Collection[],
+  serverPosters: Poster[],
+  edits: Edit[],
+) {
+  const collections = indexById<EditedCollection>(serverCollections);
+  const posters = indexById<PosterView>(serverPosters);
+
+  for (const edit of edits) {
+    switch (edit.type) {
+      case 'createCollection':
+        collections.set(edit.targetId, {
+          id: edit.targetId,
+          name: edit.fields.name,
+          theme: edit.fields.theme ?? null,
+          isUnsorted: false,
+          createdAt: edit.createdAt,
+          isPending: true,
+        });
+        break;
+      case 'updateCollection':
+        mergeChanges(collections, edit.targetId, edit.fields);
+        break;
+      case 'deleteCollection':
+        collections.delete(edit.targetId);
+        break;
+      case 'updatePoster':
+        mergeChanges(posters, edit.targetId, edit.changes);
+        break;
+      case 'deletePoster':
+        posters.delete(edit.targetId);
+        break;
+    }
+  }
+  return {
+    collections: [...collections.values()],
+    posters: [...posters.values()],
+  };
+}

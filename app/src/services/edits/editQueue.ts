@@ -1,0 +1,116 @@
+import {
+  AppError,
+  createError,
+  hasErrorCode,
+  isTransientError,
+  toFailure,
+} from '../errors';
+import type { ServerData } from '../records/serverData';
+import type { UserContext } from '../session/userContext';
+import { loadDurableList } from '../storage/durableList';
+import { canSync, createSyncTask } from '../tasks/syncTask';
+import { createEditSender } from './editSender';
+import { createPosterVersions } from './posterVersions';
+import { isPosterEdit, isQueued, type Edit, type EditRequest } from './types';
+
+/** An edit that draws this many 500s is set aside to unblock the queue. */
+const MAX_SERVER_ERROR_COUNT = 6;
+
+/** Stores edits, then sends them one at a time and in order. */
+export async function loadEditQueue(
+  context: UserContext,
+  serverData: ServerData,
+) {
+  const edits = await loadDurableList<Edit>(context.storage, 'edits');
+  const versions = createPosterVersions();
+  const sendEdit = createEditSender(context.api, serverData, versions);
+  const getQueuedEdits = () => edits.getItems().filter(isQueued);
+  let serverErrorCount = 0;
+
+  /** `versions` is lost on a restart, so queued edits store their new base. */
+  async function persistBaseVersions() {
+    for (const edit of getQueuedEdits()) {
+      if (!isPosterEdit(edit)) continue;
+      const base = versions.resolveVersion(edit.targetId, edit.baseUpdatedAt);
+      if (base !== edit.baseUpdatedAt) {
+        await edits.updateItem(edit.id, { baseUpdatedAt: base });
+      }
+    }
+  }
+
+  async function setEditAside(edit: Edit, error: unknown) {
+    // Loads the winning version first: applying again is based on it.
+    if (isPosterEdit(edit)) await serverData.reloadPoster(edit.targetId);
+    await serverData.collections.refetchData();
+    await edits.updateItem(edit.id, { refusal: toFailure(error) });
+  }
+
+  async function processEdit(edit: Edit) {
+    try {
+      await sendEdit(edit);
+      // Removal comes last, so that a crash at any step only repeats the edit.
+      await persistBaseVersions();
+      await edits.removeItem(edit.id);
+    } catch (error) {
+      serverErrorCount = hasErrorCode(error, 'internal')
+        ? serverErrorCount + 1
+        : 0;
+      if (
+        isTransientError(error) &&
+        serverErrorCount < MAX_SERVER_ERROR_COUNT
+      ) {
+        throw error;
+      }
+      await setEditAside(edit, error);
+    }
+    serverErrorCount = 0;
+  }
+
+  const sendEdits = createSyncTask(context, async () => {
+    while (canSync(context)) {
+      const edit = edits.getItems().find(isQueued);
+      if (!edit) return;
+      await processEdit(edit);
+    }
+  });
+
+  /** Resolves once the edits are stored. Sending continues in the background. */
+  async function enqueueEdits(requests: EditRequest[]) {
+    await edits.addItems(
+      requests.map(request => ({
+        ...request,
+        id: context.services.createId(),
+        refusal: null,
+      })),
+    );
+    await persistBaseVersions();
+    void sendEdits();
+  }
+
+  /** Rejects unless the server has the collection that this phone created. */
+  async function waitForCollection(collectionId: string) {
+    const findCreation = () =>
+      edits
+        .getItems()
+        .find(
+          edit =>
+            edit.type === 'createCollection' && edit.targetId === collectionId,
+        );
+    if (findCreation()) await sendEdits();
+    const creation = findCreation();
+    if (creation?.refusal) throw new AppError(creation.refusal);
+    if (creation) throw createError('offline');
+  }
+
+  return {
+    store: edits.store,
+    findEdit: edits.findItem,
+    dismissEdit: edits.removeItem,
+    getQueuedEdits,
+    enqueueEdits,
+    sendEdits,
+    waitForCollection,
+  };
+}
+
+export type EditQueue = Awaited<ReturnType<typeof loadEditQueue>>;

@@ -1,0 +1,61 @@
+import type { Poster } from '@foldline/contract';
+import { ignoreError } from './errors';
+import { MARKET_QUERY_KEY } from './queryClient';
+import { indexById } from './records/lists';
+import type { ServerData } from './records/serverData';
+import type { UserContext } from './session/userContext';
+
+const VALUATION_FIELDS = [
+  'title',
+  'kind',
+  'year',
+  'edition',
+  'sizeLabel',
+  'conditionGrade',
+  'currentValueCents',
+  'valueUpdatedAt',
+] as const;
+
+function hasValuationChange(previous: Poster[], next: Poster[]): boolean {
+  if (previous.length !== next.length) return true;
+  const previousById = indexById(previous);
+  return next.some(poster => {
+    const before = previousById.get(poster.id);
+    return (
+      before !== poster &&
+      VALUATION_FIELDS.some(field => before?.[field] !== poster[field])
+    );
+  });
+}
+
+/** Keeps valuation and trend queries in step with the posters and the plan. */
+export function createMarketService(
+  { api, queryClient }: UserContext,
+  serverData: ServerData,
+) {
+  const filter = { queryKey: MARKET_QUERY_KEY };
+
+  serverData.posters.store.subscribe(({ data }, previous) => {
+    if (data && previous.data && hasValuationChange(previous.data, data)) {
+      void queryClient.invalidateQueries(filter);
+    }
+  });
+  serverData.account.store.subscribe(({ data }, previous) => {
+    if (data?.plan !== previous.data?.plan)
+      void queryClient.resetQueries(filter);
+  });
+
+  return {
+    async refreshValue(posterId: string): Promise<Poster> {
+      try {
+        const poster = await api.refreshValue(posterId);
+        await serverData.storePoster(poster);
+        return poster;
+      } catch (error) {
+        // If only the response was lost, a second refresh would be refused.
+        serverData.reloadPoster(posterId).catch(ignoreError);
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import {
+  computeTotals,
+  type Collection,
+  type Totals,
+} from '@foldline/contract';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import {
+  applyEdits,
+  type EditedCollection,
+  type PosterView,
+} from '../edits/applyEdits';
+import type { EditQueue } from '../edits/editQueue';
+import type { AppError } from '../errors';
+import { compareNewestFirst, indexById, shareById } from './lists';
+import type { ServerData } from './serverData';
+
+export interface CollectionView extends Collection, EditedCollection {
+  /** In no particular order. */
+  posters: PosterView[];
+  totals: Totals;
+}
+
+/** The user's records as screens show them: server data plus queued edits. */
+export interface Records {
+  /** Newest first. Unsorted comes last, and only while it has posters. */
+  collections: CollectionView[];
+  unsorted: CollectionView;
+  /** In no particular order. */
+  posters: PosterView[];
+  postersById: Map<string, PosterView>;
+  totals: Totals;
+}
+
+export function findCollection(records: Records, id: string) {
+  return [records.unsorted, ...records.collections].find(
+    collection => collection.id === id,
+  );
+}
+
+function reuseIfEqual<T>(previous: T | undefined, next: T): T {
+  return previous && shallow(previous, next) ? previous : next;
+}
+
+function buildCollectionView(
+  collection: EditedCollection,
+  posters: PosterView[],
+  previous?: CollectionView,
+): CollectionView {
+  const totals = replaceEqualDeep(previous?.totals, computeTotals(posters));
+  return reuseIfEqual(previous, {
+    ...collection,
+    posters: reuseIfEqual(previous?.posters, posters),
+    totals,
+    posterCount: totals.posterCount,
+    totalCents: totals.totalCents,
+  });
+}
+
+/** Whatever is unchanged since `previous` keeps its reference. */
+function buildRecords(
+  edited: ReturnType<typeof applyEdits>,
+  previous?: Records,
+): Records | undefined {
+  const unsortedCollection = edited.collections.find(item => item.isUnsorted);
+  if (!unsortedCollection) return undefined;
+
+  const groups = new Map<string, PosterView[]>(
+    edited.collections.map(({ id }) => [id, []]),
+  );
+  // As on the server, the posters of a deleted collection belong to Unsorted.
+  const posters = shareById(
+    previous?.posters,
+    edited.posters.map(poster =>
+      groups.has(poster.collectionId)
+        ? poster
+        : { ...poster, collectionId: unsortedCollection.id },
+    ),
+  );
+  posters.forEach(poster => groups.get(poster.collectionId)?.push(poster));
+
+  const buildView = (collection: EditedCollection) =>
+    buildCollectionView(
+      collection,
+      groups.get(collection.id) ?? [],
+      previous && findCollection(previous, collection.id),
+    );
+  const unsorted = buildView(unsortedCollection);
+  const collections = edited.collections
+    .filter(collection => !collection.isUnsorted)
+    .sort(compareNewestFirst)
+    .map(buildView);
+  if (unsorted.posterCount > 0) collections.push(unsorted);
+
+  return {
+    collections: reuseIfEqual(previous?.collections, collections),
+    unsorted,
+    posters,
+    postersById: indexById(posters),
+    totals: replaceEqualDeep(previous?.totals, computeTotals(posters)),
+  };
+}
+
+interface RecordsState {
+  /** Undefined until both collections and posters are known. */
+  records?: Records;
+  error: AppError | null;
+}
+
+/** Derives Records once for each change, however many screens read them. */
+export function createRecordsView(
+  serverData: ServerData,
+  editQueue: EditQueue,
+) {
+  const store = createStore<RecordsState>(() => ({ error: null }));
+
+  function updateView() {
+    const collections = serverData.collections.store.getState();
+    const posters = serverData.posters.store.getState();
+    const edited =
+      collections.data &&
+      posters.data &&
+      applyEdits(collections.data, posters.data, editQueue.getQueuedEdits());
+    store.setState({
+      records: edited && buildRecords(edited, store.getState().records),
+      error: collections.error ?? posters.error,
+    });
+  }
+
+  serverData.collections.store.subscribe(updateView);
+  serverData.posters.store.subscribe(updateView);
+  editQueue.store.subscribe(updateView);
+  updateView();
+  return store;
+}
+
+export type RecordsView = ReturnType<typeof createRecordsView>;

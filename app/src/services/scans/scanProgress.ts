@@ -1,0 +1,97 @@
+import type { ScanSummary } from '@foldline/contract';
+import { createFailure, type AppErrorCode, type Failure } from '../errors';
+import { compareNewestFirst, indexById } from '../records/lists';
+import type { PendingScan } from './pendingScans';
+
+/**
+ * "offline" resumes by itself on reconnect, and "limit" as soon as the plan
+ * allows another scan. "uploading" includes waiting behind another scan.
+ */
+export type ScanStage =
+  'offline' | 'uploading' | 'identifying' | 'identified' | 'limit' | 'failed';
+
+export interface ScanProgress {
+  id: string;
+  createdAt: string;
+  stage: ScanStage;
+  /** The photo on the phone. Null once only the server has it. */
+  photoUri: string | null;
+  /** The image on the server. Null until identification has started. */
+  imageKey: string | null;
+  /** Null until a match is found or typed. */
+  title: string | null;
+  /** Set in the "failed" and "limit" stages. */
+  error: Failure | null;
+  /** False when only another photo can help. */
+  canRetry: boolean;
+}
+
+type ScanState = Pick<ScanProgress, 'stage' | 'error' | 'canRetry'>;
+
+const PHOTO_ERROR_CODES: AppErrorCode[] = [
+  'too_large',
+  'invalid_image',
+  'photo_unreadable',
+  'blurred',
+  'dark',
+];
+
+function createActiveState(stage: ScanStage): ScanState {
+  return { stage, error: null, canRetry: false };
+}
+
+function createFailedState(error: Failure, hasRetriesLeft = true): ScanState {
+  if (error.code === 'scan_limit')
+    return { stage: 'limit', error, canRetry: true };
+  const canRetry = hasRetriesLeft && !PHOTO_ERROR_CODES.includes(error.code);
+  return { stage: 'failed', error, canRetry };
+}
+
+interface ScanSources {
+  pendingScans: PendingScan[];
+  serverScans: ScanSummary[];
+  pollFailures: Record<string, Failure | undefined>;
+  isOnline: boolean;
+  getPhotoUri(id: string): string | null;
+}
+
+function getServerState(scan: ScanSummary, sources: ScanSources): ScanState {
+  if (scan.status === 'identified') return createActiveState('identified');
+  if (scan.status === 'failed') {
+    const error = createFailure(scan.errorCode ?? 'recognition_failed');
+    return createFailedState(error, scan.retriesLeft > 0);
+  }
+  const pollFailure = sources.pollFailures[scan.id];
+  if (pollFailure) return createFailedState(pollFailure);
+  return createActiveState(sources.isOnline ? 'identifying' : 'offline');
+}
+
+function getPendingState(scan: PendingScan, sources: ScanSources): ScanState {
+  if (scan.failure) return createFailedState(scan.failure);
+  return createActiveState(sources.isOnline ? 'uploading' : 'offline');
+}
+
+/** Merges the phone's scans with the server's, newest first. */
+export function listScanProgress(sources: ScanSources): ScanProgress[] {
+  const pendingById = indexById(sources.pendingScans);
+  const serverById = indexById(sources.serverScans);
+  const localProgress = sources.pendingScans
+    .filter(scan => !serverById.has(scan.id))
+    .map(scan => ({
+      id: scan.id,
+      createdAt: scan.createdAt,
+      photoUri: sources.getPhotoUri(scan.id),
+      imageKey: null,
+      title: null,
+      ...getPendingState(scan, sources),
+    }));
+  const serverProgress = sources.serverScans.map(scan => ({
+    id: scan.id,
+    createdAt: scan.createdAt,
+    photoUri: pendingById.has(scan.id) ? sources.getPhotoUri(scan.id) : null,
+    imageKey: scan.displayImageKey,
+    title: scan.identity?.title ?? null,
+    ...getServerState(scan, sources),
+  }));
+  return [...localProgress, ...serverProgress].sort(compareNewestFirst);
+}

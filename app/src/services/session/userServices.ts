@@ -1,0 +1,110 @@
+import type { Account } from '@foldline/contract';
+import { createApi } from '../api/endpoints';
+import type { HttpClient } from '../api/httpClient';
+import { loadPurchases } from '../billing/purchases';
+import { createCollectionActions } from '../edits/collectionActions';
+import { loadEditQueue } from '../edits/editQueue';
+import { createPosterActions } from '../edits/posterActions';
+import { createSetAsideActions } from '../edits/setAsideEdits';
+import { shareExport, type ExportRequest } from '../exports';
+import { loadImageCache } from '../images';
+import { createMarketService } from '../market';
+import { createQueryClient } from '../queryClient';
+import { createRecordsView } from '../records/recordsView';
+import { loadServerData } from '../records/serverData';
+import { createResultActions } from '../scans/resultActions';
+import { loadScanService } from '../scans/scanService';
+import { CACHE_TABLES, UNSENT_TABLES } from '../storage/format';
+import { createUserStorage } from '../storage/userStorage';
+import { createLifecycle } from '../tasks/lifecycle';
+import type { AppContext, UserContext } from './userContext';
+
+function createUserContext(
+  app: AppContext,
+  http: HttpClient,
+  userId: string,
+): UserContext {
+  const lifecycle = createLifecycle();
+  const queryClient = createQueryClient(app.connectivity, app.timing);
+  lifecycle.addCleanup(
+    app.connectivity.onReconnect(() => queryClient.invalidateQueries()),
+  );
+  lifecycle.addCleanup(() => queryClient.clear());
+  return {
+    ...app,
+    userId,
+    http,
+    api: createApi(http),
+    storage: createUserStorage(app.services.storage, userId, lifecycle),
+    queryClient,
+    lifecycle,
+  };
+}
+
+/** Builds one user's services from local storage, without using the network. */
+export async function loadUserServices(
+  app: AppContext,
+  http: HttpClient,
+  account: Account,
+) {
+  const context = createUserContext(app, http, account.id);
+  const { storage } = context;
+  const serverData = await loadServerData(context, account);
+  const [editQueue, scans, images, purchases] = await Promise.all([
+    loadEditQueue(context, serverData),
+    loadScanService(context, serverData),
+    loadImageCache(context, serverData),
+    loadPurchases(context, serverData),
+  ]);
+  const recordsView = createRecordsView(serverData, editQueue);
+
+  async function runSyncTasks() {
+    await Promise.all([
+      editQueue.sendEdits(),
+      scans.sendScans(),
+      purchases.sendProofs(),
+      images.prefetchThumbnails(),
+    ]);
+  }
+
+  return {
+    userId: account.id,
+    api: context.api,
+    queryClient: context.queryClient,
+    serverData,
+    recordsView,
+    editQueue,
+    scans,
+    images,
+    purchases,
+    collections: createCollectionActions(context, recordsView, editQueue),
+    posters: createPosterActions(recordsView, editQueue),
+    setAside: createSetAsideActions(recordsView, editQueue),
+    results: createResultActions(context, serverData, scans, editQueue),
+    market: createMarketService(context, serverData),
+    shareExport: (request: ExportRequest) =>
+      shareExport(context, editQueue, request),
+    runSyncTasks,
+
+    startSync() {
+      serverData.startFetching();
+      void runSyncTasks();
+    },
+    stopSync: context.lifecycle.stop,
+
+    async clearCache() {
+      await Promise.all([
+        storage.clearTables(CACHE_TABLES),
+        images.deleteAllImages(),
+      ]);
+    },
+    async clearUnsentWork() {
+      await Promise.all([
+        storage.clearTables(UNSENT_TABLES),
+        scans.deleteAllPhotos(),
+      ]);
+    },
+  };
+}
+
+export type UserServices = Awaited<ReturnType<typeof loadUserServices>>;
