@@ -111,6 +111,14 @@ export function applyTransform(transform: string, children: Markup) {
   return drawGroup({ transform }, children);
 }
 
+/** Draws `children` and their mirror image about the vertical at `axisX`. */
+export function drawSymmetric(axisX: number, children: Markup) {
+  return [
+    children,
+    applyTransform(`translate(${axisX * 2} 0) scale(-1 1)`, children),
+  ];
+}
+
 export function applyClip(id: string, pathData: string, children: Markup) {
   return [
     createElement('clipPath', { id }, createElement('path', { d: pathData })),

@@ -47,6 +47,16 @@ export function compositePoster(
   }
 }
 
+/** Varies the brightness of each pixel in place, like a rough surface. */
+export function applySurfaceTexture(pixels: Uint8ClampedArray, random: Random) {
+  for (let offset = 0; offset < pixels.length; offset += CHANNEL_COUNT) {
+    const gain = random.getNumber(0.94, 1.06);
+    for (let index = offset; index < offset + CHANNEL_COUNT; index++) {
+      pixels[index] = (pixels[index] ?? 0) * gain;
+    }
+  }
+}
+
 /** Applies an off-center lamp, a color cast and sensor noise in place. */
 export function applyLighting(photo: Uint8ClampedArray, random: Random) {
   const lampX = random.getNumber(0, PHOTO_WIDTH);

@@ -1,18 +1,24 @@
 import sharp from 'sharp';
 import {
+  applyTransform,
   createDocument,
   createOutline,
+  drawEllipse,
   drawPolygon,
   drawRect,
   drawStroke,
   mapRange,
   scatterItems,
   type Box,
+  type Coordinates,
 } from '../drawing';
 import type { Random } from '../random';
 import { PHOTO_HEIGHT, PHOTO_WIDTH, type Corners } from './camera';
+import { applySurfaceTexture } from './pixels';
 
 const WALL: Box = [0, 0, PHOTO_WIDTH, PHOTO_HEIGHT];
+/** Upscaling a half-size rendering softens the vector edges. */
+const RENDER_SCALE = 0.5;
 const PAINT_COLORS = [
   '#b9b2a6',
   '#8fa08f',
@@ -35,23 +41,45 @@ function drawPlaster(random: Random) {
   ];
 }
 
+function drawBrick(random: Random, x: number, y: number, color: string) {
+  const createEdge = (edgeY: number) =>
+    mapRange(9, (index): Coordinates => [
+      x + index * 28 + random.getNumber(-2, 2),
+      edgeY + random.getNumber(-1.8, 1.8),
+    ]);
+  const points = [...createEdge(y), ...createEdge(y + 67).reverse()];
+  return [
+    applyTransform('translate(1 4)', drawPolygon(points, '#00000040')),
+    drawPolygon(points, color),
+    scatterItems(random, [x + 20, y + 10, 184, 48], 5, (stainX, stainY) =>
+      drawEllipse(
+        stainX,
+        stainY,
+        random.getNumber(8, 44),
+        random.getNumber(3, 14),
+        random.pickItem(['#ffffff07', '#00000008']),
+      ),
+    ),
+  ];
+}
+
 function drawBricks(random: Random) {
-  const colors = random.pickItem([
-    ['#96604b', '#8a5644', '#a06b53', '#835748'],
-    ['#bdb9b1', '#b7b3ab', '#c2beb7'],
+  const { mortarColor, brickColors } = random.pickItem([
+    {
+      mortarColor: '#857669',
+      brickColors: ['#8a5745', '#7b4e40', '#94634e', '#6f4c41'],
+    },
+    { mortarColor: '#aeaba4', brickColors: ['#b6b3ac', '#b2afa8', '#bab7b1'] },
   ]);
   return [
-    drawRect(WALL, '#a39a8e'),
+    drawRect(WALL, mortarColor),
     mapRange(21, row =>
       mapRange(6, column =>
-        drawRect(
-          [
-            column * 236 - (row % 2) * 118 - random.getNumber(0, 5),
-            row * 78,
-            226,
-            random.getNumber(67, 71),
-          ],
-          random.pickItem(colors),
+        drawBrick(
+          random,
+          column * 236 - (row % 2) * 118,
+          row * 78,
+          random.pickItem(brickColors),
         ),
       ),
     ),
@@ -93,16 +121,26 @@ function drawShadow(random: Random, corners: Corners) {
 }
 
 /** Returns the RGB pixels of a wall with the shadow of a sheet at `corners`. */
-export function renderWall(random: Random, corners: Corners) {
+export async function renderWall(random: Random, corners: Corners) {
   const drawSurface = random.pickItem([
-    drawPlaster,
-    drawPlaster,
     drawBricks,
+    drawPlaster,
+    drawPlaster,
     drawWoodPanels,
   ]);
-  const document = createDocument(WALL, 1, [
+  const document = createDocument(WALL, RENDER_SCALE, [
     drawSurface(random),
     drawShadow(random, corners),
   ]);
-  return sharp(document).removeAlpha().raw().toBuffer();
+  const { data, info } = await sharp(document)
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const pixels = new Uint8ClampedArray(data);
+  applySurfaceTexture(pixels, random);
+  const { width, height, channels } = info;
+  return sharp(pixels, { raw: { width, height, channels } })
+    .resize(PHOTO_WIDTH, PHOTO_HEIGHT, { kernel: 'linear' })
+    .raw()
+    .toBuffer();
 }

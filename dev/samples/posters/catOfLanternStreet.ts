@@ -15,6 +15,7 @@ import {
   drawSpeckles,
   drawStar,
   drawStroke,
+  drawSymmetric,
   scatterItems,
   SHEET,
 } from '../drawing';
@@ -37,18 +38,16 @@ function drawCat(random: Random) {
       INK,
     ),
     drawPath('M280 280L326 320 288 345ZM497 280L452 320 490 345Z', RED),
-    ['', 'translate(778 0) scale(-1 1)'].map(transform =>
-      applyTransform(transform, [
-        drawPath('M298 380Q350 362 370 412Q312 428 298 380', '#c9e265'),
-        drawEllipse(336, 395, 6, 20, INK),
-        drawCircle(345, 388, 4, CREAM),
-        drawStroke(
-          'M350 450Q270 425 195 440M350 458Q270 452 205 485M352 466Q290 478 240 525M389 452q-2 24-24 20',
-          CREAM,
-          2,
-        ),
-      ]),
-    ),
+    drawSymmetric(389, [
+      drawPath('M298 380Q350 362 370 412Q312 428 298 380', '#c9e265'),
+      drawEllipse(336, 395, 6, 20, INK),
+      drawCircle(345, 388, 4, CREAM),
+      drawStroke(
+        'M350 450Q270 425 195 440M350 458Q270 452 205 485M352 466Q290 478 240 525M389 452q-2 24-24 20',
+        CREAM,
+        2,
+      ),
+    ]),
     drawPath('M375 436h28l-14 18Z', RED),
     drawStroke('M312 510Q388 548 460 510', RED, 16),
     drawStar([388, 558], 24, GOLD),
