@@ -7,7 +7,7 @@ import { renderSamplePoster } from './renderSamplePoster';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../app/assets/images');
 const LONG_EDGE = 720;
 const SLUGS_BY_FILE_NAME = {
-  'welcome-left.jpg': 'the-saucers-of-planet-vesper',
+  'welcome-left.jpg': 'the-marmalade-telescope',
   'welcome-center.jpg': 'the-cat-of-lantern-street',
   'welcome-right.jpg': 'mount-tamarel-national-park',
 };

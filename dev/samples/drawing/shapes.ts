@@ -1,8 +1,8 @@
 /** SVG fragments in paint order. */
 export type Markup = string | Markup[];
-export type Attributes = Record<string, string | number>;
+type Attributes = Record<string, string | number>;
 /** A fill color, or SVG presentation attributes. */
-export type Paint = string | Attributes;
+type Paint = string | Attributes;
 export type Coordinates = readonly [x: number, y: number];
 export type Box = readonly [
   x: number,
@@ -19,11 +19,7 @@ function joinMarkup(markup: Markup): string {
   return typeof markup === 'string' ? markup : markup.map(joinMarkup).join('');
 }
 
-export function createElement(
-  tag: string,
-  paint: Paint,
-  children: Markup = '',
-) {
+function createElement(tag: string, paint: Paint, children: Markup = '') {
   const attributes = Object.entries(
     typeof paint === 'string' ? { fill: paint } : paint,
   )

@@ -11,7 +11,7 @@ import {
 } from './shapes';
 
 /** Maps a point of the laid-out text to its position on the sheet. */
-export type Warp = (point: Coordinates) => Coordinates;
+type Warp = (point: Coordinates) => Coordinates;
 
 const ALIGNMENT_OFFSETS = { left: 0, center: 0.5, right: 1 };
 

@@ -55,10 +55,19 @@ export function createHomography(
   return intrinsics.mmul(pose).mmul(centering);
 }
 
-export function projectPoint(matrix: Matrix, x: number, y: number): Point {
-  const depth = matrix.get(2, 0) * x + matrix.get(2, 1) * y + matrix.get(2, 2);
-  return {
-    x: (matrix.get(0, 0) * x + matrix.get(0, 1) * y + matrix.get(0, 2)) / depth,
-    y: (matrix.get(1, 0) * x + matrix.get(1, 1) * y + matrix.get(1, 2)) / depth,
+/** Returns a function that maps a point through a 3x3 homography. */
+export function createProjection(homography: Matrix) {
+  const getRow = (index: number) => ({
+    x: homography.get(index, 0),
+    y: homography.get(index, 1),
+    offset: homography.get(index, 2),
+  });
+  const [xRow, yRow, depthRow] = [getRow(0), getRow(1), getRow(2)];
+  return (x: number, y: number): Point => {
+    const depth = depthRow.x * x + depthRow.y * y + depthRow.offset;
+    return {
+      x: (xRow.x * x + xRow.y * y + xRow.offset) / depth,
+      y: (yRow.x * x + yRow.y * y + yRow.offset) / depth,
+    };
   };
 }

@@ -1,12 +1,12 @@
 import { inverse, type Matrix } from 'ml-matrix';
 import type { Random } from '../random';
-import { PHOTO_HEIGHT, PHOTO_WIDTH, projectPoint } from './camera';
+import { createProjection } from './camera';
 
 export const CHANNEL_COUNT = 3;
 const NOISE_AMPLITUDE = 5;
 
 interface RgbImage {
-  data: Buffer;
+  data: Uint8ClampedArray;
   width: number;
   height: number;
 }
@@ -17,14 +17,14 @@ function interpolateLinear(start = 0, end = 0, fraction: number) {
 
 /** Warps `poster` onto `photo` in place, with bilinear sampling. */
 export function compositePoster(
-  photo: Uint8ClampedArray,
+  photo: RgbImage,
   { data, width, height }: RgbImage,
   homography: Matrix,
 ) {
-  const photoToPoster = inverse(homography);
-  for (let row = 0; row < PHOTO_HEIGHT; row++) {
-    for (let column = 0; column < PHOTO_WIDTH; column++) {
-      const { x, y } = projectPoint(photoToPoster, column, row);
+  const projectToPoster = createProjection(inverse(homography));
+  for (let row = 0; row < photo.height; row++) {
+    for (let column = 0; column < photo.width; column++) {
+      const { x, y } = projectToPoster(column, row);
       // Partial coverage of the outermost pixels antialiases the edge.
       const coverage = Math.min(1, x, y, width - 1 - x, height - 1 - y);
       if (coverage <= 0) {
@@ -40,8 +40,12 @@ export function compositePoster(
           interpolateLinear(data[lower], data[lower + CHANNEL_COUNT], x - left),
           y - top,
         );
-        const offset = (row * PHOTO_WIDTH + column) * CHANNEL_COUNT + channel;
-        photo[offset] = interpolateLinear(photo[offset], value, coverage);
+        const offset = (row * photo.width + column) * CHANNEL_COUNT + channel;
+        photo.data[offset] = interpolateLinear(
+          photo.data[offset],
+          value,
+          coverage,
+        );
       }
     }
   }
@@ -58,22 +62,24 @@ export function applySurfaceTexture(pixels: Uint8ClampedArray, random: Random) {
 }
 
 /** Applies an off-center lamp, a color cast and sensor noise in place. */
-export function applyLighting(photo: Uint8ClampedArray, random: Random) {
-  const lampX = random.getNumber(0, PHOTO_WIDTH);
-  const lampY = random.getNumber(0, PHOTO_HEIGHT / 3);
-  const falloff = random.getNumber(0.35, 0.65) / PHOTO_HEIGHT ** 2;
+export function applyLighting(photo: RgbImage, random: Random) {
+  const lampX = random.getNumber(0, photo.width);
+  const lampY = random.getNumber(0, photo.height / 3);
+  const falloff = random.getNumber(0.35, 0.65) / photo.height ** 2;
   const warmth = random.getNumber(-0.015, 0.05);
-  for (let row = 0; row < PHOTO_HEIGHT; row++) {
-    for (let column = 0; column < PHOTO_WIDTH; column++) {
+  for (let row = 0; row < photo.height; row++) {
+    for (let column = 0; column < photo.width; column++) {
       const squaredDistance = (column - lampX) ** 2 + (row - lampY) ** 2;
       const gain = 0.97 / (1 + falloff * squaredDistance);
       // Light reflected by the paper's surface lifts the black level.
       const bias =
         10 * gain + random.getNumber(-NOISE_AMPLITUDE, NOISE_AMPLITUDE);
-      const offset = (row * PHOTO_WIDTH + column) * CHANNEL_COUNT;
-      photo[offset] = (photo[offset] ?? 0) * gain * (1 + warmth) + bias;
-      photo[offset + 1] = (photo[offset + 1] ?? 0) * gain + bias;
-      photo[offset + 2] = (photo[offset + 2] ?? 0) * gain * (1 - warmth) + bias;
+      const offset = (row * photo.width + column) * CHANNEL_COUNT;
+      photo.data[offset] =
+        (photo.data[offset] ?? 0) * gain * (1 + warmth) + bias;
+      photo.data[offset + 1] = (photo.data[offset + 1] ?? 0) * gain + bias;
+      photo.data[offset + 2] =
+        (photo.data[offset + 2] ?? 0) * gain * (1 - warmth) + bias;
     }
   }
 }

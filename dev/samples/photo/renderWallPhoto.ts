@@ -2,9 +2,9 @@ import sharp from 'sharp';
 import { createRandom } from '../random';
 import {
   createHomography,
+  createProjection,
   PHOTO_HEIGHT,
   PHOTO_WIDTH,
-  projectPoint,
   type Corners,
 } from './camera';
 import { applyLighting, CHANNEL_COUNT, compositePoster } from './pixels';
@@ -40,19 +40,22 @@ export async function renderWallPhoto(
     .toBuffer({ resolveWithObject: true });
   const { width, height } = info;
   const homography = createHomography(random, width, height);
+  const projectToPhoto = createProjection(homography);
   const corners: Corners = [
-    projectPoint(homography, 0, 0),
-    projectPoint(homography, width - 1, 0),
-    projectPoint(homography, width - 1, height - 1),
-    projectPoint(homography, 0, height - 1),
+    projectToPhoto(0, 0),
+    projectToPhoto(width - 1, 0),
+    projectToPhoto(width - 1, height - 1),
+    projectToPhoto(0, height - 1),
   ];
 
-  const pixels = new Uint8ClampedArray(await renderWall(random, corners));
-  compositePoster(pixels, { data, width, height }, homography);
-  applyLighting(pixels, random);
-
   const size = { width: PHOTO_WIDTH, height: PHOTO_HEIGHT };
-  const jpeg = await sharp(pixels, {
+  const wallPixels = await renderWall(random, corners);
+  const photo = { data: new Uint8ClampedArray(wallPixels), ...size };
+  const poster = { data: new Uint8ClampedArray(data), width, height };
+  compositePoster(photo, poster, homography);
+  applyLighting(photo, random);
+
+  const jpeg = await sharp(photo.data, {
     raw: { ...size, channels: CHANNEL_COUNT },
   })
     .jpeg({ quality: 85 })
