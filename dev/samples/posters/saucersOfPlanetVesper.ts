@@ -68,8 +68,8 @@ function drawArtwork(random: Random) {
     defineGradient('title', ['#fffbd6', '#ffd92e', '#ffa51f']),
     drawRect([0, 0, 800, 900], 'url(#sky)'),
     drawSpeckles(random, [0, 0, 800, 560], 260, CREAM),
-    drawCircle(590, 300, 185, 'url(#planet)'),
-    scatterItems(random, [475, 175, 230, 240], 24, (x, y) =>
+    drawCircle(572, 300, 172, 'url(#planet)'),
+    scatterItems(random, [468, 190, 210, 220], 24, (x, y) =>
       drawCircle(
         x,
         y,
