@@ -1,5 +1,5 @@
-import { openPixels } from '../image';
-import type { RgbImage } from '../types';
+import { openPixels, readPixels } from '../image';
+import type { Point, RgbImage } from '../types';
 
 /** Intensities from 0 to 255, row by row. */
 export interface GrayImage {
@@ -23,16 +23,11 @@ export async function resizeToGray(
   image: RgbImage,
   longEdge: number,
 ): Promise<GrayImage> {
-  const { data, info } = await openPixels(image)
-    .greyscale()
-    .resize(longEdge, longEdge, { fit: 'inside', kernel: 'cubic' })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return {
-    data: new Float32Array(data),
-    width: info.width,
-    height: info.height,
-  };
+  const resized = openPixels(image).resize(longEdge, longEdge, {
+    fit: 'inside',
+    kernel: 'cubic',
+  });
+  return convertToGray(await readPixels(resized));
 }
 
 /** Bilinear interpolation. Points outside take the nearest edge pixel. */
@@ -48,4 +43,24 @@ export function samplePixel(image: GrayImage, x: number, y: number): number {
   const lower =
     data[offset + width]! * (1 - weightX) + data[offset + width + 1]! * weightX;
   return upper + (lower - upper) * (clampedY - row);
+}
+
+/** Fills the square `patch` around `center`. One patch column is one `step`. */
+export function samplePatch(
+  image: GrayImage,
+  center: Point,
+  step: Point,
+  patch: GrayImage,
+): void {
+  const { data, width } = patch;
+  const middle = (width - 1) / 2;
+  for (let row = 0; row < width; row++) {
+    let x = center.x - middle * step.x - (row - middle) * step.y;
+    let y = center.y - middle * step.y + (row - middle) * step.x;
+    for (let column = 0; column < width; column++) {
+      data[row * width + column] = samplePixel(image, x, y);
+      x += step.x;
+      y += step.y;
+    }
+  }
 }

@@ -1,8 +1,11 @@
 import type { GrayImage } from '../grayImage';
+import { ScratchMemory } from './scratchMemory';
 
 const KERNEL_RADIUS = 4;
 /** A wider Gaussian does not fit the kernel and is applied in several steps. */
 const MAX_STEP_SIGMA = 1.9;
+
+const scratch = new ScratchMemory();
 
 /** The weights at distances 0 to KERNEL_RADIUS. */
 function createKernel(sigma: number): Float64Array {
@@ -22,9 +25,9 @@ function createKernel(sigma: number): Float64Array {
 function convolveAndTranspose(
   image: GrayImage,
   kernel: Float64Array,
+  output: Float32Array,
 ): GrayImage {
   const { data, width, height } = image;
-  const output = new Float32Array(data.length);
   const weight0 = kernel[0]!;
   const weight1 = kernel[1]!;
   const weight2 = kernel[2]!;
@@ -63,15 +66,19 @@ function convolveAndTranspose(
 }
 
 /** Gaussian blur. Both sides of `image` must be at least KERNEL_RADIUS. */
-export function blurImage(image: GrayImage, sigma: number): GrayImage {
+export function blurImage(
+  image: GrayImage,
+  sigma: number,
+  output: Float32Array = new Float32Array(image.data.length),
+): GrayImage {
   const stepCount = Math.ceil((sigma / MAX_STEP_SIGMA) ** 2);
   const kernel = createKernel(sigma / Math.sqrt(stepCount));
+  scratch.reset();
+  const transposed = scratch.allocate(output.length);
   let blurred = image;
   for (let step = 0; step < stepCount; step++) {
-    blurred = convolveAndTranspose(
-      convolveAndTranspose(blurred, kernel),
-      kernel,
-    );
+    blurred = convolveAndTranspose(blurred, kernel, transposed);
+    blurred = convolveAndTranspose(blurred, kernel, output);
   }
   return blurred;
 }

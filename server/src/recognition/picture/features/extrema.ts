@@ -1,10 +1,13 @@
 import type { GrayImage } from '../grayImage';
 import { getLevelSigma, LEVELS_PER_OCTAVE, type Octave } from './scaleSpace';
+import { ScratchMemory } from './scratchMemory';
 
 /** In gray levels. Low, so that dim photos still give features. */
 const MIN_CONTRAST = 1;
 const MAX_CURVATURE_RATIO = 12;
 const BORDER_WIDTH = 3;
+
+const scratch = new ScratchMemory();
 
 /** A blob. Position and sigma are in pixels of `image`. */
 export interface Extremum {
@@ -27,7 +30,7 @@ interface Layer {
 }
 
 function subtractPixels(minuend: Float32Array, subtrahend: Float32Array) {
-  const difference = new Float32Array(minuend.length);
+  const difference = scratch.allocate(minuend.length);
   for (let offset = 0; offset < difference.length; offset++) {
     difference[offset] = minuend[offset]! - subtrahend[offset]!;
   }
@@ -124,6 +127,7 @@ function findLayerExtrema(layer: Layer): Extremum[] {
 }
 
 export function findExtrema({ levels, pixelSize }: Octave): Extremum[] {
+  scratch.reset();
   const differences = levels
     .slice(1)
     .map((image, level) => subtractPixels(image.data, levels[level]!.data));

@@ -1,37 +1,43 @@
-import { FULL_TURN, getDirection } from '../angles';
+import { FULL_TURN } from '../angles';
 import { interpolatePeak, type Extremum } from './extrema';
+import { createGradientSampler } from './gradientSampler';
 
 /** A power of two, so that BIN_MASK wraps a bin index around the circle. */
 const BIN_COUNT = 32;
 const BIN_MASK = BIN_COUNT - 1;
-const WINDOW_RADIUS_IN_SIGMAS = 4;
+const SAMPLES_PER_SIDE = 11;
+const SPACING_IN_SIGMAS = 0.8;
 const MIN_PEAK_RATIO = 0.85;
+
+/** Falls from 1 at the center to 0 on the inscribed circle. */
+const WINDOW = Float64Array.from(
+  { length: SAMPLES_PER_SIDE ** 2 },
+  (_, sample) => {
+    const radius = SAMPLES_PER_SIDE / 2;
+    const x = (sample % SAMPLES_PER_SIDE) + 0.5 - radius;
+    const y = Math.floor(sample / SAMPLES_PER_SIDE) + 0.5 - radius;
+    return Math.max(0, 1 - (x * x + y * y) / radius ** 2) ** 2;
+  },
+);
+
+const sampleGradients = createGradientSampler(
+  SAMPLES_PER_SIDE,
+  SPACING_IN_SIGMAS,
+);
 
 // Reused between calls: allocating them would cost more than filling them.
 const histogram = new Float64Array(BIN_COUNT);
 const smoothed = new Float64Array(BIN_COUNT);
 
-function fillHistogram({ x, y, sigma, image }: Extremum): void {
-  const { data, width, height } = image;
-  const radius = WINDOW_RADIUS_IN_SIGMAS * sigma;
-  const top = Math.max(1, Math.ceil(y - radius)) | 0;
-  const bottom = Math.min(height - 2, y + radius) | 0;
-  const left = Math.max(1, Math.ceil(x - radius)) | 0;
-  const right = Math.min(width - 2, x + radius) | 0;
+function fillHistogram(extremum: Extremum): void {
+  const { magnitudes, directions } = sampleGradients(extremum, 0);
   histogram.fill(0);
-  for (let row = top; row <= bottom; row++) {
-    for (let column = left; column <= right; column++) {
-      const falloff = 1 - ((column - x) ** 2 + (row - y) ** 2) / radius ** 2;
-      if (falloff <= 0) continue;
-      const offset = row * width + column;
-      const dx = data[offset + 1]! - data[offset - 1]!;
-      const dy = data[offset + width]! - data[offset - width]!;
-      const weight = falloff * falloff * Math.sqrt(dx * dx + dy * dy);
-      const position = getDirection(dx, dy) * (BIN_COUNT / FULL_TURN);
-      const bin = position | 0;
-      histogram[bin & BIN_MASK]! += weight * (1 - (position - bin));
-      histogram[(bin + 1) & BIN_MASK]! += weight * (position - bin);
-    }
+  for (let sample = 0; sample < WINDOW.length; sample++) {
+    const weight = WINDOW[sample]! * magnitudes[sample]!;
+    const position = directions[sample]! * BIN_COUNT;
+    const bin = position | 0;
+    histogram[bin & BIN_MASK]! += weight * (1 - (position - bin));
+    histogram[(bin + 1) & BIN_MASK]! += weight * (position - bin);
   }
 }
 

@@ -1,11 +1,14 @@
 import type { GrayImage } from '../grayImage';
 import { blurImage } from './blur';
+import { ScratchMemory } from './scratchMemory';
 
 export const LEVELS_PER_OCTAVE = 3;
 /** Below SIFT's usual 1.6, which finds fine detail without doubling the image. */
 const BASE_SIGMA = 1.2;
 const INPUT_SIGMA = 0.5;
 const MIN_OCTAVE_EDGE = 16;
+
+const scratch = new ScratchMemory();
 
 /** Copies of the image at one resolution, each more blurred than the last. */
 export interface Octave {
@@ -20,13 +23,14 @@ export function getLevelSigma(level: number): number {
 }
 
 function increaseBlur(image: GrayImage, fromSigma: number, toSigma: number) {
-  return blurImage(image, Math.sqrt(toSigma ** 2 - fromSigma ** 2));
+  const sigma = Math.sqrt(toSigma ** 2 - fromSigma ** 2);
+  return blurImage(image, sigma, scratch.allocate(image.data.length));
 }
 
 function halveImage(image: GrayImage): GrayImage {
   const width = image.width >> 1;
   const height = image.height >> 1;
-  const data = new Float32Array(width * height);
+  const data = scratch.allocate(width * height);
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
       data[row * width + column] =
@@ -51,7 +55,9 @@ function buildLevels(base: GrayImage): GrayImage[] {
   return levels;
 }
 
+/** The next call overwrites the returned images. */
 export function buildScaleSpace(image: GrayImage): Octave[] {
+  scratch.reset();
   const maxPixelSize = Math.min(image.width, image.height) / MIN_OCTAVE_EDGE;
   const octaves: Octave[] = [];
   for (let pixelSize = 1; pixelSize <= maxPixelSize; pixelSize *= 2) {
