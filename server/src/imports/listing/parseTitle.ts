@@ -1,0 +1,98 @@
+import { normalizeTitle } from '../../catalog/normalizeTitle';
+import type { CatalogWork } from '../../catalog/types';
+import type { CatalogIndex } from './CatalogIndex';
+import { linkListing } from './linkListing';
+import { findUncataloguedName } from './nameSpans';
+import { getTerms, hasTerm, tokenize, type Term, type Token } from './tokenize';
+import { JARGON } from './vocabulary';
+import { assessWork, selectBest, type SaleContext } from './workEvidence';
+
+export interface ParsedTitle {
+  /** Null when the listing does not make the work's name clear. */
+  titleKey: string | null;
+  work: CatalogWork | null;
+  /** False when the title is just the name of a work. */
+  isListing: boolean;
+  /** The terms outside the work's name. */
+  terms: Term[];
+}
+
+const YEAR_SUFFIX = /(?<=\S) ?\((?:18|19|20)\d\d\)$/;
+
+/** "Original Sin" and "Salem's Lot" hold terms too, but are only names. */
+function hasListingWording(terms: Term[]): boolean {
+  return (
+    terms.some(term => JARGON.test(term.text)) ||
+    (hasTerm(terms, 'studio', 'year') && hasTerm(terms, 'size')) ||
+    (terms.some(term => term.text.startsWith('poster')) &&
+      hasTerm(
+        terms,
+        'movie',
+        'original',
+        'reproduction',
+        'signed',
+        'merchandise',
+      ))
+  );
+}
+
+function parseName(
+  name: string,
+  terms: Term[],
+  context: SaleContext,
+  catalog: CatalogIndex,
+): ParsedTitle {
+  const titleKey = normalizeTitle(name);
+  const candidates = catalog
+    .findByTitleKey(titleKey)
+    .flatMap(work => assessWork(work, terms, context) ?? []);
+  return {
+    titleKey,
+    work: selectBest(candidates)?.work ?? null,
+    isListing: false,
+    terms,
+  };
+}
+
+function parseUnlinkedListing(tokens: Token[]): ParsedTitle {
+  const span = findUncataloguedName(tokens);
+  const nameTokens = span ? tokens.slice(span.start, span.end) : [];
+  return {
+    titleKey:
+      span && normalizeTitle(nameTokens.map(token => token.word).join(' ')),
+    work: null,
+    isListing: true,
+    terms: getTerms(tokens.filter(token => !nameTokens.includes(token))),
+  };
+}
+
+/** Splits a sale's title into the name of a work and the terms around it. */
+export function parseTitle(
+  title: string,
+  context: SaleContext,
+  catalog: CatalogIndex,
+): ParsedTitle {
+  const isCatalogTitle = (text: string) =>
+    catalog.findByTitleKey(normalizeTitle(text)).length > 0;
+  if (isCatalogTitle(title)) return parseName(title, [], context, catalog);
+
+  const tokens = tokenize(title);
+  const terms = getTerms(tokens);
+  const name = title.replace(YEAR_SUFFIX, '');
+  const yearTerms = name === title ? [] : getTerms(tokens.slice(-1));
+  if (name !== title && isCatalogTitle(name))
+    return parseName(name, yearTerms, context, catalog);
+
+  const link = linkListing(tokens, context, catalog);
+  if (link && (link.hasDescription || hasListingWording(link.terms))) {
+    return {
+      titleKey: link.work.titleKey,
+      work: link.work,
+      isListing: true,
+      terms: link.terms,
+    };
+  }
+  return hasListingWording(terms)
+    ? parseUnlinkedListing(tokens)
+    : parseName(name, yearTerms, context, catalog);
+}

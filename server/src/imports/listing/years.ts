@@ -1,0 +1,40 @@
+import type { CatalogWork } from '../../catalog/types';
+import { YEAR_TOLERANCE } from '../../catalog/workYears';
+import type { Term } from './tokenize';
+
+/** Captures the digits of the year in each type of term that has one. */
+const YEAR_DIGITS = {
+  year: /^(\d+)$/,
+  rerelease: /^r\W?(\d+)(?:\/|$)/,
+  nss: /(\d\d)/,
+  fraction: /^(\d\d)\//,
+};
+
+/**
+ * Expands two digits to the first such year from the work's release on or,
+ * without a work, to the last such year up to the sale.
+ */
+function expandYear(
+  digits: string,
+  work: CatalogWork | null,
+  saleYear: number,
+): number {
+  const value = Number(digits);
+  if (digits.length === 4) return value;
+  const isAfterSale = 2000 + value > saleYear + YEAR_TOLERANCE;
+  const fitsWork = 1900 + value >= (work?.year ?? Infinity) - YEAR_TOLERANCE;
+  return isAfterSale || fitsWork ? 1900 + value : 2000 + value;
+}
+
+/** The years in the terms of `type`, in the order written. */
+export function readYears(
+  terms: readonly Term[],
+  type: keyof typeof YEAR_DIGITS,
+  work: CatalogWork | null,
+  saleYear: number,
+): number[] {
+  return terms
+    .filter(term => term.type === type)
+    .flatMap(term => YEAR_DIGITS[type].exec(term.text)?.[1] ?? [])
+    .map(digits => expandYear(digits, work, saleYear));
+}
