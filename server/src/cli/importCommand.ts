@@ -1,0 +1,75 @@
+import path from 'node:path';
+import { Command, InvalidArgumentError } from 'commander';
+import type { ImportReport, ProgressListener } from '../imports/report';
+
+const PROGRESS_INTERVAL_MS = 2_000;
+
+export interface ImportFlags {
+  column?: Record<string, string>;
+  sheet?: string;
+  dryRun?: boolean;
+}
+
+function addColumnMapping(
+  text: string,
+  columns: Record<string, string> = {},
+): Record<string, string> {
+  const [field = '', ...headerParts] = text.split('=');
+  if (headerParts.length === 0)
+    throw new InvalidArgumentError('Use FIELD=HEADER.');
+  return { ...columns, [field]: headerParts.join('=') };
+}
+
+/** A command with the options that both importers share. */
+export function createImportCommand(name: string): Command {
+  return new Command(name)
+    .option('--dry-run', 'print the report and store nothing')
+    .option(
+      '--column <field=header>',
+      'read a field from this column; repeatable',
+      addColumnMapping,
+    )
+    .option('--sheet <name>', 'the sheet of an .xlsx workbook');
+}
+
+/** npm runs scripts in the project root and keeps the user's directory in INIT_CWD. */
+export function resolveUserPath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', filePath);
+}
+
+/** Prints to stderr, and only once a run has taken a few seconds. */
+export function createProgressPrinter(): ProgressListener {
+  let lastPrintTime = performance.now();
+  return (stage, doneCount, totalCount) => {
+    if (performance.now() - lastPrintTime < PROGRESS_INTERVAL_MS) return;
+    lastPrintTime = performance.now();
+    console.error(`${stage}: ${doneCount} of ${totalCount}`);
+  };
+}
+
+/** Sets the exit code to 1 when every row was refused. */
+export function printReport(
+  report: ImportReport & { updatedCount?: number },
+  notes: string[],
+  { dryRun }: ImportFlags,
+): void {
+  const {
+    addedCount,
+    updatedCount = 0,
+    heldCount,
+    refusedCount,
+    refusals,
+  } = report;
+  for (const { line, reason } of refusals)
+    console.log(`Refused line ${line}: ${reason}`);
+  if (refusedCount > refusals.length)
+    console.log(`Refused ${refusedCount - refusals.length} more.`);
+  const updated = updatedCount > 0 ? `${updatedCount} updated, ` : '';
+  console.log(
+    `${addedCount} added, ${updated}${heldCount} already held, ${refusedCount} refused.`,
+  );
+  for (const note of notes) console.log(`  ${note}`);
+  if (dryRun) console.log('Dry run: nothing was stored.');
+  if (refusedCount > 0 && addedCount + updatedCount + heldCount === 0)
+    process.exitCode = 1;
+}

@@ -1,0 +1,104 @@
+import path from 'node:path';
+import { MAX_LENGTH, type Kind } from '@foldline/contract';
+import { normalizeTitle } from '../../catalog/normalizeTitle';
+import { normalizeEdition, normalizeSize } from '../../catalog/printingKeys';
+import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
+import { quoteValue, RowError, type ImportReport } from '../report';
+import {
+  openTable,
+  type TableOptions,
+  type TableRow,
+} from '../table/openTable';
+import {
+  IDENTITY_ALIASES,
+  isPlaceholder,
+  parseIdentityFields,
+  parseOptionalText,
+  parseRarity,
+  parseRequiredText,
+} from '../values/fields';
+
+const MAX_HOW_TO_TELL_LENGTH = 500;
+
+const CATALOG_ALIASES = {
+  title: ['title', 'poster title', 'film title', 'movie title', 'name', 'work'],
+  ...IDENTITY_ALIASES,
+  kind: [...IDENTITY_ALIASES.kind, 'type', 'category'],
+  size: [...IDENTITY_ALIASES.size, 'format'],
+  rarity: ['rarity', 'rarity tier'],
+  how_to_tell: ['how_to_tell'],
+  image: ['image', 'image path', 'image file', 'reference image'],
+};
+
+export interface CatalogFileOptions extends TableOptions {
+  /** The kind of rows that name none. */
+  kind?: Kind;
+}
+
+/** One printing of a work. `year` is the year of the printing. */
+export interface CatalogRow
+  extends
+    Pick<CatalogWork, 'title' | 'titleKey' | 'kind' | 'credits'>,
+    Omit<CatalogPrinting, 'id'> {
+  line: number;
+  imagePath: string | null;
+}
+
+function resolveImagePath(text: string, filePath: string): string | null {
+  if (isPlaceholder(text)) return null;
+  if (/^https?:/i.test(text)) {
+    throw new RowError(
+      `image ${quoteValue(text)} is a web address; download it and give its path`,
+    );
+  }
+  return path.resolve(path.dirname(filePath), text.replaceAll('\\', '/'));
+}
+
+function parseCatalogRow(
+  { line, values }: TableRow<keyof typeof CATALOG_ALIASES>,
+  filePath: string,
+  defaultKind?: Kind,
+): CatalogRow {
+  const title = parseRequiredText('title', values.title, MAX_LENGTH.title);
+  const fields = parseIdentityFields(values);
+  const kind = fields.kind ?? defaultKind;
+  if (!kind) throw new RowError('kind is blank; fill it in or pass --kind');
+  const editionKey = normalizeEdition(fields.edition);
+  return {
+    line,
+    title,
+    titleKey: normalizeTitle(title),
+    kind,
+    year: fields.year,
+    credits: fields.credits,
+    edition: editionKey === 'original' ? null : fields.edition,
+    editionKey,
+    sizeLabel: fields.size,
+    sizeKey: normalizeSize(fields.size),
+    rarity: parseRarity(values.rarity),
+    howToTell: parseOptionalText(
+      'how_to_tell',
+      values.how_to_tell,
+      MAX_HOW_TO_TELL_LENGTH,
+    ),
+    imagePath: resolveImagePath(values.image, filePath),
+  };
+}
+
+/** Returns the valid rows and records the others in `report`. */
+export async function readCatalogFile(
+  filePath: string,
+  options: CatalogFileOptions,
+  report: ImportReport,
+): Promise<CatalogRow[]> {
+  const table = await openTable(filePath, CATALOG_ALIASES, options);
+  table.requireColumn('title');
+  if (!options.kind) table.requireColumn('kind', '--kind KIND');
+  const parsedRows = table.parseRows(
+    row => parseCatalogRow(row, filePath, options.kind),
+    report,
+  );
+  const rows: CatalogRow[] = [];
+  for await (const row of parsedRows) rows.push(row);
+  return rows;
+}

@@ -1,0 +1,142 @@
+import { addDays, toUtcDate, type IsoDate } from '@foldline/contract';
+import { quoteValue } from '../report';
+import type { Table, TableOptions } from '../table/openTable';
+import {
+  createDateParser,
+  detectDateOrder,
+  type DateOrder,
+} from '../values/date';
+import {
+  detectDecimalMark,
+  findCurrency,
+  type DecimalMark,
+} from '../values/price';
+import type { SaleField } from './columns';
+
+export interface SalesFileOptions extends TableOptions {
+  /** The source of rows that name none. */
+  source?: string;
+  /** The date of rows that have none. */
+  soldAt?: IsoDate;
+  /** The buyer's premium to add to rows that state none. */
+  premiumPercent?: number;
+  dateOrder?: DateOrder;
+  decimalMark?: DecimalMark;
+  /** Takes listings that give no sign of their printing as originals. */
+  isVouched?: boolean;
+  now?: Date;
+}
+
+/** What holds for a whole file, from its header, its rows and the options. */
+export interface SalesFormat {
+  rowCount: number;
+  isEbayReport: boolean;
+  parseDate(text: string): IsoDate;
+  decimalMark: DecimalMark;
+  /** The currency in a header such as "Price (GBP)". */
+  headerCurrency: string | null;
+  /** True when the price header says that the premium is included. */
+  isPremiumIncluded: boolean;
+  /** True for a header such as "Premium %". */
+  isPremiumInPercent: boolean;
+}
+
+const HAMMER_PRICE_HEADER = /hammer/i;
+const INCLUSIVE_PRICE_HEADER = /sold_price|reali[sz]ed|premium/i;
+
+/** Maps each kind of date found to its first example. */
+type DateExamples = Map<DateOrder | 'ambiguous', string>;
+
+async function scanRows(table: Table<SaleField>) {
+  const dateExamples: DateExamples = new Map();
+  const decimalMarkCounts = { point: 0, comma: 0 };
+  let rowCount = 0;
+  for await (const { line, values } of table.readRows()) {
+    rowCount += 1;
+    const dateOrder = detectDateOrder(values.sold_at);
+    if (dateOrder && !dateExamples.has(dateOrder)) {
+      dateExamples.set(
+        dateOrder,
+        `${quoteValue(values.sold_at)} on line ${line}`,
+      );
+    }
+    const decimalMark = detectDecimalMark(values.sold_price);
+    if (decimalMark) decimalMarkCounts[decimalMark] += 1;
+  }
+  const decimalMark: DecimalMark =
+    decimalMarkCounts.comma > decimalMarkCounts.point ? 'comma' : 'point';
+  return { rowCount, dateExamples, decimalMark };
+}
+
+function inferDateOrder(examples: DateExamples): DateOrder {
+  const advice = 'Pass --date-order mdy (month first) or dmy (day first).';
+  if (examples.has('mdy') && examples.has('dmy')) {
+    throw new Error(
+      `sold_at mixes date orders: ${examples.get('mdy')} and ${examples.get('dmy')}. ${advice}`,
+    );
+  }
+  if (examples.has('ambiguous') && examples.size === 1) {
+    throw new Error(
+      `sold_at ${examples.get('ambiguous')} is an ambiguous date. ${advice}`,
+    );
+  }
+  return examples.has('dmy') ? 'dmy' : 'mdy';
+}
+
+function assertPremiumKnown(
+  table: Table<SaleField>,
+  { premiumPercent }: SalesFileOptions,
+): void {
+  const priceHeader = table.getColumnName('sold_price') ?? '';
+  if (
+    HAMMER_PRICE_HEADER.test(priceHeader) &&
+    premiumPercent === undefined &&
+    !table.getColumnName('premium')
+  ) {
+    throw new Error(
+      `The column "${priceHeader}" leaves out the buyer's premium. Pass --premium PERCENT, or --premium 0 if none was charged.`,
+    );
+  }
+}
+
+/** Reads the file once, and throws when it cannot be read without guessing. */
+export async function detectSalesFormat(
+  table: Table<SaleField>,
+  options: SalesFileOptions,
+): Promise<SalesFormat> {
+  const priceHeader = table.getColumnName('sold_price') ?? '';
+  const isEbayReport =
+    /^\s*sold for\s*$/i.test(priceHeader) &&
+    table.getColumnName('order') !== undefined;
+  const isPremiumIncluded = INCLUSIVE_PRICE_HEADER.test(priceHeader);
+
+  table.requireColumn('title');
+  table.requireColumn('sold_price');
+  table.requireColumn('source_item_id');
+  if (!options.soldAt) table.requireColumn('sold_at', '--sold-at DATE');
+  if (!options.source && !isEbayReport)
+    table.requireColumn('source', '--source NAME');
+  if (!isPremiumIncluded) assertPremiumKnown(table, options);
+
+  const { rowCount, dateExamples, decimalMark } = await scanRows(table);
+  // In some time zones it is already the next day.
+  const latestDate = addDays(toUtcDate(options.now ?? new Date()), 1);
+  return {
+    rowCount,
+    isEbayReport,
+    isPremiumIncluded,
+    isPremiumInPercent: /%|percent|rate/i.test(
+      table.getColumnName('premium') ?? '',
+    ),
+    parseDate: createDateParser(
+      options.dateOrder ?? inferDateOrder(dateExamples),
+      latestDate,
+    ),
+    decimalMark: options.decimalMark ?? decimalMark,
+    headerCurrency:
+      priceHeader
+        .split(/[ _()[\]]/)
+        .map(findCurrency)
+        .find(Boolean) ?? null,
+  };
+}

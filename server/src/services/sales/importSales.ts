@@ -1,0 +1,98 @@
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { queryRows } from '../../db/connection';
+import { SaleImport } from '../../db/models/SaleImport';
+import { CatalogIndex } from '../../imports/listing/CatalogIndex';
+import { interpretSale } from '../../imports/listing/interpretSale';
+import {
+  createReport,
+  type ImportReport,
+  type ProgressListener,
+} from '../../imports/report';
+import {
+  openSalesFile,
+  type SalesFile,
+} from '../../imports/sales/openSalesFile';
+import type { SalesFileOptions } from '../../imports/sales/salesFormat';
+import { loadWorks } from '../catalog/catalogStore';
+import { runImportTransaction } from '../catalog/importTransaction';
+import { applySalesChange } from '../valuation';
+import { insertSales, type InterpretedSale } from './insertSales';
+import { countSaleNotes, type SaleNoteCounts } from './saleNotes';
+
+const BATCH_SIZE = 2_000;
+
+export interface SalesImportOptions extends SalesFileOptions {
+  /** Marks the sales as invented. */
+  isSample?: boolean;
+  isDryRun?: boolean;
+  onProgress?: ProgressListener;
+}
+
+export interface SalesImportReport extends ImportReport {
+  /** Null when nothing was stored. */
+  importId: number | null;
+  noteCounts: SaleNoteCounts;
+}
+
+async function* readBatches(
+  file: SalesFile,
+  catalog: CatalogIndex,
+  report: ImportReport,
+): AsyncGenerator<InterpretedSale[]> {
+  let batch: InterpretedSale[] = [];
+  for await (const sale of file.readSales(report)) {
+    batch.push(Object.assign(sale, interpretSale(sale, catalog)));
+    if (batch.length === BATCH_SIZE) {
+      yield batch;
+      batch = [];
+    }
+  }
+  yield batch;
+}
+
+export async function importSales(
+  filePath: string,
+  options: SalesImportOptions = {},
+): Promise<SalesImportReport> {
+  const { isSample = false, isDryRun = false, now = new Date() } = options;
+  const file = await openSalesFile(filePath, options);
+  const report: SalesImportReport = {
+    ...createReport(),
+    importId: null,
+    noteCounts: {},
+  };
+
+  await runImportTransaction(async transaction => {
+    const catalog = new CatalogIndex(await loadWorks(transaction));
+    const saleImport = await SaleImport.create(
+      { fileName: path.basename(filePath), isSample, createdAt: now },
+      { transaction },
+    );
+    // The stream parses the next batch while PostgreSQL inserts this one.
+    const batches: AsyncIterable<InterpretedSale[]> = Readable.from(
+      readBatches(file, catalog, report),
+      { highWaterMark: 1 },
+    );
+    for await (const batch of batches) {
+      const addedCount = await insertSales(batch, saleImport, transaction);
+      report.addedCount += addedCount;
+      report.heldCount += batch.length - addedCount;
+      countSaleNotes(batch, report.noteCounts);
+      const doneCount =
+        report.addedCount + report.heldCount + report.refusedCount;
+      options.onProgress?.('Importing sales', doneCount, file.rowCount);
+    }
+    if (report.addedCount === 0) {
+      await saleImport.destroy({ transaction });
+    } else if (!isDryRun) {
+      report.importId = saleImport.id;
+      await queryRows('ANALYZE sales', undefined, transaction);
+    }
+  }, options);
+
+  // Also after a repeat, which completes a run that stopped while revaluing.
+  if (!isDryRun && report.addedCount + report.heldCount > 0)
+    await applySalesChange(now);
+  return report;
+}

@@ -1,0 +1,40 @@
+import type { Transaction } from 'sequelize';
+import { queryRows } from '../../db/connection';
+import type { SaleImport } from '../../db/models/SaleImport';
+import type { SaleInterpretation } from '../../imports/listing/interpretSale';
+import type { SaleRow } from '../../imports/sales/parseSaleRow';
+
+export type InterpretedSale = SaleRow & SaleInterpretation;
+
+// COPY cannot skip rows that are already held, so a batch is one JSON value.
+const INSERT_BATCH = `
+  WITH inserted AS (
+    INSERT INTO sales (
+      import_id, is_sample,
+      source, source_item_id, title, credits, stated_facts,
+      sold_price_cents, currency, country, sold_at, condition_text, url,
+      title_key, work_id, kind, year, edition_key, size_key,
+      is_lot, is_signed, grade)
+    SELECT $importId, $isSample, * FROM json_to_recordset($rows) AS row (
+      source text, "sourceItemId" text, title text, credits text[], "statedFacts" jsonb,
+      "soldPriceCents" bigint, currency text, country text, "soldAt" date, "conditionText" text, url text,
+      "titleKey" text, "workId" uuid, kind text, year integer, "editionKey" text, "sizeKey" text,
+      "isLot" boolean, "isSigned" boolean, grade text)
+    ON CONFLICT DO NOTHING
+    RETURNING 1
+  )
+  SELECT count(*) FROM inserted`;
+
+/** Inserts the sales that are not yet held and returns their number. */
+export async function insertSales(
+  sales: InterpretedSale[],
+  { id: importId, isSample }: SaleImport,
+  transaction: Transaction,
+): Promise<number> {
+  const [result] = await queryRows<{ count: number }>(
+    INSERT_BATCH,
+    { importId, isSample, rows: JSON.stringify(sales) },
+    transaction,
+  );
+  return result?.count ?? 0;
+}
