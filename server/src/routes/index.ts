@@ -1,3 +1,24 @@
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
+import { catalogRoutes } from './catalog';
+import { collectionRoutes } from './collections';
 import type { Route } from './defineRoute';
+import { exportRoutes } from './exports';
+import { healthRoutes } from './health';
+import { imageRoutes } from './images';
+import { posterRoutes } from './posters';
+import { scanRoutes } from './scans';
+import { valuationRoutes } from './valuation';
 
-export const routes: Route[] = [];
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...imageRoutes,
+  ...scanRoutes,
+  ...catalogRoutes,
+  ...collectionRoutes,
+  ...posterRoutes,
+  ...valuationRoutes,
+  ...exportRoutes,
+];

@@ -9,7 +9,7 @@ CREATE TABLE works (
   year integer,
   credits text[] NOT NULL DEFAULT '{}'
 );
-CREATE INDEX works_title_key ON works (title_key);
+CREATE INDEX works_title_key ON works (title_key text_pattern_ops);
 CREATE INDEX works_title_trigrams ON works USING gin (title_key gin_trgm_ops);
 
 CREATE TABLE printings (
