@@ -1,0 +1,35 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { AppServices } from '../device';
+import { camera } from './camera';
+import { createId } from './createId';
+import { datePicker } from './datePicker';
+import { imageLoader } from './imageLoader';
+import { network } from './network';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
+import { photoResizer } from './photoResizer';
+import { sharing } from './sharing';
+import { tokenStore } from './tokenStore';
+import { uploader } from './uploader';
+
+export function createNativeServices({
+  config,
+  billing,
+}: Pick<AppServices, 'config' | 'billing'>): AppServices {
+  return {
+    config,
+    camera,
+    photoPicker,
+    photoResizer,
+    photoFiles,
+    uploader,
+    imageLoader,
+    tokenStore,
+    storage: createAsyncStorage('foldline'),
+    network,
+    datePicker,
+    sharing,
+    createId,
+    billing,
+  };
+}
