@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { toAppError } from '../services/errors';
 import { layout } from '../styles/layout';
 import { colors, radius, shadows, space } from '../styles/tokens';
 import { AppText } from './AppText';
@@ -22,6 +23,10 @@ const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 export function showToast(message: string, type: Toast['type'] = 'success') {
   useToastStore.setState({ toast: { message, type } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown) {
+  showToast(toAppError(error).message, 'notice');
 }
 
 export function ToastHost() {

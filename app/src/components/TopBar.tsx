@@ -7,6 +7,9 @@ import { sizes, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { IconButton, type Surface } from './IconButton';
 
+/** Without the top safe-area inset. */
+export const TOP_BAR_HEIGHT = sizes.touchTarget + 2 * space.sm;
+
 const EXITS = {
   back: { icon: 'chevron-left', label: 'Back' },
   close: { icon: 'xmark', label: 'Close' },

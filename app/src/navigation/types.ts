@@ -24,7 +24,8 @@ export type StackRoutes = {
   PosterDetail: { posterId: string };
   PhotoViewer: { imageKey: string; displayImageKey: string; title: string };
   EditPoster: { posterId: string };
-  Paywall: { reason: PaywallReason };
+  /** With `nextScan`, subscribing continues to the camera. */
+  Paywall: { reason: PaywallReason; nextScan?: { collectionId?: string } };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -9,6 +9,8 @@ export const layout = StyleSheet.create({
     paddingVertical: space.lg,
     gap: space.lg,
   },
+  /** Centers short scroll content vertically. */
+  middle: { flexGrow: 1, justifyContent: 'center' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   stack: { gap: space.sm },

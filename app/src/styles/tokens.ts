@@ -4,6 +4,7 @@ export const colors = {
   ink: '#252233',
   accentOnInk: '#A0F5A0',
   secondary: '#626773',
+  inactive: '#8D919C',
   white: '#FFFFFF',
   page: '#FDFDFE',
   pill: '#EEF1F2',

@@ -4,6 +4,7 @@ import {
   type Grade,
   type Identity,
 } from '@foldline/contract';
+import { format } from 'date-fns/format';
 
 /** Joins the parts that are present: "Movie · 1929". */
 export function joinDetails(
@@ -39,4 +40,9 @@ export function formatGrade(grade: Grade): string {
 /** Rounds down, so that 0.499 never reads as the 50% of a firm match. */
 export function formatConfidence(confidence: number): string {
   return `${Math.floor(Number((confidence * 100).toPrecision(12)))}%`;
+}
+
+/** "Jan 31, 4:00 PM" in the phone's time zone. */
+export function formatResetTime(timestamp: string): string {
+  return format(timestamp, 'MMM d, h:mm a');
 }

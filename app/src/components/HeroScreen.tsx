@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { layout } from '../styles/layout';
+import { BottomBar } from './BottomBar';
+import { HeroHeader } from './HeroHeader';
+import { KeyboardSafeView } from './KeyboardSafeView';
+import { PinnedBar, useScrollState } from './PinnedBar';
+
+interface HeroScreenProps {
+  topBar?: ReactNode;
+  header: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen that starts with the gradient header. */
+export function HeroScreen({
+  topBar,
+  header,
+  footer,
+  children,
+}: HeroScreenProps) {
+  const { isScrolled, scrollProps } = useScrollState();
+  return (
+    <KeyboardSafeView style={layout.screen}>
+      <PinnedBar isScrolled={isScrolled}>{topBar}</PinnedBar>
+      <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+        <HeroHeader hasTopBar={topBar !== undefined}>{header}</HeroHeader>
+        <View style={layout.content}>{children}</View>
+      </ScrollView>
+      {footer && <BottomBar>{footer}</BottomBar>}
+    </KeyboardSafeView>
+  );
+}

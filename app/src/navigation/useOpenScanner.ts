@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCanStartScan } from '../hooks/useScans';
+
+/** Opens the camera, or the Paywall when no free scan is left. */
+export function useOpenScanner(collectionId?: string) {
+  const navigation = useNavigation();
+  const canStartScan = useCanStartScan();
+  return async function openScanner() {
+    if (await canStartScan()) navigation.navigate('Scan', { collectionId });
+    else
+      navigation.navigate('Paywall', {
+        reason: 'scan_limit',
+        nextScan: { collectionId },
+      });
+  };
+}

@@ -1,0 +1,47 @@
+import { KIND_LABELS, type WorkSummary } from '@foldline/contract';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DividedList } from '../../components/Divider';
+import { Panel } from '../../components/Panel';
+import { Touchable } from '../../components/Touchable';
+import { useCatalogSuggestions } from '../../hooks/useCatalogSuggestions';
+import { space } from '../../styles/tokens';
+import { joinDetails } from '../../utils/labels';
+
+const MAX_SUGGESTION_COUNT = 4;
+
+export function TitleSuggestions({
+  text,
+  onSelect,
+}: {
+  text: string;
+  onSelect: (work: WorkSummary) => void;
+}) {
+  const works = useCatalogSuggestions(text).slice(0, MAX_SUGGESTION_COUNT);
+  if (works.length === 0) return null;
+  return (
+    <Panel isList>
+      <DividedList>
+        {works.map(work => (
+          <Touchable
+            key={work.id}
+            onPress={() => onSelect(work)}
+            style={styles.row}>
+            <AppText variant="strong" numberOfLines={2}>
+              {work.title}
+            </AppText>
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {joinDetails(
+                KIND_LABELS[work.kind],
+                work.year,
+                work.credits.join(', '),
+              )}
+            </AppText>
+          </Touchable>
+        ))}
+      </DividedList>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.sm } });

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/Dialog';
+import { showErrorToast } from '../../components/Toast';
+import { useDiscardScan } from '../../hooks/useScans';
+
+export function DiscardScanButton({ scanId }: { scanId: string }) {
+  const navigation = useNavigation();
+  const discardScan = useDiscardScan();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmDiscard() {
+    setIsConfirming(false);
+    discardScan
+      .mutateAsync(scanId)
+      .then(() => navigation.goBack(), showErrorToast);
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label="Discard"
+        disabled={discardScan.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Discard this scan?"
+          message="Its photo will not be kept."
+          confirm={{
+            label: 'Discard scan',
+            variant: 'destructive',
+            onPress: confirmDiscard,
+          }}
+          cancelLabel="Keep it"
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

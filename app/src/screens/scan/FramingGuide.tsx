@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { POSTER_ASPECT_RATIO } from '../../components/PosterImage';
+import { colors, radius, space } from '../../styles/tokens';
+
+// Each corner is the top left one, rotated into position.
+const CORNERS = [
+  { top: 0, left: 0 },
+  { top: 0, right: 0 },
+  { bottom: 0, right: 0 },
+  { bottom: 0, left: 0 },
+];
+
+export function FramingGuide() {
+  return (
+    <View style={styles.container}>
+      <View style={styles.frame}>
+        {CORNERS.map((position, index) => (
+          <View
+            key={index}
+            style={[
+              styles.corner,
+              position,
+              { transform: [{ rotate: `${index * 90}deg` }] },
+            ]}
+          />
+        ))}
+      </View>
+      <View style={styles.hint}>
+        <AppText color="white" align="center">
+          Fit the whole poster, borders included.
+        </AppText>
+        <AppText variant="detail" color="white" align="center">
+          Tilt a little to avoid glare.
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.page,
+    paddingVertical: space.sm,
+  },
+  frame: {
+    flex: 1,
+    maxHeight: 480,
+    aspectRatio: POSTER_ASPECT_RATIO,
+    maxWidth: '100%',
+  },
+  corner: {
+    position: 'absolute',
+    width: 40,
+    height: 40,
+    borderTopWidth: 4,
+    borderLeftWidth: 4,
+    borderTopLeftRadius: radius.panel,
+    borderColor: colors.mint,
+  },
+  hint: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.panel,
+    backgroundColor: colors.darkGlass,
+  },
+});

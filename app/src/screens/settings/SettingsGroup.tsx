@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DividedList } from '../../components/Divider';
+import { Panel } from '../../components/Panel';
+import { layout } from '../../styles/layout';
+
+export function SettingsGroup({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}) {
+  return (
+    <View style={layout.stack}>
+      <AppText role="heading" variant="label">
+        {title}
+      </AppText>
+      <Panel isList>
+        <DividedList>{children}</DividedList>
+      </Panel>
+    </View>
+  );
+}

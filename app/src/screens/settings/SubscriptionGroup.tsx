@@ -1,0 +1,78 @@
+import { FREE_SCANS_PER_MONTH } from '@foldline/contract';
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import { Banner } from '../../components/Banner';
+import { DetailRow } from '../../components/DetailRow';
+import { MenuRow } from '../../components/MenuRow';
+import { showErrorToast, showToast } from '../../components/Toast';
+import { useAccount } from '../../hooks/useAccount';
+import { useRestorePurchases } from '../../hooks/useBilling';
+import { createOutcome } from '../../services/billing/outcomes';
+import { formatResetTime } from '../../utils/labels';
+import { SettingsGroup } from './SettingsGroup';
+
+export function SubscriptionGroup() {
+  const navigation = useNavigation();
+  const { account, isPremium } = useAccount();
+  const restore = useRestorePurchases();
+  const { scansThisMonth, scansResetAt } = account;
+  const { status, expiresAt } = account.entitlement;
+  const premiumLabel = expiresAt
+    ? `Premium until ${format(expiresAt, 'MMM d, yyyy')}`
+    : 'Premium';
+
+  function restorePurchases() {
+    restore.mutate(undefined, {
+      onSuccess: outcome =>
+        showToast(
+          outcome.message,
+          outcome.status === 'subscribed' ? 'success' : 'notice',
+        ),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <>
+      {(status === 'grace' || status === 'expired') && (
+        <Banner
+          tone="caution"
+          icon="credit-card"
+          message={createOutcome(status).message}
+        />
+      )}
+      <SettingsGroup title="Subscription">
+        <DetailRow label="Plan" value={isPremium ? premiumLabel : 'Free'} />
+        <DetailRow
+          label="Scans this month"
+          value={
+            isPremium
+              ? `${scansThisMonth} (no limit)`
+              : `${Math.min(scansThisMonth, FREE_SCANS_PER_MONTH)} of ${FREE_SCANS_PER_MONTH} used`
+          }
+        />
+        {!isPremium && (
+          <DetailRow
+            label="Scans reset"
+            value={formatResetTime(scansResetAt)}
+          />
+        )}
+        {!isPremium && (
+          <MenuRow
+            icon="crown"
+            label="Get Premium"
+            onPress={() =>
+              navigation.navigate('Paywall', { reason: 'settings' })
+            }
+          />
+        )}
+        <MenuRow
+          icon="rotate-left"
+          label="Restore purchases"
+          isBusy={restore.isPending}
+          onPress={restorePurchases}
+        />
+      </SettingsGroup>
+    </>
+  );
+}
