@@ -33,6 +33,30 @@ export function getProjection([p0, p1, p2, p3]: Quad): Projection {
   };
 }
 
+export function projectPoint(
+  projection: Projection,
+  u: number,
+  v: number,
+): Point {
+  const { a, b, c, d, e, f, g, h } = projection;
+  const w = g * u + h * v + 1;
+  return { x: (a * u + b * v + c) / w, y: (d * u + e * v + f) / w };
+}
+
+/** The part of `quad` between the given fractions, which may exceed 0 to 1. */
+export function cropQuad(
+  quad: Quad,
+  { left = 0, top = 0, right = 1, bottom = 1 },
+): Quad {
+  const projection = getProjection(quad);
+  return [
+    projectPoint(projection, left, top),
+    projectPoint(projection, right, top),
+    projectPoint(projection, right, bottom),
+    projectPoint(projection, left, bottom),
+  ];
+}
+
 export function getDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
@@ -67,4 +91,32 @@ export function rotateQuad(quad: Quad, quarterTurnCount: number): Quad {
   return quarterTurnCount === 0
     ? quad
     : rotateQuad([p1, p2, p3, p0], quarterTurnCount - 1);
+}
+
+export function getQuadCenter(quad: Quad): Point {
+  return projectPoint(getProjection(quad), 0.5, 0.5);
+}
+
+/** The direction from the left side to the right side, in radians. */
+export function getQuadAngle([p0, p1, p2, p3]: Quad): number {
+  return Math.atan2(p1.y - p0.y + p2.y - p3.y, p1.x - p0.x + p2.x - p3.x);
+}
+
+/** The one of the four rotations of `quad` whose direction is nearest `angle`. */
+export function orientQuad(quad: Quad, angle: number): Quad {
+  const getAlignment = (rotated: Quad) =>
+    Math.cos(getQuadAngle(rotated) - angle);
+  return [0, 1, 2, 3]
+    .map(quarterTurnCount => rotateQuad(quad, quarterTurnCount))
+    .reduce((a, b) => (getAlignment(b) > getAlignment(a) ? b : a));
+}
+
+/** `quad` must be convex and clockwise. */
+export function containsPoint(quad: Quad, { x, y }: Point): boolean {
+  return quad.every((end, index) => {
+    const start = quad.at(index - 1)!;
+    return (
+      (end.x - start.x) * (y - start.y) >= (end.y - start.y) * (x - start.x)
+    );
+  });
 }

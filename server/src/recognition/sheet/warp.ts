@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { openPixels, readPixels } from '../image';
 import type { Quad, RgbImage } from '../types';
 import { estimateAspectRatio } from './aspectRatio';
 import { getProjection, getQuadSize, type Size } from './quad';
@@ -41,17 +41,6 @@ function sampleQuad(image: RgbImage, quad: Quad, size: Size): RgbImage {
   return { data, width, height };
 }
 
-export async function resizeImage(
-  { data, width, height }: RgbImage,
-  size: Size,
-): Promise<RgbImage> {
-  const resized = await sharp(data, { raw: { width, height, channels: 3 } })
-    .resize(size.width, size.height, { fit: 'fill', kernel: 'cubic' })
-    .raw()
-    .toBuffer();
-  return { data: resized, width: size.width, height: size.height };
-}
-
 /**
  * Resamples `quad` into a rectangle of `size`. Parts of `quad` outside `image`
  * repeat the nearest edge pixel.
@@ -76,7 +65,9 @@ export async function warpQuad(
   });
   return sampled.width === size.width && sampled.height === size.height
     ? sampled
-    : resizeImage(sampled, size);
+    : readPixels(
+        openPixels(sampled).resize(size.width, size.height, { fit: 'fill' }),
+      );
 }
 
 /** The sheet in its true proportions, with a long edge of at most `maxEdge`. */

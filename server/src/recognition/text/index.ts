@@ -1,0 +1,12 @@
+export {
+  buildTextIndex,
+  findWorkById,
+  type TextIndex,
+} from './lookup/textIndex';
+export { loadOcrModels, type OcrModels } from './ocr/models';
+export { getPrefill } from './prefill';
+export { getPrintingHints } from './printingHints';
+export { rankWorks } from './rankWorks';
+export { readBorder } from './readBorder';
+export { readPoster, type PosterReading } from './readPoster';
+export type { TextLine } from './types';

@@ -1,0 +1,127 @@
+import type { WorkSummary } from '@foldline/contract';
+import { toSearchKey } from '../searchKey';
+import type { Aligner, Alignment } from './alignment';
+import type { Glyph } from './glyphs';
+import {
+  countLists,
+  getIntegers,
+  getListLength,
+  getString,
+} from './sharedLists';
+import {
+  getTrigrams,
+  getWork,
+  type TermIndex,
+  type TextIndex,
+} from './textIndex';
+
+const MAX_TITLE_COUNT = 120;
+const MAX_NAME_COUNT = 80;
+const MAX_CANDIDATE_COUNT = 40;
+const MIN_TRIGRAM_SHARE = 0.3;
+/** Among 100,000 names, one often reaches this alignment score by chance. */
+const CHANCE_NAME_SCORE = 12;
+
+/** A line with the ends of the lines that lead into it and follow it. */
+interface Passage {
+  trigrams: Set<number>;
+  lineTrigramCount: number;
+  weight: number;
+}
+
+export interface TermMatch extends Alignment {
+  workIndexes: Uint32Array;
+}
+
+function createPassages(glyphs: Glyph[]): Passage[] {
+  return glyphs
+    .filter(glyph => glyph.position === 0)
+    .map(({ line, predecessors, prominence }) => {
+      const key = toSearchKey(line.text);
+      const joinedKeys = predecessors.map(
+        index =>
+          toSearchKey(glyphs[index]!.line.text).slice(-16) + key.slice(0, 2),
+      );
+      return {
+        trigrams: new Set([key, ...joinedKeys].flatMap(getTrigrams)),
+        lineTrigramCount: getTrigrams(key).length,
+        weight: line.confidence * (0.5 + prominence),
+      };
+    });
+}
+
+/** The terms that share the most trigrams with any one passage. */
+function shortlistTerms(
+  index: TermIndex,
+  passages: Passage[],
+  limit: number,
+): number[] {
+  const scores = new Map<number, number>();
+  const hitCounts = new Uint16Array(countLists(index.keys));
+  for (const { trigrams, lineTrigramCount, weight } of passages) {
+    const postings = [...trigrams].map(trigram =>
+      getIntegers(index.termsByTrigram, trigram),
+    );
+    for (const terms of postings) for (const term of terms) hitCounts[term]!++;
+    for (const terms of postings) {
+      for (const term of terms) {
+        const hitCount = hitCounts[term]!;
+        hitCounts[term] = 0;
+        const share =
+          hitCount / Math.max(1, getListLength(index.keys, term) - 2);
+        if (share < MIN_TRIGRAM_SHARE) continue;
+        // A short title has few trigrams, but fills its line.
+        const lineShare = Math.min(1, hitCount / lineTrigramCount);
+        const score = weight * share * (hitCount + 4 * lineShare);
+        scores.set(term, Math.max(score, scores.get(term) ?? 0));
+      }
+    }
+  }
+  return getBestKeys(scores, limit);
+}
+
+function getBestKeys(scores: Map<number, number>, limit: number): number[] {
+  return [...scores]
+    .sort((a, b) => b[1] - a[1])
+    .slice(0, limit)
+    .map(([key]) => key);
+}
+
+/** The works worth a close comparison, and the catalog's names that were read. */
+export function findCandidates(
+  index: TextIndex,
+  glyphs: Glyph[],
+  align: Aligner,
+): { works: WorkSummary[]; names: Alignment[] } {
+  const passages = createPassages(glyphs);
+  const matchTerms = (terms: TermIndex, limit: number): TermMatch[] =>
+    shortlistTerms(terms, passages, limit).map(term => ({
+      ...align(getString(terms.keys, term)),
+      workIndexes: getIntegers(terms.worksByTerm, term),
+    }));
+  const scores = new Map<number, number>();
+  for (const title of matchTerms(index.titles, MAX_TITLE_COUNT)) {
+    const score = title.score * (0.5 + title.glyphs[0]!.prominence);
+    for (const workIndex of title.workIndexes) {
+      scores.set(workIndex, Math.max(score, scores.get(workIndex) ?? 0));
+    }
+  }
+  const names = matchTerms(index.names, MAX_NAME_COUNT).filter(
+    name => name.score > CHANCE_NAME_SCORE,
+  );
+  for (const name of names) {
+    const score = Math.min(
+      name.score - CHANCE_NAME_SCORE,
+      12 - Math.log(name.workIndexes.length),
+    );
+    for (const workIndex of name.workIndexes) {
+      scores.set(workIndex, score + (scores.get(workIndex) ?? -4));
+    }
+  }
+  return {
+    works: getBestKeys(scores, MAX_CANDIDATE_COUNT).map(workIndex =>
+      getWork(index, workIndex),
+    ),
+    names,
+  };
+}

@@ -1,0 +1,60 @@
+import { estimateAspectRatio } from '../sheet/aspectRatio';
+import { cropQuad } from '../sheet/quad';
+import { warpQuad } from '../sheet/warp';
+import type { Quad, RgbImage } from '../types';
+import { scaleBox } from './boxes';
+import { detectRegions } from './ocr/detectRegions';
+import type { OcrModels } from './ocr/models';
+import { readRegions } from './ocr/readRegions';
+import { MAX_SMALL_PRINT_HEIGHT } from './printingHints';
+import type { TextLine } from './types';
+
+/** Reaches past the sheet, since a reference image may lack its margins. */
+const BORDER_STRIP = { top: 0.94, bottom: 1.04 };
+const STRIP_WIDTH = 832;
+const COLUMN_BUDGET = 2000;
+const PREVIEW_SIZE = { width: 192, height: 32 };
+const MIN_PAPER_LEVEL = 110;
+const MIN_PAPER_ROW_COUNT = 5;
+
+function isPaperRow({ data, width }: RgbImage, row: number): boolean {
+  let paperCount = 0;
+  for (let index = row * width; index < (row + 1) * width; index++) {
+    const [red, green, blue] = [
+      data[index * 3]!,
+      data[index * 3 + 1]!,
+      data[index * 3 + 2]!,
+    ];
+    const darkest = Math.min(red, green, blue);
+    if (darkest >= Math.max(MIN_PAPER_LEVEL, 0.6 * Math.max(red, green, blue)))
+      paperCount++;
+  }
+  return paperCount >= 0.8 * width;
+}
+
+async function hasPaperMargin(photo: RgbImage, strip: Quad): Promise<boolean> {
+  const preview = await warpQuad(
+    photo,
+    cropQuad(strip, { bottom: 0.7 }),
+    PREVIEW_SIZE,
+  );
+  const rows = Array.from({ length: preview.height }, (_, row) =>
+    isPaperRow(preview, row),
+  );
+  return rows.filter(Boolean).length >= MIN_PAPER_ROW_COUNT;
+}
+
+/** The small print in the bottom margin. Skips OCR when there is no margin. */
+export async function readBorder(
+  models: OcrModels,
+  photo: RgbImage,
+  sheet: Quad,
+): Promise<TextLine[]> {
+  const strip = cropQuad(sheet, BORDER_STRIP);
+  if (!(await hasPaperMargin(photo, strip))) return [];
+  const sheetWidth = Math.min(1, estimateAspectRatio(sheet, photo));
+  const regions = (await detectRegions(models, photo, strip, STRIP_WIDTH))
+    .map(({ box, quad }) => ({ box: scaleBox(box, sheetWidth), quad }))
+    .filter(({ box }) => box.height <= MAX_SMALL_PRINT_HEIGHT);
+  return readRegions(models, photo, regions, COLUMN_BUDGET);
+}
