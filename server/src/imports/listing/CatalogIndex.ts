@@ -4,6 +4,9 @@ import type { CatalogWork } from '../../catalog/types';
 /** With this many "Name: Subtitle" works, the name alone means the series. */
 const MIN_SERIES_LENGTH = 3;
 
+/** Concert posters are sold by a number such as "BG-105". */
+const POSTER_NUMBER = /\(([A-Z]{2,3}-\d+)\)$/;
+
 const WORD_KEYS = new Map([
   ...['the', 'a', 'an', 'and', 'part'].map(word => [word, ''] as const),
   ...['ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'].map(
@@ -16,7 +19,9 @@ const WORD_KEYS = new Map([
  * words, so "Godfather 2" and "The Godfather Part II" share a name key.
  */
 export function getWordKey(word: string): string {
-  return WORD_KEYS.get(word) ?? word;
+  const key = WORD_KEYS.get(word) ?? word;
+  // The space keeps "1 & 2" from spelling "12".
+  return /\d$/.test(key) ? `${key} ` : key;
 }
 
 function getNameKey(titleKey: string): string {
@@ -30,8 +35,9 @@ export class CatalogIndex {
 
   constructor(works: readonly CatalogWork[]) {
     for (const work of works) {
-      const nameKey = getNameKey(work.titleKey);
-      this.worksByNameKey.set(nameKey, [...this.findByNameKey(nameKey), work]);
+      this.addName(work.titleKey, work);
+      const posterNumber = POSTER_NUMBER.exec(work.title)?.[1];
+      if (posterNumber) this.addName(normalizeTitle(posterNumber), work);
       const [seriesName = '', subtitle] = work.title.split(': ');
       if (subtitle) {
         const seriesKey = normalizeTitle(seriesName);
@@ -55,5 +61,10 @@ export class CatalogIndex {
 
   isSeriesName(titleKey: string): boolean {
     return (this.seriesLengths.get(titleKey) ?? 0) >= MIN_SERIES_LENGTH;
+  }
+
+  private addName(titleKey: string, work: CatalogWork): void {
+    const nameKey = getNameKey(titleKey);
+    this.worksByNameKey.set(nameKey, [...this.findByNameKey(nameKey), work]);
   }
 }

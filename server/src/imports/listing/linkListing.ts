@@ -16,7 +16,7 @@ export interface ListingLink {
   work: CatalogWork;
   /** The terms outside the work's name. */
   terms: Term[];
-  /** True when a credited name, or a term after the work's name, is present. */
+  /** True for a credit given in full, or a term after the work's name. */
   hasDescription: boolean;
   score: number;
 }
@@ -26,11 +26,13 @@ const SEQUEL_WORD =
   /^(?:\d{1,2}|3d|[ivx]{1,4}|part|episode|chapter|vol|two|three|returns)$/;
 const SUBTITLE_SEPARATOR = /^[-–—:]$/;
 
-/** The tokens that name someone in `credits`, in full or by surname. */
-function findCreditTokens(tokens: Token[], credits: string[]): Token[] {
+/** The tokens that name one of the work's credits, in full or by surname. */
+function findCreditTokens(tokens: Token[], work: CatalogWork): Token[] {
   if (!tokens.some(isNameWord)) return [];
-  return credits.flatMap(credit => {
+  return work.credits.flatMap(credit => {
     const words = normalizeText(credit).split(' ');
+    // "Elvis Presley" names a person, not the film "Elvis" and its cast.
+    if (words.includes(work.titleKey)) return [];
     const surname = words.at(-1) ?? '';
     const isSurname = ({ word }: Token) =>
       word === surname || word === `${surname}s`;
@@ -77,8 +79,27 @@ function isDelimited(
 }
 
 function isFollowedBySequelWord(tokens: Token[], { end }: NameSpan): boolean {
-  const next = tokens[end];
+  const next = tokens[end]?.word === 'and' ? tokens[end + 1] : tokens[end];
   return next !== undefined && isNameWord(next) && SEQUEL_WORD.test(next.word);
+}
+
+/** "Batman movie poster" is no evidence for "Batman: The Movie". */
+function countNameWords(nameTokens: Token[]): number {
+  return nameTokens.filter(
+    ({ word, term }) => !CONNECTORS.has(word) && term?.type !== 'movie',
+  ).length;
+}
+
+/** A longer name is less likely to occur among unknown words by chance. */
+function isNameSufficient(
+  nameTokens: Token[],
+  unknownTokens: Token[],
+  terms: Term[],
+): boolean {
+  if (!nameTokens.some(isNameWord)) return false;
+  if (unknownTokens.length === 0) return true;
+  const minWordCount = hasTerm(terms, 'movie', 'size') ? 2 : 3;
+  return countNameWords(nameTokens) >= minWordCount;
 }
 
 function linkSpan(
@@ -88,40 +109,36 @@ function linkSpan(
   catalog: CatalogIndex,
 ): ListingLink[] {
   const nameTokens = tokens.slice(span.start, span.end);
-  const otherTokens = tokens.filter(token => !nameTokens.includes(token));
+  const followingTokens = tokens.slice(span.end);
+  const otherTokens = [...tokens.slice(0, span.start), ...followingTokens];
   const terms = getTerms(otherTokens);
-  // "Batman movie poster" is no evidence for "Batman: The Movie".
-  const nameLength = nameTokens.filter(
-    ({ word, term }) => !CONNECTORS.has(word) && term?.type !== 'movie',
-  ).length;
 
   return span.works.flatMap(work => {
     const evidence = assessWork(work, terms, context);
     if (!evidence) return [];
-    const creditTokens = findCreditTokens(otherTokens, work.credits);
+    const creditTokens = findCreditTokens(otherTokens, work);
     const unknownTokens = otherTokens.filter(
       token => isNameWord(token) && !creditTokens.includes(token),
     );
     const hasCredit = creditTokens.length > 0;
-    const isCorroborated = hasCredit || evidence.hasYearMatch;
-    const isDistinctiveName =
-      nameTokens.some(isNameWord) && !catalog.isSeriesName(work.titleKey);
 
     const isCertain = isDelimited(tokens, span, unknownTokens)
-      ? isCorroborated ||
-        (isDistinctiveName &&
-          (unknownTokens.length === 0 ||
-            (nameLength > 1 && hasTerm(terms, 'movie', 'size'))))
-      : evidence.hasYearMatch && hasCredit;
+      ? hasCredit ||
+        evidence.hasYearMatch ||
+        (!catalog.isSeriesName(work.titleKey) &&
+          isNameSufficient(nameTokens, unknownTokens, terms))
+      : hasCredit && evidence.hasYearMatch;
     if (!isCertain) return [];
 
     return {
       work,
       terms,
       hasDescription:
-        hasCredit || tokens.slice(span.end).some(token => token.term),
+        creditTokens.length > 1 ||
+        followingTokens.some(({ term }) => term && term.type !== 'movie'),
       // The name's length only breaks ties.
-      score: evidence.score + Number(hasCredit) + nameLength / 100,
+      score:
+        evidence.score + Number(hasCredit) + countNameWords(nameTokens) / 100,
     };
   });
 }

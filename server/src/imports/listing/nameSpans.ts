@@ -94,5 +94,10 @@ function findRemainingWords(tokens: Token[]): Span | null {
 
 /** Finds the name in a listing without a catalog. Returns null when unsure. */
 export function findUncataloguedName(tokens: Token[]): Span | null {
-  return findNameBeforeParenthesis(tokens) ?? findRemainingWords(tokens);
+  const yearIndex = tokens.findIndex(({ term }) => term?.type === 'year');
+  return (
+    findNameBeforeParenthesis(tokens) ??
+    findRemainingWords(tokens) ??
+    findRemainingWords(tokens.slice(0, Math.max(yearIndex, 0)))
+  );
 }

@@ -44,7 +44,7 @@ function findTerms(text: string): Term[] {
 }
 
 function hasCaseChange(first: string, second: string): boolean {
-  return /^[A-Z]{2,} .*[a-z]|[a-z].* [A-Z]{4,}$/.test(`${first} ${second}`);
+  return /^[A-Z]{2,} .*[a-z]|[a-z].* [A-Z]{3,}$/.test(`${first} ${second}`);
 }
 
 export function tokenize(title: string): Token[] {

@@ -26,7 +26,7 @@ export const TERM_SOURCES = {
     raw`r[-']?(?:19|20)?\d\d(?:s|/\d{1,4})?`,
     raw`re-? ?(?:released?|issued?)|rr|\d+th anniversary`,
   ],
-  nss: [raw`nss(?: ?(?:#|no\.?)? ?\d\d/?\d{1,4})?`],
+  nss: [raw`nss(?: ?(?:#|no\.?)? ?(?:\d\d/\d{1,4}|\d{6}))?`],
   // Either an NSS number or the number of a copy in a limited edition.
   fraction: [raw`(?:\d{1,4}|xx+)/\d{1,4}`],
   printing: [
@@ -84,8 +84,8 @@ export type TermType = keyof typeof TERM_SOURCES;
 /** Terms that are trade jargon, and so are not part of a work's name. */
 export const JARGON = new RegExp(
   [
-    raw`sheet|sht|card|bill|\d ?sh|\d.*[x×].*\d|^r\W?\d|^nss|^c-?\d|^cgc`,
-    raw`re-?print|^repro$|^re-? ?(?:release|issue)|printing$|autographed`,
+    raw`sheet|sht|(?:lobby|window|title) ?card|day ?bill|\d ?sh|\d.*[x×].*\d|^r\W?\d|^nss|^c-?\d|^cgc`,
+    raw`re-?print|^repro|^re-? ?(?:release|issue)|printing$|autographed`,
     raw`^lot\D*\d|^(?:lot|set) of ${COUNT}|backed|sided|t-?shirt`,
   ].join('|'),
 );
