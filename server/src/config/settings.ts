@@ -21,6 +21,21 @@ const proxySchema = z.union(
   'must list IP addresses, subnets, "loopback" or "uniquelocal"',
 );
 
+/** Counts per hour. */
+const RATE_LIMIT_SCHEMAS = {
+  LIMIT_CODES_PER_ADDRESS: createIntegerSchema(1).default(8),
+  LIMIT_CODES_PER_CLIENT: createIntegerSchema(1).default(200),
+  LIMIT_FAILURES_PER_ADDRESS: createIntegerSchema(1).default(15),
+  LIMIT_FAILURES_PER_CLIENT: createIntegerSchema(1).default(200),
+  LIMIT_UPLOADS_PER_USER: createIntegerSchema(1).default(1_000),
+  LIMIT_EXPORTS_PER_USER: createIntegerSchema(1).default(100),
+};
+
+export type RateLimitName = keyof typeof RATE_LIMIT_SCHEMAS;
+export const RATE_LIMIT_NAMES = Object.keys(
+  RATE_LIMIT_SCHEMAS,
+) as RateLimitName[];
+
 const SETTING_SCHEMAS = {
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -41,6 +56,7 @@ const SETTING_SCHEMAS = {
   RECOGNITION_THREADS: createIntegerSchema(1, 256).default(
     Math.min(4, Math.max(1, availableParallelism() - 1)),
   ),
+  OCR_MODEL_DIR: z.string().optional(),
   TRUST_PROXY: z
     .string()
     .transform(text => text.split(',').map(entry => entry.trim()))
@@ -52,12 +68,7 @@ const SETTING_SCHEMAS = {
       'must be "debug", "info", "warn", "error" or "silent"',
     )
     .default('info'),
-  LIMIT_CODES_PER_ADDRESS: createIntegerSchema(1).default(5),
-  LIMIT_CODES_PER_CLIENT: createIntegerSchema(1).default(100),
-  LIMIT_FAILURES_PER_ADDRESS: createIntegerSchema(1).default(15),
-  LIMIT_FAILURES_PER_CLIENT: createIntegerSchema(1).default(100),
-  LIMIT_UPLOADS_PER_USER: createIntegerSchema(1).default(1_000),
-  LIMIT_EXPORTS_PER_USER: createIntegerSchema(1).default(60),
+  ...RATE_LIMIT_SCHEMAS,
 };
 
 export type SettingName = keyof typeof SETTING_SCHEMAS;

@@ -25,3 +25,9 @@ export class ApiError extends Error {
 export function createNotFoundError(recordName: string): ApiError {
   return new ApiError('not_found', `We couldn't find this ${recordName}.`);
 }
+
+export function createFieldError(field: string, message: string): ApiError {
+  return new ApiError('invalid_input', message, {
+    fields: { [field]: message },
+  });
+}

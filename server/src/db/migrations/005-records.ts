@@ -1,9 +1,9 @@
 export const createRecordTables = `
--- A row outlives its user until the clean-up job has removed the files.
+-- A null user_id marks an image whose files the clean-up job must remove.
 CREATE TABLE images (
   key uuid PRIMARY KEY,
   user_id uuid REFERENCES users ON DELETE SET NULL,
-  created_at timestamptz NOT NULL
+  last_used_at timestamptz NOT NULL
 );
 CREATE INDEX images_user_id ON images (user_id);
 
@@ -27,19 +27,17 @@ CREATE TABLE scans (
   error_code text,
   retry_count integer NOT NULL DEFAULT 0,
   -- The queue job of the current attempt. Only it may finish the scan.
-  job_id uuid,
-  -- Renewed by the worker that is running the job.
-  heartbeat_at timestamptz,
-  -- How often the current attempt was queued again after losing its worker.
-  recovery_count integer NOT NULL DEFAULT 0,
+  job_id uuid NOT NULL,
   candidates jsonb NOT NULL DEFAULT '[]',
   chosen_index integer,
+  -- As matched or typed, so that switching printings loses nothing.
+  base_identity jsonb,
+  -- base_identity with the printing of printing_id applied.
   identity jsonb,
   work_id uuid REFERENCES works ON DELETE SET NULL,
   prefill jsonb,
   photo_problem text,
-  printing_hints jsonb,
-  printing_evidence text,
+  printing_id text,
   is_printing_confirmed boolean NOT NULL DEFAULT false,
   condition_grade text NOT NULL,
   grade_source text NOT NULL,
@@ -78,7 +76,7 @@ CREATE TABLE posters (
   updated_at timestamptz NOT NULL
 );
 CREATE INDEX posters_user_id ON posters (user_id, id);
-CREATE INDEX posters_title_key ON posters (title_key);
+CREATE INDEX posters_title_key ON posters (title_key, id);
 CREATE INDEX posters_collection_id ON posters (collection_id);
 
 -- Lets a phone repeat an edit whose reply was lost.

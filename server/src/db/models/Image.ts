@@ -13,7 +13,7 @@ export class Image extends Model<
 > {
   declare key: CreationOptional<string>;
   declare userId: string | null;
-  declare createdAt: Date;
+  declare lastUsedAt: Date;
 }
 
 export function initImage(sequelize: Sequelize): void {
@@ -25,7 +25,7 @@ export function initImage(sequelize: Sequelize): void {
         defaultValue: DataTypes.UUIDV4,
       },
       userId: DataTypes.UUID,
-      createdAt: DataTypes.DATE,
+      lastUsedAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'images' },
   );

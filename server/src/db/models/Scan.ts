@@ -17,7 +17,10 @@ import {
   type InferCreationAttributes,
   type Sequelize,
 } from 'sequelize';
-import type { PrintingHints } from '../../recognition/types';
+
+export interface StoredCandidate extends Candidate {
+  printingEvidence: string | null;
+}
 
 export class Scan extends Model<
   InferAttributes<Scan>,
@@ -30,17 +33,15 @@ export class Scan extends Model<
   declare status: ScanStatus;
   declare errorCode: ScanErrorCode | null;
   declare retryCount: CreationOptional<number>;
-  declare jobId: string | null;
-  declare heartbeatAt: Date | null;
-  declare recoveryCount: CreationOptional<number>;
-  declare candidates: CreationOptional<Candidate[]>;
+  declare jobId: string;
+  declare candidates: CreationOptional<StoredCandidate[]>;
   declare chosenIndex: number | null;
+  declare baseIdentity: Identity | null;
   declare identity: Identity | null;
   declare workId: string | null;
   declare prefill: Prefill | null;
   declare photoProblem: PhotoProblem | null;
-  declare printingHints: PrintingHints | null;
-  declare printingEvidence: string | null;
+  declare printingId: string | null;
   declare isPrintingConfirmed: CreationOptional<boolean>;
   declare conditionGrade: Grade;
   declare gradeSource: ScanReply['gradeSource'];
@@ -59,16 +60,14 @@ export function initScan(sequelize: Sequelize): void {
       errorCode: DataTypes.TEXT,
       retryCount: DataTypes.INTEGER,
       jobId: DataTypes.UUID,
-      heartbeatAt: DataTypes.DATE,
-      recoveryCount: DataTypes.INTEGER,
       candidates: DataTypes.JSONB,
       chosenIndex: DataTypes.INTEGER,
+      baseIdentity: DataTypes.JSONB,
       identity: DataTypes.JSONB,
       workId: DataTypes.UUID,
       prefill: DataTypes.JSONB,
       photoProblem: DataTypes.TEXT,
-      printingHints: DataTypes.JSONB,
-      printingEvidence: DataTypes.TEXT,
+      printingId: DataTypes.TEXT,
       isPrintingConfirmed: DataTypes.BOOLEAN,
       conditionGrade: DataTypes.TEXT,
       gradeSource: DataTypes.TEXT,

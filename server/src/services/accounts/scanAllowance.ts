@@ -1,5 +1,7 @@
-import { FREE_SCANS_PER_MONTH, toUtcDate, type Plan } from '@foldline/contract';
+import { FREE_SCANS_PER_MONTH, toUtcDate } from '@foldline/contract';
+import type { Transaction } from 'sequelize';
 import type { User } from '../../db/models/User';
+import { getPlan } from './entitlements';
 
 /** YYYY-MM. */
 export function toUtcMonth(instant: Date): string {
@@ -14,8 +16,28 @@ export function countScansThisMonth(user: User, now: Date): number {
   return user.scanMonth === toUtcMonth(now) ? user.scansThisMonth : 0;
 }
 
-export function hasScanAllowance(user: User, plan: Plan, now: Date): boolean {
+export async function hasScanAllowance(
+  user: User,
+  now: Date,
+  transaction: Transaction,
+): Promise<boolean> {
   return (
-    plan === 'premium' || countScansThisMonth(user, now) < FREE_SCANS_PER_MONTH
+    countScansThisMonth(user, now) < FREE_SCANS_PER_MONTH ||
+    (await getPlan(user.id, now, transaction)) === 'premium'
+  );
+}
+
+/** `transaction` must hold the user's lock. */
+export async function incrementScanCount(
+  user: User,
+  now: Date,
+  transaction: Transaction,
+): Promise<void> {
+  await user.update(
+    {
+      scansThisMonth: countScansThisMonth(user, now) + 1,
+      scanMonth: toUtcMonth(now),
+    },
+    { transaction },
   );
 }

@@ -1,0 +1,140 @@
+import { ASSUMED_GRADE, type ScanErrorCode } from '@foldline/contract';
+import { isTransientError } from '../db/isTransientError';
+import { Scan } from '../db/models/Scan';
+import type { Recognition, Recognizer } from '../recognition/types';
+import {
+  hasScanAllowance,
+  incrementScanCount,
+} from '../services/accounts/scanAllowance';
+import { withUserLock } from '../services/accounts/users';
+import type { ServiceContext } from '../services/context';
+import { storeImage } from '../services/images/images';
+import { getMediaName } from '../services/images/variants';
+import {
+  describeRecognition,
+  toAcceptedYear,
+} from '../services/scans/describeRecognition';
+import { chooseCandidate } from '../services/scans/editScan';
+import { withTimeout } from '../services/withTimeout';
+import type { Job } from './queues';
+
+const RECOGNITION_TIMEOUT_MS = 50_000;
+/** Stops a photo that crashes its worker from being run forever. */
+const MAX_REDELIVERY_COUNT = 3;
+
+/**
+ * Matches a scan only while it waits for this job. A job can be delivered more
+ * than once, and its scan can be discarded or deleted while it runs.
+ */
+type PendingScanFilter = { id: string; jobId: string; status: 'identifying' };
+
+async function failScan(
+  where: PendingScanFilter,
+  errorCode: ScanErrorCode,
+): Promise<void> {
+  const photoProblem =
+    errorCode === 'blurred' || errorCode === 'dark' ? errorCode : null;
+  await Scan.update({ status: 'failed', errorCode, photoProblem }, { where });
+}
+
+async function recognizePhoto(
+  { mediaStore }: ServiceContext,
+  recognizer: Recognizer,
+  scan: Scan,
+): Promise<Recognition> {
+  const photo = await mediaStore.read(getMediaName(scan.imageKey, 'full'));
+  if (!photo)
+    throw new Error(`Image ${scan.imageKey} is not in the media store`);
+  return recognizer.recognize(photo);
+}
+
+/** Falls back to the photo, so that a full disk does not cost the result. */
+async function storeDisplayImage(
+  context: ServiceContext,
+  scan: Scan,
+  { straightenedJpeg }: Recognition,
+): Promise<string> {
+  if (!straightenedJpeg) return scan.imageKey;
+  try {
+    return await storeImage(context, scan.userId, straightenedJpeg);
+  } catch (error) {
+    context.logger.warn({ err: error }, 'Failed to store a straightened image');
+    return scan.imageKey;
+  }
+}
+
+async function completeScan(
+  context: ServiceContext,
+  scan: Scan,
+  where: PendingScanFilter,
+  recognition: Recognition,
+): Promise<void> {
+  const now = context.clock.now();
+  const { condition, prefill, photoProblem } = recognition;
+  const [{ candidates }, displayImageKey] = await Promise.all([
+    describeRecognition(recognition, now),
+    storeDisplayImage(context, scan, recognition),
+  ]);
+
+  await withUserLock(scan.userId, async (transaction, user) => {
+    const pendingScan = await Scan.findOne({ where, transaction, lock: true });
+    if (!pendingScan) return;
+    if (await hasScanAllowance(user, now, transaction)) {
+      await incrementScanCount(user, now, transaction);
+      pendingScan.set({
+        status: 'identified',
+        candidates,
+        displayImageKey,
+        photoProblem,
+        prefill: prefill && {
+          ...prefill,
+          year: toAcceptedYear(prefill.year, now),
+        },
+        conditionGrade: condition.grade ?? ASSUMED_GRADE,
+        gradeSource: condition.grade ? 'suggested' : 'assumed',
+        conditionFindings: condition.findings,
+      });
+      if (candidates.length > 0) chooseCandidate(pendingScan, 0);
+    } else {
+      pendingScan.set({ status: 'failed', errorCode: 'scan_limit' });
+    }
+    await pendingScan.save({ transaction });
+  });
+}
+
+/** Rejects only when the queue should deliver `job` again. */
+export async function identifyScan(
+  context: ServiceContext,
+  recognizer: Recognizer,
+  job: Job<'identify-scan'>,
+): Promise<void> {
+  const where: PendingScanFilter = {
+    id: job.data.scanId,
+    jobId: job.id,
+    status: 'identifying',
+  };
+  const scan = await Scan.findOne({ where });
+  if (!scan) return;
+  try {
+    if (job.retryCount > MAX_REDELIVERY_COUNT) {
+      throw new Error(`The job was interrupted ${job.retryCount} times`);
+    }
+    const recognition = await withTimeout(
+      recognizePhoto(context, recognizer, scan),
+      RECOGNITION_TIMEOUT_MS,
+    );
+    if (recognition.isUnreadable) {
+      await failScan(
+        where,
+        recognition.photoProblem === 'dark' ? 'dark' : 'blurred',
+      );
+    } else {
+      await completeScan(context, scan, where, recognition);
+    }
+  } catch (error) {
+    if (isTransientError(error)) throw error;
+    if (!(await Scan.findOne({ where }))) return;
+    context.logger.error({ err: error, scanId: scan.id }, 'Recognition failed');
+    await failScan(where, 'recognition_failed');
+  }
+}

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import { QueryTypes, type Transaction } from 'sequelize';
+import { CONNECT_TIMEOUT_MS, getDatabase, queryRows } from '../db/connection';
+import {
+  JOB_CHANNEL,
+  QUEUES,
+  SECONDS_PER_DAY,
+  type JobData,
+  type QueueName,
+} from './queues';
+
+/** Each change commits or rolls back with `transaction`. */
+export interface JobQueue {
+  /** Returns the job's id. */
+  enqueue<Name extends QueueName>(
+    name: Name,
+    data: JobData[Name],
+    transaction: Transaction,
+  ): Promise<string>;
+  remove(
+    name: QueueName,
+    jobIds: string[],
+    transaction: Transaction,
+  ): Promise<void>;
+}
+
+/** Starts pg-boss, which installs its own schema on first use. */
+export async function startBoss(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<PgBoss> {
+  const poolOptions = {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    max: 2,
+  };
+  const boss = new PgBoss({
+    ...poolOptions,
+    schedule: false,
+    // Maintenance is what releases an expired job.
+    maintenanceIntervalSeconds: 2,
+    // A finished job must stay in place to throttle the rest of its period.
+    archiveCompletedAfterSeconds: 2 * SECONDS_PER_DAY,
+  });
+  boss.on('error', error => logger.warn({ err: error }, 'Job queue error'));
+  // Two processes that create the queues at the same time would deadlock.
+  await getDatabase().transaction(async transaction => {
+    await queryRows(
+      "SELECT pg_advisory_xact_lock(hashtext('queues'))",
+      {},
+      transaction,
+    );
+    await boss.start();
+    for (const queue of QUEUES) await boss.createQueue(queue.name, queue);
+  });
+  return boss;
+}
+
+function createTransactionAdapter(transaction: Transaction): PgBoss.Db {
+  return {
+    executeSql: async (sql, values: unknown[]) => ({
+      rows: await getDatabase().query(sql, {
+        type: QueryTypes.SELECT,
+        // Sequelize rejects an undefined bind parameter.
+        bind: values.map(value => value ?? null),
+        transaction,
+      }),
+    }),
+  };
+}
+
+export function createJobQueue(boss: PgBoss): JobQueue {
+  return {
+    async enqueue(name, data, transaction) {
+      const id = randomUUID();
+      await boss.send(name, data, {
+        id,
+        db: createTransactionAdapter(transaction),
+      });
+      await queryRows(
+        'SELECT pg_notify($channel, $name)',
+        { channel: JOB_CHANNEL, name },
+        transaction,
+      );
+      return id;
+    },
+    async remove(name, jobIds, transaction) {
+      if (jobIds.length === 0) return;
+      await boss.deleteJob(name, jobIds, {
+        db: createTransactionAdapter(transaction),
+      });
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { ERROR_STATUS, type ErrorBody } from '@foldline/contract';
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { isTransientError } from '../db/isTransientError';
+import { ApiError } from '../services/ApiError';
+import { createUnreadableRequestError } from './readBody';
+
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  // Express throws this for a path with invalid percent-encoding.
+  if (error instanceof URIError) return createUnreadableRequestError();
+  return isTransientError(error)
+    ? new ApiError(
+        'unavailable',
+        "Foldline isn't available right now. Try again soon.",
+      )
+    : new ApiError('internal', 'Something went wrong on our side. Try again.');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, _next) => {
+    const { code, message, fields, retryAfterSeconds } = toApiError(error);
+    const status = ERROR_STATUS[code];
+    if (status >= 500) logger.error({ err: error }, 'Request failed');
+    if (retryAfterSeconds !== undefined)
+      response.set('Retry-After', String(retryAfterSeconds));
+    const body: ErrorBody = { error: { code, message, fields } };
+    response.status(status).json(body);
+  };
+}

@@ -1,0 +1,82 @@
+import { getFieldErrors, toUtcDate } from '@foldline/contract';
+import { addHours } from 'date-fns/addHours';
+import type { Request, RequestHandler, Response } from 'express';
+import type { z } from 'zod';
+import {
+  getBodySchema,
+  type PublicInput,
+  type Route,
+} from '../routes/defineRoute';
+import { ApiError, createNotFoundError } from '../services/ApiError';
+import type { ServiceContext } from '../services/context';
+import { authenticateRequest } from './authenticate';
+import { getClientAddress } from './clientAddress';
+import { readJsonBody, readUploadedImage } from './readBody';
+
+const MAX_UTC_OFFSET_HOURS = 14;
+
+function parseInput(schema: z.ZodType | undefined, value: unknown): unknown {
+  const result = schema?.safeParse(value);
+  if (result?.error) {
+    const message = result.error.issues[0]?.message ?? 'Check your input';
+    throw new ApiError('invalid_input', message, {
+      fields: getFieldErrors(result.error),
+    });
+  }
+  return result?.data;
+}
+
+async function readInput(
+  route: Route,
+  context: ServiceContext,
+  request: Request,
+  response: Response,
+): Promise<PublicInput> {
+  const params = route.params?.safeParse(request.params);
+  // A malformed id names no record.
+  if (params?.error) throw createNotFoundError('item');
+
+  const body = route.fileField
+    ? await readUploadedImage(request, response, route.fileField)
+    : route.body && (await readJsonBody(request, response));
+  const now = context.clock.now();
+  const latestToday = toUtcDate(addHours(now, MAX_UTC_OFFSET_HOURS));
+  return {
+    params: params?.data,
+    query: parseInput(route.query, request.query),
+    body: parseInput(getBodySchema(route, latestToday), body),
+    clientAddress: getClientAddress(request),
+    now,
+    context,
+  };
+}
+
+function sendReply(route: Route, response: Response, reply: unknown): void {
+  if (!route.response) {
+    response.status(204).end();
+  } else if ('contentType' in route.response) {
+    const { contentType, cacheControl, fileName } = route.response;
+    if (fileName) response.attachment(fileName);
+    if (cacheControl)
+      response.set('Cache-Control', cacheControl).vary('Authorization');
+    response.type(contentType).send(reply);
+  } else {
+    response.json(reply);
+  }
+}
+
+/** Authenticates before it reads the body, then validates and runs `route`. */
+export function createRouteHandler(
+  route: Route,
+  context: ServiceContext,
+): RequestHandler {
+  return async (request, response) => {
+    const reply = route.isPublic
+      ? await route.handle(await readInput(route, context, request, response))
+      : await route.handle({
+          ...(await authenticateRequest(request, context.clock.now())),
+          ...(await readInput(route, context, request, response)),
+        });
+    sendReply(route, response, reply);
+  };
+}

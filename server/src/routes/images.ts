@@ -1,0 +1,30 @@
+import { imageQuerySchema, imageUploadSchema } from '@foldline/contract';
+import { z } from 'zod';
+import { readImage, uploadImage } from '../services/images/images';
+import { defineRoute } from './defineRoute';
+
+export const imageRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/images',
+    summary: 'Upload a JPEG, PNG, WebP or HEIC photo',
+    fileField: 'image',
+    body: z.instanceof(Buffer),
+    response: imageUploadSchema,
+    errors: ['invalid_image', 'rate_limited', 'unavailable'],
+    handle: ({ context, caller, body }) => uploadImage(context, caller, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/images/:imageKey',
+    summary: 'Get a photo or its thumbnail',
+    params: imageUploadSchema,
+    query: imageQuerySchema,
+    response: {
+      contentType: 'image/jpeg',
+      cacheControl: 'private, max-age=31536000, immutable',
+    },
+    handle: ({ context, caller, params, query }) =>
+      readImage(context, caller, params.imageKey, query.size),
+  }),
+];

@@ -1,0 +1,61 @@
+import {
+  createPosterEditSchema,
+  deletePosterQuerySchema,
+  posterPageQuerySchema,
+  posterPageSchema,
+  posterSchema,
+  savePosterSchema,
+} from '@foldline/contract';
+import { deletePoster, editPoster } from '../services/posters/editPoster';
+import { getPoster, getPosterPage } from '../services/posters/readPosters';
+import { savePoster } from '../services/posters/savePoster';
+import { defineRoute, idParamsSchema } from './defineRoute';
+
+export const posterRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/posters',
+    summary: 'Save an identified scan to a collection',
+    body: savePosterSchema,
+    response: posterSchema,
+    errors: ['invalid_state', 'not_found'],
+    handle: ({ caller, body, now }) => savePoster(caller, body, now),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/posters',
+    summary: 'List all posters, 500 a page',
+    query: posterPageQuerySchema,
+    response: posterPageSchema,
+    handle: ({ caller, query }) => getPosterPage(caller, query.cursor),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/posters/:id',
+    summary: 'Get a poster',
+    params: idParamsSchema,
+    response: posterSchema,
+    handle: ({ caller, params }) => getPoster(caller, params.id),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/posters/:id',
+    summary: 'Edit a poster or move it to another collection',
+    params: idParamsSchema,
+    body: createPosterEditSchema,
+    response: posterSchema,
+    errors: ['edit_conflict'],
+    handle: ({ caller, params, body, now }) =>
+      editPoster(caller, params.id, body, now),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/posters/:id',
+    summary: 'Delete a poster',
+    params: idParamsSchema,
+    query: deletePosterQuerySchema,
+    errors: ['edit_conflict'],
+    handle: ({ caller, params, query, now }) =>
+      deletePoster(caller, params.id, query, now),
+  }),
+];

@@ -1,0 +1,56 @@
+import type { Account } from '@foldline/contract';
+import { Poster } from '../../db/models/Poster';
+import { Scan } from '../../db/models/Scan';
+import { SignInCode } from '../../db/models/SignInCode';
+import { User } from '../../db/models/User';
+import type { ServiceContext } from '../context';
+import { lockPosters } from '../posters/lockPosters';
+import type { Caller } from './caller';
+import { getSubscription } from './entitlements';
+import {
+  countScansThisMonth,
+  getNextMonthStart,
+  toUtcMonth,
+} from './scanAllowance';
+import { createUnauthorizedError, withUserLock } from './users';
+
+export async function getAccount(userId: string, now: Date): Promise<Account> {
+  const user = await User.findByPk(userId, {
+    rejectOnEmpty: createUnauthorizedError(),
+  });
+  return {
+    id: user.id,
+    email: user.email,
+    createdAt: user.createdAt.toISOString(),
+    scansThisMonth: countScansThisMonth(user, now),
+    scanMonth: toUtcMonth(now),
+    scansResetAt: getNextMonthStart(now).toISOString(),
+    ...(await getSubscription(userId, now)),
+  };
+}
+
+/** Deletes the rows at once, and queues the job that removes the images. */
+export function deleteAccount(
+  { jobQueue }: ServiceContext,
+  caller: Caller,
+): Promise<void> {
+  return withUserLock(caller.id, async (transaction, user) => {
+    const where = { userId: user.id };
+    const scans = await Scan.findAll({
+      attributes: ['jobId'],
+      where,
+      transaction,
+    });
+    await jobQueue.remove(
+      'identify-scan',
+      scans.map(scan => scan.jobId),
+      transaction,
+    );
+    await SignInCode.destroy({ where: { email: user.email }, transaction });
+    await lockPosters(where, transaction);
+    // Before the cascade, because a collection with posters cannot be deleted.
+    await Poster.destroy({ where, transaction });
+    await user.destroy({ transaction });
+    await jobQueue.enqueue('clean-up', {}, transaction);
+  });
+}

@@ -1,0 +1,2 @@
+export { renderCsv } from './renderCsv';
+export { renderReport } from './report/renderReport';

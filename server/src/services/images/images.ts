@@ -1,0 +1,97 @@
+import type { ImageSize } from '@foldline/contract';
+import type { Transaction } from 'sequelize';
+import { Image } from '../../db/models/Image';
+import type { Caller } from '../accounts/caller';
+import { createUnauthorizedError, withUserLock } from '../accounts/users';
+import { ApiError, createNotFoundError } from '../ApiError';
+import type { ServiceContext } from '../context';
+import { removeImageFiles } from './removeImages';
+import { getMediaName, IMAGE_VARIANTS } from './variants';
+import type { EncodedVariants, EncodeResult } from './worker';
+
+/** Bounds the memory that waiting uploads hold. */
+const MAX_QUEUED_UPLOAD_COUNT = 64;
+
+async function encodeVariants(
+  { threadPools }: ServiceContext,
+  bytes: Uint8Array,
+): Promise<EncodedVariants> {
+  const result: EncodeResult = await threadPools.images.run(bytes);
+  if ('variants' in result) return result.variants;
+  const { reason, message } = result.failure;
+  const isTooLarge =
+    reason === 'too_many_bytes' || reason === 'too_many_pixels';
+  throw new ApiError(isTooLarge ? 'too_large' : 'invalid_image', message);
+}
+
+/** Validates and stores an encoded image for `userId`, and returns its key. */
+export async function storeImage(
+  context: ServiceContext,
+  userId: string,
+  bytes: Uint8Array,
+): Promise<string> {
+  const { mediaStore, clock } = context;
+  const variants = await encodeVariants(context, bytes);
+  // The row comes first, so the clean-up job finds the files of a failed write.
+  const { key } = await withUserLock(userId, transaction =>
+    Image.create({ userId, lastUsedAt: clock.now() }, { transaction }),
+  );
+  try {
+    await Promise.all(
+      IMAGE_VARIANTS.map(variant =>
+        mediaStore.write(getMediaName(key, variant), variants[variant]),
+      ),
+    );
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError(
+      'unavailable',
+      "We couldn't store your photo. Try again soon.",
+      { cause: error },
+    );
+  }
+  // The account may have been deleted, and cleaned up, during the write.
+  if (!(await Image.findOne({ where: { key, userId } }))) {
+    await removeImageFiles(mediaStore, key);
+    throw createUnauthorizedError();
+  }
+  return key;
+}
+
+export async function uploadImage(
+  context: ServiceContext,
+  caller: Caller,
+  bytes: Uint8Array,
+): Promise<{ imageKey: string }> {
+  if (context.threadPools.images.queueSize >= MAX_QUEUED_UPLOAD_COUNT) {
+    throw new ApiError('unavailable', 'Foldline is busy. Try again soon.');
+  }
+  await context.rateLimiter.consume('LIMIT_UPLOADS_PER_USER', caller.id);
+  return { imageKey: await storeImage(context, caller.id, bytes) };
+}
+
+export async function readImage(
+  { mediaStore }: ServiceContext,
+  caller: Caller,
+  key: string,
+  size: ImageSize,
+): Promise<Uint8Array> {
+  const image = await Image.findOne({ where: { key, userId: caller.id } });
+  const bytes = image && (await mediaStore.read(getMediaName(image.key, size)));
+  if (!bytes) throw createNotFoundError('photo');
+  return bytes;
+}
+
+/** Checks the owner, and keeps a concurrent clean-up from taking the image. */
+export async function markImageUsed(
+  caller: Caller,
+  key: string,
+  now: Date,
+  transaction: Transaction,
+): Promise<void> {
+  const [rowCount] = await Image.update(
+    { lastUsedAt: now },
+    { where: { key, userId: caller.id }, transaction },
+  );
+  if (rowCount === 0) throw createNotFoundError('photo');
+}

@@ -1,0 +1,37 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** The server generates every `name`; none comes from a request unchecked. */
+export interface MediaStore {
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Resolves with null when `name` does not exist. */
+  read(name: string): Promise<Uint8Array | null>;
+  /** Also succeeds when `name` does not exist. */
+  remove(name: string): Promise<void>;
+}
+
+export async function createDiskMediaStore(
+  directory: string,
+): Promise<MediaStore> {
+  await mkdir(directory, { recursive: true });
+  // 256 subdirectories keep each one small.
+  const getFilePath = (name: string) =>
+    path.join(directory, name.slice(0, 2), name);
+
+  return {
+    async write(name, bytes) {
+      const filePath = getFilePath(name);
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(filePath, bytes, { flush: true });
+    },
+    async read(name) {
+      try {
+        return await readFile(getFilePath(name));
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+        throw error;
+      }
+    },
+    remove: name => rm(getFilePath(name), { force: true }),
+  };
+}

@@ -1,0 +1,122 @@
+import type {
+  PosterChanges,
+  PosterEdit,
+  Poster as PosterReply,
+} from '@foldline/contract';
+import type { Transaction } from 'sequelize';
+import { normalizeTitle } from '../../catalog/normalizeTitle';
+import type { Poster } from '../../db/models/Poster';
+import type { Caller } from '../accounts/caller';
+import { withUserLock } from '../accounts/users';
+import { ApiError } from '../ApiError';
+import { findAppliedEdit, recordAppliedEdit } from '../appliedEdits';
+import { resolveTargetCollectionId } from '../collections/readCollections';
+import { revaluePoster } from '../valuation';
+import { findMatchingWork } from './findMatchingWork';
+import { findOwnPoster } from './findOwnPoster';
+import { getPoster } from './readPosters';
+
+const WORK_FIELDS = ['titleKey', 'kind', 'year'] as const;
+const VALUE_FIELDS = [
+  ...WORK_FIELDS,
+  'edition',
+  'sizeLabel',
+  'conditionGrade',
+] as const;
+
+function assertCurrentBase(poster: Poster, baseUpdatedAt: string): void {
+  if (Date.parse(baseUpdatedAt) !== poster.updatedAt.getTime()) {
+    throw new ApiError(
+      'edit_conflict',
+      'This poster was changed on another device.',
+    );
+  }
+}
+
+/** Increases even within one millisecond, or when server clocks disagree. */
+function getNextUpdatedAt(poster: Poster, now: Date): Date {
+  return new Date(Math.max(now.getTime(), poster.updatedAt.getTime() + 1));
+}
+
+/**
+ * A new title always drops the old work. A new year or kind replaces it only
+ * when it names another work, such as a remake.
+ */
+async function relinkWork(
+  poster: Poster,
+  transaction: Transaction,
+): Promise<void> {
+  const { title, kind, year } = poster;
+  const work = await findMatchingWork({ title, kind, year }, transaction);
+  if (work || poster.changed('titleKey')) {
+    poster.set({ workId: work?.id ?? null, credits: work?.credits ?? [] });
+  }
+}
+
+async function applyChanges(
+  caller: Caller,
+  poster: Poster,
+  changes: PosterChanges,
+  now: Date,
+  transaction: Transaction,
+): Promise<void> {
+  poster.set({
+    ...changes,
+    titleKey: normalizeTitle(changes.title ?? poster.title),
+    updatedAt: getNextUpdatedAt(poster, now),
+  });
+  if (changes.collectionId) {
+    poster.collectionId = await resolveTargetCollectionId(
+      caller,
+      changes.collectionId,
+      transaction,
+    );
+  }
+  if (WORK_FIELDS.some(field => poster.changed(field)))
+    await relinkWork(poster, transaction);
+  if (VALUE_FIELDS.some(field => poster.changed(field))) {
+    poster.set(await revaluePoster(poster.get(), now, transaction));
+  }
+  await poster.save({ transaction });
+}
+
+export function editPoster(
+  caller: Caller,
+  posterId: string,
+  { editId, baseUpdatedAt, changes }: PosterEdit,
+  now: Date,
+): Promise<PosterReply> {
+  const editKey = { userId: caller.id, recordId: posterId, editId };
+  return withUserLock(caller.id, async transaction => {
+    const poster = await findOwnPoster(caller, posterId, transaction);
+    const appliedEdit = await findAppliedEdit(editKey, transaction);
+    if (appliedEdit) {
+      // The phone bases its next edit on this reply. With the current updatedAt,
+      // that edit would overwrite whatever another phone changed in between.
+      return {
+        ...(await getPoster(caller, posterId, transaction)),
+        updatedAt: appliedEdit.appliedAt.toISOString(),
+      };
+    }
+    assertCurrentBase(poster, baseUpdatedAt);
+    await applyChanges(caller, poster, changes, now, transaction);
+    await recordAppliedEdit(editKey, poster.updatedAt, transaction);
+    return getPoster(caller, posterId, transaction);
+  });
+}
+
+export function deletePoster(
+  caller: Caller,
+  posterId: string,
+  { editId, baseUpdatedAt }: Partial<Omit<PosterEdit, 'changes'>>,
+  now: Date,
+): Promise<void> {
+  const editKey = { userId: caller.id, recordId: posterId, editId };
+  return withUserLock(caller.id, async transaction => {
+    if (await findAppliedEdit(editKey, transaction)) return;
+    const poster = await findOwnPoster(caller, posterId, transaction);
+    if (baseUpdatedAt) assertCurrentBase(poster, baseUpdatedAt);
+    await poster.destroy({ transaction });
+    await recordAppliedEdit(editKey, now, transaction);
+  });
+}

@@ -1,0 +1,54 @@
+import type {
+  Recognition,
+  Recognizer,
+  WorkMatch,
+} from '../../server/src/recognition/types';
+import { Gate } from './Gate';
+
+const NO_MATCH: Recognition = {
+  matches: [],
+  prefill: null,
+  printingHints: {
+    aspectRatio: null,
+    type: null,
+    year: null,
+    borderText: null,
+  },
+  condition: { grade: 'C8', findings: [] },
+  photoProblem: null,
+  isUnreadable: false,
+  straightenedJpeg: null,
+};
+
+/** Omitted fields mean a readable C8 photo that matches nothing. */
+export type ScriptedResult = Partial<Recognition> | Error;
+
+export function createMatch(
+  work: { id: string },
+  confidence = 0.94,
+): WorkMatch {
+  return {
+    workId: work.id,
+    confidence,
+    evidence: { isArtworkMatch: true, matchedText: [] },
+  };
+}
+
+export class ScriptedRecognizer extends Gate implements Recognizer {
+  /** Used once each, in order, before `defaultResult`. */
+  readonly queuedResults: ScriptedResult[] = [];
+  defaultResult: ScriptedResult = {};
+  callCount = 0;
+
+  async recognize(): Promise<Recognition> {
+    this.callCount += 1;
+    const result = this.queuedResults.shift() ?? this.defaultResult;
+    await this.waitForRelease();
+    if (result instanceof Error) throw result;
+    return { ...NO_MATCH, ...result };
+  }
+
+  async close(): Promise<void> {
+    this.release();
+  }
+}
