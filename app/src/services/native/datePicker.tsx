@@ -77,9 +77,15 @@ function IosDatePicker({
   );
 }
 
-export const datePicker: DatePicker = {
-  Picker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
-};
+function Picker(props: DatePickerProps) {
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
+  );
+}
+
+export const datePicker: DatePicker = { Picker };
 
 const styles = StyleSheet.create({
   spinner: { alignSelf: 'center' },

@@ -1,0 +1,26 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+import { photoPicker } from './photoPicker';
+
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(),
+}));
+
+test('resolves with the URI of the chosen photo', async () => {
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a.jpg' }] });
+  expect(await photoPicker.pickPhoto()).toBe('file:///a.jpg');
+});
+
+test('resolves with null when the user cancels', async () => {
+  launchImageLibrary.mockResolvedValue({ didCancel: true });
+  expect(await photoPicker.pickPhoto()).toBeNull();
+});
+
+test('rejects when the library resolves with an error', async () => {
+  launchImageLibrary.mockResolvedValue({
+    errorCode: 'others',
+    errorMessage: 'Unsupported file type',
+  });
+  await expect(photoPicker.pickPhoto()).rejects.toThrow(
+    'Unsupported file type',
+  );
+});

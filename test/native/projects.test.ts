@@ -1,0 +1,66 @@
+// The native projects cannot be compiled without the platform SDKs. These tests
+// cover the places where they repeat a value or path from the rest of the app.
+import { spawnSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { name as appName } from '../../app/app.json';
+import { dependencies, version } from '../../app/package.json';
+import { colors, fonts } from '../../app/src/styles/tokens';
+
+const resolveAppPath = (...segments) =>
+  path.resolve(__dirname, '../../app', ...segments);
+const readAppFile = filePath => readFileSync(resolveAppPath(filePath), 'utf8');
+
+const xcodeProject = readAppFile('ios/Foldline.xcodeproj/project.pbxproj');
+
+test.each(Object.values(fonts))('iOS bundles and registers %s', fontFamily => {
+  expect(xcodeProject).toContain(`${fontFamily}.ttf in Resources`);
+  expect(readAppFile('ios/Foldline/Info.plist')).toContain(`${fontFamily}.ttf`);
+});
+
+test("both Xcode configurations have package.json's version", () => {
+  const versions = xcodeProject.match(/(?<=MARKETING_VERSION = )[^;]+/g);
+  expect(versions).toEqual([version, version]);
+});
+
+test.each([
+  'ios/Foldline/SceneDelegate.swift',
+  'android/app/src/main/java/com/foldline/app/MainActivity.kt',
+])('%s starts the registered component', filePath => {
+  expect(readAppFile(filePath)).toContain(`"${appName}"`);
+});
+
+test.each(['ink', 'page', 'violet'])(
+  "Android's color %s equals the design token",
+  colorName => {
+    expect(readAppFile('android/app/src/main/res/values/colors.xml')).toContain(
+      `<color name="${colorName}">${colors[colorName]}</color>`,
+    );
+  },
+);
+
+test.each([
+  'react-native',
+  '@react-native/codegen',
+  '@react-native/gradle-plugin',
+  'hermes-compiler',
+])('%s is hoisted to where Gradle expects it', packageName => {
+  expect(existsSync(resolveAppPath('../node_modules', packageName))).toBe(true);
+});
+
+test('the image resizer patch is for the installed version', () => {
+  const resizerVersion = dependencies['@bam.tech/react-native-image-resizer'];
+  expect(readdirSync(resolveAppPath('patches'))).toContain(
+    `@bam.tech+react-native-image-resizer+${resizerVersion}.patch`,
+  );
+});
+
+test('the release settings check fails for an unedited example file', () => {
+  const { status, stderr } = spawnSync(
+    process.execPath,
+    [resolveAppPath('scripts/checkSettings.js')],
+    { env: { ENVFILE: '.env.example' }, encoding: 'utf8' },
+  );
+  expect(status).toBe(1);
+  expect(stderr).toContain('API_URL, TERMS_URL, PRIVACY_URL must be set');
+});
