@@ -1,6 +1,7 @@
 import { GRADES, type Valuation } from '@foldline/contract';
 import { estimateValue } from './estimate';
 import { getMarketItem, type Market } from './market';
+import { describeBasis } from './model/describeBasis';
 import { describePrintings } from './printings/describePrintings';
 import { listOptions } from './printings/listOptions';
 import { applyPrinting } from './printings/options';
@@ -37,18 +38,23 @@ export function computeValuation(
   const item = getMarketItem(applyPrinting(subject, option), market);
   const newestFirst = selectMatchingSales(item, market.sales).reverse();
   const comps = newestFirst.filter(sale => isInCompWindow(sale, market.today));
+  const estimate =
+    printings.find(({ id }) => id === option.id)?.estimate ?? null;
   return {
-    estimate: printings.find(({ id }) => id === option.id)?.estimate ?? null,
+    estimate,
     compCount: comps.length,
-    basis: null,
+    basis:
+      estimate?.method === 'model'
+        ? describeBasis(item, subject.credits, market)
+        : null,
     comps: comps.slice(0, MAX_LISTED_COMP_COUNT),
     olderSales: newestFirst
       .slice(comps.length)
       .slice(0, MAX_LISTED_OLDER_SALE_COUNT),
     exclusions: countExclusions(item, market.sales, market.today),
     gradeValues: GRADES.flatMap(grade => {
-      const estimate = estimateValue(item, grade, market);
-      return estimate ? { grade, fairCents: estimate.fairCents } : [];
+      const atGrade = estimateValue(item, grade, market);
+      return atGrade ? { grade, fairCents: atGrade.fairCents } : [];
     }),
     printings,
     printingId: option.id,

@@ -9,6 +9,7 @@ import {
 export type EpochDay = number;
 
 export const EPOCH_DATE = '1970-01-01';
+export const DAYS_PER_YEAR = 365.25;
 
 export function toEpochDay(instant: Date): EpochDay {
   return countDaysBetween(EPOCH_DATE, toUtcDate(instant));

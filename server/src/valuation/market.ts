@@ -1,7 +1,13 @@
 import type { EpochDay } from './days';
-import { areCompatible, createSubjectItem, hasOtherArtist } from './items';
-import type { PriceModel, PriceModels } from './model/types';
+import {
+  areCompatible,
+  createSubjectItem,
+  hasOtherArtist,
+  isReproduction,
+} from './items';
+import type { ModelPair, PriceModel, PriceModels } from './model/types';
 import { resolveWork } from './resolveWork';
+import { compareSales } from './saleGroups';
 import type {
   CatalogWork,
   Item,
@@ -17,7 +23,7 @@ export interface Market {
   /** The sales of the work's title up to `today`, oldest first. */
   sales: SaleRecord[];
   isSample: boolean;
-  model: PriceModel | null;
+  models: ModelPair;
 }
 
 /** Samples are used only where the work has no real sale. */
@@ -34,7 +40,7 @@ function shouldUseSamples(
   );
   if (hasRealSale) return false;
   if (sales.some(sale => sale.isSample)) return true;
-  return models.real === null && models.sample !== null;
+  return models.real.genuine === null && models.sample.genuine !== null;
 }
 
 export function createMarket(
@@ -54,14 +60,19 @@ export function createMarket(
   return {
     today,
     work,
-    sales: sales
-      .filter(sale => sale.isSample === isSample)
-      .sort((a, b) => a.soldDay - b.soldDay || a.id - b.id),
+    sales: sales.filter(sale => sale.isSample === isSample).sort(compareSales),
     isSample,
-    model: isSample ? models.sample : models.real,
+    models: isSample ? models.sample : models.real,
   };
 }
 
 export function getMarketItem(subject: Subject, market: Market): Item {
   return createSubjectItem(subject, market.work?.id ?? null);
+}
+
+export function getPriceModel(
+  item: Item,
+  { models }: Market,
+): PriceModel | null {
+  return isReproduction(item) ? models.reproduction : models.genuine;
 }

@@ -28,3 +28,8 @@ export function expandSaleGroup(group: SaleGroupRow): SaleRecord[] {
     grade,
   }));
 }
+
+/** Oldest first. Within a day, the order of import matters only for equal prices. */
+export function compareSales(a: SaleRecord, b: SaleRecord): number {
+  return a.soldDay - b.soldDay || a.priceCents - b.priceCents || a.id - b.id;
+}

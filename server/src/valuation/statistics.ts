@@ -19,3 +19,21 @@ export function getMedian(values: readonly number[]): number {
 export function getSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
+
+export function getMean(values: readonly number[]): number {
+  return getSum(values) / values.length;
+}
+
+/** How many observations a default is worth in `shrinkEstimate`. */
+const DEFAULT_WEIGHT = 10;
+
+/** Moves from `defaultValue` to the statistic as `values` grows in number. */
+export function shrinkEstimate(
+  values: readonly number[],
+  getStatistic: (values: readonly number[]) => number,
+  defaultValue: number,
+): number {
+  if (values.length === 0) return defaultValue;
+  const share = values.length / (values.length + DEFAULT_WEIGHT);
+  return share * getStatistic(values) + (1 - share) * defaultValue;
+}

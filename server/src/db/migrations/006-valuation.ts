@@ -35,6 +35,6 @@ CREATE TABLE price_histories (
 CREATE TABLE price_model_fits (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   fitted_at timestamptz NOT NULL,
-  serialized_models text NOT NULL
+  serialized_models bytea NOT NULL
 );
 `;

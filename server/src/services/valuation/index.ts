@@ -1,3 +1,4 @@
+import { refitPriceModels } from './priceModels';
 import { revalueAllPosters } from './revalueAllPosters';
 
 export { applyPrinting } from '../../valuation/printings/options';
@@ -11,6 +12,7 @@ export {
 
 /** Refits the price models and revalues every poster. Safe to run concurrently. */
 export async function runNightlyValuation(now: Date): Promise<void> {
+  await refitPriceModels(now);
   await revalueAllPosters(now);
 }
 

@@ -1,8 +1,74 @@
+import { deserialize } from 'node:v8';
+import { toUtcDate } from '@foldline/contract';
+import Piscina from 'piscina';
 import type { Transaction } from 'sequelize';
+import { getDatabase, queryRows } from '../../db/connection';
+import { MIN_TITLE_COUNT } from '../../valuation/model/fitModels';
 import type { PriceModels } from '../../valuation/model/types';
+import { getSaleGroupsSql } from './saleGroupsSql';
 
+const NO_MODELS: PriceModels = {
+  real: { genuine: null, reproduction: null },
+  sample: { genuine: null, reproduction: null },
+};
+
+const TRAINING_SALES_SQL = `
+  SELECT row_to_json(sale_group)::text AS json
+  FROM (${getSaleGroupsSql('sales WHERE title_key IS NOT NULL AND sold_at <= $today')})
+    AS sale_group`;
+
+let cachedFit: { id: string; models: PriceModels } | undefined;
+
+/** The latest fit by any process. Its bytes are read only when its id is new. */
 export async function loadPriceModels(
-  _transaction?: Transaction,
+  transaction?: Transaction,
 ): Promise<PriceModels> {
-  return { real: null, sample: null };
+  const knownFit = cachedFit;
+  const [fit] = await queryRows<{ id: string; bytes: Buffer }>(
+    `SELECT id, CASE WHEN id = $knownId THEN '' ELSE serialized_models END AS bytes
+     FROM price_model_fits`,
+    { knownId: knownFit?.id ?? null },
+    transaction,
+  );
+  if (!fit) return NO_MODELS;
+  if (fit.id === knownFit?.id) return knownFit.models;
+  cachedFit = { id: fit.id, models: deserialize(fit.bytes) };
+  return cachedFit.models;
+}
+
+async function fitInWorkerThread(saleGroups: string[]): Promise<Buffer> {
+  const pool = new Piscina<string[], Uint8Array>({
+    filename: require.resolve('../../valuation/model/fitWorker'),
+    name: 'fitSerializedModels',
+    minThreads: 1,
+    maxThreads: 1,
+  });
+  try {
+    return Buffer.from(await pool.run(saleGroups));
+  } finally {
+    await pool.destroy();
+  }
+}
+
+/** Fits the models to the sales held now and replaces the stored fit. */
+export async function refitPriceModels(now: Date): Promise<void> {
+  const database = getDatabase();
+  await database.transaction(async transaction => {
+    // Blocks other refits but no reader, so an older fit cannot finish last.
+    await database.query('LOCK price_model_fits IN EXCLUSIVE MODE', {
+      transaction,
+    });
+    await database.query('DELETE FROM price_model_fits', { transaction });
+    const rows = await queryRows<{ json: string }>(
+      TRAINING_SALES_SQL,
+      { today: toUtcDate(now) },
+      transaction,
+    );
+    if (rows.length < MIN_TITLE_COUNT) return;
+    const bytes = await fitInWorkerThread(rows.map(row => row.json));
+    await database.query(
+      'INSERT INTO price_model_fits (fitted_at, serialized_models) VALUES ($now, $bytes)',
+      { bind: { now, bytes }, transaction },
+    );
+  });
 }

@@ -1,0 +1,51 @@
+import { isReproduction } from '../items';
+import type { SaleRecord } from '../types';
+import {
+  calibrateRange,
+  chooseWordShare,
+  estimateVariances,
+} from './crossValidation';
+import { countPeers } from './peers';
+import { createRegressionFitter } from './regression';
+import { isLearnable } from './soldPrintings';
+import { createTrainingSet } from './trainingSet';
+import type { ModelPair, PriceModel, PriceModels } from './types';
+
+const MIN_SALE_COUNT = 20;
+export const MIN_TITLE_COUNT = 5;
+
+function fitPriceModel(sales: readonly SaleRecord[]): PriceModel | null {
+  const titleCount = new Set(sales.map(sale => sale.item.titleKey)).size;
+  if (sales.length < MIN_SALE_COUNT || titleCount < MIN_TITLE_COUNT)
+    return null;
+
+  const trainingSet = createTrainingSet(sales);
+  const { rows, priceIndex, saleVariance } = trainingSet;
+  const fitRegression = createRegressionFitter(trainingSet);
+  const { wordShare, works } = chooseWordShare(trainingSet, fitRegression);
+  const variances = estimateVariances(works, saleVariance);
+  return {
+    ...fitRegression(wordShare, () => true),
+    priceIndex,
+    variances,
+    rangeFactors: calibrateRange(works, priceIndex, variances),
+    peerCounts: countPeers(rows.map(row => row.item)),
+  };
+}
+
+function fitModelPair(sales: readonly SaleRecord[]): ModelPair {
+  return {
+    genuine: fitPriceModel(sales.filter(sale => !isReproduction(sale.item))),
+    reproduction: fitPriceModel(
+      sales.filter(sale => isReproduction(sale.item)),
+    ),
+  };
+}
+
+export function fitPriceModels(sales: readonly SaleRecord[]): PriceModels {
+  const learnableSales = sales.filter(isLearnable);
+  return {
+    real: fitModelPair(learnableSales.filter(sale => !sale.isSample)),
+    sample: fitModelPair(learnableSales.filter(sale => sale.isSample)),
+  };
+}

@@ -1,0 +1,81 @@
+import { Matrix, solve } from 'ml-matrix';
+import { DAYS_PER_YEAR, type EpochDay } from '../days';
+import { groupBy } from '../groupBy';
+import { getMean, getMedian, getSum } from '../statistics';
+import type { SaleRecord } from '../types';
+import { getLogPrice, type SoldPrinting } from './soldPrintings';
+import type { PriceIndex } from './types';
+
+/** A period is one year. Older sales share the last period. */
+const PERIOD_COUNT = 30;
+
+// The prior is a steady trend plus swings that fade over SWING_YEARS.
+// Both variances are relative to that of a single sale.
+const TREND_VARIANCE = 0.001;
+const SWING_VARIANCE = 0.05;
+const SWING_YEARS = 8;
+
+function getPeriod(sale: SaleRecord, lastDay: EpochDay): number {
+  const period = Math.floor((lastDay - sale.soldDay) / DAYS_PER_YEAR);
+  return Math.max(0, Math.min(period, PERIOD_COUNT - 1));
+}
+
+function createPriorCovariance(): Matrix {
+  const ages = Array.from({ length: PERIOD_COUNT }, (_, period) => period);
+  return new Matrix(
+    ages.map(first =>
+      ages.map(
+        second =>
+          TREND_VARIANCE * first * second +
+          SWING_VARIANCE * Math.exp(-Math.abs(first - second) / SWING_YEARS),
+      ),
+    ),
+  );
+}
+
+/**
+ * Fits a repeat-sales index. Only price differences within one printing count,
+ * so a season of expensive consignments does not look like a rising market.
+ */
+export function fitPriceIndex(
+  printings: readonly SoldPrinting[],
+  lastDay: EpochDay,
+): PriceIndex {
+  // The normal equations, after subtracting each printing's mean.
+  const gram = Matrix.zeros(PERIOD_COUNT, PERIOD_COUNT);
+  const moments = Matrix.zeros(PERIOD_COUNT, 1);
+  for (const { sales } of printings) {
+    const mean = getMean(sales.map(getLogPrice));
+    const salesByPeriod = groupBy(sales, sale => getPeriod(sale, lastDay));
+    for (const [row, rowSales] of salesByPeriod) {
+      const deviation = getSum(rowSales.map(sale => getLogPrice(sale) - mean));
+      moments.set(row, 0, moments.get(row, 0) + deviation);
+      for (const [column, columnSales] of salesByPeriod) {
+        const share =
+          Number(row === column) - columnSales.length / sales.length;
+        gram.set(row, column, gram.get(row, column) + rowSales.length * share);
+      }
+    }
+  }
+  const prior = createPriorCovariance();
+  const levels = solve(
+    prior.mmul(gram).add(Matrix.eye(PERIOD_COUNT)),
+    prior.mmul(moments),
+  );
+  return { lastDay, levels: levels.sub(levels.get(0, 0)).to1DArray() };
+}
+
+/** The sale's log price at the latest market level. */
+export function getCurrentLogPrice(
+  sale: SaleRecord,
+  { lastDay, levels }: PriceIndex,
+): number {
+  return getLogPrice(sale) - (levels[getPeriod(sale, lastDay)] ?? 0);
+}
+
+export function getMedianLogPrice(
+  sales: readonly SaleRecord[],
+  priceIndex: PriceIndex,
+): number {
+  return getMedian(sales.map(sale => getCurrentLogPrice(sale, priceIndex)));
+}
