@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radius, sizes, space } from '../styles/tokens';
+import {
+  colors,
+  fonts,
+  radius,
+  sizes,
+  space,
+  typography,
+} from '../styles/tokens';
 import { AppText } from './AppText';
 
 export interface FieldProps extends Pick<ViewProps, 'style'> {
@@ -48,6 +55,12 @@ export const fieldStyles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     borderRadius: radius.button,
     backgroundColor: colors.white,
+  },
+  // No line height: it pushes single-line text off center on iOS.
+  input: {
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    color: colors.ink,
   },
   invalid: { borderColor: colors.down },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { layout } from '../styles/layout';
 import { BottomBar } from './BottomBar';
 import { HeroHeader } from './HeroHeader';
@@ -10,6 +10,7 @@ interface HeroScreenProps {
   topBar?: ReactNode;
   header: ReactNode;
   footer?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 }
 
@@ -18,13 +19,17 @@ export function HeroScreen({
   topBar,
   header,
   footer,
+  refreshControl,
   children,
 }: HeroScreenProps) {
   const { isScrolled, scrollProps } = useScrollState();
   return (
     <KeyboardSafeView style={layout.screen}>
       <PinnedBar isScrolled={isScrolled}>{topBar}</PinnedBar>
-      <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        {...scrollProps}>
         <HeroHeader hasTopBar={topBar !== undefined}>{header}</HeroHeader>
         <View style={layout.content}>{children}</View>
       </ScrollView>

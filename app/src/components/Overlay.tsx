@@ -1,14 +1,9 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { create } from 'zustand';
+import { useBackButton } from '../navigation/useBackButton';
 import { layout } from '../styles/layout';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
@@ -41,23 +36,12 @@ interface OverlayProps {
  * those, or the share sheet, while another is being dismissed.
  */
 export function Overlay({ label, onDismiss, children }: OverlayProps) {
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
+  useBackButton(onDismiss);
 
   useEffect(() => {
     Keyboard.dismiss();
     useOverlayCount.setState(count => count + 1);
     return () => useOverlayCount.setState(count => count - 1);
-  }, []);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
   }, []);
 
   return (

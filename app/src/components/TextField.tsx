@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, fonts, typography } from '../styles/tokens';
+import { colors } from '../styles/tokens';
 import { Field, fieldStyles, type FieldProps } from './Field';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -24,7 +24,7 @@ export function TextField({
         maxFontSizeMultiplier={2}
         style={[
           fieldStyles.box,
-          styles.input,
+          fieldStyles.input,
           inputProps.multiline && styles.multiline,
           error !== undefined && fieldStyles.invalid,
           inputStyle,
@@ -36,11 +36,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  // No line height: it pushes single-line text off center on iOS.
-  input: {
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
-    color: colors.ink,
-  },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 });

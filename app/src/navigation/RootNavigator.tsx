@@ -1,10 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '../hooks/useSession';
+import { CollectionDetailScreen } from '../screens/collectionDetail/CollectionDetailScreen';
+import { EditPosterScreen } from '../screens/editPoster/EditPosterScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+import { PosterDetailScreen } from '../screens/posterDetail/PosterDetailScreen';
 import { ProcessingScreen } from '../screens/processing/ProcessingScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
 import { SignInEmailScreen } from '../screens/signIn/SignInEmailScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -12,6 +17,9 @@ import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+// A swipe back from anywhere would compete with dragging on a chart or photo.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // Not `presentation: 'modal'`, which on iOS would cover sheets and toasts.
 const MODAL_OPTIONS = {
@@ -23,7 +31,7 @@ export function RootNavigator() {
   const { status } = useSession();
   if (status === 'restoring') return null;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {status === 'signedOut' ? (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -33,13 +41,21 @@ export function RootNavigator() {
       ) : (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="CollectionDetail"
+            component={CollectionDetailScreen}
+          />
+          <Stack.Screen name="PosterDetail" component={PosterDetailScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Group screenOptions={{ animation: 'fade' }}>
             <Stack.Screen name="Processing" component={ProcessingScreen} />
             <Stack.Screen name="Result" component={ResultScreen} />
+            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           </Stack.Group>
           <Stack.Group screenOptions={MODAL_OPTIONS}>
             <Stack.Screen name="Scan" component={ScanScreen} />
             <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
+            <Stack.Screen name="EditPoster" component={EditPosterScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </Stack.Group>
         </>

@@ -1,3 +1,4 @@
+import type { TrendWindow } from '@foldline/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -21,7 +22,7 @@ export type StackRoutes = {
   ManualEntry: { scanId: string };
   CollectionDetail: { collectionId: string };
   Search: undefined;
-  PosterDetail: { posterId: string };
+  PosterDetail: { posterId: string; window?: TrendWindow };
   PhotoViewer: { imageKey: string; displayImageKey: string; title: string };
   EditPoster: { posterId: string };
   /** With `nextScan`, subscribing continues to the camera. */

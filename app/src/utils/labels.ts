@@ -1,8 +1,11 @@
 import {
+  formatDollars,
   GRADE_DESCRIPTIONS,
   KIND_LABELS,
+  RARITY_LABELS,
   type Grade,
   type Identity,
+  type Rarity,
 } from '@foldline/contract';
 import { format } from 'date-fns/format';
 
@@ -45,4 +48,32 @@ export function formatConfidence(confidence: number): string {
 /** "Jan 31, 4:00 PM" in the phone's time zone. */
 export function formatResetTime(timestamp: string): string {
   return format(timestamp, 'MMM d, h:mm a');
+}
+
+export function formatValue(cents: number | null): string {
+  return cents === null ? 'Unvalued' : formatDollars(cents);
+}
+
+/** "+12.4%", "−4.8%" or "0.0%". */
+export function formatPercentChange(percent: number): string {
+  const magnitude = Math.abs(percent).toFixed(1);
+  if (magnitude === '0.0') return '0.0%';
+  return `${percent < 0 ? '−' : '+'}${magnitude}%`;
+}
+
+/** "Jan 7, 2027" in the phone's time zone. */
+export function formatLocalDate(timestamp: string): string {
+  return format(timestamp, 'MMM d, yyyy');
+}
+
+export function describeWork({
+  kind,
+  year,
+  credits,
+}: Pick<Identity, 'kind' | 'year' | 'credits'>): string {
+  return joinDetails(KIND_LABELS[kind], year, credits.slice(0, 2).join(', '));
+}
+
+export function formatRarity(rarity: Rarity, isEstimated: boolean): string {
+  return RARITY_LABELS[rarity] + (isEstimated ? ' (estimated)' : '');
 }

@@ -77,3 +77,8 @@ export function SaleList({
     </DividedList>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10 },
+  source: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

@@ -1,4 +1,4 @@
-import { KIND_LABELS, type WorkSummary } from '@foldline/contract';
+import type { WorkSummary } from '@foldline/contract';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DividedList } from '../../components/Divider';
@@ -6,7 +6,7 @@ import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import { useCatalogSuggestions } from '../../hooks/useCatalogSuggestions';
 import { space } from '../../styles/tokens';
-import { joinDetails } from '../../utils/labels';
+import { describeWork } from '../../utils/labels';
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -31,11 +31,7 @@ export function TitleSuggestions({
               {work.title}
             </AppText>
             <AppText variant="caption" color="secondary" numberOfLines={1}>
-              {joinDetails(
-                KIND_LABELS[work.kind],
-                work.year,
-                work.credits.join(', '),
-              )}
+              {describeWork(work)}
             </AppText>
           </Touchable>
         ))}

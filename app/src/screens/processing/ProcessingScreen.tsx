@@ -1,22 +1,40 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
-import { Button } from '../../components/Button';
 import { StateMessage } from '../../components/StateMessage';
-import { showErrorToast } from '../../components/Toast';
 import { TopBar } from '../../components/TopBar';
-import {
-  useDiscardScan,
-  useRetryScan,
-  useScanProgress,
-} from '../../hooks/useScans';
+import { useScanProgress } from '../../hooks/useScans';
 import type { ScreenProps } from '../../navigation/types';
+import type { ScanProgress } from '../../services/scans/scanProgress';
 import { layout } from '../../styles/layout';
 import { DiscardScanButton } from '../result/DiscardScanButton';
 import { ProgressSteps } from './ProgressSteps';
+import { RecoveryButton } from './RecoveryButton';
 import { ScanningPhoto } from './ScanningPhoto';
+
+/** Null while the scan is making progress. */
+function describeInterruption({ stage, error }: ScanProgress) {
+  if (stage === 'offline')
+    return {
+      icon: 'wifi',
+      title: 'Waiting for a connection',
+      message: 'This photo goes up by itself when you are back online.',
+    } as const;
+  if (!error) return null;
+  return stage === 'limit'
+    ? ({
+        icon: 'lock',
+        title: 'Your photo is waiting',
+        message: error.message,
+      } as const)
+    : ({
+        icon: 'triangle-exclamation',
+        title: 'Not identified yet',
+        message: error.message,
+      } as const);
+}
 
 export function ProcessingScreen({
   navigation,
@@ -24,70 +42,26 @@ export function ProcessingScreen({
 }: ScreenProps<'Processing'>) {
   const { scanId, collectionId } = route.params;
   const progress = useScanProgress(scanId);
-  const retryScan = useRetryScan();
-  const discardScan = useDiscardScan();
   const isFocused = useIsFocused();
   const stage = progress?.stage;
+  const [initialStage] = useState(stage);
+  const hasLostConnection = stage === 'offline' && initialStage !== 'offline';
+  const interruption = progress && describeInterruption(progress);
 
   useEffect(() => {
     if (!isFocused) return;
     if (stage === 'identified') navigation.replace('Result', route.params);
-    if (stage === 'offline')
-      navigation.popTo('Tabs', { screen: 'Collections' });
-  }, [isFocused, stage, navigation, route.params]);
-
-  function renderRecoveryButton() {
-    if (stage === 'limit') {
-      return (
-        <Button
-          label="See Premium"
-          onPress={() =>
-            navigation.navigate('Paywall', { reason: 'scan_limit' })
-          }
-        />
-      );
-    }
-    if (progress?.canRetry) {
-      return (
-        <Button
-          label="Retry"
-          isBusy={retryScan.isPending}
-          onPress={() => retryScan.mutate(scanId, { onError: showErrorToast })}
-        />
-      );
-    }
-    const openCamera = () => navigation.replace('Scan', { collectionId });
-    return (
-      <Button
-        label="Take another photo"
-        isBusy={discardScan.isPending}
-        onPress={() =>
-          discardScan.mutate(scanId, {
-            onSuccess: openCamera,
-            onError: showErrorToast,
-          })
-        }
-      />
-    );
-  }
+    if (hasLostConnection) navigation.popTo('Tabs', { screen: 'Collections' });
+  }, [isFocused, stage, hasLostConnection, navigation, route.params]);
 
   return (
     <View style={layout.screen}>
       <TopBar exit="close" title="Identifying" />
       {progress && (
         <ScrollView contentContainerStyle={layout.content}>
-          <ScanningPhoto uri={progress.photoUri} isScanning={!progress.error} />
-          {progress.error ? (
-            <StateMessage
-              icon={stage === 'limit' ? 'lock' : 'triangle-exclamation'}
-              iconBackground="cautionTint"
-              title={
-                stage === 'limit'
-                  ? 'Your photo is waiting'
-                  : 'Not identified yet'
-              }
-              message={progress.error.message}
-            />
+          <ScanningPhoto uri={progress.photoUri} isScanning={!interruption} />
+          {interruption ? (
+            <StateMessage iconBackground="cautionTint" {...interruption} />
           ) : (
             <>
               <ProgressSteps
@@ -101,9 +75,14 @@ export function ProcessingScreen({
           )}
         </ScrollView>
       )}
-      {progress?.error && (
+      {interruption && (
         <BottomBar>
-          {renderRecoveryButton()}
+          {progress.error && (
+            <RecoveryButton
+              scan={progress}
+              onRetake={() => navigation.replace('Scan', { collectionId })}
+            />
+          )}
           <DiscardScanButton scanId={scanId} />
         </BottomBar>
       )}

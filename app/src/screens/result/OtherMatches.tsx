@@ -1,16 +1,13 @@
-import { KIND_LABELS, type Candidate, type Scan } from '@foldline/contract';
-import { StyleSheet, View } from 'react-native';
+import type { Candidate, Scan } from '@foldline/contract';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { DividedList } from '../../components/Divider';
-import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
-import { PosterFrame } from '../../components/PosterImage';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Touchable } from '../../components/Touchable';
+import { ThumbnailRow } from '../../components/ThumbnailRow';
 import { useCatalogThumbnailUri } from '../../hooks/useImages';
-import { layout } from '../../styles/layout';
-import { space } from '../../styles/tokens';
-import { formatConfidence, joinDetails } from '../../utils/labels';
+import { describeWork, formatConfidence } from '../../utils/labels';
 
 function CandidateRow({
   candidate,
@@ -19,25 +16,17 @@ function CandidateRow({
   candidate: Candidate;
   onPress: () => void;
 }) {
-  const { workId, hasThumbnail, title, kind, year, credits, confidence } =
-    candidate;
-  const thumbnailUri = useCatalogThumbnailUri(hasThumbnail ? workId : null);
+  const uri = useCatalogThumbnailUri(
+    candidate.hasThumbnail ? candidate.workId : null,
+  );
   return (
-    <Touchable onPress={onPress} style={[layout.row, styles.row]}>
-      <PosterFrame uri={thumbnailUri} width={34} />
-      <View style={layout.fill}>
-        <AppText variant="strong" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {joinDetails(KIND_LABELS[kind], year, credits[0])}
-        </AppText>
-      </View>
-      <AppText variant="caption" color="secondary">
-        {formatConfidence(confidence)}
-      </AppText>
-      <Icon name="chevron-right" size={12} color="secondary" />
-    </Touchable>
+    <ThumbnailRow
+      uri={uri}
+      title={candidate.title}
+      subtitle={describeWork(candidate)}
+      onPress={onPress}>
+      <Badge label={formatConfidence(candidate.confidence)} />
+    </ThumbnailRow>
   );
 }
 
@@ -78,5 +67,3 @@ export function OtherMatches({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingVertical: space.sm } });

@@ -1,4 +1,4 @@
-import { RARITY_LABELS, type Scan } from '@foldline/contract';
+import type { Scan } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,7 +7,11 @@ import { PosterImage } from '../../components/PosterImage';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../styles/layout';
 import { colors, shadows, space } from '../../styles/tokens';
-import { describeIdentity, formatConfidence } from '../../utils/labels';
+import {
+  describeIdentity,
+  formatConfidence,
+  formatRarity,
+} from '../../utils/labels';
 import { getChosenCandidate, isUncertainMatch } from './scanStatus';
 
 function MatchBadge({ scan }: { scan: Scan }) {
@@ -79,10 +83,7 @@ export function ResultHeader({
             <Badge
               tone="glass"
               icon="gem"
-              label={
-                RARITY_LABELS[rarity] +
-                (scan.isRarityEstimated ? ' (estimated)' : '')
-              }
+              label={formatRarity(rarity, scan.isRarityEstimated)}
             />
             <Touchable
               aria-label={`Condition: ${gradeLabel}`}

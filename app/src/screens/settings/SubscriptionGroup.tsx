@@ -1,6 +1,5 @@
 import { FREE_SCANS_PER_MONTH } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { Banner } from '../../components/Banner';
 import { DetailRow } from '../../components/DetailRow';
 import { MenuRow } from '../../components/MenuRow';
@@ -8,7 +7,7 @@ import { showErrorToast, showToast } from '../../components/Toast';
 import { useAccount } from '../../hooks/useAccount';
 import { useRestorePurchases } from '../../hooks/useBilling';
 import { createOutcome } from '../../services/billing/outcomes';
-import { formatResetTime } from '../../utils/labels';
+import { formatLocalDate, formatResetTime } from '../../utils/labels';
 import { SettingsGroup } from './SettingsGroup';
 
 export function SubscriptionGroup() {
@@ -18,7 +17,7 @@ export function SubscriptionGroup() {
   const { scansThisMonth, scansResetAt } = account;
   const { status, expiresAt } = account.entitlement;
   const premiumLabel = expiresAt
-    ? `Premium until ${format(expiresAt, 'MMM d, yyyy')}`
+    ? `Premium until ${formatLocalDate(expiresAt)}`
     : 'Premium';
 
   function restorePurchases() {

@@ -1,6 +1,7 @@
 import { getFieldErrors, requestCodeSchema } from '@foldline/contract';
 import { useFormik } from 'formik';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -23,6 +24,8 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
     async onSubmit(values) {
       const { email } = requestCodeSchema.parse(values);
       setRequestError(null);
+      // The next screen only notices a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       try {
         await requestCode(email);
         navigation.navigate('SignInCode', { email });

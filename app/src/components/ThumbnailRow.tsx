@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../styles/layout';
+import { space } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PosterFrame } from './PosterImage';
+import { Touchable } from './Touchable';
+
+interface ThumbnailRowProps {
+  uri: string | null;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+  /** Ends the row. Defaults to a chevron. */
+  children?: ReactNode;
+}
+
+export function ThumbnailRow({
+  uri,
+  title,
+  subtitle,
+  onPress,
+  children,
+}: ThumbnailRowProps) {
+  return (
+    <Touchable onPress={onPress} style={[layout.row, styles.row]}>
+      <PosterFrame uri={uri} width={40} />
+      <View style={layout.fill}>
+        <AppText variant="strong" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="secondary" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      </View>
+      {children ?? <Icon name="chevron-right" size={12} color="secondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.md } });

@@ -1,0 +1,94 @@
+import type { Estimate, Grade, Valuation } from '@foldline/contract';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { sizes, space } from '../../styles/tokens';
+import { formatValue } from '../../utils/labels';
+import { AppText } from '../AppText';
+import { Figure } from '../Figure';
+import { Panel } from '../Panel';
+import { TextLink } from '../TextLink';
+import { SampleCaption, ThinDataLabels } from './EstimateLabels';
+import { EvidenceLink } from './EvidenceLink';
+import { PrintingSwitch } from './PrintingChoices';
+import { PrintingSheet } from './PrintingSheet';
+import { RangeBar } from './RangeBar';
+
+interface ValuePanelProps {
+  estimate: Estimate | null;
+  /** The evidence. Undefined while it loads, and offline. */
+  valuation?: Valuation;
+  grade: Grade;
+  isOriginalAssumed?: boolean;
+  onSelectPrinting: (printingId: string) => void;
+  /** Shown below the printings. */
+  children?: ReactNode;
+}
+
+export function ValuePanel({
+  estimate,
+  valuation,
+  grade,
+  isOriginalAssumed,
+  onSelectPrinting,
+  children,
+}: ValuePanelProps) {
+  const [isPrintingSheetOpen, setIsPrintingSheetOpen] = useState(false);
+  return (
+    <Panel style={styles.panel}>
+      <View>
+        <View style={[layout.splitRow, styles.heading]}>
+          <AppText variant="detail" color="secondary">
+            Fair market value
+            {isOriginalAssumed && (
+              <AppText variant="label" color="caution">
+                , if original
+              </AppText>
+            )}
+          </AppText>
+          {valuation && (
+            <TextLink
+              variant="caption"
+              label="How to tell"
+              onPress={() => setIsPrintingSheetOpen(true)}
+            />
+          )}
+        </View>
+        <View style={layout.splitRow}>
+          <Figure>{formatValue(estimate?.fairCents ?? null)}</Figure>
+          <SampleCaption estimate={estimate} />
+        </View>
+      </View>
+      {estimate && (
+        <RangeBar estimate={estimate} sales={valuation?.comps ?? []} />
+      )}
+      <ThinDataLabels estimate={estimate} basis={valuation?.basis} />
+      {valuation && (
+        <PrintingSwitch
+          printings={valuation.printings}
+          selectedId={valuation.printingId}
+          onSelect={onSelectPrinting}
+        />
+      )}
+      {children}
+      {valuation && <EvidenceLink valuation={valuation} grade={grade} />}
+      {valuation && isPrintingSheetOpen && (
+        <PrintingSheet
+          valuation={valuation}
+          onSelect={onSelectPrinting}
+          onClose={() => setIsPrintingSheetOpen(false)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.md },
+  // The negative margin offsets the height of the link's touch target.
+  heading: {
+    minHeight: sizes.touchTarget,
+    marginVertical: -space.md,
+    zIndex: 1,
+  },
+});

@@ -1,0 +1,77 @@
+import type { CollectionFields } from '@foldline/contract';
+import { useState } from 'react';
+import { ErrorBanner } from '../../components/Banner';
+import { Dialog, DialogActions } from '../../components/Dialog';
+import { TextField } from '../../components/TextField';
+import {
+  useCreateCollection,
+  useRenameCollection,
+} from '../../hooks/useCollections';
+
+interface CollectionDialogProps {
+  /** The collection to rename. Without one, the dialog creates a new one. */
+  collection?: CollectionFields & { id: string };
+  onClose: () => void;
+}
+
+function CollectionForm({ collection, onClose }: CollectionDialogProps) {
+  const createCollection = useCreateCollection();
+  const renameCollection = useRenameCollection();
+  const [name, setName] = useState(collection?.name ?? '');
+  const [theme, setTheme] = useState(collection?.theme ?? '');
+  const { error, isPending } = collection ? renameCollection : createCollection;
+
+  function submitForm() {
+    if (collection)
+      renameCollection.mutate(
+        { id: collection.id, name, theme },
+        { onSuccess: onClose },
+      );
+    else createCollection.mutate({ name, theme }, { onSuccess: onClose });
+  }
+
+  return (
+    <>
+      <TextField
+        label="Name"
+        placeholder="Vintage Movie"
+        autoFocus
+        autoCapitalize="words"
+        value={name}
+        error={error?.fields.name}
+        onChangeText={setName}
+        onSubmitEditing={submitForm}
+      />
+      <TextField
+        label="Theme"
+        note="Optional"
+        placeholder="Silent era"
+        value={theme}
+        error={error?.fields.theme}
+        onChangeText={setTheme}
+        onSubmitEditing={submitForm}
+      />
+      {error && Object.keys(error.fields).length === 0 && (
+        <ErrorBanner message={error.message} />
+      )}
+      <DialogActions
+        confirm={{
+          label: collection ? 'Save' : 'Create collection',
+          isBusy: isPending,
+          onPress: submitForm,
+        }}
+        onCancel={onClose}
+      />
+    </>
+  );
+}
+
+export function CollectionDialog(props: CollectionDialogProps) {
+  return (
+    <Dialog
+      title={props.collection ? 'Rename collection' : 'New collection'}
+      onCancel={props.onClose}>
+      <CollectionForm {...props} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,79 @@
+import { formatCount, UNSORTED_NAME } from '@foldline/contract';
+import { useState, type ReactNode } from 'react';
+import { ConfirmDialog } from '../../components/Dialog';
+import { DividedList } from '../../components/Divider';
+import { ExportRows } from '../../components/ExportRows';
+import { MenuRow } from '../../components/MenuRow';
+import { Sheet } from '../../components/Sheet';
+import { showErrorToast } from '../../components/Toast';
+import { useDeleteCollection } from '../../hooks/useCollections';
+import type { CollectionView } from '../../services/records/recordsView';
+import { CollectionDialog } from './CollectionDialog';
+
+interface CollectionMenuProps {
+  collection: CollectionView;
+  onClose: () => void;
+  onDeleted?: () => void;
+  /** A further row, shown first. */
+  children?: ReactNode;
+}
+
+export function CollectionMenu({
+  collection,
+  onClose,
+  onDeleted,
+  children,
+}: CollectionMenuProps) {
+  const deleteCollection = useDeleteCollection();
+  const [action, setAction] = useState<'rename' | 'delete' | null>(null);
+  const { id, name, posterCount, isUnsorted } = collection;
+
+  function confirmDelete() {
+    onClose();
+    deleteCollection.mutateAsync(id).then(onDeleted, showErrorToast);
+  }
+
+  if (action === 'rename')
+    return <CollectionDialog collection={collection} onClose={onClose} />;
+  if (action === 'delete') {
+    return (
+      <ConfirmDialog
+        title={`Delete “${name}”?`}
+        message={
+          posterCount === 0
+            ? 'It holds no posters.'
+            : `Its ${formatCount(posterCount, 'poster')} will move to ${UNSORTED_NAME}.`
+        }
+        confirm={{
+          label: 'Delete collection',
+          variant: 'destructive',
+          onPress: confirmDelete,
+        }}
+        onCancel={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <DividedList>
+        {children}
+        {!isUnsorted && (
+          <MenuRow
+            icon="pen"
+            label="Rename"
+            onPress={() => setAction('rename')}
+          />
+        )}
+        {posterCount > 0 && <ExportRows collectionId={id} />}
+        {!isUnsorted && (
+          <MenuRow
+            icon="trash"
+            label="Delete"
+            isDestructive
+            onPress={() => setAction('delete')}
+          />
+        )}
+      </DividedList>
+    </Sheet>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Disclaimer } from '../../components/Disclaimer';
+import { IconButton } from '../../components/IconButton';
+import { LightStatusBar } from '../../components/LightStatusBar';
+import { Pill } from '../../components/Pill';
+import { PinnedBar, useScrollState } from '../../components/PinnedBar';
+import { RecordUnavailable } from '../../components/RecordUnavailable';
+import { TopBar } from '../../components/TopBar';
+import { usePoster } from '../../hooks/usePosters';
+import { usePosterValuation } from '../../hooks/useValuation';
+import type { ScreenProps } from '../../navigation/types';
+import { layout } from '../../styles/layout';
+import { describeIdentity, joinDetails } from '../../utils/labels';
+import { SetAsideEdits } from '../collections/SetAsideEdits';
+import { CurrentValuePanel } from './CurrentValuePanel';
+import { PosterHero } from './PosterHero';
+import { PosterMenu } from './PosterMenu';
+import { PosterRecords } from './PosterRecords';
+import { RecentSales } from './RecentSales';
+import { TrendSection } from './TrendSection';
+
+export function PosterDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PosterDetail'>) {
+  const { posterId, window = 90 } = route.params;
+  const resource = usePoster(posterId);
+  const valuation = usePosterValuation(posterId);
+  const insets = useSafeAreaInsets();
+  const { isScrolled, scrollProps } = useScrollState();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const poster = resource.data;
+  if (!poster) return <RecordUnavailable noun="poster" resource={resource} />;
+  const surface = isScrolled ? 'page' : 'photo';
+
+  return (
+    <View style={layout.screen}>
+      {!isScrolled && <LightStatusBar />}
+      <PinnedBar isScrolled={isScrolled}>
+        <TopBar
+          surface={surface}
+          title={isScrolled && poster.title}
+          action={
+            <IconButton
+              icon="ellipsis"
+              label="Poster options"
+              surface={surface}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          }
+        />
+      </PinnedBar>
+      <ScrollView
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        {...scrollProps}>
+        <PosterHero poster={poster} />
+        <View style={layout.content}>
+          <View style={layout.row}>
+            <View style={layout.fill}>
+              <AppText role="heading" variant="section">
+                {poster.title}
+              </AppText>
+              <AppText variant="detail" color="secondary">
+                {joinDetails(describeIdentity(poster), poster.conditionGrade)}
+              </AppText>
+            </View>
+            <Pill
+              label="Edit"
+              onPress={() => navigation.navigate('EditPoster', { posterId })}
+            />
+          </View>
+          {poster.isPending && (
+            <Banner
+              tone="caution"
+              icon="clock"
+              title="Pending"
+              message="Your changes are saved on this phone and will be sent by themselves."
+            />
+          )}
+          <SetAsideEdits targetId={posterId} />
+          <CurrentValuePanel poster={poster} valuation={valuation.data} />
+          <TrendSection posterId={posterId} initialWindow={window} />
+          <Disclaimer />
+          <RecentSales resource={valuation} grade={poster.conditionGrade} />
+          <PosterRecords poster={poster} />
+        </View>
+      </ScrollView>
+      {isMenuOpen && (
+        <PosterMenu poster={poster} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </View>
+  );
+}

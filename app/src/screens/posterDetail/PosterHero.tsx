@@ -1,0 +1,62 @@
+import type { Poster } from '@foldline/contract';
+import { useNavigation } from '@react-navigation/native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { HeroHeader } from '../../components/HeroHeader';
+import { IconCircle } from '../../components/IconCircle';
+import { PosterFrame } from '../../components/PosterImage';
+import { Touchable } from '../../components/Touchable';
+import { useImageUri } from '../../hooks/useImages';
+import { layout } from '../../styles/layout';
+import { colors, shadows, sizes } from '../../styles/tokens';
+
+export function PosterHero({
+  poster: { imageKey, displayImageKey, title },
+}: {
+  poster: Poster;
+}) {
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const uri = useImageUri(displayImageKey, 'thumbnail');
+  const background = (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
+      {uri && (
+        <Image source={{ uri }} blurRadius={24} style={styles.blurredImage} />
+      )}
+    </View>
+  );
+  return (
+    <HeroHeader background={background}>
+      <Touchable
+        aria-label="View photo"
+        onPress={() =>
+          navigation.navigate('PhotoViewer', {
+            imageKey,
+            displayImageKey,
+            title,
+          })
+        }
+        style={layout.centered}>
+        <PosterFrame
+          uri={uri}
+          width={Math.round(width * 0.38)}
+          style={styles.poster}
+        />
+        <View style={styles.expandIcon}>
+          <IconCircle
+            icon="expand"
+            background="darkGlass"
+            color="white"
+            size={sizes.touchTarget}
+          />
+        </View>
+      </Touchable>
+    </HeroHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { backgroundColor: colors.ink },
+  blurredImage: { flex: 1, opacity: 0.55, transform: [{ scale: 1.2 }] },
+  poster: { boxShadow: shadows.raised },
+  expandIcon: { position: 'absolute', right: -8, bottom: -8 },
+});

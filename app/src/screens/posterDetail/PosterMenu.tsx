@@ -1,0 +1,70 @@
+import type { Poster } from '@foldline/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmDialog } from '../../components/Dialog';
+import { DividedList } from '../../components/Divider';
+import { MenuRow } from '../../components/MenuRow';
+import { MovePostersSheet } from '../../components/MovePostersSheet';
+import { Sheet } from '../../components/Sheet';
+import { showErrorToast } from '../../components/Toast';
+import { useDeletePoster } from '../../hooks/usePosters';
+
+export function PosterMenu({
+  poster,
+  onClose,
+}: {
+  poster: Poster;
+  onClose: () => void;
+}) {
+  const navigation = useNavigation();
+  const deletePoster = useDeletePoster();
+  const [action, setAction] = useState<'move' | 'delete' | null>(null);
+
+  function confirmDelete() {
+    onClose();
+    deletePoster
+      .mutateAsync(poster.id)
+      .then(() => navigation.goBack(), showErrorToast);
+  }
+
+  if (action === 'move')
+    return (
+      <MovePostersSheet
+        posterIds={[poster.id]}
+        currentCollectionId={poster.collectionId}
+        onMoved={onClose}
+        onClose={onClose}
+      />
+    );
+  if (action === 'delete') {
+    return (
+      <ConfirmDialog
+        title="Delete this poster?"
+        message="Its photo, purchase details and notes are erased. This cannot be undone."
+        confirm={{
+          label: 'Delete poster',
+          variant: 'destructive',
+          onPress: confirmDelete,
+        }}
+        onCancel={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={poster.title} onClose={onClose}>
+      <DividedList>
+        <MenuRow
+          icon="layer-group"
+          label="Move to another collection"
+          onPress={() => setAction('move')}
+        />
+        <MenuRow
+          icon="trash"
+          label="Delete"
+          isDestructive
+          onPress={() => setAction('delete')}
+        />
+      </DividedList>
+    </Sheet>
+  );
+}

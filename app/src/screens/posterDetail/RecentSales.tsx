@@ -1,0 +1,57 @@
+import type { Grade, Valuation } from '@foldline/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Pill } from '../../components/Pill';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Skeleton } from '../../components/Skeleton';
+import { EvidenceSheet } from '../../components/value/EvidenceSheet';
+import { SaleList } from '../../components/value/SaleList';
+import type { Resource } from '../../hooks/useResource';
+import { InlineLoadError } from './InlineLoadError';
+
+const SHOWN_SALE_COUNT = 3;
+
+export function RecentSales({
+  resource,
+  grade,
+}: {
+  resource: Resource<Valuation>;
+  grade: Grade;
+}) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const valuation = resource.data;
+  if (resource.error)
+    return <InlineLoadError subject="recent sales" resource={resource} />;
+  if (!valuation) return <Skeleton height={160} />;
+
+  const sales = [...valuation.comps, ...valuation.olderSales].slice(
+    0,
+    SHOWN_SALE_COUNT,
+  );
+  return (
+    <View>
+      <SectionTitle
+        title="Recent sales"
+        action={
+          sales.length > 0 && (
+            <Pill label="View all" onPress={() => setIsSheetOpen(true)} />
+          )
+        }
+      />
+      {sales.length === 0 && (
+        <AppText variant="detail" color="secondary">
+          We hold no US sales of this printing.
+        </AppText>
+      )}
+      <SaleList sales={sales} grade={grade} />
+      {isSheetOpen && (
+        <EvidenceSheet
+          valuation={valuation}
+          grade={grade}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { formatCount, type TrendWindow } from '@foldline/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { ChangeBadge } from '../../components/ChangeBadge';
+import { Panel } from '../../components/Panel';
+import { Skeleton } from '../../components/Skeleton';
+import { WindowToggle } from '../../components/WindowToggle';
+import { useAccount } from '../../hooks/useAccount';
+import { usePosterTrend } from '../../hooks/useTrends';
+import { layout } from '../../styles/layout';
+import { LockedPreview } from '../trends/LockedPreview';
+import { InlineLoadError } from './InlineLoadError';
+import { TrendChart } from './TrendChart';
+
+function TrendPanel({ posterId, initialWindow }: TrendSectionProps) {
+  const [window, setWindow] = useState(initialWindow);
+  const resource = usePosterTrend(posterId, window);
+  const trend = resource.data;
+  if (resource.error)
+    return <InlineLoadError subject="price trend" resource={resource} />;
+
+  return (
+    <Panel style={layout.stack}>
+      <View style={layout.splitRow}>
+        <View style={layout.wrapRow}>
+          <AppText role="heading" variant="strong">
+            Price trend
+          </AppText>
+          {trend && trend.percentChange !== null && (
+            <ChangeBadge percent={trend.percentChange} />
+          )}
+        </View>
+        <WindowToggle unit="d" value={window} onChange={setWindow} />
+      </View>
+      {!trend && <Skeleton height={204} />}
+      {trend?.percentChange === null && (
+        <Banner
+          tone="neutral"
+          icon="chart-line"
+          title="Not enough history"
+          message="A trend needs at least two days with three comparable sales behind them."
+        />
+      )}
+      {trend && trend.percentChange !== null && (
+        <>
+          {/* Model points are left out, so that a refit never looks like a market move. */}
+          <TrendChart
+            points={trend.points.filter(point => point.method === 'comps')}
+            sales={trend.sales}
+          />
+          <AppText variant="caption" color="secondary">
+            {`${formatCount(trend.saleCount ?? 0, 'sale')} in ${formatCount(trend.spanDays ?? 0, 'day')}. Drag to read a day.`}
+          </AppText>
+        </>
+      )}
+    </Panel>
+  );
+}
+
+interface TrendSectionProps {
+  posterId: string;
+  initialWindow: TrendWindow;
+}
+
+export function TrendSection(props: TrendSectionProps) {
+  const { isPremium } = useAccount();
+  if (isPremium) return <TrendPanel {...props} />;
+  return (
+    <LockedPreview message="The free plan shows only the latest value. Premium charts it over 30 and 90 days." />
+  );
+}
