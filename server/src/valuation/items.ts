@@ -1,5 +1,6 @@
 import type { Identity, PrintingType } from '@foldline/contract';
-import { normalizeText, normalizeTitle } from '../catalog/normalizeTitle';
+import { normalizeCredit } from '../catalog/credits';
+import { normalizeTitle } from '../catalog/normalizeTitle';
 import {
   getPrintingType,
   normalizeEdition,
@@ -11,11 +12,6 @@ import type { Item } from './types';
 export type ItemColumns = Omit<Item, 'creditKeys'> & { credits: string[] };
 
 const SIGNATURE = /\b(?:hand )?(?:signed|autographed)\b/;
-
-/** Ignores word order, so that "Warhol, Andy" equals "Andy Warhol". */
-export function getCreditKey(credit: string): string {
-  return normalizeText(credit).split(' ').sort().join(' ');
-}
 
 /** Moves a signature out of the edition, so "Signed" is a signed original. */
 export function createItem(columns: ItemColumns): Item {
@@ -30,7 +26,7 @@ export function createItem(columns: ItemColumns): Item {
       ? normalizeEdition(editionKey.replace(SIGNATURE, ''))
       : editionKey,
     sizeKey,
-    creditKeys: [...new Set(columns.credits.map(getCreditKey))],
+    creditKeys: [...new Set(columns.credits.map(normalizeCredit))],
     isSigned: columns.isSigned || isSignedEdition,
   };
 }

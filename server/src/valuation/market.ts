@@ -1,3 +1,4 @@
+import type { CatalogWork } from '../catalog/types';
 import type { EpochDay } from './days';
 import {
   areCompatible,
@@ -8,13 +9,7 @@ import {
 import type { ModelPair, PriceModel, PriceModels } from './model/types';
 import { resolveWork } from './resolveWork';
 import { compareSales } from './saleGroups';
-import type {
-  CatalogWork,
-  Item,
-  SaleRecord,
-  Subject,
-  TitleRecords,
-} from './types';
+import type { Item, SaleRecord, Subject, TitleRecords } from './types';
 
 /** What one work's printings are valued from: all real, or all samples. */
 export interface Market {

@@ -1,11 +1,12 @@
+import { normalizeCredit } from '../catalog/credits';
+import type { CatalogWork } from '../catalog/types';
 import {
   areCreditsCompatible,
   areKindsCompatible,
-  getCreditKey,
   getItemType,
   isReproduction,
 } from './items';
-import type { CatalogWork, Item } from './types';
+import type { Item } from './types';
 
 /** A teaser or a foreign first release can be this far from the work's year. */
 const RELEASE_SPAN_YEARS = 2;
@@ -32,7 +33,7 @@ function isWorkPlausible(item: Item, work: CatalogWork): boolean {
   return (
     areKindsCompatible(item.kind, work.kind) &&
     (hasYear(work, item.year) || isYearPlausible(item, work.year)) &&
-    areCreditsCompatible(item.creditKeys, work.credits.map(getCreditKey))
+    areCreditsCompatible(item.creditKeys, work.credits.map(normalizeCredit))
   );
 }
 

@@ -1,10 +1,5 @@
-import type {
-  Estimate,
-  Grade,
-  Identity,
-  Kind,
-  Rarity,
-} from '@foldline/contract';
+import type { Estimate, Grade, Identity, Kind } from '@foldline/contract';
+import type { CatalogWork } from '../catalog/types';
 import type { EpochDay } from './days';
 
 /** A poster, or a scan's match, that is to be valued. */
@@ -38,20 +33,6 @@ export interface SaleRecord {
   soldDay: EpochDay;
   priceCents: number;
   grade: Grade | null;
-}
-
-export interface CatalogPrinting extends PrintingFields {
-  id: string;
-  rarity: Rarity | null;
-  howToTell: string | null;
-}
-
-export interface CatalogWork {
-  id: string;
-  kind: Kind;
-  year: number | null;
-  credits: string[];
-  printings: CatalogPrinting[];
 }
 
 /** Every catalog work and sale that shares one title key. */

@@ -1,19 +1,21 @@
 import type { Transaction } from 'sequelize';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
+import type { CatalogWork } from '../../catalog/types';
 import { queryRows } from '../../db/connection';
 import { toEpochDay } from '../../valuation/days';
 import { groupBy } from '../../valuation/groupBy';
 import { createMarket, type Market } from '../../valuation/market';
 import { expandSaleGroup, type SaleGroupRow } from '../../valuation/saleGroups';
-import type { CatalogWork, Subject, TitleRecords } from '../../valuation/types';
+import type { Subject, TitleRecords } from '../../valuation/types';
 import { loadPriceModels } from './priceModels';
 import { getSaleGroupsSql } from './saleGroupsSql';
 
 const WORKS_SQL = `
-  SELECT id, title_key AS "titleKey", kind, year, credits, (
+  SELECT id, title, title_key AS "titleKey", kind, year, credits, (
     SELECT coalesce(json_agg(json_build_object(
-      'id', id, 'year', year, 'edition', edition, 'sizeLabel', size_label,
-      'rarity', rarity, 'howToTell', how_to_tell
+      'id', id, 'year', year, 'edition', edition, 'editionKey', edition_key,
+      'sizeLabel', size_label, 'sizeKey', size_key, 'rarity', rarity,
+      'howToTell', how_to_tell
     ) ORDER BY id), '[]')
     FROM printings WHERE work_id = works.id
   ) AS printings
@@ -28,7 +30,7 @@ export async function loadTitleRecords(
   titleKeys: string[],
   transaction?: Transaction,
 ): Promise<(titleKey: string) => TitleRecords> {
-  const works = await queryRows<CatalogWork & { titleKey: string }>(
+  const works = await queryRows<CatalogWork>(
     WORKS_SQL,
     { titleKeys },
     transaction,

@@ -1,6 +1,7 @@
 import { formatCount } from '@foldline/contract';
+import { normalizeCredit } from '../../catalog/credits';
 import { getCalendarYear } from '../days';
-import { getCreditKey, isReproduction } from '../items';
+import { isReproduction } from '../items';
 import { getPriceModel, type Market } from '../market';
 import { isInCompWindow } from '../selectComps';
 import { getSum } from '../statistics';
@@ -33,7 +34,9 @@ function describeSimilarPosters(
   credits: readonly string[],
 ): string {
   const noun = isReproduction(item) ? 'reproductions' : 'posters';
-  const credit = credits.find(name => isCreditKnown(model, getCreditKey(name)));
+  const credit = credits.find(name =>
+    isCreditKnown(model, normalizeCredit(name)),
+  );
   if (credit) return `prices of ${noun} that credit ${credit}`;
   return hasPeers(model, item) && item.kind !== 'other'
     ? `prices of other ${item.kind} ${noun}`

@@ -1,6 +1,6 @@
+import { normalizeCredit } from '../../catalog/credits';
 import {
   areKindsCompatible,
-  getCreditKey,
   getItemType,
   hasOtherArtist,
   isReproduction,
@@ -36,7 +36,7 @@ function completeItem(
     item,
     {
       kind: work?.kind ?? null,
-      creditKeys: work?.credits.map(getCreditKey) ?? [],
+      creditKeys: work?.credits.map(normalizeCredit) ?? [],
     },
     ...workSales.map(sale => sale.item),
   ];

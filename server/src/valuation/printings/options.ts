@@ -5,14 +5,13 @@ import {
   normalizeEdition,
   normalizeSize,
 } from '../../catalog/printingKeys';
+import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
 import { areCompatible, isReproduction } from '../items';
-import type { CatalogPrinting, CatalogWork, PrintingFields } from '../types';
+import type { PrintingFields } from '../types';
 
 /** A printing that the user can choose, before it is labelled and valued. */
 export interface PrintingOption extends CatalogPrinting {
   type: PrintingType;
-  editionKey: string;
-  sizeKey: string | null;
 }
 
 /** The id of every reproduction that the catalog does not list. */
@@ -40,8 +39,8 @@ export function createOption(fields: PrintingFields): PrintingOption {
 
 export function getCatalogOptions(work: CatalogWork | null): PrintingOption[] {
   return (work?.printings ?? []).map(printing => ({
-    ...createOption(printing),
     ...printing,
+    type: getPrintingType(printing.editionKey),
   }));
 }
 

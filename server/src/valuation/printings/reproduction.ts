@@ -1,5 +1,5 @@
 import { countCharacters, MAX_LENGTH } from '@foldline/contract';
-import type { CatalogWork } from '../types';
+import type { CatalogWork } from '../../catalog/types';
 import { createOption, type PrintingOption } from './options';
 
 const EDITION = 'Reproduction';
