@@ -11,8 +11,11 @@ import type {
 } from '@foldline/contract';
 import type { LocalPurchase } from '../../dev/billing/localPurchaseVerifier';
 import { User } from '../../server/src/db/models/User';
+import type { CapturingMailer } from './CapturingMailer';
+import type { CapturingMailer } from './CapturingMailer';
 import { HttpClient } from './HttpClient';
 import { createImageForm, createJpeg } from './photos';
+import { createEmail } from './records';
 import { waitUntil } from './waitUntil';
 
 export function createProof(purchase: Partial<LocalPurchase> = {}): string {
@@ -100,8 +103,12 @@ export class TestUser extends HttpClient {
     return this.requestOk('PATCH', `/scans/${scanId}`, changes);
   }
 
-  createCollection(name: string): Promise<Collection> {
-    return this.requestOk('POST', '/collections', { id: randomUUID(), name });
+  createCollection(name: string, theme?: string): Promise<Collection> {
+    return this.requestOk('POST', '/collections', {
+      id: randomUUID(),
+      name,
+      theme,
+    });
   }
 
   async listCollections(): Promise<Collection[]> {
@@ -148,4 +155,32 @@ export class TestUser extends HttpClient {
       createPosterEdit(poster, changes),
     );
   }
+}
+
+export async function signInUser(
+  baseUrl: string,
+  inbox: CapturingMailer,
+  email = createEmail(),
+): Promise<TestUser> {
+  const client = new HttpClient(baseUrl);
+  await client.requestOk('POST', '/auth/code', { email });
+  const code = inbox.getLatestCode(email);
+  return new TestUser(
+    baseUrl,
+    await client.requestOk('POST', '/auth/session', { email, code }),
+  );
+}
+
+export async function signInByMail(
+  baseUrl: string,
+  mailer: CapturingMailer,
+  email: string,
+): Promise<TestUser> {
+  const client = new HttpClient(baseUrl);
+  await client.requestOk('POST', '/auth/code', { email });
+  const code = mailer.getLatestCode(email);
+  return new TestUser(
+    baseUrl,
+    await client.requestOk<Session>('POST', '/auth/session', { email, code }),
+  );
 }

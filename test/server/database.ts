@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
-import { connectDatabase } from '../../server/src/db/connection';
+import { connectDatabase, queryRows } from '../../server/src/db/connection';
 import { migrateDatabase } from '../../server/src/db/migrate';
 
 const SERVER_URL =
@@ -14,7 +14,7 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-function getDatabaseUrl(name: string): string {
+export function getDatabaseUrl(name: string): string {
   const url = new URL(SERVER_URL);
   url.pathname = `/${name}`;
   return url.href;
@@ -24,14 +24,25 @@ function getDatabaseUrl(name: string): string {
 export async function runMaintenanceQuery(
   sql: string,
   values?: unknown[],
-): Promise<void> {
+): Promise<unknown[]> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect();
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${cause.message || cause.code}). Start it, or set DATABASE_URL.`,
+      { cause },
+    );
+  });
   try {
-    await client.query(sql, values);
+    return (await client.query(sql, values)).rows;
   } finally {
     await client.end();
   }
+}
+
+export async function createDatabase(name: string): Promise<void> {
+  await runMaintenanceQuery(
+    `CREATE DATABASE "${name}" TEMPLATE template0 ENCODING 'UTF8'`,
+  );
 }
 
 /**
@@ -42,9 +53,7 @@ export async function createTestDatabase(
   label = 'test',
 ): Promise<TestDatabase> {
   const name = `foldline_${label}_${randomBytes(6).toString('hex')}`;
-  await runMaintenanceQuery(
-    `CREATE DATABASE "${name}" TEMPLATE template0 ENCODING 'UTF8'`,
-  );
+  await createDatabase(name);
   const url = getDatabaseUrl(name);
   const database = await connectDatabase(url);
   const drop = async () => {
@@ -58,4 +67,22 @@ export async function createTestDatabase(
     throw error;
   }
   return { name, url, drop };
+}
+
+/** Names every table, the job queue's included, with `text` in any column. */
+export async function findTablesContaining(text: string): Promise<string[]> {
+  const tables = await queryRows<{ name: string }>(
+    `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+     WHERE schemaname IN ('public', 'pgboss')`,
+  );
+  const matches = await queryRows<{ name: string }>(
+    tables
+      .map(
+        ({ name }) =>
+          `SELECT '${name}' AS name FROM ${name} t WHERE strpos(t::text, $text) > 0`,
+      )
+      .join(' UNION '),
+    { text },
+  );
+  return matches.map(match => match.name);
 }

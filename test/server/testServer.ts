@@ -1,4 +1,3 @@
-import type { Session } from '@foldline/contract';
 import { localPurchaseVerifier } from '../../dev/billing/localPurchaseVerifier';
 import { createLogger } from '../../server/src/config/logger';
 import { RATE_LIMIT_NAMES } from '../../server/src/config/settings';
@@ -8,10 +7,9 @@ import { CapturingMailer } from './CapturingMailer';
 import { createTestDatabase } from './database';
 import { HttpClient } from './HttpClient';
 import { MemoryMediaStore } from './MemoryMediaStore';
-import { createEmail } from './records';
 import { ScriptedRecognizer } from './ScriptedRecognizer';
 import { SettableClock } from './SettableClock';
-import { TestUser } from './TestUser';
+import { signInUser } from './TestUser';
 
 export const RELAXED_RATE_LIMITS = Object.fromEntries(
   RATE_LIMIT_NAMES.map(name => [name, 1_000_000]),
@@ -66,17 +64,7 @@ export async function startServerOn(
     /** A client without a token. */
     client,
     reset,
-    async signIn(email = createEmail()): Promise<TestUser> {
-      await client.requestOk('POST', '/auth/code', { email });
-      const code = mailer.getLatestCode(email);
-      return new TestUser(
-        server.url,
-        await client.requestOk<Session>('POST', '/auth/session', {
-          email,
-          code,
-        }),
-      );
-    },
+    signIn: (email?: string) => signInUser(server.url, mailer, email),
     async close(): Promise<void> {
       reset();
       await server.close();

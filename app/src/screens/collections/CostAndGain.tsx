@@ -67,5 +67,6 @@ export function CostAndGain({ totals }: { totals: Totals }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  label: { marginBottom: space.sm },
   tile: { flexGrow: 1, minWidth: '47%' },
 });

@@ -26,7 +26,7 @@ export function SetAsideEdits({ targetId }: { targetId?: string }) {
         icon="triangle-exclamation"
         background="cautionTint"
         title={`Your change to “${edit.targetName}” was not saved`}
-        description={edit.reason.message}
+        description={edit.reason}
       />
       {edit.changes.map(({ label, text }) => (
         <View key={label}>

@@ -1,11 +1,12 @@
 import type { PhotoProblem, Scan, ScanChanges } from '@foldline/contract';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { StateMessage } from '../../components/StateMessage';
+import { ValuePanel } from '../../components/value/ValuePanel';
 import { AskingPricePanel } from './AskingPricePanel';
 import { ObservationsPanel } from './ObservationsPanel';
 import { OtherMatches } from './OtherMatches';
 import { isOriginalAssumed, isUncertainMatch } from './scanStatus';
-import { ValuePanel } from './ValuePanel';
 
 const RETAKE_TIPS: Record<PhotoProblem, string> = {
   blurred:
@@ -56,10 +57,17 @@ export function ResultContent({
       {valuation ? (
         <>
           <ValuePanel
-            scan={scan}
+            estimate={estimate}
+            grade={scan.conditionGrade}
+            isOriginalAssumed={isOriginalAssumed(scan)}
             valuation={valuation}
-            onSelectPrinting={printingId => onChange({ printingId })}
-          />
+            onSelectPrinting={printingId => onChange({ printingId })}>
+            {scan.printingEvidence !== null && (
+              <AppText variant="caption" color="secondary">
+                {scan.printingEvidence}
+              </AppText>
+            )}
+          </ValuePanel>
           {estimate && (
             <AskingPricePanel
               estimate={estimate}

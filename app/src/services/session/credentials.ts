@@ -9,7 +9,7 @@ const DELETION_KEY = 'session/deletionUnconfirmed';
 
 /** The token, and what is needed to resume its session without a network. */
 export function createCredentials(
-  { storage, tokenStore }: AppServices,
+  { storage, tokenStore }: Pick<AppServices, 'storage' | 'tokenStore'>,
   lifecycle: Lifecycle,
 ) {
   const readValue = async (key: string) => (await storage.getMany([key]))[key];

@@ -1,0 +1,37 @@
+import { App } from '../../app/App';
+import { version } from '../../app/package.json';
+import type { AppServices } from '../../app/src/services/device';
+import { billing } from './device/billing';
+import { camera } from './device/camera';
+import { datePicker } from './device/datePicker';
+import { imageLoader, photoFiles } from './device/files';
+import { network } from './device/network';
+import { photoPicker, photoResizer } from './device/photos';
+import { storage, tokenStore } from './device/storage';
+import { sharing, uploader } from './device/transfers';
+
+const services: AppServices = {
+  config: {
+    apiUrl: `${location.origin}/api`,
+    termsUrl: 'https://example.com/terms',
+    privacyUrl: 'https://example.com/privacy',
+    version,
+  },
+  camera,
+  photoPicker,
+  photoResizer,
+  photoFiles,
+  uploader,
+  imageLoader,
+  tokenStore,
+  storage,
+  network,
+  datePicker,
+  sharing,
+  createId: () => crypto.randomUUID(),
+  billing,
+};
+
+export function PreviewApp() {
+  return <App services={services} />;
+}

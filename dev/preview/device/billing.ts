@@ -1,0 +1,5 @@
+import { createLocalBilling } from '../../billing/localBilling';
+
+export const billing = createLocalBilling(localStorage, () =>
+  crypto.randomUUID(),
+);
