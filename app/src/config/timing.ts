@@ -8,7 +8,7 @@ export const TIMING = {
   fastPollIntervalMs: 150,
   slowPollIntervalMs: 1_000,
   scanListPollIntervalMs: 5_000,
-  probeTimeoutMs: 5_000,
+  probeTimeoutMs: 8_000,
   probeIntervalMs: 3_000,
   /** Doubles with each consecutive failure, up to `maxRetryDelayMs`. */
   retryDelayMs: 500,

@@ -7,9 +7,11 @@ import { useResource } from './useResource';
 /** An identified scan. Its data is already cached when Processing finishes. */
 export function useScanResult(id: string) {
   const { api } = useUserServices();
-  return useResource(
-    useQuery({ queryKey: getScanQueryKey(id), queryFn: () => api.getScan(id) }),
-  );
+  const query = useQuery({
+    queryKey: getScanQueryKey(id),
+    queryFn: () => api.getScan(id),
+  });
+  return useResource(query);
 }
 
 /** Changes the match, printing or grade. Calls run in order, before a save. */

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { ScanProgress } from '../services/scans/scanProgress';
 import { useUserServices } from './contexts';
@@ -44,6 +44,9 @@ export function useScanProgress(id: string) {
     'full',
   );
 
+  // Stays on screen between the file's deletion and the image's download.
+  const [initialUri] = useState(progress?.photoUri ?? null);
+
   // Covers a scan that was opened from the review list.
   const isIdentifying = progress?.stage === 'identifying';
   useEffect(() => {
@@ -53,7 +56,7 @@ export function useScanProgress(id: string) {
   if (!progress) return null;
   return {
     ...progress,
-    photoUri: progress.photoUri ?? serverUri,
+    photoUri: progress.photoUri ?? serverUri ?? initialUri,
     uploadFraction: progress.imageKey ? 1 : fraction,
   };
 }

@@ -6,12 +6,11 @@ import { useResource } from './useResource';
 /** The sales and printings behind a poster's value. Needs a connection. */
 export function usePosterValuation(posterId: string) {
   const { api } = useUserServices();
-  return useResource(
-    useQuery({
-      queryKey: [...MARKET_QUERY_KEY, 'valuation', posterId],
-      queryFn: () => api.getValuation(posterId),
-    }),
-  );
+  const query = useQuery({
+    queryKey: [...MARKET_QUERY_KEY, 'valuation', posterId],
+    queryFn: () => api.getValuation(posterId),
+  });
+  return useResource(query);
 }
 
 /**

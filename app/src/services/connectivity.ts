@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { createStore } from 'zustand/vanilla';
 import type { Timing } from '../config/timing';
+import { isSuccess } from './api/responses';
 import type { AppServices } from './device';
 import type { Lifecycle } from './tasks/lifecycle';
 
@@ -28,10 +29,11 @@ export function createConnectivity(
   async function requestHealth(): Promise<boolean> {
     if (!isConnected) return false;
     try {
-      await axios.get(`${config.apiUrl}/health`, {
-        timeout: timing.probeTimeoutMs,
-      });
-      return true;
+      const { status, data } = await axios.get<string>(
+        `${config.apiUrl}/health`,
+        { timeout: timing.probeTimeoutMs, responseType: 'text' },
+      );
+      return isSuccess({ status, body: data });
     } catch {
       return false;
     }

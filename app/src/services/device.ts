@@ -72,7 +72,8 @@ export interface PhotoPicker {
 export interface PhotoResizer {
   /**
    * Resolves with the URI of an upright temporary JPEG without location data,
-   * whose long edge is at most MAX_IMAGE_EDGE. Never enlarges.
+   * whose long edge is at most MAX_IMAGE_EDGE. Never enlarges. On success it
+   * may delete the temporary file at `uri`.
    */
   resizePhoto(uri: string): Promise<string>;
 }

@@ -2,7 +2,7 @@ import axios, { AxiosError, isAxiosError, type Method } from 'axios';
 import type { AuthorizedRequest } from '../device';
 import { AppError, createError, hasErrorCode } from '../errors';
 import type { AppContext } from '../session/userContext';
-import { parseError, type ApiResponse } from './responses';
+import { isSuccess, parseError, type ApiResponse } from './responses';
 
 interface Authorization {
   token: string;
@@ -45,9 +45,7 @@ export function createHttpClient(
     if (!connectivity.isConnected()) throw createError('offline');
     try {
       const response = await transport(authorizeRequest(path));
-      if (response.status < 200 || response.status >= 300) {
-        throw parseError(response);
-      }
+      if (!isSuccess(response)) throw parseError(response);
       connectivity.markReachable();
       return response.body;
     } catch (cause) {

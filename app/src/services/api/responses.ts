@@ -15,6 +15,11 @@ function parseJson(text: string): unknown {
   }
 }
 
+/** A Wi-Fi login page also has status 200, but its body is HTML. */
+export function isSuccess({ status, body }: HttpResponse): boolean {
+  return status >= 200 && status < 300 && (body === '' || body.startsWith('{'));
+}
+
 export function parseBody<T>(schema: z.ZodType<T>, body: string): T {
   const result = schema.safeParse(parseJson(body));
   if (!result.success) throw createError('unavailable', result.error);

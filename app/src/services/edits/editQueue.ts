@@ -13,7 +13,7 @@ import { createEditSender } from './editSender';
 import { createPosterVersions } from './posterVersions';
 import { isPosterEdit, isQueued, type Edit, type EditRequest } from './types';
 
-/** An edit that draws this many 500s is set aside to unblock the queue. */
+/** After this many 5xx responses, an edit is set aside to unblock the queue. */
 const MAX_SERVER_ERROR_COUNT = 6;
 
 /** Stores edits, then sends them one at a time and in order. */
@@ -39,10 +39,21 @@ export async function loadEditQueue(
   }
 
   async function setEditAside(edit: Edit, error: unknown) {
-    // Loads the winning version first: applying again is based on it.
-    if (isPosterEdit(edit)) await serverData.reloadPoster(edit.targetId);
-    await serverData.collections.refetchData();
+    // Loads the version that won first, because applying again is based on it.
+    if (hasErrorCode(error, 'edit_conflict', 'not_found', 'name_taken')) {
+      if (isPosterEdit(edit)) await serverData.reloadPoster(edit.targetId);
+      else await serverData.collections.refetchData();
+    }
     await edits.updateItem(edit.id, { refusal: toFailure(error) });
+  }
+
+  async function shouldRetry(error: unknown): Promise<boolean> {
+    if (!hasErrorCode(error, 'internal', 'unavailable'))
+      return isTransientError(error);
+    // An outage says nothing about this edit, so it is not counted.
+    await context.connectivity.probeServer();
+    if (canSync(context)) serverErrorCount += 1;
+    return serverErrorCount < MAX_SERVER_ERROR_COUNT;
   }
 
   async function processEdit(edit: Edit) {
@@ -52,15 +63,7 @@ export async function loadEditQueue(
       await persistBaseVersions();
       await edits.removeItem(edit.id);
     } catch (error) {
-      serverErrorCount = hasErrorCode(error, 'internal')
-        ? serverErrorCount + 1
-        : 0;
-      if (
-        isTransientError(error) &&
-        serverErrorCount < MAX_SERVER_ERROR_COUNT
-      ) {
-        throw error;
-      }
+      if (await shouldRetry(error)) throw error;
       await setEditAside(edit, error);
     }
     serverErrorCount = 0;

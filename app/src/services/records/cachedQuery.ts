@@ -12,6 +12,7 @@ interface CachedQueryOptions<T> {
   /** The data until the first response. Defaults to the cached data. */
   getInitialData?(cached: T | undefined): T;
   shareData?(previous: T | undefined, next: T): T;
+  getPollIntervalMs?(data: T | undefined): number | false;
 }
 
 interface QueryState<T> {
@@ -62,6 +63,7 @@ export async function loadCachedQuery<T extends object>(
     initialData,
     initialDataUpdatedAt: 0,
     gcTime: Infinity,
+    refetchInterval: query => options.getPollIntervalMs?.(query.state.data),
     notifyOnChangeProps: ['data', 'error'],
     structuralSharing: (previous, next) =>
       shareData(previous as T | undefined, next as T),

@@ -57,6 +57,10 @@ export async function loadServerData(
       cache: createSingleValueCache(storage, 'scans'),
       fetchData: api.listScans,
       getInitialData: cached => cached ?? [],
+      getPollIntervalMs: items =>
+        items?.some(scan => scan.status === 'identifying')
+          ? context.timing.scanListPollIntervalMs
+          : false,
     }),
   ]);
   const [account, collections, posters, scans] = queries;

@@ -26,7 +26,8 @@ export function createIdentification(
   const activePolls = new Map<string, Promise<void>>();
 
   /** Caches `scan` for the Result screen and updates the review list. */
-  function storeScan(scan: Scan): Promise<void> {
+  async function storeScan(scan: Scan): Promise<void> {
+    if (context.lifecycle.isStopped()) return;
     if (scan.status === 'identified') {
       queryClient.setQueryData(getScanQueryKey(scan.id), scan);
     }

@@ -98,6 +98,8 @@ export function createScanQueue(
     /** Sends the scan that the user is waiting for ahead of the backlog. */
     sendScanFirst(id: string) {
       priorityScanId = id;
+      // Detects a dead network sooner than the request's own timeout would.
+      void connectivity.probeServer();
       void sendScans();
     },
   };

@@ -102,8 +102,12 @@ export async function loadScanService(
 
     /** Needs a connection only when the server already has the scan. */
     async discardScan(id: string) {
-      if (isOnServer(id) || !pendingScans.findScan(id)) {
+      const pending = pendingScans.findScan(id);
+      if (isOnServer(id) || !pending) {
         await api.discardScan(id).catch(ignoreNotFound);
+      } else if (pending.imageKey) {
+        // The scan may have started although no response arrived.
+        api.discardScan(id).catch(ignoreError);
       }
       await pendingScans.removeScan(id);
       queue.abortUpload(id);

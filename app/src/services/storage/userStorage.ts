@@ -4,6 +4,17 @@ import type { Lifecycle } from '../tasks/lifecycle';
 import { createMutex } from '../tasks/scheduling';
 import { decodeValue, encodeValue, type Table } from './format';
 
+/** SQLite before Android 12 allows 999 parameters in a statement. */
+const KEY_BATCH_SIZE = 500;
+
+function splitIntoBatches(keys: string[]): string[][] {
+  const batches = [];
+  for (let start = 0; start < keys.length; start += KEY_BATCH_SIZE) {
+    batches.push(keys.slice(start, start + KEY_BATCH_SIZE));
+  }
+  return batches;
+}
+
 /** One user's values, under the keys `user/<userId>/<table>/<id>`. */
 export function createUserStorage(
   store: KeyValueStore,
@@ -13,10 +24,12 @@ export function createUserStorage(
   const runExclusive = createMutex();
   const getKey = (table: Table, id = '') => `user/${userId}/${table}/${id}`;
 
-  async function listKeys(tables: readonly Table[]) {
+  async function listKeyBatches(tables: readonly Table[]) {
     const prefixes = tables.map(table => getKey(table));
     const keys = await store.getAllKeys();
-    return keys.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
+    return splitIntoBatches(
+      keys.filter(key => prefixes.some(prefix => key.startsWith(prefix))),
+    );
   }
 
   async function runWrite(write: () => Promise<void>) {
@@ -32,8 +45,12 @@ export function createUserStorage(
   return {
     /** Omits values that cannot be decoded. */
     async readValues<T>(table: Table): Promise<T[]> {
-      const entries = await store.getMany(await listKeys([table]));
-      return Object.values(entries)
+      const batches = await listKeyBatches([table]);
+      const results = await Promise.all(
+        batches.map(keys => store.getMany(keys)),
+      );
+      return results
+        .flatMap(entries => Object.values(entries))
         .map(text => (text === null ? undefined : decodeValue(table, text)))
         .filter(value => value !== undefined) as T[];
     },
@@ -51,7 +68,11 @@ export function createUserStorage(
 
     /** Runs after all earlier writes, also when the lifecycle has stopped. */
     clearTables(tables: readonly Table[]) {
-      return runExclusive(async () => store.removeMany(await listKeys(tables)));
+      return runExclusive(async () => {
+        for (const keys of await listKeyBatches(tables)) {
+          await store.removeMany(keys);
+        }
+      });
     },
   };
 }
