@@ -12,7 +12,6 @@ import type {
 import type { LocalPurchase } from '../../dev/billing/localPurchaseVerifier';
 import { User } from '../../server/src/db/models/User';
 import type { CapturingMailer } from './CapturingMailer';
-import type { CapturingMailer } from './CapturingMailer';
 import { HttpClient } from './HttpClient';
 import { createImageForm, createJpeg } from './photos';
 import { createEmail } from './records';
@@ -157,7 +156,7 @@ export class TestUser extends HttpClient {
   }
 }
 
-export async function signInUser(
+export async function signInByMail(
   baseUrl: string,
   inbox: CapturingMailer,
   email = createEmail(),
@@ -168,19 +167,5 @@ export async function signInUser(
   return new TestUser(
     baseUrl,
     await client.requestOk('POST', '/auth/session', { email, code }),
-  );
-}
-
-export async function signInByMail(
-  baseUrl: string,
-  mailer: CapturingMailer,
-  email: string,
-): Promise<TestUser> {
-  const client = new HttpClient(baseUrl);
-  await client.requestOk('POST', '/auth/code', { email });
-  const code = mailer.getLatestCode(email);
-  return new TestUser(
-    baseUrl,
-    await client.requestOk<Session>('POST', '/auth/session', { email, code }),
   );
 }

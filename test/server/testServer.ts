@@ -9,7 +9,7 @@ import { HttpClient } from './HttpClient';
 import { MemoryMediaStore } from './MemoryMediaStore';
 import { ScriptedRecognizer } from './ScriptedRecognizer';
 import { SettableClock } from './SettableClock';
-import { signInUser } from './TestUser';
+import { signInByMail } from './TestUser';
 
 export const RELAXED_RATE_LIMITS = Object.fromEntries(
   RATE_LIMIT_NAMES.map(name => [name, 1_000_000]),
@@ -64,7 +64,7 @@ export async function startServerOn(
     /** A client without a token. */
     client,
     reset,
-    signIn: (email?: string) => signInUser(server.url, mailer, email),
+    signIn: (email?: string) => signInByMail(server.url, mailer, email),
     async close(): Promise<void> {
       reset();
       await server.close();

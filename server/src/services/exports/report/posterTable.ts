@@ -98,12 +98,12 @@ function layOutHeader(
   const { posterCount, totalCents } = computeTotals(posters);
   return [
     flow.layOutRow([
-      [{ x: CONTENT.x, width: 320 }, [collectionName, STYLES.heading]],
+      [{ x: CONTENT.x, width: 300 }, [collectionName, STYLES.heading]],
       [
         { ...CONTENT, isRightAligned: true },
         [
           `${formatCount(posterCount, 'poster')} · ${formatCents(totalCents)}`,
-          STYLES.strong,
+          STYLES.subheading,
         ],
       ],
     ]),

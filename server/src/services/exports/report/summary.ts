@@ -45,7 +45,10 @@ function drawTitle(
 
   flow.addRow([
     [CONTENT, ['Foldline', STYLES.heading]],
-    [{ ...CONTENT, isRightAligned: true }, [formatDate(date), STYLES.body]],
+    [
+      { ...CONTENT, isRightAligned: true },
+      [formatDate(date), STYLES.subheading],
+    ],
   ]);
   flow.addSpace(14);
   flow.addRow([

@@ -27,6 +27,7 @@ export const STYLES = {
   title: { size: 24, color: COLORS.ink, isBold: true },
   figure: { size: 16, color: COLORS.ink, isBold: true },
   heading: { size: 13, color: COLORS.ink, isBold: true },
+  subheading: { size: 13, color: COLORS.ink },
   strong: { size: 10, color: COLORS.ink, isBold: true },
   body: { size: 9, color: COLORS.ink },
   caption: { size: 8, color: COLORS.secondary },
