@@ -39,7 +39,7 @@ const FORMATS = [
   // "30x40" alone is not a quad: an upright US format has that size too.
   defineFormat('british quad', '(?:british |uk )?quad', 40, 30),
   defineFormat('title card', 'title (?:lobby )?card|tc', 14, 11),
-  defineFormat('mini lobby card', 'mini[ -]+lobby(?: cards?)?|mlc', 10, 8),
+  defineFormat('mini lobby card', 'mini[ -]+lobby(?: cards?)?|mlcs?', 10, 8),
   defineFormat('jumbo window card', 'jumbo window ?card', 22, 28),
   defineFormat('locandina', '(?:italian )?locandina', 13, 27),
   defineFormat('japanese b2', '(?:japanese )?b2', 20, 29),

@@ -10,7 +10,9 @@ CREATE TABLE works (
   credits text[] NOT NULL DEFAULT '{}'
 );
 CREATE INDEX works_title_key ON works (title_key text_pattern_ops);
-CREATE INDEX works_title_trigrams ON works USING gin (title_key gin_trgm_ops);
+-- With fastupdate, the planner avoids this index after an import until a vacuum.
+CREATE INDEX works_title_trigrams ON works USING gin (title_key gin_trgm_ops)
+  WITH (fastupdate = off);
 
 CREATE TABLE printings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

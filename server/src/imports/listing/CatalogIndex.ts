@@ -28,43 +28,50 @@ function getNameKey(titleKey: string): string {
   return titleKey.split(' ').map(getWordKey).join('');
 }
 
+function appendWork(
+  map: Map<string, CatalogWork[]>,
+  key: string,
+  work: CatalogWork,
+): void {
+  map.set(key, [...(map.get(key) ?? []), work]);
+}
+
 /** Looks works up by their exact title or by the way that sellers write it. */
 export class CatalogIndex {
+  private readonly worksByTitleKey = new Map<string, CatalogWork[]>();
   private readonly worksByNameKey = new Map<string, CatalogWork[]>();
-  private readonly seriesLengths = new Map<string, number>();
+  private readonly worksBySeriesKey = new Map<string, CatalogWork[]>();
 
   constructor(works: readonly CatalogWork[]) {
     for (const work of works) {
-      this.addName(work.titleKey, work);
+      appendWork(this.worksByTitleKey, work.titleKey, work);
+      appendWork(this.worksByNameKey, getNameKey(work.titleKey), work);
       const posterNumber = POSTER_NUMBER.exec(work.title)?.[1];
-      if (posterNumber) this.addName(normalizeTitle(posterNumber), work);
-      const [seriesName = '', subtitle] = work.title.split(': ');
-      if (subtitle) {
-        const seriesKey = normalizeTitle(seriesName);
-        this.seriesLengths.set(
-          seriesKey,
-          (this.seriesLengths.get(seriesKey) ?? 0) + 1,
+      if (posterNumber) {
+        appendWork(
+          this.worksByNameKey,
+          getNameKey(normalizeTitle(posterNumber)),
+          work,
         );
       }
+      const [seriesName = '', subtitle] = work.title.split(': ');
+      if (subtitle) {
+        appendWork(this.worksBySeriesKey, normalizeTitle(seriesName), work);
+      }
     }
+  }
+
+  findByTitleKey(titleKey: string): CatalogWork[] {
+    return this.worksByTitleKey.get(titleKey) ?? [];
   }
 
   findByNameKey(nameKey: string): CatalogWork[] {
     return this.worksByNameKey.get(nameKey) ?? [];
   }
 
-  findByTitleKey(titleKey: string): CatalogWork[] {
-    return this.findByNameKey(getNameKey(titleKey)).filter(
-      work => work.titleKey === titleKey,
-    );
-  }
-
   isSeriesName(titleKey: string): boolean {
-    return (this.seriesLengths.get(titleKey) ?? 0) >= MIN_SERIES_LENGTH;
-  }
-
-  private addName(titleKey: string, work: CatalogWork): void {
-    const nameKey = getNameKey(titleKey);
-    this.worksByNameKey.set(nameKey, [...this.findByNameKey(nameKey), work]);
+    return (
+      (this.worksBySeriesKey.get(titleKey) ?? []).length >= MIN_SERIES_LENGTH
+    );
   }
 }

@@ -109,6 +109,7 @@ function linkSpan(
   catalog: CatalogIndex,
 ): ListingLink[] {
   const nameTokens = tokens.slice(span.start, span.end);
+  if (countNameWords(nameTokens) === 0) return [];
   const followingTokens = tokens.slice(span.end);
   const otherTokens = [...tokens.slice(0, span.start), ...followingTokens];
   const terms = getTerms(otherTokens);

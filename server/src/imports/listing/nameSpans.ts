@@ -1,7 +1,6 @@
 import type { CatalogWork } from '../../catalog/types';
 import { getWordKey, type CatalogIndex } from './CatalogIndex';
 import { isNameWord, type Token } from './tokenize';
-import { JARGON } from './vocabulary';
 
 const MAX_NAME_TOKENS = 16;
 
@@ -45,6 +44,7 @@ export function findNameSpans(
     const maxEnd = Math.min(tokens.length, start + MAX_NAME_TOKENS);
     let nameKey = '';
     for (let end = start + 1; end <= maxEnd; end += 1) {
+      if (tokens[end - 1]?.term?.isJargon) break;
       nameKey += wordKeys[end - 1];
       if (!wordKeys[end - 1] || isInsideTerm(tokens, end)) continue;
       const works = catalog.findByNameKey(nameKey);
@@ -57,9 +57,7 @@ export function findNameSpans(
 }
 
 function isDescriptive({ term }: Token): boolean {
-  return (
-    term !== undefined && (term.type === 'poster' || JARGON.test(term.text))
-  );
+  return term !== undefined && (term.type === 'poster' || term.isJargon);
 }
 
 /** The words before "(Universal, 1975)" or "(1975)". */

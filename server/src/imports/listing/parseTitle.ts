@@ -4,7 +4,6 @@ import type { CatalogIndex } from './CatalogIndex';
 import { linkListing } from './linkListing';
 import { findUncataloguedName } from './nameSpans';
 import { getTerms, hasTerm, tokenize, type Term, type Token } from './tokenize';
-import { JARGON } from './vocabulary';
 import { assessWork, selectBest, type SaleContext } from './workEvidence';
 
 export interface ParsedTitle {
@@ -22,7 +21,7 @@ const YEAR_SUFFIX = /(?<=\S) ?\((?:18|19|20)\d\d\)$/;
 /** "Original Sin" and "Salem's Lot" hold terms too, but are only names. */
 function hasListingWording(terms: Term[]): boolean {
   return (
-    terms.some(term => JARGON.test(term.text)) ||
+    terms.some(term => term.isJargon) ||
     (hasTerm(terms, 'studio', 'year') && hasTerm(terms, 'size')) ||
     (terms.some(term => term.text.startsWith('poster')) &&
       hasTerm(
@@ -36,13 +35,12 @@ function hasListingWording(terms: Term[]): boolean {
   );
 }
 
-function parseName(
-  name: string,
+function linkName(
+  titleKey: string,
   terms: Term[],
   context: SaleContext,
   catalog: CatalogIndex,
 ): ParsedTitle {
-  const titleKey = normalizeTitle(name);
   const candidates = catalog
     .findByTitleKey(titleKey)
     .flatMap(work => assessWork(work, terms, context) ?? []);
@@ -72,27 +70,28 @@ export function parseTitle(
   context: SaleContext,
   catalog: CatalogIndex,
 ): ParsedTitle {
-  const isCatalogTitle = (text: string) =>
-    catalog.findByTitleKey(normalizeTitle(text)).length > 0;
-  if (isCatalogTitle(title)) return parseName(title, [], context, catalog);
+  const wholeTitleKey = normalizeTitle(title);
+  if (catalog.findByTitleKey(wholeTitleKey).length > 0) {
+    return linkName(wholeTitleKey, [], context, catalog);
+  }
 
+  // "Jaws (1975)" is still just a name.
   const tokens = tokenize(title);
-  const terms = getTerms(tokens);
-  const name = title.replace(YEAR_SUFFIX, '');
-  const yearTerms = name === title ? [] : getTerms(tokens.slice(-1));
-  if (name !== title && isCatalogTitle(name))
-    return parseName(name, yearTerms, context, catalog);
+  const hasYearSuffix = YEAR_SUFFIX.test(title);
+  const titleKey = hasYearSuffix
+    ? normalizeTitle(title.replace(YEAR_SUFFIX, ''))
+    : wholeTitleKey;
+  const yearTerms = hasYearSuffix ? getTerms(tokens.slice(-1)) : [];
+  if (hasYearSuffix && catalog.findByTitleKey(titleKey).length > 0) {
+    return linkName(titleKey, yearTerms, context, catalog);
+  }
 
   const link = linkListing(tokens, context, catalog);
   if (link && (link.hasDescription || hasListingWording(link.terms))) {
-    return {
-      titleKey: link.work.titleKey,
-      work: link.work,
-      isListing: true,
-      terms: link.terms,
-    };
+    const { work, terms } = link;
+    return { titleKey: work.titleKey, work, isListing: true, terms };
   }
-  return hasListingWording(terms)
+  return hasListingWording(getTerms(tokens))
     ? parseUnlinkedListing(tokens)
-    : parseName(name, yearTerms, context, catalog);
+    : linkName(titleKey, yearTerms, context, catalog);
 }

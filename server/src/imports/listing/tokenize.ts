@@ -1,6 +1,7 @@
 import {
   CONNECTORS,
   FILLER_WORDS,
+  JARGON,
   TERM_SOURCES,
   type TermType,
 } from './vocabulary';
@@ -10,6 +11,8 @@ export interface Term {
   type: TermType;
   /** Lower-cased. */
   text: string;
+  /** True for trade jargon, which is never part of a work's name. */
+  isJargon: boolean;
   start: number;
   end: number;
 }
@@ -25,26 +28,35 @@ export interface Token {
 }
 
 const TERM_TYPES = Object.keys(TERM_SOURCES) as TermType[];
-const TERM_GROUPS = TERM_TYPES.map(
-  type => `(?<${type}>${TERM_SOURCES[type].join('|')})`,
-);
+const TERM_GROUPS = TERM_TYPES.map(type => `(${TERM_SOURCES[type].join('|')})`);
 const TERM = new RegExp(
   `(?<![a-z0-9])(?:${TERM_GROUPS.join('|')})(?![a-z0-9])`,
   'gi',
 );
 const WORD = /[\p{L}\p{N}]+(?:'\p{L}+)*|&/gu;
 
+/** `matchAll` copies the pattern on each call, which costs more than matching. */
+function findMatches(pattern: RegExp, text: string): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text))
+    matches.push(match);
+  return matches;
+}
+
 function findTerms(text: string): Term[] {
-  return Array.from(text.matchAll(TERM), match => ({
-    type: TERM_TYPES.find(type => match.groups?.[type]) ?? 'remark',
+  return findMatches(TERM, text).map(match => ({
+    type: TERM_TYPES.find((_type, index) => match[index + 1]) ?? 'remark',
     text: match[0].toLowerCase(),
+    isJargon: JARGON.test(match[0]),
     start: match.index,
     end: match.index + match[0].length,
   }));
 }
 
 function hasCaseChange(first: string, second: string): boolean {
-  return /^[A-Z]{2,} .*[a-z]|[a-z].* [A-Z]{3,}$/.test(`${first} ${second}`);
+  return /[a-z]/.test(first)
+    ? /^[A-Z]{3}/.test(second)
+    : /^[A-Z]{2}/.test(first) && /[a-z]/.test(second);
 }
 
 export function tokenize(title: string): Token[] {
@@ -57,7 +69,7 @@ export function tokenize(title: string): Token[] {
   const tokens: Token[] = [];
   let previousWord = '';
   let previousEnd = 0;
-  for (const { 0: word, index } of text.matchAll(WORD)) {
+  for (const { 0: word, index } of findMatches(WORD, text)) {
     const separator = text.slice(previousEnd, index).trim();
     tokens.push({
       word: word === '&' ? 'and' : word.toLowerCase().replaceAll("'", ''),

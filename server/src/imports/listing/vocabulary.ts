@@ -7,6 +7,7 @@ const COUNT = raw`(?:\d{1,3}|two|three|four|five|six|seven|eight|nine|ten)`;
 /**
  * Regular expression sources for each type of term. Where two match at the same
  * position the earlier wins, so "not a reprint" and "Lot #12" are remarks.
+ * They have no capturing groups: the tokenizer wraps each type in one.
  */
 export const TERM_SOURCES = {
   remark: [
@@ -21,7 +22,11 @@ export const TERM_SOURCES = {
   ],
   // The "(Universal," of an auction description. Its year is a term of its own.
   studio: [raw`(?<=\()[a-z0-9][^(),]{1,40}(?=, (?:r-?)?\d{4}s?\))`],
-  size: [FORMAT_NAME.source, DIMENSIONS.source, 'mini'],
+  size: [
+    FORMAT_NAME.source,
+    DIMENSIONS.source.replace(/\((?!\?)/g, '(?:'),
+    'mini',
+  ],
   rerelease: [
     raw`r[-']?(?:19|20)?\d\d(?:s|/\d{1,4})?`,
     raw`re-? ?(?:released?|issued?)|rr|\d+th anniversary`,
@@ -88,6 +93,7 @@ export const JARGON = new RegExp(
     raw`re-?print|^repro|^re-? ?(?:release|issue)|printing$|autographed`,
     raw`^lot\D*\d|^(?:lot|set) of ${COUNT}|backed|sided|t-?shirt`,
   ].join('|'),
+  'i',
 );
 
 /** Words that join the parts of a name as often as they stand beside one. */

@@ -18,10 +18,22 @@ const SELECT_BY_PREFIX = `
 
 const SELECT_BY_SIMILARITY = `
   SELECT id, title, kind, year, credits FROM works
-  WHERE (title_key % $titleKey OR title_key %> $titleKey) AND title_key NOT LIKE $pattern
-  ORDER BY similarity($titleKey, title_key) + word_similarity($titleKey, title_key) DESC,
+  WHERE (title_key % $titleKey OR title_key %> $titleKey OR title_key = ANY($transpositions))
+    AND title_key NOT LIKE $pattern
+  ORDER BY title_key = ANY($transpositions) DESC,
+    similarity($titleKey, title_key) + word_similarity($titleKey, title_key) DESC,
     ${PRINTING_COUNT} DESC, title_key, year, id
   LIMIT $limit`;
+
+/** Two swapped letters leave a short title too few trigrams in common. */
+function getTranspositions(titleKey: string): string[] {
+  const characters = Array.from(titleKey);
+  return characters
+    .slice(1)
+    .map((character, index) =>
+      characters.toSpliced(index, 2, character + characters[index]).join(''),
+    );
+}
 
 /** Exact titles first, then titles that start with `query`, then similar ones. */
 export async function suggestWorks(query: string): Promise<WorkSummary[]> {
@@ -36,6 +48,7 @@ export async function suggestWorks(query: string): Promise<WorkSummary[]> {
   const similarWorks = await queryRows<WorkSummary>(SELECT_BY_SIMILARITY, {
     titleKey,
     pattern,
+    transpositions: getTranspositions(titleKey),
     limit,
   });
   return [...works, ...similarWorks];
