@@ -69,6 +69,20 @@ test('a change that arrived while the form was open is not overwritten', async (
   expect((await user.getPoster(id)).notes).toBe('Theirs');
 });
 
+test('a change hidden by a pending edit is not overwritten by the next edit', async () => {
+  const { phone, user, id } = await fixture.createPhoneWithTwoPosters();
+  phone.proxy.injectFault('PATCH', { type: 'dropRequest' });
+  await phone.editPoster(id, { notes: 'Mine' });
+  await user.editPoster(await user.getPoster(id), { notes: 'Theirs' });
+  await phone.app.serverData.refetchAll();
+
+  await phone.editPoster(id, { notes: 'Mine again' });
+  phone.proxy.clearFaults();
+  await phone.syncEdits();
+
+  expect((await user.getPoster(id)).notes).toBe('Theirs');
+});
+
 test('a change between a lost response and its retry is not overwritten', async () => {
   const { phone, user, id } = await fixture.createPhoneWithTwoPosters();
   const heldResponse = phone.proxy.holdResponse('PATCH');

@@ -48,7 +48,12 @@ export function applyEdits(
         collections.delete(edit.targetId);
         break;
       case 'updatePoster':
-        mergeChanges(posters, edit.targetId, edit.changes);
+        // The overlay may hide another phone's newer change. Keeping the base
+        // version makes a further edit conflict instead of overwriting it.
+        mergeChanges(posters, edit.targetId, {
+          ...edit.changes,
+          updatedAt: edit.baseUpdatedAt,
+        });
         break;
       case 'deletePoster':
         posters.delete(edit.targetId);
