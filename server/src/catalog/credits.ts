@@ -10,8 +10,16 @@ export function compareCredits(
   second: readonly string[],
 ): 'overlap' | 'conflict' | 'unknown' {
   if (first.length === 0 || second.length === 0) return 'unknown';
-  const keys = first.map(normalizeCredit);
-  return second.some(name => keys.includes(normalizeCredit(name)))
+  return findNewCredits(second, first).length < second.length
     ? 'overlap'
     : 'conflict';
+}
+
+/** The names in `credits` that `knownCredits` lacks. */
+export function findNewCredits(
+  credits: readonly string[],
+  knownCredits: readonly string[],
+): string[] {
+  const keys = knownCredits.map(normalizeCredit);
+  return credits.filter(name => !keys.includes(normalizeCredit(name)));
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { normalizeCredit } from '../../catalog/credits';
+import { findNewCredits } from '../../catalog/credits';
 import type { CatalogWork } from '../../catalog/types';
 import { findWork, hasOriginalPrinting } from './findWork';
 import type { CatalogRow } from './readCatalogFile';
@@ -13,13 +13,6 @@ export interface MergedRow {
 interface TitleGroup {
   works: CatalogWork[];
   previousWork?: CatalogWork;
-}
-
-function mergeCredits(work: CatalogWork, row: CatalogRow): void {
-  const keys = work.credits.map(normalizeCredit);
-  work.credits.push(
-    ...row.credits.filter(name => !keys.includes(normalizeCredit(name))),
-  );
 }
 
 /** A work takes the year of its first dated original. */
@@ -95,7 +88,7 @@ export class CatalogMerger {
 
     const printingCount = work.printings.length;
     const snapshot = JSON.stringify(work);
-    mergeCredits(work, row);
+    work.credits.push(...findNewCredits(row.credits, work.credits));
     mergeYear(work, row);
     mergePrinting(work, row);
     if (work.printings.length > printingCount)

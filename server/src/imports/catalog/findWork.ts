@@ -1,4 +1,4 @@
-import { compareCredits } from '../../catalog/credits';
+import { compareCredits, findNewCredits } from '../../catalog/credits';
 import { getPrintingType } from '../../catalog/printingKeys';
 import type { CatalogWork } from '../../catalog/types';
 import { isReleaseYear } from '../../catalog/workYears';
@@ -9,36 +9,38 @@ export function hasOriginalPrinting(work: CatalogWork): boolean {
   return work.printings.some(({ editionKey }) => editionKey === 'original');
 }
 
-/** Whether `row` can be a printing of `work`, which has its title and kind. */
-function canBelongTo(row: CatalogRow, work: CatalogWork): boolean {
-  const credits = compareCredits(row.credits, work.credits);
-  // Lists credit a film to its cast, its director or its studio.
-  if (row.kind === 'movie' && row.year !== null && row.year === work.year)
-    return true;
-  if (credits === 'conflict') return false;
-  if (row.year === null || work.year === null || row.year === work.year)
-    return true;
-
-  // Until its original arrives, a work has the year of some other printing.
-  if (
-    !hasOriginalPrinting(work) &&
-    (row.year < work.year || isReleaseYear(work, row.year))
-  )
-    return true;
-  if (getPrintingType(row.editionKey) !== 'original')
-    return row.year > work.year;
-  if (row.editionKey !== 'original') {
+function doCreditsFit(row: CatalogRow, work: CatalogWork): boolean {
+  if (row.kind === 'movie') {
+    // Lists credit a film to its cast, its director or its studio.
+    const isSameYear = row.year !== null && row.year === work.year;
     return (
-      isReleaseYear(work, row.year) ||
-      (credits === 'overlap' && row.year > work.year)
+      isSameYear || compareCredits(row.credits, work.credits) !== 'conflict'
     );
   }
-  // Lists date a film by its premiere or by its general release.
+  // Two artists' posters for one band share a credit, and each has another.
   return (
-    row.kind === 'movie' &&
-    credits === 'overlap' &&
-    isReleaseYear(work, row.year)
+    findNewCredits(row.credits, work.credits).length === 0 ||
+    findNewCredits(work.credits, row.credits).length === 0
   );
+}
+
+function doesYearFit(row: CatalogRow, work: CatalogWork): boolean {
+  if (row.year === null || work.year === null || row.year === work.year) {
+    return true;
+  }
+  const isLater = row.year > work.year;
+  const isAdjacent = isReleaseYear(work, row.year);
+  const hasSharedCredit =
+    compareCredits(row.credits, work.credits) === 'overlap';
+
+  // Until its original arrives, a work has the year of some other printing.
+  if (!hasOriginalPrinting(work) && (isAdjacent || !isLater)) return true;
+  if (getPrintingType(row.editionKey) !== 'original') return isLater;
+  if (row.editionKey !== 'original') {
+    return isAdjacent || (isLater && hasSharedCredit);
+  }
+  // Lists date a film by its premiere or by its general release.
+  return row.kind === 'movie' && isAdjacent && hasSharedCredit;
 }
 
 /**
@@ -65,7 +67,9 @@ export function findWork(
         ? work.year === row.year && work.credits.length === 0
         : work === previousWork,
   ];
-  let candidates = works.filter(work => canBelongTo(row, work));
+  let candidates = works.filter(
+    work => doCreditsFit(row, work) && doesYearFit(row, work),
+  );
   for (const isPreferred of tieBreakers) {
     if (candidates.length > 1 && candidates.some(isPreferred))
       candidates = candidates.filter(isPreferred);

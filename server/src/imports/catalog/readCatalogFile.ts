@@ -4,11 +4,8 @@ import { normalizeTitle } from '../../catalog/normalizeTitle';
 import { normalizeEdition, normalizeSize } from '../../catalog/printingKeys';
 import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
 import { quoteValue, RowError, type ImportReport } from '../report';
-import {
-  openTable,
-  type TableOptions,
-  type TableRow,
-} from '../table/openTable';
+import { openTable, type TableOptions } from '../table/openTable';
+import type { TableRow } from '../table/Table';
 import {
   IDENTITY_ALIASES,
   isPlaceholder,

@@ -33,6 +33,7 @@ export interface SaleRow extends SaleDescription {
   currency: string;
   country: string;
   url: string | null;
+  isPremiumAdded: boolean;
   isCurrencyAssumed: boolean;
   isCountryAssumed: boolean;
   isUrlDropped: boolean;
@@ -47,6 +48,20 @@ function assertCompleted({ status, sold_price }: SaleValues): void {
       '"Best offer accepted" shows the asking price, not the price paid',
     );
   }
+}
+
+/** Spreadsheets rewrite 1001 as "1001.0", and round long numbers. */
+function parseItemId(text: string): string {
+  if (/^\d\.\d+e\+\d+$/i.test(text)) {
+    throw new RowError(
+      `source_item_id ${quoteValue(text)} was rounded by a spreadsheet; import the file as it was exported`,
+    );
+  }
+  return parseRequiredText(
+    'source_item_id',
+    text.replace(/^(\d+)\.0+$/, '$1'),
+    MAX_LENGTH.itemId,
+  );
 }
 
 function parseCountry(text: string): string | null {
@@ -71,11 +86,7 @@ export function parseSaleRow(
   assertCompleted(values);
   const title = parseRequiredText('title', values.title, MAX_LENGTH.title);
   const price = parseSalePrice(values, format, options.premiumPercent);
-  const itemId = parseRequiredText(
-    'source_item_id',
-    values.source_item_id,
-    MAX_LENGTH.itemId,
-  );
+  const itemId = parseItemId(values.source_item_id);
   const orderId = parseOptionalText('order', values.order, MAX_LENGTH.itemId);
   const source = (values.source || options.source || '')
     .normalize('NFKC')
@@ -107,6 +118,7 @@ export function parseSaleRow(
       MAX_LENGTH.condition,
     ),
     url,
+    isPremiumAdded: price.isPremiumAdded,
     isCurrencyAssumed: price.currency === null,
     isCountryAssumed: country === null,
     isUrlDropped: url === null && !isPlaceholder(values.url),

@@ -32,7 +32,7 @@ export function parseSalePrice(
   values: SaleValues,
   format: SalesFormat,
   premiumPercent = 0,
-): Price {
+): Price & { isPremiumAdded: boolean } {
   const price = parsePrice(values.sold_price, format.decimalMark);
   const currency = parseCurrency(values.currency) ?? format.headerCurrency;
   if (currency && price.currency && currency !== price.currency) {
@@ -47,5 +47,6 @@ export function parseSalePrice(
   return {
     cents: price.cents + Math.round(premiumCents),
     currency: currency ?? price.currency,
+    isPremiumAdded: premiumCents > 0,
   };
 }

@@ -1,6 +1,7 @@
 import { addDays, toUtcDate, type IsoDate } from '@foldline/contract';
 import { quoteValue } from '../report';
-import type { Table, TableOptions } from '../table/openTable';
+import type { TableOptions } from '../table/openTable';
+import type { Table } from '../table/Table';
 import {
   createDateParser,
   detectDateOrder,
@@ -41,6 +42,7 @@ export interface SalesFormat {
   isPremiumInPercent: boolean;
 }
 
+const CURRENCY_UNIT = /[£€¥]|\b[A-Z]{3}\b|(?<=_)[a-z]{3}$/g;
 const HAMMER_PRICE_HEADER = /hammer/i;
 const INCLUSIVE_PRICE_HEADER = /sold_price|reali[sz]ed|premium/i;
 
@@ -99,6 +101,15 @@ function assertPremiumKnown(
   }
 }
 
+function assertCurrencyKnown(table: Table<SaleField>): void {
+  const symbol = table.getHiddenCurrencySymbol();
+  if (symbol && !table.getColumnName('currency')) {
+    throw new Error(
+      `The workbook formats some numbers as ${symbol}. Add a currency column, or save it as CSV, which keeps the symbols.`,
+    );
+  }
+}
+
 /** Reads the file once, and throws when it cannot be read without guessing. */
 export async function detectSalesFormat(
   table: Table<SaleField>,
@@ -117,6 +128,7 @@ export async function detectSalesFormat(
   if (!options.source && !isEbayReport)
     table.requireColumn('source', '--source NAME');
   if (!isPremiumIncluded) assertPremiumKnown(table, options);
+  assertCurrencyKnown(table);
 
   const { rowCount, dateExamples, decimalMark } = await scanRows(table);
   // In some time zones it is already the next day.
@@ -134,9 +146,6 @@ export async function detectSalesFormat(
     ),
     decimalMark: options.decimalMark ?? decimalMark,
     headerCurrency:
-      priceHeader
-        .split(/[ _()[\]]/)
-        .map(findCurrency)
-        .find(Boolean) ?? null,
+      priceHeader.match(CURRENCY_UNIT)?.map(findCurrency).find(Boolean) ?? null,
   };
 }

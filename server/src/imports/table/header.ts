@@ -1,9 +1,6 @@
 import { normalizeText } from '../../catalog/normalizeTitle';
-import {
-  MalformedCsvError,
-  type FileRecord,
-  type RecordSource,
-} from './recordSources';
+import { MalformedCsvError } from './recordSources';
+import type { FileRecord, RecordSource } from './types';
 
 const MAX_HEADER_LINE = 50;
 

@@ -1,21 +1,10 @@
 import { createReadStream } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { CsvError, parse } from 'csv-parse';
-import readWorkbook from 'read-excel-file/node';
-import { z } from 'zod';
-
-export interface FileRecord {
-  /** The line on which the record starts, or the number of a JSON entry. */
-  line: number;
-  cells: string[];
-}
-
-/** One way to read a file: with one delimiter, or one sheet of a workbook. */
-export interface RecordSource {
-  sheetName?: string;
-  readRecords(): AsyncIterable<FileRecord> | Iterable<FileRecord>;
-}
+import { openFilmList } from './filmList';
+import type { FileRecord, RecordSource } from './types';
+import { openWorkbook } from './workbook';
 
 export class MalformedCsvError extends Error {}
 
@@ -59,61 +48,6 @@ async function* readDelimitedRecords(
   }
 }
 
-function formatWorkbookCell(value: unknown): string {
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
-  // As text, 156.255 could be read as thousands. Exponent notation cannot.
-  if (typeof value === 'number' && /\.\d{3}/.test(String(value))) {
-    return value.toExponential();
-  }
-  return String(value ?? '');
-}
-
-async function openWorkbook(filePath: string): Promise<RecordSource[]> {
-  const sheets = await readWorkbook(filePath).catch((error: Error) => {
-    throw new Error(
-      `The file is not a readable .xlsx workbook: ${error.message}`,
-    );
-  });
-  return sheets.map(({ sheet, data }) => ({
-    sheetName: sheet,
-    *readRecords() {
-      for (const [index, row] of data.entries()) {
-        yield { line: index + 1, cells: row.map(formatWorkbookCell) };
-      }
-    },
-  }));
-}
-
-const filmListSchema = z.array(
-  z.object({
-    title: z.union([z.string(), z.number()]).nullish(),
-    year: z.union([z.string(), z.number()]).nullish(),
-    cast: z.array(z.string()).nullish(),
-  }),
-);
-
-async function openFilmList(filePath: string): Promise<RecordSource[]> {
-  const text = new TextDecoder().decode(await readFile(filePath));
-  let films: z.infer<typeof filmListSchema>;
-  try {
-    films = filmListSchema.parse(JSON.parse(text));
-  } catch (error) {
-    const detail =
-      error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new Error(
-      `The file is not a JSON list of films with title, year and cast: ${detail.slice(0, 200)}`,
-      { cause: error },
-    );
-  }
-  const records = [
-    ['title', 'kind', 'year', 'credits'],
-    ...films.map(({ title, year, cast }) =>
-      [title, 'movie', year, cast?.join(';')].map(value => String(value ?? '')),
-    ),
-  ].map((cells, line) => ({ line, cells }));
-  return [{ readRecords: () => records }];
-}
-
 export async function openRecordSources(
   filePath: string,
 ): Promise<RecordSource[]> {
@@ -136,6 +70,7 @@ export async function openRecordSources(
   if (extension === '.xlsx') return openWorkbook(filePath);
   if (extension === '.json') return openFilmList(filePath);
   return DELIMITERS.map(delimiter => ({
+    delimiter,
     readRecords: () => readDelimitedRecords(filePath, delimiter),
   }));
 }

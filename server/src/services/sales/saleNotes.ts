@@ -16,6 +16,10 @@ const SALE_NOTES = {
     text: 'no currency given; assumed USD',
     appliesTo: sale => sale.isCurrencyAssumed,
   },
+  addedPremium: {
+    text: "buyer's premium added to the price",
+    appliesTo: sale => sale.isPremiumAdded,
+  },
   droppedUrl: {
     text: 'link left out; not an http or https address',
     appliesTo: sale => sale.isUrlDropped,
