@@ -1,0 +1,116 @@
+import { createImportFiles } from '../../../../test/server/importFiles';
+import { createReport } from '../report';
+import { CatalogMerger } from './CatalogMerger';
+import { readCatalogFile } from './readCatalogFile';
+
+const files = createImportFiles();
+afterAll(files.removeAll);
+
+async function mergeLines(...lines) {
+  const filePath = files.writeCsv(
+    'title,kind,year,credits,edition,size,rarity',
+    ...lines,
+  );
+  const rows = await readCatalogFile(filePath, {}, createReport());
+  const merger = new CatalogMerger([]);
+  return [...new Set(rows.map(row => merger.mergeRow(row).work))];
+}
+
+test.each([
+  ['another spelling', 'The Birds,movie,1963', '"BIRDS, THE",movie,1963'],
+  [
+    'credits on one row only',
+    'Flowers,art,1964,Andy Warhol',
+    'Flowers,art,1964',
+  ],
+  ['a year on one row only', 'Jaws,movie', 'Jaws,movie,1975'],
+  [
+    'a film credited to its cast and to its director',
+    'Jaws,movie,1975,Roy Scheider',
+    'Jaws,movie,1975,Steven Spielberg',
+  ],
+  [
+    'a film dated a year apart',
+    'Mad Max,movie,1979,Mel Gibson',
+    'Mad Max,movie,1980,Mel Gibson',
+  ],
+])('merges rows with %s into one printing', async (_label, first, second) => {
+  const works = await mergeLines(first, second);
+  expect(works.map(work => work.printings.length)).toEqual([1]);
+});
+
+test.each([
+  [
+    'remakes',
+    'Halloween,movie,1978,Jamie Lee Curtis',
+    'Halloween,movie,2018,Jamie Lee Curtis',
+  ],
+  [
+    "two artists' works",
+    'Untitled,art,1982,Keith Haring',
+    'Untitled,art,1982,Ed Ruscha',
+  ],
+  [
+    "two artists' posters for one band",
+    'Cream,music,1968,Cream;Lee Conklin',
+    'Cream,music,1968,Cream;Gary Grimshaw',
+  ],
+  [
+    'tours in successive years',
+    'Cream,music,1967,Cream',
+    'Cream,music,1968,Cream',
+  ],
+  ['different kinds', 'Woodstock,movie,1970', 'Woodstock,music,1970'],
+])('keeps %s apart', async (_label, first, second) => {
+  expect(await mergeLines(first, second)).toHaveLength(2);
+});
+
+test.each([
+  ['Jaws,movie,1975', 'Jaws,movie,1979,,Re-release'],
+  ['Jaws,movie,1979,,Re-release', 'Jaws,movie,1975'],
+  ['Jaws,movie,1974,,Teaser', 'Jaws,movie,1975'],
+])('%p and %p are printings of one 1975 work', async (first, second) => {
+  expect(await mergeLines(first, second)).toMatchObject([
+    { year: 1975, printings: [{}, {}] },
+  ]);
+});
+
+test('a re-release joins the work that shares its credits', async () => {
+  const works = await mergeLines(
+    'King Kong,movie,1933,Fay Wray',
+    'King Kong,movie,1976,Jessica Lange',
+    'King Kong,movie,1976,Fay Wray,Re-release',
+  );
+  expect(works.map(work => work.printings.length)).toEqual([2, 1]);
+});
+
+test('a re-release without credits joins the work listed before it', async () => {
+  const works = await mergeLines(
+    'King Kong,movie,1976',
+    'King Kong,movie,1933',
+    'King Kong,movie,1993,,Re-release',
+  );
+  expect(works.map(work => work.printings.length)).toEqual([1, 2]);
+});
+
+test('a row that fits several works is refused', async () => {
+  await expect(
+    mergeLines(
+      'King Kong,movie,1933',
+      'King Kong,movie,1976',
+      'King Kong,movie',
+    ),
+  ).rejects.toThrow('could belong to 2 works');
+});
+
+test('a later row fills in the size and rarity of a printing', async () => {
+  const [work] = await mergeLines(
+    'Jaws,movie,1975',
+    'Jaws,movie,1975,,,27x41,Very rare',
+    'Jaws,movie,1975,,,Insert',
+  );
+  expect(work.printings).toMatchObject([
+    { sizeKey: 'one sheet', rarity: 'very_rare' },
+    { sizeKey: 'insert', rarity: null },
+  ]);
+});

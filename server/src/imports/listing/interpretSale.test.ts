@@ -1,0 +1,305 @@
+import fc from 'fast-check';
+import { normalizeTitle } from '../../catalog/normalizeTitle';
+import { CatalogIndex } from './CatalogIndex';
+import { interpretSale } from './interpretSale';
+
+function createWork(title, year, { printings = [], ...fields } = {}) {
+  return {
+    id: `${title} ${year}`,
+    title,
+    titleKey: normalizeTitle(title),
+    kind: 'movie',
+    year,
+    credits: [],
+    printings: [{ year, editionKey: 'original' }, ...printings],
+    ...fields,
+  };
+}
+
+const WORKS = [
+  createWork('Jaws', 1975, {
+    credits: ['Roy Scheider'],
+    printings: [{ year: 1979, editionKey: 'rerelease' }],
+  }),
+  createWork('Jaws 2', 1978),
+  createWork('Jaws 3', 1983),
+  createWork('Alien', 1979, {
+    printings: [{ year: 1978, editionKey: 'teaser' }],
+  }),
+  createWork('Rocky', 1976, { credits: ['Sylvester Stallone'] }),
+  createWork('The Godfather Part II', 1974),
+  createWork('2001: A Space Odyssey', 1968),
+  createWork('King Kong', 1933, { credits: ['Fay Wray'] }),
+  createWork('King Kong', 1976, { credits: ['Jessica Lange'] }),
+  createWork('The French Connection', 1971),
+  createWork('Elvis', 1979, { credits: ['Elvis Presley'] }),
+  createWork('Sin', 1915),
+  createWork('W.', 2008),
+  createWork('Flowers', 1964, { kind: 'art', credits: ['Andy Warhol'] }),
+  createWork('Flowers', 1990, { kind: 'art', credits: ['Keith Haring'] }),
+  createWork('Flying Eyeball (BG-105)', 1968, { kind: 'music' }),
+];
+const CATALOG = new CatalogIndex(WORKS);
+
+function interpretTitle(title, fields = {}, catalog = CATALOG) {
+  return interpretSale(
+    {
+      source: 'Heritage',
+      title,
+      credits: [],
+      soldAt: '2026-06-01',
+      conditionText: null,
+      statedFacts: {},
+      ...fields,
+    },
+    catalog,
+  );
+}
+
+describe.each([
+  ['with', CATALOG],
+  ['without', new CatalogIndex([])],
+])('%s the work in the catalog', (_label, catalog) => {
+  test.each([
+    [
+      'JAWS (Universal, 1975). One Sheet (27" X 41") Very Fine',
+      {
+        titleKey: 'jaws',
+        year: 1975,
+        editionKey: 'original',
+        sizeKey: 'one sheet',
+        grade: 'C8',
+      },
+    ],
+    [
+      'jaws R79 1sh',
+      {
+        titleKey: 'jaws',
+        year: 1979,
+        editionKey: 'rerelease',
+        sizeKey: 'one sheet',
+      },
+    ],
+    [
+      'Jaws (Universal, R-1979). Insert',
+      { titleKey: 'jaws', year: 1979, editionKey: 'rerelease' },
+    ],
+    [
+      "Jaws 2 '78 original half sheet",
+      { titleKey: 'jaws 2', year: 1978, sizeKey: 'half sheet' },
+    ],
+    [
+      '2001: A Space Odyssey (MGM, 1968). One Sheet',
+      { titleKey: '2001 a space odyssey', year: 1968 },
+    ],
+    [
+      'The French Connection 1971 original 1sh',
+      { titleKey: 'french connection', editionKey: 'original' },
+    ],
+    ['Jaws (1975)', { titleKey: 'jaws', year: 1975, editionKey: 'original' }],
+  ])('reads %p', (title, expected) => {
+    expect(interpretTitle(title, {}, catalog)).toMatchObject(expected);
+  });
+
+  test.each([
+    'Jaws',
+    'Original Sin',
+    "Salem's Lot",
+    'Signed, Sealed, Delivered',
+    'A Fine Madness',
+    'Postcards from the Edge',
+    'Death Race 2000',
+    'Harbor Regatta poster',
+    'Scary Movie',
+  ])('takes the plain name %p as an original of that name', title => {
+    expect(interpretTitle(title, {}, catalog)).toMatchObject({
+      titleKey: normalizeTitle(title),
+      editionKey: 'original',
+      isLot: false,
+      isSigned: false,
+      grade: null,
+    });
+  });
+});
+
+describe('linking', () => {
+  test.each([
+    ['Jaws 2 one sheet', 'Jaws 2 1978'],
+    ['Jaws 3 sheet', 'Jaws 1975'],
+    ['GODFATHER 2 movie poster', 'The Godfather Part II 1974'],
+    ['2001 A Space Odyssey original one sheet', '2001: A Space Odyssey 1968'],
+    ['King Kong 1976 poster', 'King Kong 1976'],
+    ['KING KONG Fay Wray lobby card', 'King Kong 1933'],
+    ['King Kong R56 1sh', 'King Kong 1933'],
+    ['BG105 first printing', 'Flying Eyeball (BG-105) 1968'],
+  ])('links %p to %s', (title, expected) => {
+    expect(interpretTitle(title).workId).toBe(expected);
+  });
+
+  test.each([
+    'Aliens original one sheet',
+    'Rocky II Stallone one sheet',
+    'Rocky Horror movie poster',
+    'Alien: Covenant one sheet',
+    'King Kong movie poster',
+    'Jaws 1999 one sheet',
+    'Alien concert poster',
+    'Jaws / Alien one sheet',
+    'Elvis Presley poster',
+    'Lobby card w/ COA',
+  ])('leaves %p unlinked', title => {
+    expect(interpretTitle(title).workId).toBeNull();
+  });
+
+  test('a sale cannot be of a work released after it', () => {
+    expect(
+      interpretTitle('King Kong poster', { soldAt: '1970-01-01' }).workId,
+    ).toBe('King Kong 1933');
+  });
+
+  test('the credits column selects among works of one title', () => {
+    expect(
+      interpretTitle('Flowers', { credits: ['Haring, Keith'] }).workId,
+    ).toBe('Flowers 1990');
+  });
+
+  test('an art print does not link to a film of its name', () => {
+    expect(
+      interpretTitle('Alien', { statedFacts: { kind: 'art' } }),
+    ).toMatchObject({ workId: null, year: null });
+  });
+});
+
+describe('printings', () => {
+  test.each([
+    ['Jaws 1975 movie poster 27x41', null],
+    ['Jaws poster with original art', null],
+    ['Jaws poster 47/140', null],
+    ['Alien teaser poster', null],
+    ['Jaws orig. poster', 'original'],
+    ['Jaws one sheet 75/155', 'original'],
+    ['Jaws original poster, not a reprint', 'original'],
+    ['Jaws original reprint', 'reproduction'],
+    ['Jaws poster, not original', 'reproduction'],
+    ['Jaws vintage style poster', 'reproduction'],
+    ['Jaws 11x17', 'reproduction'],
+    ['Jaws original Belgian poster', 'belgian'],
+    ['Alien original advance 1sh', 'teaser'],
+    ['BG-105 2nd printing', 'printing 2'],
+  ])('%p has the edition %p', (title, expected) => {
+    expect(interpretTitle(title).editionKey).toBe(expected);
+  });
+
+  test.each([
+    ['Jaws movie poster', 'original'],
+    ['Jaws reprint', 'reproduction'],
+  ])('%p from a vouched source has the edition %p', (title, expected) => {
+    expect(
+      interpretTitle(title, { statedFacts: { isVouched: true } }).editionKey,
+    ).toBe(expected);
+  });
+
+  test.each([
+    ['Jaws', 1975],
+    ['Jaws re-release poster', 1979],
+    ['Jaws 1975 re-release', 1979],
+    ['Rocky 1977 original 1sh', 1976],
+    ['Rocky reissue', null],
+  ])('%p takes the year %p from the catalog', (title, expected) => {
+    expect(interpretTitle(title).year).toBe(expected);
+  });
+
+  test('columns win over the title', () => {
+    const fields = {
+      conditionText: 'C4',
+      statedFacts: { year: 1979, edition: 'Reissue', size: '14x36' },
+    };
+    expect(
+      interpretTitle('Jaws 1975 one sheet Very Fine', fields),
+    ).toMatchObject({
+      year: 1979,
+      editionKey: 'rerelease',
+      sizeKey: 'insert',
+      grade: 'C4',
+    });
+  });
+});
+
+test.each([
+  ['Lot of 3 Jaws posters', true],
+  ['Jaws lobby cards (4)', true],
+  ['Jaws one sheet x2', true],
+  ['Jaws & other one sheets', true],
+  ['Lot #12 Jaws one sheet', false],
+  ['Lot 12: Jaws one sheet', false],
+  ['Jaws three sheet', false],
+  ['Jaws lobby card #3', false],
+])('%p has isLot %p', (title, expected) => {
+  expect(interpretTitle(title).isLot).toBe(expected);
+});
+
+test.each([
+  ['Jaws poster signed by Roy Scheider', true],
+  ['Jaws poster w/ COA', true],
+  ['Jaws poster, signed in the plate', false],
+  ['Jaws poster facsimile autograph', false],
+])('%p has isSigned %p', (title, expected) => {
+  expect(interpretTitle(title).isSigned).toBe(expected);
+});
+
+test.each([
+  'Jaws DVD',
+  'Jaws movie poster T-shirt',
+  'Jaws 1975 original 8x10 still',
+  'Jaws poster magnet',
+])('%p matches no poster', title => {
+  expect(interpretTitle(title)).toMatchObject({ titleKey: null, workId: null });
+});
+
+describe('any title', () => {
+  const FUZZ_OPTIONS = { seed: 1, numRuns: 1_000 };
+  const phrase = fc.oneof(
+    fc.constantFrom(...WORKS.map(work => work.title)),
+    fc.constantFrom(
+      ...`1975 '33 R79 75/155 1sh 27x41 original lot of (3) (MGM, 1968) Fine+ poster & : -`.split(
+        ' ',
+      ),
+    ),
+    fc.string({ unit: 'binary', maxLength: 4 }),
+  );
+  const anyTitle = fc
+    .array(phrase, { minLength: 1 })
+    .map(phrases => phrases.join(' '));
+
+  test('is read the same whatever the order of the catalog', () => {
+    const reversedCatalog = new CatalogIndex(WORKS.toReversed());
+    fc.assert(
+      fc.property(anyTitle, title => {
+        expect(interpretTitle(title, {}, reversedCatalog)).toEqual(
+          interpretTitle(title),
+        );
+      }),
+      FUZZ_OPTIONS,
+    );
+  });
+
+  test('that says "reprint" is a reproduction', () => {
+    fc.assert(
+      fc.property(
+        anyTitle,
+        title =>
+          interpretTitle(`${title} reprint`).editionKey === 'reproduction',
+      ),
+      FUZZ_OPTIONS,
+    );
+  });
+
+  test('gives a four-digit year or none', () => {
+    fc.assert(
+      fc.property(anyTitle, title =>
+        /^(?:\d{4}|null)$/.test(String(interpretTitle(title).year)),
+      ),
+      FUZZ_OPTIONS,
+    );
+  });
+});
