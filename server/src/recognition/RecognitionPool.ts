@@ -1,20 +1,13 @@
 import Piscina from 'piscina';
-import { ImageError } from './image';
-import type { ExtractedReference, ReferenceLoader } from './picture/reference';
-import type { CatalogIndexes } from './recognizePhoto';
+import { unwrapOutcome } from './image';
+import type { ExtractedReference, ReferenceLoader } from './picture';
 import { openReferenceChannel } from './referenceChannel';
+import type { buildTextIndex, TextIndex } from './text';
 import type { Recognition } from './types';
-import type { ImageOutcome, RecognitionTask } from './worker';
+import type { CatalogIndexes, RecognitionTask, WorkerSettings } from './worker';
 
-export interface RecognitionPoolOptions {
+export interface RecognitionPoolOptions extends WorkerSettings {
   threadCount: number;
-  /** Defaults to the weights that are installed with the server. */
-  ocrModelDirectory?: string;
-}
-
-function unwrapOutcome<Value>(outcome: ImageOutcome<Value>): Value {
-  if ('value' in outcome) return outcome.value;
-  throw new ImageError(outcome.imageErrorReason);
 }
 
 /** The typed interface to the tasks of worker.ts. */
@@ -31,6 +24,21 @@ export class RecognitionPool {
       // An idle thread must run its event loop to free sharp's buffers.
       atomics: 'disabled',
     });
+  }
+
+  /** Concurrent tasks go to different threads, so each thread gets one. */
+  async warmUpThreads(): Promise<void> {
+    await Promise.all(
+      Array.from({ length: this.piscina.maxThreads }, () =>
+        this.piscina.run(null, { name: 'runWarmUp' }),
+      ),
+    );
+  }
+
+  buildTextIndex(
+    works: Parameters<typeof buildTextIndex>[0],
+  ): Promise<TextIndex> {
+    return this.piscina.run(works, { name: 'buildTextIndex' });
   }
 
   async extractReference(bytes: Uint8Array): Promise<ExtractedReference> {

@@ -1,52 +1,113 @@
-import { MATCH_CONFIDENCE, MAX_ALTERNATIVE_COUNT } from '@foldline/contract';
+import { MIN_CONFIDENCE } from '@foldline/contract';
 import { decodeImage, encodeJpeg } from './image';
-import { matchPicture } from './picture/matchPicture';
-import type { ReferenceLoader } from './picture/reference';
-import type { PictureIndex } from './picture/search/pictureIndex';
+import {
+  isFirmMatch,
+  matchPicture,
+  type PictureCatalog,
+  type PictureMatch,
+} from './picture';
+import { estimateAspectRatio } from './sheet/aspectRatio';
 import { straightenSheet } from './sheet/warp';
-import type { Recognition } from './types';
+import {
+  findWorkById,
+  getPrefill,
+  getPrintingHints,
+  rankWorks,
+  readBorder,
+  readPoster,
+  type OcrModels,
+  type PosterReading,
+  type TextIndex,
+} from './text';
+import type { Quad, Recognition, RgbImage, WorkMatch } from './types';
 
-export interface CatalogIndexes {
-  pictureIndex: PictureIndex;
+const STRAIGHTENED_EDGE = 1280;
+/** With less of the sheet in the photo, straightening would invent the rest. */
+const MIN_VISIBLE_SHARE = 0.9;
+
+export interface RecognitionContext extends PictureCatalog {
+  textIndex: TextIndex;
+  ocrModels: OcrModels;
 }
 
-export interface RecognitionContext extends CatalogIndexes {
-  loadReferences: ReferenceLoader;
+interface Identification extends PosterReading {
+  matches: WorkMatch[];
+  /** Where the best work's reference lies in the photo, if it was found. */
+  pictureMatch: PictureMatch | null;
 }
 
+function describeSheet(photo: RgbImage, { quad, visibleShare }: PictureMatch) {
+  return visibleShare >= MIN_VISIBLE_SHARE
+    ? { sheet: quad, aspectRatio: estimateAspectRatio(quad, photo) }
+    : { sheet: null, aspectRatio: null };
+}
+
+/** Reads the whole poster only when its artwork gives no firm match. */
+async function identifyPoster(
+  photo: RgbImage,
+  context: RecognitionContext,
+): Promise<Identification> {
+  const { textIndex, ocrModels } = context;
+  const pictureMatches = await matchPicture(photo, context);
+  const pictureEvidence = pictureMatches.map(({ reference, confidence }) => ({
+    workId: reference.workId,
+    confidence,
+  }));
+
+  const firmMatch = pictureMatches.find(isFirmMatch);
+  if (firmMatch) {
+    return {
+      matches: rankWorks(textIndex, [], pictureEvidence),
+      pictureMatch: firmMatch,
+      lines: await readBorder(ocrModels, photo, firmMatch.quad),
+      ...describeSheet(photo, firmMatch),
+    };
+  }
+
+  const reading = await readPoster(ocrModels, photo);
+  const matches = rankWorks(textIndex, reading.lines, pictureEvidence);
+  const pictureMatch = pictureMatches.find(
+    ({ reference, confidence }) =>
+      reference.workId === matches[0]?.workId && confidence >= MIN_CONFIDENCE,
+  );
+  return {
+    matches,
+    pictureMatch: pictureMatch ?? null,
+    ...reading,
+    ...(pictureMatch && describeSheet(photo, pictureMatch)),
+  };
+}
+
+function getBestWorkYear(
+  textIndex: TextIndex,
+  [best]: WorkMatch[],
+): number | null {
+  if (!best || best.confidence < MIN_CONFIDENCE) return null;
+  return findWorkById(textIndex, best.workId)?.year ?? null;
+}
+
+async function encodeSheet(photo: RgbImage, sheet: Quad): Promise<Buffer> {
+  return encodeJpeg(await straightenSheet(photo, sheet, STRAIGHTENED_EDGE));
+}
+
+/** The whole pipeline for one photo. It runs in a worker thread. */
 export async function recognizePhoto(
   bytes: Uint8Array,
   context: RecognitionContext,
 ): Promise<Recognition> {
   const photo = await decodeImage(bytes);
-  const matches = await matchPicture(
+  const { matches, lines, sheet, aspectRatio } = await identifyPoster(
     photo,
-    context.pictureIndex,
-    context.loadReferences,
+    context,
   );
-  const sheet = matches.find(
-    match => match.confidence >= MATCH_CONFIDENCE,
-  )?.quad;
+  const workYear = getBestWorkYear(context.textIndex, matches);
   return {
-    matches: matches
-      .slice(0, MAX_ALTERNATIVE_COUNT + 1)
-      .map(({ reference, confidence }) => ({
-        workId: reference.workId,
-        confidence,
-        evidence: { isArtworkMatch: true, matchedText: [] },
-      })),
-    prefill: null,
-    printingHints: {
-      aspectRatio: null,
-      type: null,
-      year: null,
-      borderText: null,
-    },
+    matches,
+    prefill: getPrefill(lines, new Date().getUTCFullYear()),
+    printingHints: getPrintingHints(lines, aspectRatio, workYear),
     condition: { grade: null, findings: [] },
     photoProblem: null,
     isUnreadable: false,
-    straightenedJpeg: sheet
-      ? await encodeJpeg(await straightenSheet(photo, sheet, 1280))
-      : null,
+    straightenedJpeg: sheet && (await encodeSheet(photo, sheet)),
   };
 }

@@ -1,38 +1,58 @@
 import type { MessagePort } from 'node:worker_threads';
-import { ImageError, type ImageErrorReason } from './image';
-import { extractReference } from './picture/reference';
-import { recognizePhoto, type CatalogIndexes } from './recognizePhoto';
+import Piscina from 'piscina';
+import { catchImageError } from './image';
+import { extractReference } from './picture';
+import { recognizePhoto, type RecognitionContext } from './recognizePhoto';
 import { createReferenceLoader } from './referenceChannel';
+import { loadOcrModels, type OcrModels } from './text';
+import { warmUpMatching } from './warmUp';
 
-/** An ImageError would lose its class and reason at the thread boundary. */
-export type ImageOutcome<Value> =
-  { value: Value } | { imageErrorReason: ImageErrorReason };
+export { buildTextIndex } from './text';
+
+export interface WorkerSettings {
+  /** Defaults to the weights that are installed with the server. */
+  ocrModelDirectory?: string;
+}
+
+/** Both indexes are shared memory, so a task carries them without a copy. */
+export type CatalogIndexes = Pick<
+  RecognitionContext,
+  'pictureIndex' | 'textIndex'
+>;
 
 export interface RecognitionTask extends CatalogIndexes {
   photo: Uint8Array;
   referencePort: MessagePort;
 }
 
-async function catchImageError<Value>(
-  result: Promise<Value>,
-): Promise<ImageOutcome<Value>> {
-  try {
-    return { value: await result };
-  } catch (error) {
-    if (error instanceof ImageError) return { imageErrorReason: error.reason };
-    throw error;
-  }
+let ocrModels: Promise<OcrModels> | undefined;
+
+/** Loads on first use, since a catalog import's threads never read text. */
+function getOcrModels(): Promise<OcrModels> {
+  const settings: WorkerSettings = Piscina.workerData;
+  ocrModels ??= loadOcrModels(settings.ocrModelDirectory);
+  return ocrModels;
+}
+
+export async function runWarmUp(): Promise<void> {
+  await getOcrModels();
+  await warmUpMatching();
 }
 
 export function runExtraction(bytes: Uint8Array) {
   return catchImageError(extractReference(bytes));
 }
 
-export function runRecognition({
+export async function runRecognition({
   photo,
   referencePort,
   ...indexes
 }: RecognitionTask) {
-  const loadReferences = createReferenceLoader(referencePort);
-  return catchImageError(recognizePhoto(photo, { ...indexes, loadReferences }));
+  return catchImageError(
+    recognizePhoto(photo, {
+      ...indexes,
+      loadReferences: createReferenceLoader(referencePort),
+      ocrModels: await getOcrModels(),
+    }),
+  );
 }

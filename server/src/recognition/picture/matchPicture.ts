@@ -1,60 +1,43 @@
-import { mapQuad } from '../sheet/quad';
 import type { RgbImage } from '../types';
-import { getPresenceProbability } from './confidence';
-import { extractFeatures } from './features/extractFeatures';
-import { resizeToGray } from './grayImage';
-import type { ReferenceLoader } from './reference';
-import type { PictureIndex } from './search/pictureIndex';
-import { searchIndex } from './search/searchIndex';
-import { buildFeatureGrid } from './verification/guidedMatching';
 import {
-  verifyCandidate,
-  type Verification,
-} from './verification/verifyCandidate';
+  rankDetections,
+  type PictureMatch,
+  type Detection,
+} from './confidence';
+import { findPlacements, type PictureCatalog } from './findPlacements';
+import { compareAppearance } from './verification/appearance';
+import { FULL_VIEW, mapToView, renderView, RETRY_VIEWS } from './views';
 
-export interface PictureMatch extends Verification {
-  /** The probability, from the picture alone, that this is the poster meant. */
-  confidence: number;
+const FIRM_CONFIDENCE = 0.8;
+
+/** True when neither another view nor the printed text needs to be tried. */
+export function isFirmMatch(match: PictureMatch): boolean {
+  return match.confidence >= FIRM_CONFIDENCE;
 }
 
-/** One match per work, best first. */
+/** The works whose artwork the photo may show, best first. */
 export async function matchPicture(
   photo: RgbImage,
-  index: PictureIndex,
-  loadReferences: ReferenceLoader,
+  catalog: PictureCatalog,
 ): Promise<PictureMatch[]> {
-  if (index.postings.length === 0) return [];
-  const image = await resizeToGray(photo, 800);
-  const features = extractFeatures(image, 1500);
-  const candidates = searchIndex(index, features);
-  const references = await loadReferences(
-    candidates.map(({ referenceId }) => referenceId),
-  );
-  const grid = buildFeatureGrid(features);
-  const scale = photo.width / image.width;
-  const matches: PictureMatch[] = [];
-  for (const { referenceId, correspondences } of candidates) {
-    const reference = references.find(({ id }) => id === referenceId);
-    const verification =
-      reference &&
-      (await verifyCandidate({ image, grid }, reference, correspondences));
-    if (!verification) continue;
-    matches.push({
-      ...verification,
-      quad: mapQuad(verification.quad, ({ x, y }) => ({
-        x: x * scale,
-        y: y * scale,
-      })),
-      confidence: getPresenceProbability(verification),
-    });
+  if (catalog.pictureIndex.postings.length === 0) return [];
+  const fullView = await renderView(photo, FULL_VIEW);
+  const detections: Detection[] = [];
+  let matches: PictureMatch[] = [];
+  for (const settings of [FULL_VIEW, ...RETRY_VIEWS]) {
+    const view =
+      settings === FULL_VIEW ? fullView : await renderView(photo, settings);
+    for (const placement of await findPlacements(view, catalog)) {
+      // Always on the full view, where a crop cannot hide what disagrees.
+      const appearance = await compareAppearance(
+        fullView.image,
+        mapToView(fullView, placement.quad),
+        placement.reference.thumbnail,
+      );
+      detections.push({ ...placement, ...appearance });
+    }
+    matches = rankDetections(detections, photo);
+    if (matches.some(isFirmMatch)) break;
   }
-  return matches
-    .sort((first, second) => second.confidence - first.confidence)
-    .filter(
-      (match, rank) =>
-        rank ===
-        matches.findIndex(
-          other => other.reference.workId === match.reference.workId,
-        ),
-    );
+  return matches;
 }

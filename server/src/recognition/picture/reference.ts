@@ -1,10 +1,12 @@
-import { decodeImage, encodeJpeg } from '../image';
+import { decodeImage, encodeJpeg, openPixels, readPixels } from '../image';
+import type { RgbImage } from '../types';
 import { extractFeatures } from './features/extractFeatures';
 import { encodeFeatures } from './features/featureRecords';
 import { resizeToGray } from './grayImage';
 
 const REFERENCE_EDGE = 512;
 const REFERENCE_FEATURE_COUNT = 900;
+const MIN_PADDED_EDGE = 100;
 
 /** What is kept of a reference image. */
 export interface ExtractedReference {
@@ -24,10 +26,17 @@ export interface Reference extends ExtractedReference {
 /** Ids that no longer exist are left out of the result. */
 export type ReferenceLoader = (ids: number[]) => Promise<Reference[]>;
 
+/** Shops pad product images to a square with white, which is not the sheet. */
+async function removePadding(image: RgbImage): Promise<RgbImage> {
+  if (image.width !== image.height || image.width < MIN_PADDED_EDGE)
+    return image;
+  return readPixels(openPixels(image).trim({ background: 'white' }));
+}
+
 export async function extractReference(
   bytes: Uint8Array,
 ): Promise<ExtractedReference> {
-  const image = await decodeImage(bytes, REFERENCE_EDGE);
+  const image = await removePadding(await decodeImage(bytes, REFERENCE_EDGE));
   const gray = await resizeToGray(image, REFERENCE_EDGE);
   return {
     width: gray.width,

@@ -1,14 +1,21 @@
+import { Work } from '../../db/models/Work';
 import {
   RecognitionPool,
   type RecognitionPoolOptions,
 } from '../../recognition/RecognitionPool';
-import type { CatalogIndexes } from '../../recognition/recognizePhoto';
 import type { Recognizer } from '../../recognition/types';
+import type { CatalogIndexes } from '../../recognition/worker';
 import { createCatalogCache } from './catalogCache';
 import { loadPictureIndex, loadReferences } from './references';
 
-async function loadIndexes(): Promise<CatalogIndexes> {
-  return { pictureIndex: await loadPictureIndex() };
+async function loadIndexes(pool: RecognitionPool): Promise<CatalogIndexes> {
+  // References are read first, so that each one's work is in the text index.
+  const pictureIndex = await loadPictureIndex();
+  const works = await Work.findAll({
+    attributes: ['id', 'title', 'kind', 'year', 'credits'],
+    raw: true,
+  });
+  return { pictureIndex, textIndex: await pool.buildTextIndex(works) };
 }
 
 /**
@@ -20,7 +27,10 @@ export async function createRecognizer(
 ): Promise<Recognizer> {
   const pool = new RecognitionPool(options);
   try {
-    const indexCache = await createCatalogCache(loadIndexes);
+    const [indexCache] = await Promise.all([
+      createCatalogCache(() => loadIndexes(pool)),
+      pool.warmUpThreads(),
+    ]);
     return {
       recognize: async photo =>
         pool.recognizePhoto(

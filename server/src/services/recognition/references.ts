@@ -1,13 +1,12 @@
 import { Transaction } from 'sequelize';
 import { getDatabase, queryRows } from '../../db/connection';
-import { RECORD_BYTES } from '../../recognition/picture/features/featureRecords';
-import type { Reference } from '../../recognition/picture/reference';
 import {
   buildPictureIndex,
-  INDEXED_FEATURE_COUNT,
+  INDEXED_BYTE_COUNT,
   type IndexedReference,
   type PictureIndex,
-} from '../../recognition/picture/search/pictureIndex';
+  type Reference,
+} from '../../recognition/picture';
 
 /** Small enough that one page blocks the event loop for a few milliseconds. */
 const PAGE_SIZE = 200;
@@ -21,7 +20,7 @@ async function* readIndexedReferences(
       `SELECT id, substr(features, 1, $byteCount) AS features
        FROM reference_images WHERE id > $lastId ORDER BY id LIMIT $pageSize`,
       {
-        byteCount: INDEXED_FEATURE_COUNT * RECORD_BYTES,
+        byteCount: INDEXED_BYTE_COUNT,
         lastId: page.at(-1)?.id ?? 0,
         pageSize: PAGE_SIZE,
       },

@@ -1,18 +1,20 @@
 import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
 import type { Transaction } from 'sequelize';
 import { queryRows } from '../../db/connection';
 import { ImageError, readImageFile } from '../../recognition/image';
+import type { ExtractedReference } from '../../recognition/picture';
 import { RecognitionPool } from '../../recognition/RecognitionPool';
 
 /** Keeps each thread busy while another file is read or stored. */
 const FILES_IN_FLIGHT_PER_THREAD = 2;
 
-export interface ReferenceFile {
+interface ReferenceFile {
   workId: string;
   filePath: string;
 }
 
-export type ReferenceResult =
+type ReferenceResult =
   { status: 'added' | 'unchanged' } | { status: 'failed'; message: string };
 
 interface StoreOptions {
@@ -21,33 +23,64 @@ interface StoreOptions {
   onProgress?: (doneCount: number, totalCount: number) => void;
 }
 
-async function storeReferenceImage(
-  { workId, filePath }: ReferenceFile,
-  pool: RecognitionPool,
+interface ReferenceKey {
+  workId: string;
+  digest: string;
+}
+
+type NewReference = ReferenceKey & ExtractedReference;
+
+function formatKey({ workId, digest }: ReferenceKey): string {
+  return `${workId} ${digest}`;
+}
+
+async function loadStoredKeys(
+  files: ReferenceFile[],
   transaction?: Transaction,
-): Promise<ReferenceResult> {
-  const bytes = await readImageFile(filePath);
-  const digest = createHash('sha256').update(bytes).digest();
-  const [existing] = await queryRows(
-    'SELECT id FROM reference_images WHERE work_id = $workId AND file_digest = $digest',
-    { workId, digest },
+): Promise<Set<string>> {
+  const rows = await queryRows<ReferenceKey>(
+    `SELECT work_id AS "workId", encode(file_digest, 'hex') AS digest
+     FROM reference_images WHERE work_id = ANY($workIds)`,
+    { workIds: files.map(({ workId }) => workId) },
     transaction,
   );
-  if (existing) return { status: 'unchanged' };
+  return new Set(rows.map(formatKey));
+}
 
+/** Gives a result at once when there is nothing to insert. */
+async function prepareReference(
+  { workId, filePath }: ReferenceFile,
+  storedKeys: Set<string>,
+  pool: RecognitionPool,
+): Promise<NewReference | ReferenceResult> {
+  try {
+    const bytes = await readImageFile(filePath);
+    const key = {
+      workId,
+      digest: createHash('sha256').update(bytes).digest('hex'),
+    };
+    if (storedKeys.has(formatKey(key))) return { status: 'unchanged' };
+    return { ...key, ...(await pool.extractReference(bytes)) };
+  } catch (error) {
+    if (!(error instanceof ImageError)) throw error;
+    return { status: 'failed', message: error.message };
+  }
+}
+
+async function insertReference(
+  reference: NewReference,
+  transaction?: Transaction,
+): Promise<ReferenceResult> {
   const [inserted] = await queryRows(
-    `INSERT INTO reference_images (work_id, file_digest, width, height, features, thumbnail)
-     VALUES ($workId, $digest, $width, $height, $features, $thumbnail)
+    `INSERT INTO reference_images
+       (work_id, file_digest, width, height, features, thumbnail)
+     VALUES
+       ($workId, decode($digest, 'hex'), $width, $height, $features, $thumbnail)
      ON CONFLICT DO NOTHING RETURNING id`,
-    { workId, digest, ...(await pool.extractReference(bytes)) },
+    { ...reference },
     transaction,
   );
   return { status: inserted ? 'added' : 'unchanged' };
-}
-
-function describeFailure(error: unknown): ReferenceResult {
-  if (!(error instanceof ImageError)) throw error;
-  return { status: 'failed', message: error.message };
 }
 
 /**
@@ -59,29 +92,25 @@ export async function storeReferenceImages(
   { threadCount, transaction, onProgress }: StoreOptions,
 ): Promise<ReferenceResult[]> {
   if (files.length === 0) return [];
+  const storedKeys = await loadStoredKeys(files, transaction);
   const pool = new RecognitionPool({
     threadCount: Math.min(threadCount, files.length),
   });
-  const pendingFiles = files.entries();
-  const results: ReferenceResult[] = [];
-  let doneCount = 0;
-
-  async function storePendingFiles(): Promise<void> {
-    for (const [index, file] of pendingFiles) {
-      results[index] = await storeReferenceImage(file, pool, transaction).catch(
-        describeFailure,
-      );
-      onProgress?.(++doneCount, files.length);
-    }
-  }
-
   try {
-    await Promise.all(
-      Array.from(
-        { length: threadCount * FILES_IN_FLIGHT_PER_THREAD },
-        storePendingFiles,
-      ),
-    );
+    const outcomes: AsyncIterable<NewReference | ReferenceResult> =
+      Readable.from(files).map(
+        file => prepareReference(file, storedKeys, pool),
+        { concurrency: threadCount * FILES_IN_FLIGHT_PER_THREAD },
+      );
+    const results: ReferenceResult[] = [];
+    for await (const outcome of outcomes) {
+      results.push(
+        'status' in outcome
+          ? outcome
+          : await insertReference(outcome, transaction),
+      );
+      onProgress?.(results.length, files.length);
+    }
     return results;
   } finally {
     await pool.close();

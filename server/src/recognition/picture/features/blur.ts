@@ -2,8 +2,6 @@ import type { GrayImage } from '../grayImage';
 import { ScratchMemory } from './scratchMemory';
 
 const KERNEL_RADIUS = 4;
-/** A wider Gaussian does not fit the kernel and is applied in several steps. */
-const MAX_STEP_SIGMA = 1.9;
 
 const scratch = new ScratchMemory();
 
@@ -65,20 +63,18 @@ function convolveAndTranspose(
   return { data: output, width: height, height: width };
 }
 
-/** Gaussian blur. Both sides of `image` must be at least KERNEL_RADIUS. */
+/** Gaussian blur. The kernel is wide enough for a `sigma` of up to 2. */
 export function blurImage(
   image: GrayImage,
   sigma: number,
   output: Float32Array = new Float32Array(image.data.length),
 ): GrayImage {
-  const stepCount = Math.ceil((sigma / MAX_STEP_SIGMA) ** 2);
-  const kernel = createKernel(sigma / Math.sqrt(stepCount));
+  const kernel = createKernel(sigma);
   scratch.reset();
-  const transposed = scratch.allocate(output.length);
-  let blurred = image;
-  for (let step = 0; step < stepCount; step++) {
-    blurred = convolveAndTranspose(blurred, kernel, transposed);
-    blurred = convolveAndTranspose(blurred, kernel, output);
-  }
-  return blurred;
+  const transposed = convolveAndTranspose(
+    image,
+    kernel,
+    scratch.allocate(output.length),
+  );
+  return convolveAndTranspose(transposed, kernel, output);
 }

@@ -25,6 +25,8 @@ export interface ExtractedFeatures extends Features {
 }
 
 const SELECTION_GRID_SIDE = 8;
+/** Favors large blobs, which survive blur and distance. */
+const SIZE_EXPONENT = 0.75;
 
 /**
  * Ranks by contrast and size, discounted by the number of stronger extrema in
@@ -35,7 +37,9 @@ function rankExtrema(extrema: Extremum[], image: GrayImage): Extremum[] {
   const ranking = extrema
     .map(extremum => ({
       extremum,
-      score: extremum.contrast * (extremum.sigma * extremum.pixelSize) ** 0.5,
+      score:
+        extremum.contrast *
+        (extremum.sigma * extremum.pixelSize) ** SIZE_EXPONENT,
     }))
     .sort((first, second) => second.score - first.score);
   for (const entry of ranking) {

@@ -3,8 +3,8 @@ import { getLevelSigma, LEVELS_PER_OCTAVE, type Octave } from './scaleSpace';
 import { ScratchMemory } from './scratchMemory';
 
 /** In gray levels. Low, so that dim photos still give features. */
-const MIN_CONTRAST = 1;
-const MAX_CURVATURE_RATIO = 12;
+const MIN_CONTRAST = 0.6;
+const MAX_CURVATURE_RATIO = 16;
 const BORDER_WIDTH = 3;
 
 const scratch = new ScratchMemory();

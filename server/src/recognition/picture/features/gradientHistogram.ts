@@ -6,7 +6,7 @@ export const CELLS_PER_SIDE = 4;
 export const DIRECTION_COUNT = 8;
 export const HISTOGRAM_LENGTH = CELLS_PER_SIDE ** 2 * DIRECTION_COUNT;
 
-const CELL_WIDTH_IN_SIGMAS = 3.5;
+const CELL_WIDTH_IN_SIGMAS = 3.2;
 const SAMPLES_PER_CELL = 4;
 const SAMPLES_PER_SIDE = CELLS_PER_SIDE * SAMPLES_PER_CELL;
 /** One more cell on each side takes the weight that falls outside the grid. */

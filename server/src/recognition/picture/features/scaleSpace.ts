@@ -4,7 +4,7 @@ import { ScratchMemory } from './scratchMemory';
 
 export const LEVELS_PER_OCTAVE = 3;
 /** Below SIFT's usual 1.6, which finds fine detail without doubling the image. */
-const BASE_SIGMA = 1.2;
+const BASE_SIGMA = 1;
 const INPUT_SIGMA = 0.5;
 const MIN_OCTAVE_EDGE = 16;
 

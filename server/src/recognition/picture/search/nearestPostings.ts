@@ -1,9 +1,6 @@
-import {
-  countSetBits,
-  DESCRIPTOR_BITS,
-  DESCRIPTOR_WORDS,
-} from '../features/descriptor';
+import { DESCRIPTOR_BITS, DESCRIPTOR_WORDS } from '../features/descriptor';
 import type { ExtractedFeatures } from '../features/extractFeatures';
+import { NeighborCollector, type Neighbor } from '../features/hamming';
 import { POSTING_WORDS, type PictureIndex } from './pictureIndex';
 
 const PROBE_COUNT = 32;
@@ -26,13 +23,6 @@ const PROBES = Array.from({ length: 2 ** FLIPPABLE_BIT_COUNT }, (_, subset) => {
   .sort((first, second) => first.cost - second.cost)
   .slice(0, PROBE_COUNT)
   .map(({ ranks }) => ranks);
-
-export interface Neighbor {
-  /** The offset of the posting in `PictureIndex.postings`. */
-  offset: number;
-  /** The Hamming distance between the descriptors. */
-  distance: number;
-}
 
 /** The feature's own key, then the keys that another view most likely has. */
 function listProbeKeys(
@@ -62,24 +52,20 @@ export function findNearestPostings(
   features: ExtractedFeatures,
   featureIndex: number,
 ): Neighbor[] {
-  const word0 = features.descriptors[featureIndex * DESCRIPTOR_WORDS]!;
-  const word1 = features.descriptors[featureIndex * DESCRIPTOR_WORDS + 1]!;
-  const word2 = features.descriptors[featureIndex * DESCRIPTOR_WORDS + 2]!;
-  const neighbors: Neighbor[] = [];
+  const descriptor = features.descriptors.subarray(
+    featureIndex * DESCRIPTOR_WORDS,
+  );
+  const collector = new NeighborCollector(
+    descriptor,
+    NEIGHBOR_COUNT,
+    MAX_DISTANCE,
+  );
+  const stride = POSTING_WORDS;
   for (const key of listProbeKeys(features, featureIndex, keyBitCount)) {
     const start = bucketStarts[key]!;
     const end = bucketStarts[key + 1]!;
     if (end - start > MAX_BUCKET_SIZE) continue;
-    for (let posting = start; posting < end; posting++) {
-      const offset = posting * POSTING_WORDS;
-      const distance =
-        countSetBits(postings[offset]! ^ word0) +
-        countSetBits(postings[offset + 1]! ^ word1) +
-        countSetBits(postings[offset + 2]! ^ word2);
-      if (distance <= MAX_DISTANCE) neighbors.push({ offset, distance });
-    }
+    collector.scanRange(postings, start * stride, end * stride, stride);
   }
-  return neighbors
-    .sort((first, second) => first.distance - second.distance)
-    .slice(0, NEIGHBOR_COUNT);
+  return collector.neighbors;
 }

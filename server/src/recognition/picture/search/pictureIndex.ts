@@ -1,7 +1,12 @@
-import { readRecords, RECORD_WORDS } from '../features/featureRecords';
+import {
+  readRecords,
+  RECORD_BYTES,
+  RECORD_WORDS,
+} from '../features/featureRecords';
 
 /** Only a reference's most prominent features are indexed. */
-export const INDEXED_FEATURE_COUNT = 400;
+const INDEXED_FEATURE_COUNT = 400;
+export const INDEXED_BYTE_COUNT = INDEXED_FEATURE_COUNT * RECORD_BYTES;
 
 /** A posting is a feature record followed by the id of its reference. */
 export const POSTING_WORDS = RECORD_WORDS + 1;
@@ -23,7 +28,7 @@ export interface PictureIndex {
 
 export interface IndexedReference {
   id: number;
-  /** The first INDEXED_FEATURE_COUNT feature records. */
+  /** The first INDEXED_BYTE_COUNT bytes of its features. */
   features: Uint8Array;
 }
 

@@ -1,9 +1,9 @@
-import type { Projection } from '../../sheet/quad';
+import { projectPoint, type Projection } from '../../sheet/quad';
 import { getAngleBetween, getDirection } from '../angles';
-import { countSetBits, DESCRIPTOR_WORDS } from '../features/descriptor';
+import { DESCRIPTOR_WORDS } from '../features/descriptor';
 import type { Features, Keypoint } from '../features/extractFeatures';
+import { getHammingDistance } from '../features/hamming';
 import type { Correspondence } from '../search/consistency';
-import { projectPoint } from './homography';
 
 /** In pixels of the photo. A match is sought in 3 x 3 cells of this size. */
 const CELL_SIZE = 16;
@@ -42,7 +42,7 @@ export function buildFeatureGrid({
 /** The scale is NaN where `homography` mirrors the image, so nothing matches. */
 function projectKeypoint(homography: Projection, keypoint: Keypoint): Keypoint {
   const { a, b, d, e, g, h } = homography;
-  const { x, y } = projectPoint(homography, keypoint);
+  const { x, y } = projectPoint(homography, keypoint.x, keypoint.y);
   const depth = g * keypoint.x + h * keypoint.y + 1;
   // The Jacobian at the keypoint.
   const xx = (a - g * x) / depth;
@@ -68,22 +68,6 @@ function hasSimilarPose(expected: Keypoint, actual: Keypoint): boolean {
   );
 }
 
-function getDescriptorDistance(
-  first: Features,
-  firstIndex: number,
-  second: Features,
-  secondIndex: number,
-): number {
-  let distance = 0;
-  for (let word = 0; word < DESCRIPTOR_WORDS; word++) {
-    distance += countSetBits(
-      first.descriptors[firstIndex * DESCRIPTOR_WORDS + word]! ^
-        second.descriptors[secondIndex * DESCRIPTOR_WORDS + word]!,
-    );
-  }
-  return distance;
-}
-
 /**
  * Pairs features near where `homography` expects them. This finds many pairs
  * that the index misses, since a looser descriptor distance is safe here.
@@ -101,11 +85,11 @@ export function matchNearExpected(
     ) ?? []) {
       const actual = photo.keypoints[photoIndex]!;
       if (!hasSimilarPose(expected, actual)) continue;
-      const distance = getDescriptorDistance(
-        reference,
-        referenceIndex,
-        photo,
-        photoIndex,
+      const distance = getHammingDistance(
+        reference.descriptors,
+        referenceIndex * DESCRIPTOR_WORDS,
+        photo.descriptors,
+        photoIndex * DESCRIPTOR_WORDS,
       );
       if (
         distance <= (byPhotoIndex.get(photoIndex)?.distance ?? MAX_DISTANCE)

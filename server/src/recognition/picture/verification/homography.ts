@@ -9,14 +9,6 @@ const UNKNOWN_COUNT = 8;
  */
 const PENALTIES = [1e-6, 1e-6, 1e-9, 1e-6, 1e-6, 1e-9, 1e7, 1e7];
 
-export function projectPoint(
-  { a, b, c, d, e, f, g, h }: Projection,
-  { x, y }: Point,
-): Point {
-  const depth = g * x + h * y + 1;
-  return { x: (a * x + b * y + c) / depth, y: (d * x + e * y + f) / depth };
-}
-
 /** Adds one equation to the normal equations. Its last entry is the target. */
 function addEquation(sums: Float64Array, equation: number[]): void {
   for (let row = 0; row < UNKNOWN_COUNT; row++) {

@@ -1,6 +1,6 @@
-import type { Projection } from '../../sheet/quad';
+import { projectPoint, type Projection } from '../../sheet/quad';
 import type { Correspondence } from '../search/consistency';
-import { fitHomography, projectPoint } from './homography';
+import { fitHomography } from './homography';
 
 /** Three pairs give an affine map, which refitting turns into a homography. */
 const SAMPLE_SIZE = 3;
@@ -33,7 +33,7 @@ function isInlier(
   homography: Projection,
   { reference, photo }: Correspondence,
 ): boolean {
-  const { x, y } = projectPoint(homography, reference);
+  const { x, y } = projectPoint(homography, reference.x, reference.y);
   const tolerance = BASE_TOLERANCE + TOLERANCE_PER_SCALE * photo.scale;
   return (x - photo.x) ** 2 + (y - photo.y) ** 2 < tolerance ** 2;
 }

@@ -1,31 +1,28 @@
-import { getImageQuad, mapQuad } from '../../sheet/quad';
+import { getImageQuad, mapQuad, projectPoint } from '../../sheet/quad';
 import type { Quad } from '../../types';
 import { decodeFeatures } from '../features/featureRecords';
-import type { GrayImage } from '../grayImage';
 import type { Reference } from '../reference';
 import type { Correspondence } from '../search/consistency';
-import { compareAppearance, GRID_SIDE, type Appearance } from './appearance';
 import { matchNearExpected, type FeatureGrid } from './guidedMatching';
-import { projectPoint } from './homography';
 import { findAlignment, type Alignment } from './ransac';
 
 const MAX_REFINEMENT_COUNT = 4;
 const MIN_REFINEMENT_GAIN = 1.15;
-const MIN_INLIER_COUNT = 5;
+const MIN_INLIER_COUNT = 8;
 
-export interface Verification extends Appearance {
+export interface Placement {
   reference: Reference;
   /** The reference's corners in the photo. They may lie outside it. */
   quad: Quad;
   inlierCount: number;
-  /** How many cells of the reference's grid hold an inlier. */
-  inlierCellCount: number;
 }
 
 function projectCorners(reference: Reference, { homography }: Alignment): Quad {
-  return mapQuad(getImageQuad(reference), corner =>
-    projectPoint(homography, corner),
-  );
+  // Keypoints are measured from pixel centers, and quads from pixel corners.
+  return mapQuad(getImageQuad(reference), corner => {
+    const { x, y } = projectPoint(homography, corner.x - 0.5, corner.y - 0.5);
+    return { x: x + 0.5, y: y + 0.5 };
+  });
 }
 
 /** True when the quad is convex and not mirrored, as any view of a sheet is. */
@@ -60,35 +57,18 @@ function refineAlignment(
   return best;
 }
 
-function countInlierCells(
-  { inliers }: Alignment,
-  { width, height }: Reference,
-): number {
-  const cells = inliers.map(
-    ({ reference: { x, y } }) =>
-      Math.floor((y * GRID_SIDE) / height) * GRID_SIDE +
-      Math.floor((x * GRID_SIDE) / width),
-  );
-  return new Set(cells).size;
-}
-
 /** Null when no view of the reference explains the correspondences. */
-export async function verifyCandidate(
-  photo: { image: GrayImage; grid: FeatureGrid },
+export function locateReference(
   reference: Reference,
+  grid: FeatureGrid,
   correspondences: Correspondence[],
-): Promise<Verification | null> {
+): Placement | null {
   const initial = findAlignment(correspondences);
   if (!initial) return null;
-  const alignment = refineAlignment(initial, reference, photo.grid);
+  const alignment = refineAlignment(initial, reference, grid);
+  const inlierCount = alignment.inliers.length;
   const quad = projectCorners(reference, alignment);
-  if (alignment.inliers.length < MIN_INLIER_COUNT || !isFrontView(quad))
-    return null;
-  return {
-    reference,
-    quad,
-    inlierCount: alignment.inliers.length,
-    inlierCellCount: countInlierCells(alignment, reference),
-    ...(await compareAppearance(photo.image, reference, alignment.homography)),
-  };
+  return inlierCount >= MIN_INLIER_COUNT && isFrontView(quad)
+    ? { reference, quad, inlierCount }
+    : null;
 }
