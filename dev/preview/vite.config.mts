@@ -15,13 +15,16 @@ const extensions = [
   '.json',
 ];
 
+const APP_SOURCE = /app\/src\/.*\.tsx?$/;
+const BOTTOM_SHEET = /@gorhom\/bottom-sheet\/.*\.js$/;
+
 /** Compiles Reanimated worklets, as Metro does for the phone. */
-function createWorkletsPlugin(): Plugin {
+function createWorkletsPlugin(id: RegExp[]): Plugin {
   return {
     name: 'worklets',
     transform: {
       filter: {
-        id: [/app\/src\/.*\.tsx?$/, /@gorhom\/bottom-sheet\/.*\.js$/],
+        id,
         code: /react-native-(reanimated|gesture-handler)|worklet/,
       },
       async handler(code, filename) {
@@ -51,7 +54,7 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     cacheDir: '../../node_modules/.vite',
     logLevel: 'warn',
-    plugins: [react(), createWorkletsPlugin()],
+    plugins: [react(), createWorkletsPlugin([APP_SOURCE, BOTTOM_SHEET])],
     define,
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -62,7 +65,7 @@ export default defineConfig(({ mode }) => {
         resolve: { extensions },
         transform: { define },
         moduleTypes,
-        plugins: [createWorkletsPlugin()],
+        plugins: [createWorkletsPlugin([BOTTOM_SHEET])],
       },
     },
     build: { chunkSizeWarningLimit: 4000, rolldownOptions: { moduleTypes } },

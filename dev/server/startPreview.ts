@@ -1,5 +1,5 @@
 import { createServer } from 'vite';
-import { createApiProxy, VITE_CONFIG_FILE } from '../preview/serverConfig';
+import { createApiProxy, VITE_CONFIG_FILE } from './previewConfig';
 import { createDevRoutes } from './devRoutes';
 import type { Mailbox } from './Mailbox';
 

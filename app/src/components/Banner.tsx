@@ -4,6 +4,7 @@ import { colors, radius, space, tones, type Tone } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;
@@ -21,6 +22,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const { text, background } = tones[tone];
+  useAnnouncement(tone === 'down' || tone === 'caution' ? message : undefined);
   return (
     <View
       role={tone === 'down' ? 'alert' : undefined}

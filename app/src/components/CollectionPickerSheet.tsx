@@ -79,7 +79,7 @@ export function CollectionPickerSheet({
       {!selected && (
         <TextField
           label="Collection name"
-          placeholder="Vintage Movie"
+          placeholder="For example, Vintage Movie"
           autoCapitalize="words"
           returnKeyType="done"
           defaultValue={newNameRef.current}

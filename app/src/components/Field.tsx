@@ -8,6 +8,7 @@ import {
   space,
   typography,
 } from '../styles/tokens';
+import { useAnnouncement } from './useAnnouncement';
 import { AppText } from './AppText';
 
 export interface FieldProps extends Pick<ViewProps, 'style'> {
@@ -25,6 +26,7 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, style]}>
       <AppText variant="label">

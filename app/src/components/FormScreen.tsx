@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { layout } from '../styles/layout';
 import { BottomBar } from './BottomBar';
@@ -8,7 +8,8 @@ interface FormScreenProps {
   topBar: ReactNode;
   footer: ReactNode;
   children: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  /** For a last, multiline field, which iOS does not scroll into view. */
+  keepsEndInView?: boolean;
 }
 
 /** Scrolling fields between a top bar and a footer that stays above the keyboard. */
@@ -16,13 +17,20 @@ export function FormScreen({
   topBar,
   footer,
   children,
-  scrollRef,
+  keepsEndInView,
 }: FormScreenProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  function handleResize() {
+    if (keepsEndInView) scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <KeyboardSafeView style={layout.screen}>
       {topBar}
       <ScrollView
         ref={scrollRef}
+        onLayout={handleResize}
+        onContentSizeChange={handleResize}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.content}>
         {children}

@@ -26,7 +26,7 @@ export const colors = {
   viewfinder: '#232127',
   backdrop: 'rgba(20, 18, 30, 0.5)',
   glass: 'rgba(255, 255, 255, 0.72)',
-  darkGlass: 'rgba(37, 34, 51, 0.72)',
+  darkGlass: 'rgba(70, 68, 80, 0.8)',
 } as const;
 export type ColorName = keyof typeof colors;
 

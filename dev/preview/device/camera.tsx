@@ -58,7 +58,7 @@ function CameraPreview({ ref, isActive, isFlashOn }: CameraPreviewProps) {
     <img
       alt=""
       src={photoUrl}
-      style={{ ...style, objectFit: 'contain', objectPosition: '50% 35%' }}
+      style={{ ...style, objectFit: 'contain', objectPosition: '50% 32%' }}
     />
   );
 }

@@ -34,7 +34,7 @@ function CollectionForm({ collection, onClose }: CollectionDialogProps) {
     <>
       <TextField
         label="Name"
-        placeholder="Vintage Movie"
+
         autoFocus
         autoCapitalize="words"
         value={name}
@@ -45,7 +45,7 @@ function CollectionForm({ collection, onClose }: CollectionDialogProps) {
       <TextField
         label="Theme"
         note="Optional"
-        placeholder="Silent era"
+        placeholder="For example, silent era"
         value={theme}
         error={error?.fields.theme}
         onChangeText={setTheme}

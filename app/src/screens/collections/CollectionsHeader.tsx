@@ -2,6 +2,7 @@ import { formatCents, formatCount, type Totals } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Disclaimer } from '../../components/Disclaimer';
 import { Figure } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
@@ -73,6 +74,9 @@ export function CollectionsHeader({
               describeCaveats(totals),
             )}
           </AppText>
+          <View style={styles.disclaimer}>
+            <Disclaimer color="ink" align="left" />
+          </View>
         </>
       )}
     </>
@@ -81,6 +85,7 @@ export function CollectionsHeader({
 
 const styles = StyleSheet.create({
   titleRow: { minHeight: 48, marginBottom: space.md },
+  disclaimer: { marginTop: space.sm },
   allowance: {
     alignItems: 'center',
     paddingHorizontal: 6,

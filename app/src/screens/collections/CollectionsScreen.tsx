@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Disclaimer } from '../../components/Disclaimer';
+
 import { DividedList } from '../../components/Divider';
 import { HeroScreen } from '../../components/HeroScreen';
 import { LoadError } from '../../components/LoadError';
@@ -107,9 +107,7 @@ export function CollectionsScreen() {
             onCreate={() => setIsCreating(true)}
           />
         )}
-        <View style={{ paddingBottom: SCAN_BUTTON_CLEARANCE }}>
-          {records.data && <Disclaimer />}
-        </View>
+        <View style={{ height: SCAN_BUTTON_CLEARANCE }} />
       </HeroScreen>
       <ScanButton />
       {isCreating && <CollectionDialog onClose={() => setIsCreating(false)} />}

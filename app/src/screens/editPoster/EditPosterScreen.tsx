@@ -24,6 +24,7 @@ function EditPosterForm({ original }: { original: Poster }) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
+  const [focusedField, setFocusedField] = useState<string | null>(null);
   const today = format(new Date(), 'yyyy-MM-dd');
 
   const form = useFormik({
@@ -46,6 +47,7 @@ function EditPosterForm({ original }: { original: Poster }) {
 
   return (
     <FormScreen
+      keepsEndInView={focusedField === 'notes'}
       topBar={<TopBar exit="close" title="Edit poster" />}
       footer={
         <>
@@ -64,7 +66,7 @@ function EditPosterForm({ original }: { original: Poster }) {
           />
         </>
       }>
-      <PosterFields form={form} today={today} />
+      <PosterFields form={form} today={today} onFocusChange={setFocusedField} />
       {blockedAction && (
         <ConfirmDialog
           title="Discard your changes?"

@@ -22,13 +22,17 @@ type TextFieldName =
   | 'seller'
   | 'notes';
 
+interface PosterFieldsProps {
+  form: FormikProps<FormValues>;
+  today: IsoDate;
+  onFocusChange: (name: TextFieldName | null) => void;
+}
+
 export function PosterFields({
   form,
   today,
-}: {
-  form: FormikProps<FormValues>;
-  today: IsoDate;
-}) {
+  onFocusChange,
+}: PosterFieldsProps) {
   const [isGradeSheetOpen, setIsGradeSheetOpen] = useState(false);
   const { values, errors, touched, setFieldValue } = form;
 
@@ -36,7 +40,11 @@ export function PosterFields({
     value: values[name],
     error: touched[name] ? errors[name] : undefined,
     onChangeText: (text: string) => setFieldValue(name, text),
-    onBlur: () => form.setFieldTouched(name),
+    onFocus: () => onFocusChange(name),
+    onBlur() {
+      onFocusChange(null);
+      void form.setFieldTouched(name);
+    },
   });
 
   return (
@@ -69,7 +77,7 @@ export function PosterFields({
         />
         <TextField
           label="Size"
-          placeholder="27x41"
+          placeholder="In inches"
           autoCorrect={false}
           style={styles.half}
           {...bindText('sizeLabel')}

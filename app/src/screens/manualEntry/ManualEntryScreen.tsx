@@ -118,7 +118,7 @@ export function ManualEntryScreen({
       <TextField
         label="Size"
         note="In inches, optional"
-        placeholder="27x41"
+        placeholder="For example, 27x41"
         autoCorrect={false}
         value={values.sizeLabel}
         error={errors.sizeLabel}

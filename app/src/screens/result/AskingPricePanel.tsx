@@ -1,13 +1,13 @@
 import { parseMoney, type Estimate } from '@foldline/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Panel } from '../../components/Panel';
 import { TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { layout } from '../../styles/layout';
 import { fonts } from '../../styles/tokens';
-import { judgeAskingPrice } from '../../utils/askingPrice';
+import { judgeAskingPrice, type PriceVerdict } from '../../utils/askingPrice';
 import { getPriceError } from '../../utils/formInput';
 
 const VERDICTS = {
@@ -21,35 +21,41 @@ interface AskingPriceProps {
   isOriginalAssumed: boolean;
 }
 
-function Verdict({
-  askingCents,
-  estimate,
-  isOriginalAssumed,
-}: AskingPriceProps & { askingCents: number }) {
-  const { position, comparison } = judgeAskingPrice(askingCents, estimate);
-  const { label, icon, tone } = VERDICTS[position];
-  return (
-    <View aria-live="polite" style={layout.wrapRow}>
-      {isOriginalAssumed ? (
-        <Badge icon={icon} tone="caution" label={`${label}, if original`} />
-      ) : (
-        <Badge icon={icon} tone={tone} label={label} />
-      )}
-      <AppText variant="caption" color="secondary">
-        {comparison}
-      </AppText>
-    </View>
-  );
+function getVerdictBadge(
+  verdict: PriceVerdict | null,
+  isOriginalAssumed: boolean,
+) {
+  if (!verdict) return { icon: 'tag', label: 'Is the price fair?' } as const;
+  const badge = VERDICTS[verdict.position];
+  return isOriginalAssumed
+    ? ({
+        ...badge,
+        tone: 'caution',
+        label: `${badge.label}, if original`,
+      } as const)
+    : badge;
 }
 
-export function AskingPricePanel(props: AskingPriceProps) {
+export function AskingPricePanel({
+  estimate,
+  isOriginalAssumed,
+}: AskingPriceProps) {
   const [text, setText] = useState('');
   const [isEditing, setIsEditing] = useState(false);
   const price = parseMoney(text);
+  const verdict =
+    price.status === 'valid' ? judgeAskingPrice(price.cents, estimate) : null;
+  const badge = getVerdictBadge(verdict, isOriginalAssumed);
+  useAnnouncement(verdict ? badge.label : undefined);
   return (
     <Panel style={layout.stack}>
+      {/* Above the field, where the keyboard cannot cover it. */}
+      <View style={layout.wrapRow}>
+        <Badge {...badge} />
+      </View>
       <TextField
         label="Asking price"
+        note={verdict?.comparison}
         placeholder="What does the seller want?"
         inputMode="decimal"
         returnKeyType="done"
@@ -61,9 +67,6 @@ export function AskingPricePanel(props: AskingPriceProps) {
         onBlur={() => setIsEditing(false)}
         inputStyle={text !== '' && styles.amount}
       />
-      {price.status === 'valid' && (
-        <Verdict askingCents={price.cents} {...props} />
-      )}
     </Panel>
   );
 }

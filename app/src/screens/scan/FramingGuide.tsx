@@ -40,6 +40,8 @@ export function FramingGuide() {
 
 const styles = StyleSheet.create({
   container: {
+    // Touches reach the preview beneath, for focus and zoom.
+    pointerEvents: 'none',
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

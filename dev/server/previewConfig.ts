@@ -1,6 +1,9 @@
 import path from 'node:path';
 
-export const VITE_CONFIG_FILE = path.join(__dirname, 'vite.config.mts');
+export const VITE_CONFIG_FILE = path.join(
+  __dirname,
+  '../preview/vite.config.mts',
+);
 
 /** Serves the API under /api, on the preview's own origin. */
 export function createApiProxy(apiUrl: string) {
