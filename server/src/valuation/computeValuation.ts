@@ -2,7 +2,7 @@ import { GRADES, type Valuation } from '@foldline/contract';
 import { estimateValue } from './estimate';
 import { getMarketItem, type Market } from './market';
 import { describeBasis } from './model/describeBasis';
-import { describePrintings } from './printings/describePrintings';
+import { describePrinting } from './printings/describePrinting';
 import { listOptions } from './printings/listOptions';
 import { applyPrinting } from './printings/options';
 import {
@@ -33,7 +33,9 @@ export function computeValuation(
 ): ComputedValuation {
   const { options, ownOption } = listOptions(subject, market);
   const option = options.find(({ id }) => id === printingId) ?? ownOption;
-  const printings = describePrintings(options, subject, market, now);
+  const printings = options.map(entry =>
+    describePrinting(entry, options, subject, market, now),
+  );
 
   const item = getMarketItem(applyPrinting(subject, option), market);
   const newestFirst = selectMatchingSales(item, market.sales).reverse();

@@ -1,5 +1,6 @@
+import { MIN_YEAR } from '@foldline/contract';
 import type { CatalogWork } from '../catalog/types';
-import type { EpochDay } from './days';
+import { getCalendarYear, type EpochDay } from './days';
 import {
   areCompatible,
   createSubjectItem,
@@ -61,13 +62,32 @@ export function createMarket(
   };
 }
 
-export function getMarketItem(subject: Subject, market: Market): Item {
-  return createSubjectItem(subject, market.work?.id ?? null);
-}
-
 export function getPriceModel(
   item: Item,
   { models }: Market,
 ): PriceModel | null {
   return isReproduction(item) ? models.reproduction : models.genuine;
+}
+
+/** False for a year that the poster form would refuse. */
+export function isYearAllowed(year: number | null, market: Market): boolean {
+  return (
+    year === null || (year >= MIN_YEAR && year <= getCalendarYear(market.today))
+  );
+}
+
+/**
+ * A poster cannot store a year that the form would refuse, so an undated
+ * subject takes such a year from its catalog printing.
+ */
+export function getMarketItem(subject: Subject, market: Market): Item {
+  const item = createSubjectItem(subject, market.work?.id ?? null);
+  if (item.year !== null) return item;
+  const printing = market.work?.printings.find(
+    ({ year, editionKey, sizeKey }) =>
+      !isYearAllowed(year, market) &&
+      editionKey === item.editionKey &&
+      areCompatible(sizeKey, item.sizeKey),
+  );
+  return { ...item, year: printing?.year ?? null };
 }

@@ -1,11 +1,16 @@
-import type { Grade, Rarity } from '@foldline/contract';
+import type { Grade, Printing, Rarity } from '@foldline/contract';
 import { adjustPrice } from './compsRule';
 import { getCalendarYear } from './days';
 import { isReproduction } from './items';
-import type { Market } from './market';
+import { getMarketItem, type Market } from './market';
+import {
+  createOption,
+  findOption,
+  getCatalogOptions,
+} from './printings/options';
 import { selectMatchingSales } from './selectComps';
 import { getMedian } from './statistics';
-import type { Item } from './types';
+import type { Item, Subject } from './types';
 
 // Each threshold that a printing reaches adds one point.
 const AGE_THRESHOLDS_YEARS = [30, 50, 80];
@@ -43,7 +48,7 @@ function getPricePoints(item: Item, market: Market): number {
 }
 
 /** Rates a printing by age, format and price. Missing facts add no points. */
-export function estimateRarity(item: Item, market: Market): Rarity {
+function estimateRarity(item: Item, market: Market): Rarity {
   if (isReproduction(item)) return 'common';
   const age =
     item.year === null ? 0 : getCalendarYear(market.today) - item.year;
@@ -52,4 +57,19 @@ export function estimateRarity(item: Item, market: Market): Rarity {
     (SCARCE_SIZE_KEYS.has(item.sizeKey ?? '') ? 1 : 0) +
     getPricePoints(item, market);
   return TIERS.find(tier => points >= tier.minPoints)?.rarity ?? 'common';
+}
+
+export type RarityRating = Pick<Printing, 'rarity' | 'isRarityEstimated'>;
+
+/** The catalog's rarity for the subject's printing, else the estimated one. */
+export function rateRarity(subject: Subject, market: Market): RarityRating {
+  const catalogRarity = findOption(
+    getCatalogOptions(market),
+    createOption(subject),
+  )?.rarity;
+  return {
+    rarity:
+      catalogRarity ?? estimateRarity(getMarketItem(subject, market), market),
+    isRarityEstimated: !catalogRarity,
+  };
 }

@@ -11,6 +11,17 @@ import type { Item } from './types';
 /** A teaser or a foreign first release can be this far from the work's year. */
 const RELEASE_SPAN_YEARS = 2;
 
+export function isReleaseYear(
+  year: number | null,
+  workYear: number | null,
+): boolean {
+  return (
+    year !== null &&
+    workYear !== null &&
+    Math.abs(year - workYear) <= RELEASE_SPAN_YEARS
+  );
+}
+
 /** False when `item` is dated as a remake or a predecessor would be. */
 export function isYearPlausible(item: Item, workYear: number | null): boolean {
   if (item.year === null || workYear === null || isReproduction(item)) {
@@ -18,7 +29,7 @@ export function isYearPlausible(item: Item, workYear: number | null): boolean {
   }
   return getItemType(item) === 'rerelease'
     ? item.year >= workYear
-    : Math.abs(item.year - workYear) <= RELEASE_SPAN_YEARS;
+    : isReleaseYear(item.year, workYear);
 }
 
 function hasYear(work: CatalogWork, year: number | null): boolean {

@@ -5,7 +5,11 @@ import { queryRows } from '../../db/connection';
 import { toEpochDay } from '../../valuation/days';
 import { groupBy } from '../../valuation/groupBy';
 import { createMarket, type Market } from '../../valuation/market';
-import { expandSaleGroup, type SaleGroupRow } from '../../valuation/saleGroups';
+import {
+  compareSales,
+  expandSaleGroup,
+  type SaleGroupRow,
+} from '../../valuation/saleGroups';
 import type { Subject, TitleRecords } from '../../valuation/types';
 import { loadPriceModels } from './priceModels';
 import { getSaleGroupsSql } from './saleGroupsSql';
@@ -44,7 +48,10 @@ export async function loadTitleRecords(
   const saleGroupsByTitle = groupBy(saleGroups, group => group.titleKey);
   return titleKey => ({
     works: worksByTitle.get(titleKey) ?? [],
-    sales: saleGroupsByTitle.get(titleKey)?.flatMap(expandSaleGroup) ?? [],
+    // Sorted once here, so that sorting again for each poster takes linear time.
+    sales: (saleGroupsByTitle.get(titleKey) ?? [])
+      .flatMap(expandSaleGroup)
+      .sort(compareSales),
   });
 }
 

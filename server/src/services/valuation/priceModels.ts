@@ -12,10 +12,20 @@ const NO_MODELS: PriceModels = {
   sample: { genuine: null, reproduction: null },
 };
 
+/** Bounds a refit's time and memory, for real and sample sales separately. */
+const MAX_TRAINING_SALE_COUNT = 200_000;
+
+// Above the bound, whole titles are sampled, which keeps their repeat sales.
 const TRAINING_SALES_SQL = `
+  WITH totals AS (SELECT is_sample, count(*) AS sale_count FROM sales GROUP BY 1),
+  training_sales AS (
+    SELECT * FROM sales JOIN totals USING (is_sample)
+    WHERE sold_at <= $today
+      AND ('x' || left(md5(title_key), 4))::bit(16)::integer * sale_count
+        < 2 ^ 16 * ${MAX_TRAINING_SALE_COUNT}
+  )
   SELECT row_to_json(sale_group)::text AS json
-  FROM (${getSaleGroupsSql('sales WHERE title_key IS NOT NULL AND sold_at <= $today')})
-    AS sale_group`;
+  FROM (${getSaleGroupsSql('training_sales')}) AS sale_group`;
 
 let cachedFit: { id: string; models: PriceModels } | undefined;
 

@@ -1,9 +1,11 @@
 import { getDatabase, queryRows } from '../../db/connection';
-import type { RarityRating } from '../../valuation/printings/describePrintings';
+import type { RarityRating } from '../../valuation/rarity';
 import { revaluePosters, type PosterSubject } from './revaluePosters';
 
 /** Bounds how long an edit can wait for the lock on its poster. */
 const BATCH_SIZE = 200;
+/** One batch computes while the other waits for PostgreSQL. */
+const BATCH_CONCURRENCY = 2;
 
 interface PageKey {
   titleKey: string;
@@ -87,16 +89,21 @@ async function revaluePage(posterIds: string[], now: Date): Promise<void> {
   }
 }
 
-/** Brings every poster's estimate, rarity and history up to date. Idempotent. */
-export async function revalueAllPosters(now: Date): Promise<void> {
+async function* readPages(): AsyncGenerator<string[]> {
   let pageKey: PageKey | undefined = FIRST_PAGE_KEY;
   while (pageKey) {
     const page: PageKey[] = await queryRows(PAGE_SQL, { ...pageKey });
-    if (page.length > 0)
-      await revaluePage(
-        page.map(({ id }) => id),
-        now,
-      );
+    if (page.length > 0) yield page.map(({ id }) => id);
     pageKey = page.at(-1);
   }
+}
+
+/** Brings every poster's estimate, rarity and history up to date. Idempotent. */
+export async function revalueAllPosters(now: Date): Promise<void> {
+  const pages = readPages();
+  await Promise.all(
+    Array.from({ length: BATCH_CONCURRENCY }, async () => {
+      for await (const posterIds of pages) await revaluePage(posterIds, now);
+    }),
+  );
 }

@@ -9,10 +9,7 @@ import {
   type HistoryState,
 } from '../../valuation/history';
 import { createMarket } from '../../valuation/market';
-import {
-  rateRarity,
-  type RarityRating,
-} from '../../valuation/printings/describePrintings';
+import { rateRarity, type RarityRating } from '../../valuation/rarity';
 import type { Subject } from '../../valuation/types';
 import { loadTitleRecords } from './loadMarket';
 import { loadPriceModels } from './priceModels';

@@ -55,9 +55,8 @@ function estimateSaleVariance(
 
 /** Each work's sales, in an order that does not depend on that of `sales`. */
 function groupByWork(sales: readonly SaleRecord[]): SaleRecord[][] {
-  const groups = groupBy(
-    sales,
-    ({ item }) => `${item.titleKey}|${item.workId ?? item.creditKeys[0]}`,
+  const groups = groupBy(sales, ({ item }) =>
+    [item.titleKey, item.workId ?? [item.kind, item.creditKeys[0]]].join(),
   );
   return [...groups]
     .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))

@@ -1,13 +1,11 @@
-import { MIN_YEAR } from '@foldline/contract';
 import { getEditionLabel, getSizeLabel } from '../../catalog/printingKeys';
-import { getCalendarYear } from '../days';
 import { groupBy } from '../groupBy';
 import {
   areCreditsCompatible,
   areKindsCompatible,
   isReproduction,
 } from '../items';
-import type { Market } from '../market';
+import { isYearAllowed, type Market } from '../market';
 import { isYearPlausible } from '../resolveWork';
 import type { Item } from '../types';
 import {
@@ -74,19 +72,12 @@ function isRedundant(
   return catalogOption.sizeKey !== null || soldSizeCount === 1;
 }
 
-/** False for a year that the poster form would refuse. */
-export function isYearAllowed(year: number | null, market: Market): boolean {
-  return (
-    year === null || (year >= MIN_YEAR && year <= getCalendarYear(market.today))
-  );
-}
-
 /**
  * The printings of `item`'s work that the catalog or the sales show. The
  * result does not depend on the year, edition or size of `item`.
  */
 export function getKnownOptions(item: Item, market: Market): PrintingOption[] {
-  const catalogOptions = getCatalogOptions(market.work);
+  const catalogOptions = getCatalogOptions(market);
   const soldOptions = getSoldOptions(item, market);
   const options = [
     ...catalogOptions,
@@ -96,9 +87,10 @@ export function getKnownOptions(item: Item, market: Market): PrintingOption[] {
       .slice(0, MAX_SOLD_OPTION_COUNT),
   ];
   if (market.work && options.every(option => option.type === 'reproduction')) {
-    options.push(
-      createOption({ year: market.work.year, edition: null, sizeLabel: null }),
-    );
+    const year = isYearAllowed(market.work.year, market)
+      ? market.work.year
+      : null;
+    options.push(createOption({ year, edition: null, sizeLabel: null }));
   }
   return options;
 }

@@ -24,6 +24,6 @@ export function getLabel(
     needsYear && option.year !== null
       ? `${option.year} ${lowerFirstLetter(getName(option))}`
       : getName(option);
-  if (ofYear.length === 1) return name;
+  if (ofYear.length <= 1) return name;
   return `${name} · ${option.sizeKey ? getSizeLabel(option.sizeKey) : 'Any size'}`;
 }

@@ -5,8 +5,9 @@ import {
   normalizeEdition,
   normalizeSize,
 } from '../../catalog/printingKeys';
-import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
+import type { CatalogPrinting } from '../../catalog/types';
 import { areCompatible, isReproduction } from '../items';
+import { isYearAllowed, type Market } from '../market';
 import type { PrintingFields } from '../types';
 
 /** A printing that the user can choose, before it is labelled and valued. */
@@ -15,7 +16,7 @@ export interface PrintingOption extends CatalogPrinting {
 }
 
 /** The id of every reproduction that the catalog does not list. */
-export const REPRODUCTION_ID = 'reproduction';
+const REPRODUCTION_ID = 'reproduction';
 
 /** An option outside the catalog. Equal keys always give the same id. */
 export function createOption(fields: PrintingFields): PrintingOption {
@@ -37,9 +38,10 @@ export function createOption(fields: PrintingFields): PrintingOption {
   };
 }
 
-export function getCatalogOptions(work: CatalogWork | null): PrintingOption[] {
-  return (work?.printings ?? []).map(printing => ({
+export function getCatalogOptions(market: Market): PrintingOption[] {
+  return (market.work?.printings ?? []).map(printing => ({
     ...printing,
+    year: isYearAllowed(printing.year, market) ? printing.year : null,
     type: getPrintingType(printing.editionKey),
   }));
 }

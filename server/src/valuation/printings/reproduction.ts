@@ -1,5 +1,6 @@
 import { countCharacters, MAX_LENGTH } from '@foldline/contract';
 import type { CatalogWork } from '../../catalog/types';
+import { isReleaseYear } from '../resolveWork';
 import { createOption, type PrintingOption } from './options';
 
 const EDITION = 'Reproduction';
@@ -34,9 +35,10 @@ export function getSourceOption(
 ): PrintingOption | null {
   const edition =
     EDITION_WITH_SOURCE.exec(reproduction.edition ?? '')?.[1] ?? null;
-  const isWorkYear =
-    reproduction.year !== null && reproduction.year === work?.year;
-  return edition !== null || work === null || isWorkYear
+  // A later year is the reproduction's own, not that of the printing it copies.
+  const hasSourceYear =
+    work === null || isReleaseYear(reproduction.year, work.year);
+  return edition !== null || hasSourceYear
     ? createOption({ ...reproduction, edition })
     : null;
 }

@@ -1,0 +1,80 @@
+import {
+  createSale,
+  createSales,
+  createSubject,
+  createTestMarket,
+  createTrainingSales,
+  TODAY,
+} from '../../../test/valuation/fixtures';
+import { computeHistoryUpdate } from './history';
+
+function getUpdate(marketFields, state = null, subjectFields = {}) {
+  const subject = createSubject(subjectFields);
+  return computeHistoryUpdate(
+    subject,
+    createTestMarket(subject, marketFields),
+    state,
+  );
+}
+
+function getDaysAgo(update) {
+  return update.points.map(point => TODAY - point.day);
+}
+
+const OLD_COMPS = createSales([100, 200, 300], { daysAgo: 120 });
+
+test('fills in today and the 90 days before it', () => {
+  expect(getUpdate({ sales: OLD_COMPS }).points).toHaveLength(91);
+});
+
+test('starts on the day of the third comp', () => {
+  const sales = [60, 30, 2].map(daysAgo => createSale(100, { daysAgo }));
+  expect(getDaysAgo(getUpdate({ sales }))).toEqual([2, 1, 0]);
+});
+
+test('ends on the last day before the comps expire', () => {
+  const sales = createSales([100, 200, 300], { daysAgo: 365 + 89 });
+  expect(getDaysAgo(getUpdate({ sales }))).toEqual([90, 89]);
+});
+
+test('does not fill in past days from the model', () => {
+  const update = getUpdate({ sales: createTrainingSales(200) });
+  expect(update.points).toMatchObject([{ day: TODAY, method: 'model' }]);
+});
+
+test.each([
+  ['comps', OLD_COMPS],
+  ['the model', createTrainingSales(200)],
+])('adds the missed days of a poster valued by %s', (_name, sales) => {
+  const { state } = getUpdate({ sales, today: TODAY - 3 });
+  expect(getDaysAgo(getUpdate({ sales }, state))).toEqual([2, 1, 0]);
+});
+
+describe('stale points', () => {
+  const { state } = getUpdate({ sales: OLD_COMPS, today: TODAY - 1 });
+
+  test.each([
+    [
+      'none',
+      'a sale made since',
+      [...OLD_COMPS, createSale(50, { daysAgo: 0 })],
+    ],
+    ['comps', 'an older sale is added', [...OLD_COMPS, createSale(50)]],
+    ['comps', 'a sale is removed', OLD_COMPS.slice(1)],
+  ])('are %s after %s', (expected, _name, sales) => {
+    expect(getUpdate({ sales }, state).stalePoints).toBe(expected);
+  });
+
+  test.each([
+    ['all', { conditionGrade: 'C5' }],
+    ['all', { year: 1976 }],
+    ['all', { edition: 'Teaser' }],
+    ['all', { sizeLabel: 'Insert' }],
+    ['all', { title: 'Harbor of Salt' }],
+    ['none', { title: 'The Harbor of Glass' }],
+  ])('are %s after a change to %j', (expected, changes) => {
+    expect(getUpdate({ sales: OLD_COMPS }, state, changes).stalePoints).toBe(
+      expected,
+    );
+  });
+});

@@ -1,0 +1,47 @@
+import {
+  createSale,
+  createSales,
+  createTrainingSales,
+  getValuation,
+} from '../../../test/valuation/fixtures';
+
+const SAMPLE = { isSample: true };
+
+test('marks an estimate from sample comps', () => {
+  const sales = createSales([100, 200, 300], SAMPLE);
+  expect(getValuation({ sales }).estimate).toMatchObject({
+    method: 'comps',
+    isSample: true,
+  });
+});
+
+test('marks an estimate from a model fitted on samples', () => {
+  const sales = createTrainingSales(200, SAMPLE);
+  expect(getValuation({ sales }).estimate).toMatchObject({
+    method: 'model',
+    isSample: true,
+  });
+});
+
+test('ignores the samples of a work that has a real sale', () => {
+  const sales = [createSale(50), ...createSales([100, 200, 300], SAMPLE)];
+  expect(getValuation({ sales })).toMatchObject({
+    compCount: 1,
+    estimate: null,
+  });
+});
+
+test('does not apply the sample model to a real sale', () => {
+  const sales = [createSale(50), ...createTrainingSales(200, SAMPLE)];
+  expect(getValuation({ sales }).estimate).toBeNull();
+});
+
+test('gives the same real estimate with and without samples of other titles', () => {
+  const sales = createTrainingSales(200);
+  const mixedSales = [...sales, ...createTrainingSales(9_000, SAMPLE)];
+  const { estimate } = getValuation({ sales: mixedSales });
+  expect(estimate).toEqual({
+    ...getValuation({ sales }).estimate,
+    isSample: false,
+  });
+});

@@ -1,0 +1,192 @@
+import { createRandom } from '../../../../dev/samples/random';
+import {
+  createSale,
+  createSales,
+  createTrainingSales,
+  getValuation,
+} from '../../../../test/valuation/fixtures';
+import { fitPriceModels } from './fitModels';
+
+const MOVIES = createTrainingSales(200);
+const REPRODUCTION = { edition: 'Reproduction' };
+const RERELEASE = { edition: 'Re-release', year: 1981 };
+
+function getFairDollars(sales, subjectFields) {
+  return getValuation({ sales }, subjectFields).estimate.fairCents / 100;
+}
+
+function expectBetween(value, min, max) {
+  expect(value).toBeGreaterThan(min);
+  expect(value).toBeLessThan(max);
+}
+
+describe('estimates', () => {
+  test('with two comps, and reports their count', () => {
+    const sales = [...MOVIES, ...createSales([300, 320])];
+    expect(getValuation({ sales }).estimate).toMatchObject({
+      method: 'model',
+      compCount: 2,
+    });
+  });
+
+  test("closer to the printing's own price as its sales add up", () => {
+    const [fromOne, fromFive] = [1, 5].map(count =>
+      getFairDollars([
+        ...MOVIES,
+        ...createSales(Array(count).fill(400), { daysAgo: 400 }),
+      ]),
+    );
+    expectBetween(fromOne, 200, fromFive);
+    expectBetween(fromFive, 350, 410);
+  });
+
+  test("an old sale at today's market level", () => {
+    const sales = [
+      ...createTrainingSales(100, { daysAgo: 3_000 }),
+      ...createTrainingSales(200, { daysAgo: 30 }),
+      ...createSales([500, 500], { daysAgo: 3_000 }),
+    ];
+    expectBetween(getFairDollars(sales), 750, 1_050);
+  });
+
+  test('with little weight on one freak price', () => {
+    const sales = [
+      ...MOVIES,
+      ...createSales([200, 210, 190, 20_000], { daysAgo: 400 }),
+    ];
+    expectBetween(getFairDollars(sales), 180, 240);
+  });
+
+  test("a re-release from its original and other titles' re-release discount", () => {
+    const sales = [
+      ...MOVIES,
+      ...createTrainingSales(50, RERELEASE),
+      ...createSales([2_000, 2_000, 2_000]),
+    ];
+    expectBetween(getFairDollars(sales, RERELEASE), 300, 600);
+  });
+
+  test("an unsold title from its artist's other titles", () => {
+    const sales = [
+      ...createTrainingSales(3_000, { kind: 'art', credits: ['Mara Voss'] }),
+      ...createTrainingSales(60, { kind: 'art', credits: ['Ilya Brandt'] }),
+    ];
+    expectBetween(
+      getFairDollars(sales, { kind: 'art', credits: ['Mara Voss'] }),
+      1_000,
+      4_000,
+    );
+  });
+
+  test.each([
+    ['size', { sizeLabel: 'Three sheet' }, { sizeLabel: 'Lobby card' }],
+    ['era', { year: 1935 }, { year: 1995 }],
+    ['kind', { kind: 'music' }, { kind: 'sports' }],
+    ['title words', { title: 'Portfolio' }, { title: 'Invitation' }],
+  ])('an unsold title from its %s', (_name, expensive, cheap) => {
+    const sales = [
+      ...createTrainingSales(2_000, expensive),
+      ...createTrainingSales(100, cheap),
+    ];
+    expect(getFairDollars(sales, expensive)).toBeGreaterThan(
+      4 * getFairDollars(sales, cheap),
+    );
+  });
+
+  test('a reproduction from reproductions only', () => {
+    const sales = [
+      ...MOVIES,
+      ...createSales([9_000, 9_000]),
+      ...createTrainingSales(15, REPRODUCTION),
+    ];
+    expectBetween(getFairDollars(sales, REPRODUCTION), 10, 20);
+  });
+
+  test("an original without its reproductions' prices", () => {
+    const sales = [...MOVIES, ...createSales([5, 5, 5], REPRODUCTION)];
+    expect(getFairDollars(sales)).toBe(getFairDollars(MOVIES));
+  });
+
+  test('a range of some width when every price is the same', () => {
+    const sales = MOVIES.map(sale => ({ ...sale, priceCents: 100_00 }));
+    const { lowCents, fairCents, highCents } = getValuation({ sales }).estimate;
+    expect(fairCents).toBe(100_00);
+    expectBetween(fairCents, lowCents, highCents);
+  });
+
+  test('a range that holds about half of unseen prices', () => {
+    const random = createRandom('calibration');
+    const drawDollars = () => 200 * Math.exp(random.getNumber(-1, 1));
+    const models = fitPriceModels(
+      Array.from({ length: 400 }, (_, index) =>
+        createSale(drawDollars(), { title: `Film${index}` }),
+      ),
+    );
+    const { lowCents, highCents } = getValuation({ models }).estimate;
+    const prices = Array.from({ length: 1_000 }, () => drawDollars() * 100);
+    expectBetween(
+      prices.filter(cents => cents >= lowCents && cents <= highCents).length,
+      420,
+      580,
+    );
+  });
+});
+
+describe('gives no estimate', () => {
+  test.each([
+    [
+      'from fewer than 20 sales',
+      [...MOVIES.slice(0, 17), ...createSales([100, 200])],
+      {},
+    ],
+    [
+      'from fewer than 5 titles',
+      createSales(Array(30).fill(100), { daysAgo: 400 }),
+      {},
+    ],
+    [
+      'for a reproduction from originals',
+      [...MOVIES, ...createSales([900, 900, 900])],
+      REPRODUCTION,
+    ],
+    [
+      'for an original from reproductions',
+      createTrainingSales(15, REPRODUCTION),
+      {},
+    ],
+    [
+      'for a re-release when no re-release ever sold',
+      [...MOVIES, createSale(900)],
+      RERELEASE,
+    ],
+    ['for a kind that never sold', MOVIES, { kind: 'sports' }],
+    ['for an era that never sold', MOVIES, { year: 2020 }],
+    [
+      'for a bare title',
+      createTrainingSales(200, { kind: 'other' }),
+      { kind: 'other', year: null },
+    ],
+    [
+      "from one unrelated artist's sales",
+      createTrainingSales(9_000, { kind: 'art', credits: ['Mara Voss'] }),
+      { kind: 'art' },
+    ],
+    ['from lots', createTrainingSales(200, { isLot: true }), {}],
+    [
+      'from sales outside the US',
+      createTrainingSales(200, { isUsSale: false }),
+      {},
+    ],
+    [
+      'from unverified listings',
+      createTrainingSales(200, { item: { editionKey: null } }),
+      {},
+    ],
+  ])('%s', (_name, sales, subjectFields) => {
+    expect(getValuation({ sales }, subjectFields)).toMatchObject({
+      estimate: null,
+      basis: null,
+      gradeValues: [],
+    });
+  });
+});

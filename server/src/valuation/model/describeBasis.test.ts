@@ -1,0 +1,40 @@
+import {
+  createSale,
+  createSales,
+  createTrainingSales,
+  getValuation,
+} from '../../../../test/valuation/fixtures';
+
+const MOVIES = createTrainingSales(200);
+
+test("names the printing's own sales and its other printings", () => {
+  const sales = [
+    ...MOVIES,
+    createSale(100),
+    createSale(100, { daysAgo: 800 }),
+    createSale(300, { edition: 'Teaser' }),
+  ];
+  expect(getValuation({ sales }).basis).toBe(
+    'Based on 2 sales of this printing since 2024 (at today’s prices), 1 sale of this title in other printings or sizes, and prices of other movie posters.',
+  );
+});
+
+test('names the artist of a title that never sold', () => {
+  const credits = ['Mara Voss'];
+  const sales = createTrainingSales(200, { credits });
+  expect(getValuation({ sales }, { credits }).basis).toBe(
+    'We have no comparable sale of this title, so this is based only on prices of posters that credit Mara Voss.',
+  );
+});
+
+test("does not count an earlier film's sales as another printing of its remake", () => {
+  const sales = [...MOVIES, createSale(50_000, { year: 1933 })];
+  expect(getValuation({ sales }).basis).toContain(
+    'no comparable sale of this title',
+  );
+});
+
+test('is absent from an estimate by comps', () => {
+  const sales = [...MOVIES, ...createSales([100, 200, 300])];
+  expect(getValuation({ sales }).basis).toBeNull();
+});
