@@ -20,6 +20,8 @@ const EDITIONS = [
   ['Reprint', 'reproduction'],
   ['Original reproduction', 'reproduction'],
   ['2nd printing', 'printing 2'],
+  ['Second printing (reprint)', 'printing 2'],
+  ['Reproduction (Second printing)', 'reproduction'],
   ['RP-2', 'printing 2'],
   ['Original teaser', 'teaser'],
 ];

@@ -10,7 +10,8 @@ const NUMBERED_PRINTING = new RegExp(
   `\\b(?:(${ORDINALS.join('|')}|\\d(?:st|nd|rd|th)) (?:print(?:ing)?|edition|release|issue)|[or]p ?(\\d))\\b`,
 );
 const REPRODUCTION =
-  /\b(?:re ?print(?:ed)?|repro(?:duction)?|replica|facsimile|restrike|bootleg|commercial|rp)\b/;
+  /\b(?:repro(?:duction)?|replica|facsimile|restrike|bootleg|commercial)\b/;
+const REPRINT = /\b(?:re ?print(?:ed)?|rp)\b/;
 const RERELEASE =
   /\b(?:(?:\d{4} )?re ?(?:released?|issued?)(?: \d{4})?|rr|r ?(?:19|20)?\d\ds?)\b/g;
 const ORIGINAL =
@@ -31,13 +32,13 @@ function normalizePrintingNumber(text: string): string {
  */
 export function normalizeEdition(text: string | null): string {
   const edition = normalizePrintingNumber(normalizeText(text ?? ''));
+  if (REPRODUCTION.test(edition)) return 'reproduction';
+  // The concert trade calls a genuine second printing a reprint.
   const isLaterPrinting = /\bprinting [2-9]\b/.test(edition);
-  if (REPRODUCTION.test(edition) && !isLaterPrinting) return 'reproduction';
+  if (REPRINT.test(edition) && !isLaterPrinting) return 'reproduction';
 
   const withoutRerelease = edition.replace(RERELEASE, '');
-  const variant = withoutRerelease
-    .replace(ORIGINAL, '')
-    .replace(REPRODUCTION, '');
+  const variant = withoutRerelease.replace(ORIGINAL, '').replace(REPRINT, '');
   const prefix = withoutRerelease === edition ? '' : 'rerelease';
   return normalizeText(`${prefix} ${variant}`) || 'original';
 }

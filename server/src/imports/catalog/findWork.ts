@@ -5,6 +5,15 @@ import { isReleaseYear } from '../../catalog/workYears';
 import { RowError } from '../report';
 import type { CatalogRow } from './readCatalogFile';
 
+/** What is known about one title and kind while a file is merged. */
+export interface TitleGroup {
+  works: CatalogWork[];
+  /** The years of the file's originals. Several years mean remakes. */
+  originalYears: Set<number>;
+  /** The work that the file last added a row to. */
+  previousWork?: CatalogWork;
+}
+
 export function hasOriginalPrinting(work: CatalogWork): boolean {
   return work.printings.some(({ editionKey }) => editionKey === 'original');
 }
@@ -24,10 +33,13 @@ function doCreditsFit(row: CatalogRow, work: CatalogWork): boolean {
   );
 }
 
-function doesYearFit(row: CatalogRow, work: CatalogWork): boolean {
-  if (row.year === null || work.year === null || row.year === work.year) {
-    return true;
-  }
+function doesYearFit(
+  row: CatalogRow,
+  work: CatalogWork,
+  group: TitleGroup,
+): boolean {
+  if (row.year === null || row.year === work.year) return true;
+  if (work.year === null) return group.originalYears.size <= 1;
   const isLater = row.year > work.year;
   const isAdjacent = isReleaseYear(work, row.year);
   const hasSharedCredit =
@@ -43,16 +55,12 @@ function doesYearFit(row: CatalogRow, work: CatalogWork): boolean {
   return row.kind === 'movie' && isAdjacent && hasSharedCredit;
 }
 
-/**
- * Selects the work that `row` belongs to from `works`, which share its title
- * and kind. `previousWork` is the one that the file last added a row to.
- * Returns null for a new work.
- */
+/** Selects the work that `row` belongs to. Returns null for a new work. */
 export function findWork(
   row: CatalogRow,
-  works: CatalogWork[],
-  previousWork?: CatalogWork,
+  group: TitleGroup,
 ): CatalogWork | null {
+  const { works, previousWork } = group;
   const isOriginal = row.editionKey === 'original';
   const tieBreakers: ((work: CatalogWork) => boolean)[] = [
     work => isOriginal && work.year === row.year,
@@ -68,7 +76,7 @@ export function findWork(
         : work === previousWork,
   ];
   let candidates = works.filter(
-    work => doCreditsFit(row, work) && doesYearFit(row, work),
+    work => doCreditsFit(row, work) && doesYearFit(row, work, group),
   );
   for (const isPreferred of tieBreakers) {
     if (candidates.length > 1 && candidates.some(isPreferred))

@@ -24,10 +24,6 @@ export function getWordKey(word: string): string {
   return /\d$/.test(key) ? `${key} ` : key;
 }
 
-function getNameKey(titleKey: string): string {
-  return titleKey.split(' ').map(getWordKey).join('');
-}
-
 function appendWork(
   map: Map<string, CatalogWork[]>,
   key: string,
@@ -45,15 +41,9 @@ export class CatalogIndex {
   constructor(works: readonly CatalogWork[]) {
     for (const work of works) {
       appendWork(this.worksByTitleKey, work.titleKey, work);
-      appendWork(this.worksByNameKey, getNameKey(work.titleKey), work);
+      this.addName(work.titleKey, work);
       const posterNumber = POSTER_NUMBER.exec(work.title)?.[1];
-      if (posterNumber) {
-        appendWork(
-          this.worksByNameKey,
-          getNameKey(normalizeTitle(posterNumber)),
-          work,
-        );
-      }
+      if (posterNumber) this.addName(normalizeTitle(posterNumber), work);
       const [seriesName = '', subtitle] = work.title.split(': ');
       if (subtitle) {
         appendWork(this.worksBySeriesKey, normalizeTitle(seriesName), work);
@@ -65,13 +55,24 @@ export class CatalogIndex {
     return this.worksByTitleKey.get(titleKey) ?? [];
   }
 
-  findByNameKey(nameKey: string): CatalogWork[] {
-    return this.worksByNameKey.get(nameKey) ?? [];
+  /** Empty for the first words of a name, and undefined for any other key. */
+  findByNameKey(nameKey: string): CatalogWork[] | undefined {
+    return this.worksByNameKey.get(nameKey);
   }
 
   isSeriesName(titleKey: string): boolean {
     return (
       (this.worksBySeriesKey.get(titleKey) ?? []).length >= MIN_SERIES_LENGTH
     );
+  }
+
+  private addName(titleKey: string, work: CatalogWork): void {
+    let nameKey = '';
+    for (const word of titleKey.split(' ')) {
+      if (!this.worksByNameKey.has(nameKey))
+        this.worksByNameKey.set(nameKey, []);
+      nameKey += getWordKey(word);
+    }
+    appendWork(this.worksByNameKey, nameKey, work);
   }
 }

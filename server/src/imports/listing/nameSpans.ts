@@ -2,8 +2,6 @@ import type { CatalogWork } from '../../catalog/types';
 import { getWordKey, type CatalogIndex } from './CatalogIndex';
 import { isNameWord, type Token } from './tokenize';
 
-const MAX_NAME_TOKENS = 16;
-
 /** A range of token indexes; `end` is exclusive. */
 export interface Span {
   start: number;
@@ -41,14 +39,17 @@ export function findNameSpans(
   const spans: NameSpan[] = [];
   for (let start = 0; start < tokens.length; start += 1) {
     if (!wordKeys[start] || isInsideTerm(tokens, start)) continue;
-    const maxEnd = Math.min(tokens.length, start + MAX_NAME_TOKENS);
     let nameKey = '';
-    for (let end = start + 1; end <= maxEnd; end += 1) {
+    for (let end = start + 1; end <= tokens.length; end += 1) {
       if (tokens[end - 1]?.term?.isJargon) break;
+      if (!wordKeys[end - 1]) continue;
       nameKey += wordKeys[end - 1];
-      if (!wordKeys[end - 1] || isInsideTerm(tokens, end)) continue;
       const works = catalog.findByNameKey(nameKey);
-      if (works.length > 0) spans.push({ start, end, works });
+      // The first token may be half of a word, as in "War Games".
+      if (!works && end > start + 1) break;
+      if (works?.length && !isInsideTerm(tokens, end)) {
+        spans.push({ start, end, works });
+      }
     }
   }
   return spans.filter(

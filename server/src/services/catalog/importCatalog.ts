@@ -1,9 +1,9 @@
 import type { Transaction } from 'sequelize';
 import { queryRows } from '../../db/connection';
 import {
-  CatalogMerger,
+  mergeCatalog,
   type MergedRow,
-} from '../../imports/catalog/CatalogMerger';
+} from '../../imports/catalog/mergeCatalog';
 import { filterRowsByImage } from '../../imports/catalog/checkImages';
 import {
   readCatalogFile,
@@ -12,7 +12,6 @@ import {
 } from '../../imports/catalog/readCatalogFile';
 import {
   createReport,
-  recordRefusal,
   type ImportReport,
   type ProgressListener,
 } from '../../imports/report';
@@ -38,21 +37,13 @@ export interface CatalogImportReport extends ImportReport {
   relinkedSaleCount: number;
 }
 
-async function mergeRows(
+async function storeRows(
   rows: CatalogRow[],
   report: CatalogImportReport,
   transaction: Transaction,
 ): Promise<MergedRow[]> {
   const storedWorks = new Set(await loadWorks(transaction));
-  const merger = new CatalogMerger([...storedWorks]);
-  const mergedRows: MergedRow[] = [];
-  for (const row of rows) {
-    try {
-      mergedRows.push(merger.mergeRow(row));
-    } catch (error) {
-      recordRefusal(report, row.line, error);
-    }
-  }
+  const mergedRows = mergeCatalog(storedWorks, rows, report);
   const changedRows = mergedRows.filter(({ outcome }) => outcome !== 'held');
   const changedWorks = [...new Set(changedRows.map(({ work }) => work))];
   await saveWorks(changedWorks, transaction);
@@ -105,7 +96,7 @@ export async function importCatalog(
   const rows = await filterRowsByImage(parsedRows, report, options.onProgress);
 
   await runImportTransaction(async transaction => {
-    const mergedRows = await mergeRows(rows, report, transaction);
+    const mergedRows = await storeRows(rows, report, transaction);
     const rowsWithNewImage = await storeImages(
       mergedRows,
       options,

@@ -1,19 +1,26 @@
 import { createImportFiles } from '../../../../test/server/importFiles';
 import { createReport } from '../report';
-import { CatalogMerger } from './CatalogMerger';
+import { mergeCatalog } from './mergeCatalog';
 import { readCatalogFile } from './readCatalogFile';
 
 const files = createImportFiles();
 afterAll(files.removeAll);
 
-async function mergeLines(...lines) {
+function readLines(...lines) {
   const filePath = files.writeCsv(
     'title,kind,year,credits,edition,size,rarity',
     ...lines,
   );
-  const rows = await readCatalogFile(filePath, {}, createReport());
-  const merger = new CatalogMerger([]);
-  return [...new Set(rows.map(row => merger.mergeRow(row).work))];
+  return readCatalogFile(filePath, {}, createReport());
+}
+
+async function mergeLines(...lines) {
+  const mergedRows = mergeCatalog(
+    [],
+    await readLines(...lines),
+    createReport(),
+  );
+  return [...new Set(mergedRows.map(({ work }) => work))];
 }
 
 test.each([
@@ -94,13 +101,28 @@ test('a re-release without credits joins the work listed before it', async () =>
 });
 
 test('a row that fits several works is refused', async () => {
-  await expect(
-    mergeLines(
+  const report = createReport();
+  mergeCatalog(
+    [],
+    await readLines(
       'King Kong,movie,1933',
       'King Kong,movie,1976',
       'King Kong,movie',
     ),
-  ).rejects.toThrow('could belong to 2 works');
+    report,
+  );
+  expect(report.refusals).toEqual([
+    { line: 4, reason: expect.stringContaining('could belong to 2 works') },
+  ]);
+});
+
+test('an undated work does not take the year of one of several remakes', async () => {
+  const works = await mergeLines(
+    'King Kong,movie',
+    'King Kong,movie,1933',
+    'King Kong,movie,1976',
+  );
+  expect(works.map(work => work.year)).toEqual([null, 1933, 1976]);
 });
 
 test('a later row fills in the size and rarity of a printing', async () => {
