@@ -3,12 +3,12 @@ import type { ExtractedFeatures } from '../features/extractFeatures';
 import { NeighborCollector, type Neighbor } from '../features/hamming';
 import { POSTING_WORDS, type PictureIndex } from './pictureIndex';
 
-const PROBE_COUNT = 32;
+const PROBE_COUNT = 64;
 const FLIPPABLE_BIT_COUNT = 10;
-const MAX_DISTANCE = 24;
-const NEIGHBOR_COUNT = 6;
+const MAX_DISTANCE = 22;
+const NEIGHBOR_COUNT = 10;
 /** A larger bucket holds a shape too common to tell references apart. */
-const MAX_BUCKET_SIZE = 200;
+const MAX_BUCKET_SIZE = 400;
 
 /**
  * The sets of key bits to flip, most likely first. Bits are given by rank, with
@@ -24,6 +24,27 @@ const PROBES = Array.from({ length: 2 ** FLIPPABLE_BIT_COUNT }, (_, subset) => {
   .slice(0, PROBE_COUNT)
   .map(({ ranks }) => ranks);
 
+/** Least reliable first. An insertion sort beats Array#sort on so few items. */
+function rankBitMasks(
+  coefficients: Float32Array,
+  keyBitCount: number,
+): number[] {
+  const bits: number[] = [];
+  for (let bit = 0; bit < keyBitCount; bit++) {
+    const magnitude = Math.abs(coefficients[bit]!);
+    let rank = bit;
+    for (
+      ;
+      rank > 0 && Math.abs(coefficients[bits[rank - 1]!]!) > magnitude;
+      rank--
+    ) {
+      bits[rank] = bits[rank - 1]!;
+    }
+    bits[rank] = bit;
+  }
+  return bits.map(bit => 1 << (keyBitCount - 1 - bit));
+}
+
 /** The feature's own key, then the keys that another view most likely has. */
 function listProbeKeys(
   features: ExtractedFeatures,
@@ -33,17 +54,15 @@ function listProbeKeys(
   const { descriptors, coefficients } = features;
   const key =
     descriptors[featureIndex * DESCRIPTOR_WORDS]! >>> (32 - keyBitCount);
-  const start = featureIndex * DESCRIPTOR_BITS;
-  const masks = [...Array(keyBitCount).keys()]
-    .sort(
-      (first, second) =>
-        Math.abs(coefficients[start + first]!) -
-        Math.abs(coefficients[start + second]!),
-    )
-    .map(bit => 1 << (keyBitCount - 1 - bit));
-  return PROBES.map(ranks =>
-    ranks.reduce((probe, rank) => probe ^ masks[rank]!, key),
+  const masks = rankBitMasks(
+    coefficients.subarray(featureIndex * DESCRIPTOR_BITS),
+    keyBitCount,
   );
+  return PROBES.map(ranks => {
+    let probe = key;
+    for (const rank of ranks) probe ^= masks[rank]!;
+    return probe;
+  });
 }
 
 /** The indexed features most similar to one feature of the photo, nearest first. */
