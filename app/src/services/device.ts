@@ -182,7 +182,7 @@ export interface BillingPlan {
   period: 'month' | 'year';
 }
 
-export interface StoreEntitlement {
+interface StoreEntitlement {
   status: Entitlement['status'];
   /** For the server's verifier. Null when `status` is "none". */
   proof: string | null;

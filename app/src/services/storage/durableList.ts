@@ -56,7 +56,3 @@ export async function loadDurableList<T extends { id: string }>(
     },
   };
 }
-
-export type DurableList<T extends { id: string }> = Awaited<
-  ReturnType<typeof loadDurableList<T>>
->;
