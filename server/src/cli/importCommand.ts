@@ -15,8 +15,9 @@ function addColumnMapping(
   columns: Record<string, string> = {},
 ): Record<string, string> {
   const [field = '', ...headerParts] = text.split('=');
-  if (headerParts.length === 0)
+  if (headerParts.length === 0) {
     throw new InvalidArgumentError('Use FIELD=HEADER.');
+  }
   return { ...columns, [field]: headerParts.join('=') };
 }
 
@@ -43,7 +44,8 @@ export function createProgressPrinter(): ProgressListener {
   return (stage, doneCount, totalCount) => {
     if (performance.now() - lastPrintTime < PROGRESS_INTERVAL_MS) return;
     lastPrintTime = performance.now();
-    console.error(`${stage}: ${doneCount} of ${totalCount}`);
+    const total = totalCount === undefined ? 'so far' : `of ${totalCount}`;
+    console.error(`${stage}: ${doneCount} ${total}`);
   };
 }
 
@@ -60,16 +62,19 @@ export function printReport(
     refusedCount,
     refusals,
   } = report;
-  for (const { line, reason } of refusals)
+  for (const { line, reason } of refusals) {
     console.log(`Refused line ${line}: ${reason}`);
-  if (refusedCount > refusals.length)
+  }
+  if (refusedCount > refusals.length) {
     console.log(`Refused ${refusedCount - refusals.length} more.`);
+  }
   const updated = updatedCount > 0 ? `${updatedCount} updated, ` : '';
   console.log(
     `${addedCount} added, ${updated}${heldCount} already held, ${refusedCount} refused.`,
   );
   for (const note of notes) console.log(`  ${note}`);
   if (dryRun) console.log('Dry run: nothing was stored.');
-  if (refusedCount > 0 && addedCount + updatedCount + heldCount === 0)
+  if (refusedCount > 0 && addedCount + updatedCount + heldCount === 0) {
     process.exitCode = 1;
+  }
 }

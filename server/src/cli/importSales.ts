@@ -79,8 +79,9 @@ function runAction(file: string | undefined, flags: SalesFlags): Promise<void> {
   const actions = [file, flags.list, flags.undo].filter(
     action => action !== undefined,
   );
-  if (actions.length !== 1)
+  if (actions.length !== 1) {
     throw new Error('Give exactly one of a file, --list and --undo.');
+  }
   if (file !== undefined) return runImport(file, flags);
   return flags.undo === undefined ? printImports() : runUndo(flags.undo);
 }

@@ -4,6 +4,13 @@ const MAX_LISTED_REFUSALS = 1_000;
 /** Refuses one row. The message is written for the operator. */
 export class RowError extends Error {}
 
+/** Refuses a row for the value of one cell. */
+export class CellError extends RowError {
+  constructor(field: string, text: string, problem: string) {
+    super(`${field} ${quoteValue(text)} ${problem}`);
+  }
+}
+
 export interface ImportReport {
   addedCount: number;
   heldCount: number;
@@ -14,7 +21,7 @@ export interface ImportReport {
 export type ProgressListener = (
   stage: string,
   doneCount: number,
-  totalCount: number,
+  totalCount?: number,
 ) => void;
 
 export function createReport(): ImportReport {

@@ -79,8 +79,9 @@ export function findWork(
     work => doCreditsFit(row, work) && doesYearFit(row, work, group),
   );
   for (const isPreferred of tieBreakers) {
-    if (candidates.length > 1 && candidates.some(isPreferred))
+    if (candidates.length > 1 && candidates.some(isPreferred)) {
       candidates = candidates.filter(isPreferred);
+    }
   }
   if (candidates.length <= 1) return candidates[0] ?? null;
 

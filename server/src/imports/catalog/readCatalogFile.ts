@@ -3,7 +3,7 @@ import { MAX_LENGTH, type Kind } from '@foldline/contract';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
 import { normalizeEdition, normalizeSize } from '../../catalog/printingKeys';
 import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
-import { quoteValue, RowError, type ImportReport } from '../report';
+import { CellError, RowError, type ImportReport } from '../report';
 import { openTable, type TableOptions } from '../table/openTable';
 import type { TableRow } from '../table/Table';
 import {
@@ -44,8 +44,10 @@ export interface CatalogRow
 function resolveImagePath(text: string, filePath: string): string | null {
   if (isPlaceholder(text)) return null;
   if (/^https?:/i.test(text)) {
-    throw new RowError(
-      `image ${quoteValue(text)} is a web address; download it and give its path`,
+    throw new CellError(
+      'image',
+      text,
+      'is a web address; download it and give its path',
     );
   }
   return path.resolve(path.dirname(filePath), text.replaceAll('\\', '/'));

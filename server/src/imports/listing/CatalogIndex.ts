@@ -69,8 +69,9 @@ export class CatalogIndex {
   private addName(titleKey: string, work: CatalogWork): void {
     let nameKey = '';
     for (const word of titleKey.split(' ')) {
-      if (!this.worksByNameKey.has(nameKey))
+      if (!this.worksByNameKey.has(nameKey)) {
         this.worksByNameKey.set(nameKey, []);
+      }
       nameKey += getWordKey(word);
     }
     appendWork(this.worksByNameKey, nameKey, work);

@@ -124,6 +124,7 @@ export function parseGrade(
   conditionText: string,
   source: string,
 ): Grade | null {
+  if (conditionText === '') return null;
   const text = conditionText.toLowerCase().replace(/[−–]/g, '-');
   const number =
     readNumberGrade(text) ??

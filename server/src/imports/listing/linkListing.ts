@@ -26,56 +26,58 @@ const SEQUEL_WORD =
   /^(?:\d{1,2}|3d|[ivx]{1,4}|part|episode|chapter|vol|two|three|returns)$/;
 const SUBTITLE_SEPARATOR = /^[-–—:]$/;
 
+/** Also true for a possessive, whose apostrophe the token has lost. */
+function isSurname({ word }: Token, surname: string): boolean {
+  return word === surname || word === `${surname}s`;
+}
+
 /** The tokens that name one of the work's credits, in full or by surname. */
 function findCreditTokens(tokens: Token[], work: CatalogWork): Token[] {
-  if (!tokens.some(isNameWord)) return [];
+  const nameTokens = tokens.filter(isNameWord);
+  if (nameTokens.length === 0) return [];
   return work.credits.flatMap(credit => {
     const words = normalizeText(credit).split(' ');
+    const surname = words.at(-1) ?? '';
+    if (!nameTokens.some(token => isSurname(token, surname))) return [];
     // "Elvis Presley" names a person, not the film "Elvis" and its cast.
     if (words.includes(work.titleKey)) return [];
-    const surname = words.at(-1) ?? '';
-    const isSurname = ({ word }: Token) =>
-      word === surname || word === `${surname}s`;
     const matches = tokens.filter(
-      token => words.includes(token.word) || isSurname(token),
+      token => words.includes(token.word) || isSurname(token, surname),
     );
     const isDistinctive =
       surname.length >= MIN_SURNAME_LENGTH || matches.length >= words.length;
-    return isDistinctive && matches.filter(isNameWord).some(isSurname)
-      ? matches
-      : [];
+    return isDistinctive ? matches : [];
   });
 }
 
-/** False when unknown words beside the span could be part of a longer name. */
-function isDelimited(
+/** True when an unknown word before the span could begin a longer name. */
+function hasUnknownPrefix(
   tokens: Token[],
-  { start, end }: NameSpan,
+  { start }: NameSpan,
   unknownTokens: Token[],
 ): boolean {
-  const isContent = (token: Token) => !CONNECTORS.has(token.word);
-  const previousIndex = tokens.findLastIndex(
-    (token, index) => index < start && isContent(token),
-  );
-  const nextIndex = tokens.findIndex(
-    (token, index) => index >= end && isContent(token),
-  );
-  const isUnknown = (index: number) =>
-    unknownTokens.some(token => token === tokens[index]);
-  const isStartDelimited =
-    !isUnknown(previousIndex) ||
-    tokens
-      .slice(previousIndex + 1, start + 1)
-      .some(token => token.startsPhrase);
-  const isEndDelimited =
-    !isUnknown(nextIndex) ||
-    tokens
-      .slice(end, nextIndex + 1)
-      .some(
-        token =>
-          token.startsPhrase && !SUBTITLE_SEPARATOR.test(token.separator),
-      );
-  return isStartDelimited && isEndDelimited;
+  const previous = tokens
+    .slice(0, start)
+    .findLast(token => !CONNECTORS.has(token.word));
+  if (!previous || !unknownTokens.includes(previous)) return false;
+  return !tokens
+    .slice(tokens.indexOf(previous) + 1, start + 1)
+    .some(token => token.startsPhrase);
+}
+
+/** True when an unknown word after the span could continue the name. */
+function hasUnknownSuffix(
+  tokens: Token[],
+  { end }: NameSpan,
+  unknownTokens: Token[],
+): boolean {
+  const next = tokens.slice(end).find(token => !CONNECTORS.has(token.word));
+  if (!next || !unknownTokens.includes(next)) return false;
+  return !tokens
+    .slice(end, tokens.indexOf(next) + 1)
+    .some(
+      token => token.startsPhrase && !SUBTITLE_SEPARATOR.test(token.separator),
+    );
 }
 
 function isFollowedBySequelWord(tokens: Token[], { end }: NameSpan): boolean {
@@ -123,7 +125,10 @@ function linkSpan(
     );
     const hasCredit = creditTokens.length > 0;
 
-    const isCertain = isDelimited(tokens, span, unknownTokens)
+    const isDelimited =
+      !hasUnknownPrefix(tokens, span, unknownTokens) &&
+      !hasUnknownSuffix(tokens, span, unknownTokens);
+    const isCertain = isDelimited
       ? hasCredit ||
         evidence.hasYearMatch ||
         (!catalog.isSeriesName(work.titleKey) &&

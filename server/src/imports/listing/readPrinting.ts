@@ -68,12 +68,12 @@ function readVariant(
     )
     .map(({ text }) => VARIANT_NAMES[text] ?? text.replace('"', ''));
   const variant = [...new Set(names)].join(' ');
-  const isCatalogued = (key: string) =>
-    work?.printings.some(printing => printing.editionKey === key);
-  if (isCatalogued(variant)) return variant;
+  const editionKeys =
+    work?.printings.map(printing => printing.editionKey) ?? [];
+  if (editionKeys.includes(variant)) return variant;
   // Sellers swap "teaser" and "advance", and style A is the regular design.
-  if (variant === 'teaser' && isCatalogued('advance')) return 'advance';
-  if (variant === 'advance' && isCatalogued('teaser')) return 'teaser';
+  if (variant === 'teaser' && editionKeys.includes('advance')) return 'advance';
+  if (variant === 'advance' && editionKeys.includes('teaser')) return 'teaser';
   return variant === 'style a' ? '' : variant;
 }
 
@@ -86,12 +86,14 @@ function readEdition(
   const { terms, work, isListing } = title;
   if (!isListing) return 'original';
   const isFilm = (context.kind ?? work?.kind ?? readKind(terms)) === 'movie';
-  if (hasTerm(terms, 'reproduction') || (isFilm && hasTerm(terms, 'canvas')))
+  if (hasTerm(terms, 'reproduction') || (isFilm && hasTerm(terms, 'canvas'))) {
     return 'reproduction';
+  }
 
   const isOriginal = hasSignOfOriginal(title, context.saleYear);
-  if (isFilm && !isOriginal && REPRINT_SIZES.includes(sizeKey ?? ''))
+  if (isFilm && !isOriginal && REPRINT_SIZES.includes(sizeKey ?? '')) {
     return 'reproduction';
+  }
 
   const printing = hasTerm(terms, 'rerelease')
     ? 'rerelease'

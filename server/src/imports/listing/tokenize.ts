@@ -38,8 +38,9 @@ const WORD = /[\p{L}\p{N}]+(?:'\p{L}+)*|&/gu;
 /** `matchAll` copies the pattern on each call, which costs more than matching. */
 function findMatches(pattern: RegExp, text: string): RegExpExecArray[] {
   const matches: RegExpExecArray[] = [];
-  for (let match = pattern.exec(text); match; match = pattern.exec(text))
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
     matches.push(match);
+  }
   return matches;
 }
 

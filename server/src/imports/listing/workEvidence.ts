@@ -54,8 +54,9 @@ export function assessWork(
 
   const years = readYears(terms, 'year', work, context.saleYear);
   if (context.year !== null) years.push(context.year);
-  const isKnownYear = (year: number) =>
-    isReleaseYear(work, year) || isPrintingYear(work, year);
+  const knownYears = years.filter(
+    year => isReleaseYear(work, year) || isPrintingYear(work, year),
+  );
   const rereleaseYears = readYears(terms, 'rerelease', work, context.saleYear);
   if (work.year !== null) {
     const earliestYear = Math.min(
@@ -64,12 +65,13 @@ export function assessWork(
       ...rereleaseYears,
     );
     if (earliestYear < work.year - YEAR_TOLERANCE) return null;
-    if (!years.every(isKnownYear) && !isLaterPrinting(terms, context))
+    if (knownYears.length < years.length && !isLaterPrinting(terms, context)) {
       return null;
+    }
   }
 
   const hasYearMatch =
-    years.some(isKnownYear) ||
+    knownYears.length > 0 ||
     rereleaseYears.some(
       year => year !== work.year && isPrintingYear(work, year),
     );

@@ -9,8 +9,6 @@ import {
 } from './salesFormat';
 
 export interface SalesFile {
-  /** Includes rows that will be refused. */
-  rowCount: number;
   /** Streams the valid rows and records the others in `report`. */
   readSales(report?: ImportReport): AsyncGenerator<SaleRow>;
 }
@@ -52,7 +50,6 @@ export async function openSalesFile(
   const table = await openTable(filePath, SALE_ALIASES, options);
   const format = await detectSalesFormat(table, options);
   return {
-    rowCount: format.rowCount,
     readSales(report = createReport()) {
       const parseRow: RowParser = format.isEbayReport
         ? createEbayRowParser(format, options)

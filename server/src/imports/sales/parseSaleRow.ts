@@ -1,7 +1,7 @@
 import type { IsoDate } from '@foldline/contract';
 import { normalizeText } from '../../catalog/normalizeTitle';
 import type { SaleDescription } from '../listing/interpretSale';
-import { quoteValue, RowError } from '../report';
+import { CellError, RowError } from '../report';
 import {
   isPlaceholder,
   parseIdentityFields,
@@ -41,7 +41,7 @@ export interface SaleRow extends SaleDescription {
 
 function assertCompleted({ status, sold_price }: SaleValues): void {
   if (INCOMPLETE_STATUS.test(status)) {
-    throw new RowError(`status ${quoteValue(status)} is not a completed sale`);
+    throw new CellError('status', status, 'is not a completed sale');
   }
   if (BEST_OFFER_ACCEPTED.test(`${status} ${sold_price}`)) {
     throw new RowError(
@@ -53,8 +53,10 @@ function assertCompleted({ status, sold_price }: SaleValues): void {
 /** Spreadsheets rewrite 1001 as "1001.0", and round long numbers. */
 function parseItemId(text: string): string {
   if (/^\d\.\d+e\+\d+$/i.test(text)) {
-    throw new RowError(
-      `source_item_id ${quoteValue(text)} was rounded by a spreadsheet; import the file as it was exported`,
+    throw new CellError(
+      'source_item_id',
+      text,
+      'was rounded by a spreadsheet; import the file as it was exported',
     );
   }
   return parseRequiredText(

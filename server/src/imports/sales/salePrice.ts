@@ -1,4 +1,4 @@
-import { quoteValue, RowError } from '../report';
+import { CellError } from '../report';
 import { isPlaceholder } from '../values/fields';
 import { findCurrency, parsePrice, type Price } from '../values/price';
 import type { SaleValues } from './columns';
@@ -8,7 +8,7 @@ function parseCurrency(text: string): string | null {
   if (isPlaceholder(text) || text === '$') return null;
   const currency = findCurrency(text.normalize('NFKC'));
   if (currency) return currency;
-  throw new RowError(`currency ${quoteValue(text)} is not a code such as USD`);
+  throw new CellError('currency', text, 'is not a code such as USD');
 }
 
 /** Reads "25%", a spreadsheet's 0.25, or an amount of money. */
@@ -24,7 +24,7 @@ function parsePremiumCents(
     return parsePrice(text, format.decimalMark, 'premium').cents;
   }
   if (number >= 0 && number <= 100) return (priceCents * number) / 100;
-  throw new RowError(`premium ${quoteValue(text)} is not from 0 to 100%`);
+  throw new CellError('premium', text, 'is not from 0 to 100%');
 }
 
 /** The price with its buyer's premium, and the currency if one is stated. */
@@ -36,8 +36,10 @@ export function parseSalePrice(
   const price = parsePrice(values.sold_price, format.decimalMark);
   const currency = parseCurrency(values.currency) ?? format.headerCurrency;
   if (currency && price.currency && currency !== price.currency) {
-    throw new RowError(
-      `sold_price ${quoteValue(values.sold_price)} is not in the stated currency, ${currency}`,
+    throw new CellError(
+      'sold_price',
+      values.sold_price,
+      `is not in the stated currency, ${currency}`,
     );
   }
   const premiumCents =

@@ -4,6 +4,8 @@ import type { TableOptions } from '../table/openTable';
 import type { Table } from '../table/Table';
 import {
   createDateParser,
+  DATE_ORDER_ADVICE,
+  DATE_ORDERS,
   detectDateOrder,
   type DateOrder,
 } from '../values/date';
@@ -30,7 +32,6 @@ export interface SalesFileOptions extends TableOptions {
 
 /** What holds for a whole file, from its header, its rows and the options. */
 export interface SalesFormat {
-  rowCount: number;
   isEbayReport: boolean;
   parseDate(text: string): IsoDate;
   decimalMark: DecimalMark;
@@ -42,12 +43,19 @@ export interface SalesFormat {
   isPremiumInPercent: boolean;
 }
 
+/** More rows are scanned only while the order of day and month is open. */
+const SCANNED_ROW_COUNT = 5_000;
+
 const CURRENCY_UNIT = /[£€¥]|\b[A-Z]{3}\b|(?<=_)[a-z]{3}$/g;
 const HAMMER_PRICE_HEADER = /hammer/i;
 const INCLUSIVE_PRICE_HEADER = /sold_price|reali[sz]ed|premium/i;
 
 /** Maps each kind of date found to its first example. */
 type DateExamples = Map<DateOrder | 'ambiguous', string>;
+
+function isOrderOpen(examples: DateExamples): boolean {
+  return examples.has('ambiguous') && examples.size === 1;
+}
 
 async function scanRows(table: Table<SaleField>) {
   const dateExamples: DateExamples = new Map();
@@ -64,25 +72,25 @@ async function scanRows(table: Table<SaleField>) {
     }
     const decimalMark = detectDecimalMark(values.sold_price);
     if (decimalMark) decimalMarkCounts[decimalMark] += 1;
+    if (rowCount >= SCANNED_ROW_COUNT && !isOrderOpen(dateExamples)) break;
   }
   const decimalMark: DecimalMark =
     decimalMarkCounts.comma > decimalMarkCounts.point ? 'comma' : 'point';
-  return { rowCount, dateExamples, decimalMark };
+  return { dateExamples, decimalMark };
 }
 
-function inferDateOrder(examples: DateExamples): DateOrder {
-  const advice = 'Pass --date-order mdy (month first) or dmy (day first).';
+function inferDateOrder(examples: DateExamples): DateOrder | undefined {
   if (examples.has('mdy') && examples.has('dmy')) {
     throw new Error(
-      `sold_at mixes date orders: ${examples.get('mdy')} and ${examples.get('dmy')}. ${advice}`,
+      `sold_at mixes date orders: ${examples.get('mdy')} and ${examples.get('dmy')}. ${DATE_ORDER_ADVICE}`,
     );
   }
-  if (examples.has('ambiguous') && examples.size === 1) {
+  if (isOrderOpen(examples)) {
     throw new Error(
-      `sold_at ${examples.get('ambiguous')} is an ambiguous date. ${advice}`,
+      `sold_at ${examples.get('ambiguous')} is an ambiguous date. ${DATE_ORDER_ADVICE}`,
     );
   }
-  return examples.has('dmy') ? 'dmy' : 'mdy';
+  return DATE_ORDERS.find(order => examples.has(order));
 }
 
 function assertPremiumKnown(
@@ -110,7 +118,7 @@ function assertCurrencyKnown(table: Table<SaleField>): void {
   }
 }
 
-/** Reads the file once, and throws when it cannot be read without guessing. */
+/** Throws when the file cannot be read without guessing. */
 export async function detectSalesFormat(
   table: Table<SaleField>,
   options: SalesFileOptions,
@@ -125,16 +133,16 @@ export async function detectSalesFormat(
   table.requireColumn('sold_price');
   table.requireColumn('source_item_id');
   if (!options.soldAt) table.requireColumn('sold_at', '--sold-at DATE');
-  if (!options.source && !isEbayReport)
+  if (!options.source && !isEbayReport) {
     table.requireColumn('source', '--source NAME');
+  }
   if (!isPremiumIncluded) assertPremiumKnown(table, options);
   assertCurrencyKnown(table);
 
-  const { rowCount, dateExamples, decimalMark } = await scanRows(table);
+  const { dateExamples, decimalMark } = await scanRows(table);
   // In some time zones it is already the next day.
   const latestDate = addDays(toUtcDate(options.now ?? new Date()), 1);
   return {
-    rowCount,
     isEbayReport,
     isPremiumIncluded,
     isPremiumInPercent: /%|percent|rate/i.test(

@@ -37,6 +37,12 @@ test.each([
   expect(() => parseDate(text)).toThrow(`"${text}" is not a date`);
 });
 
+test('does not guess an unknown date order', () => {
+  expect(() => createDateParser(undefined, TODAY)('01/02/2026')).toThrow(
+    '--date-order',
+  );
+});
+
 test('refuses a future date', () => {
   expect(() => parseDate('2027-01-09')).toThrow('is in the future');
 });

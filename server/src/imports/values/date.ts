@@ -1,10 +1,13 @@
 import { addDays, MIN_YEAR, type IsoDate } from '@foldline/contract';
 import { formatISO } from 'date-fns/formatISO';
 import { parse } from 'date-fns/parse';
-import { quoteValue, RowError } from '../report';
+import { CellError, RowError } from '../report';
 
 export const DATE_ORDERS = ['mdy', 'dmy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export const DATE_ORDER_ADVICE =
+  'Pass --date-order mdy (month first) or dmy (day first).';
 
 const MAX_DATE_LENGTH = 60;
 const TIME_OF_DAY = /(?:T|,? (?:at )?)\d{1,2}:\d\d.*$/i;
@@ -67,8 +70,9 @@ function parseNormalizedDate(
   for (const format of FORMATS[order]) {
     const date = parse(text, format, new Date(today));
     // An invalid date has the year NaN, and "yyyy" also accepts short years.
-    if (date.getFullYear() >= MIN_YEAR)
+    if (date.getFullYear() >= MIN_YEAR) {
       return formatISO(date, { representation: 'date' });
+    }
   }
   return undefined;
 }
@@ -78,24 +82,32 @@ function parseNormalizedDate(
  * zone. It caches results, since a large file repeats few distinct days.
  */
 export function createDateParser(
-  order: DateOrder,
+  order: DateOrder | undefined,
   today: IsoDate,
 ): (text: string) => IsoDate {
   const cache = new Map<string, IsoDate>();
   return text => {
     if (text === '') throw new RowError('sold_at is blank');
     const key = normalizeDate(text);
-    const date = cache.get(key) ?? parseNormalizedDate(key, order, today);
-    if (!date) {
-      const qualifier = detectDateOrder(text)
-        ? ` with --date-order ${order}`
-        : '';
-      throw new RowError(
-        `sold_at ${quoteValue(text)} is not a date${qualifier}`,
+    const cachedDate = cache.get(key);
+    if (cachedDate) return cachedDate;
+
+    const dependsOnOrder = detectDateOrder(text) !== null;
+    if (dependsOnOrder && !order) {
+      throw new CellError(
+        'sold_at',
+        text,
+        `is unlike the file's first dates. ${DATE_ORDER_ADVICE}`,
       );
     }
-    if (date > today)
-      throw new RowError(`sold_at ${quoteValue(text)} is in the future`);
+    const date = parseNormalizedDate(key, order ?? 'mdy', today);
+    if (!date) {
+      const qualifier = dependsOnOrder ? ` with --date-order ${order}` : '';
+      throw new CellError('sold_at', text, `is not a date${qualifier}`);
+    }
+    if (date > today) {
+      throw new CellError('sold_at', text, 'is in the future');
+    }
     cache.set(key, date);
     return date;
   };

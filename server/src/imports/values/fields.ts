@@ -7,7 +7,7 @@ import {
   type Rarity,
 } from '@foldline/contract';
 import { normalizeText } from '../../catalog/normalizeTitle';
-import { quoteValue, RowError } from '../report';
+import { CellError, RowError } from '../report';
 
 const MAX_CREDIT_LENGTH = 500;
 const PLACEHOLDER =
@@ -80,9 +80,7 @@ function parseKind(text: string): Kind | null {
   const name = normalizeText(text);
   const kind = KINDS.find(candidate => KIND_NAMES[candidate].test(name));
   if (kind) return kind;
-  throw new RowError(
-    `kind ${quoteValue(text)} is not one of ${KINDS.join(', ')}`,
-  );
+  throw new CellError('kind', text, `is not one of ${KINDS.join(', ')}`);
 }
 
 export function parseRarity(text: string): Rarity | null {
@@ -90,9 +88,7 @@ export function parseRarity(text: string): Rarity | null {
   const name = normalizeText(text).replace(' ', '_');
   const rarity = RARITIES.find(candidate => candidate === name);
   if (rarity) return rarity;
-  throw new RowError(
-    `rarity ${quoteValue(text)} is not one of ${RARITIES.join(', ')}`,
-  );
+  throw new CellError('rarity', text, `is not one of ${RARITIES.join(', ')}`);
 }
 
 /** "c. 1968" and "1968-69" give 1968. A decade gives no year. */
@@ -100,7 +96,7 @@ function parseYear(text: string): number | null {
   if (isPlaceholder(text) || DECADE.test(text)) return null;
   const match = YEAR.exec(text.normalize('NFKC'));
   if (match) return Number(match[1]);
-  throw new RowError(`year ${quoteValue(text)} is not a four-digit year`);
+  throw new CellError('year', text, 'is not a four-digit year');
 }
 
 function parseCredits(text: string): string[] {

@@ -3,7 +3,7 @@ import {
   MAX_PURCHASE_PRICE_CENTS,
   parseMoney,
 } from '@foldline/contract';
-import { quoteValue, RowError } from '../report';
+import { CellError, RowError } from '../report';
 
 export const DECIMAL_MARKS = ['point', 'comma'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
@@ -82,31 +82,37 @@ export function parsePrice(
   decimalMark?: DecimalMark,
   field = 'sold_price',
 ): Price {
-  const createError = (problem: string) =>
-    new RowError(`${field} ${quoteValue(text)} ${problem}`);
   if (text === '') throw new RowError(`${field} is blank`);
 
   const match =
     text.length <= MAX_PRICE_LENGTH &&
     AMOUNT_WITH_UNITS.exec(text.normalize('NFKC'));
-  if (!match) throw createError('is not a price');
+  if (!match) throw new CellError(field, text, 'is not a price');
   const [, prefix = '', amount = '', suffix = ''] = match;
   const currencies = new Set(
     [prefix, suffix].filter(unit => /[^$ ]/.test(unit)).map(findCurrency),
   );
-  if (currencies.has(null) || currencies.size > 1)
-    throw createError('is not a price');
+  if (currencies.has(null) || currencies.size > 1) {
+    throw new CellError(field, text, 'is not a price');
+  }
 
   const money = parseAmount(amount, decimalMark);
   if (money.status === 'ambiguous') {
     const otherMark = decimalMark === 'comma' ? 'point' : 'comma';
-    throw createError(
+    throw new CellError(
+      field,
+      text,
       `is ambiguous; correct it, or pass --decimal-mark ${otherMark} if a ${otherMark} marks the cents`,
     );
   }
-  if (money.status !== 'valid') throw createError('is not a price');
+  if (money.status !== 'valid')
+    throw new CellError(field, text, 'is not a price');
   if (money.cents > MAX_PURCHASE_PRICE_CENTS) {
-    throw createError(`is over ${formatDollars(MAX_PURCHASE_PRICE_CENTS)}`);
+    throw new CellError(
+      field,
+      text,
+      `is over ${formatDollars(MAX_PURCHASE_PRICE_CENTS)}`,
+    );
   }
   const [currency = null] = currencies;
   return { cents: money.cents, currency };

@@ -81,7 +81,7 @@ export async function importSales(
       countSaleNotes(batch, report.noteCounts);
       const doneCount =
         report.addedCount + report.heldCount + report.refusedCount;
-      options.onProgress?.('Importing sales', doneCount, file.rowCount);
+      options.onProgress?.('Importing sales', doneCount);
     }
     if (report.addedCount === 0) {
       await saleImport.destroy({ transaction });
@@ -92,7 +92,8 @@ export async function importSales(
   }, options);
 
   // Also after a repeat, which completes a run that stopped while revaluing.
-  if (!isDryRun && report.addedCount + report.heldCount > 0)
+  if (!isDryRun && report.addedCount + report.heldCount > 0) {
     await applySalesChange(now);
+  }
   return report;
 }

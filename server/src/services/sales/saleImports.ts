@@ -27,8 +27,9 @@ export async function undoSaleImport(
 ): Promise<number> {
   const removedCount = await runImportTransaction(async transaction => {
     const saleImport = await SaleImport.findByPk(importId, { transaction });
-    if (!saleImport)
+    if (!saleImport) {
       throw new Error(`There is no import ${importId}. See --list.`);
+    }
     const saleCount = await Sale.destroy({ where: { importId }, transaction });
     await saleImport.destroy({ transaction });
     return saleCount;
