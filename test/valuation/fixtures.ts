@@ -86,12 +86,13 @@ export function createTrainingSales(
   fields: SaleFields = {},
 ): SaleRecord[] {
   const random = createRandom(dollars);
+  const sharedWord = fields.title ?? 'Feature';
   return Array.from({ length: 12 }).flatMap((_, index) =>
     [20, 300, 600, 900].map(daysAgo =>
       createSale(dollars * (0.7 + index / 20) * random.getNumber(0.9, 1.1), {
         daysAgo,
         ...fields,
-        title: `${fields.title ?? 'Feature'} ${index}`,
+        title: `${sharedWord} ${sharedWord}${index}`,
       }),
     ),
   );

@@ -93,6 +93,17 @@ describe('estimates', () => {
     );
   });
 
+  test("an unsold title from the artist's nearly identical title", () => {
+    const artwork = { kind: 'art', credits: ['Mara Voss'] };
+    const sales = [
+      ...createTrainingSales(2_000, { ...artwork, title: 'Portfolio' }),
+      ...createTrainingSales(100, { ...artwork, title: 'Invitation' }),
+      createSale(5_000, { ...artwork, title: 'Blue Heron, from Waders' }),
+    ];
+    const title = 'Blue Heron (from the Waders suite)';
+    expectBetween(getFairDollars(sales, { ...artwork, title }), 4_000, 5_500);
+  });
+
   test('a reproduction from reproductions only', () => {
     const sales = [
       ...MOVIES,

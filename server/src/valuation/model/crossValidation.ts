@@ -26,12 +26,9 @@ interface HeldOutWork {
 }
 
 interface Validation {
-  wordShare: number;
+  trustsTitles: boolean;
   works: HeldOutWork[];
 }
-
-/** The share of the variance between works that title words may explain. */
-const WORD_SHARE_CANDIDATES = [0.05, 0.85];
 
 const FOLD_COUNT = 5;
 /** More held-out works than this add time but no accuracy. */
@@ -44,12 +41,15 @@ const NORMAL_QUARTILE = 0.6745;
 function holdOutWorks(
   rows: readonly TrainingRow[],
   fitRegression: RegressionFitter,
-  wordShare: number,
+  trustsTitles: boolean,
 ): HeldOutWork[] {
   const works: HeldOutWork[] = [];
   for (let fold = 0; fold < FOLD_COUNT; fold += 1) {
     const isHeldOut = (row: TrainingRow) => row.workIndex % FOLD_COUNT === fold;
-    const regression = fitRegression(wordShare, row => !isHeldOut(row));
+    const regression = fitRegression({
+      trustsTitles,
+      isIncluded: row => !isHeldOut(row),
+    });
     for (const workRows of groupBy(
       rows.filter(isHeldOut),
       row => row.workIndex,
@@ -67,23 +67,25 @@ function holdOutWorks(
   return works;
 }
 
-function getMeanSquaredError({ works }: Validation): number {
+function getMeanAbsoluteError({ works }: Validation): number {
   return getMean(
-    works.flatMap(work => work.rows.map(row => row.residual ** 2)),
+    works.flatMap(work => work.rows.map(row => Math.abs(row.residual))),
   );
 }
 
-/** Title words say much about art prints and little about films: try both. */
-export function chooseWordShare(
+/** Titles say much about art prints and little about films, so both are tried. */
+export function crossValidate(
   { rows }: TrainingSet,
   fitRegression: RegressionFitter,
 ): Validation {
-  return WORD_SHARE_CANDIDATES.map(wordShare => ({
-    wordShare,
-    works: holdOutWorks(rows, fitRegression, wordShare),
-  })).reduce((best, next) =>
-    getMeanSquaredError(next) < getMeanSquaredError(best) ? next : best,
-  );
+  return [false, true]
+    .map(trustsTitles => ({
+      trustsTitles,
+      works: holdOutWorks(rows, fitRegression, trustsTitles),
+    }))
+    .reduce((best, next) =>
+      getMeanAbsoluteError(next) < getMeanAbsoluteError(best) ? next : best,
+    );
 }
 
 /** Splits the held-out error into a part per work and a part per printing. */

@@ -79,11 +79,14 @@ function getEraFeatures({ kind, year }: Item): Feature[] {
   ];
 }
 
-function getWordFeatures({
-  titleKey,
-  creditKeys: [creditKey],
-}: Item): Feature[] {
-  const words = titleKey.split(' ').map(word => word.replace(/(?<=...)s$/, ''));
+/** Without a plural "s", so that "Flowers" and "Flower" share a word. */
+export function getTitleWords({ titleKey }: Item): string[] {
+  return titleKey.split(' ').map(word => word.replace(/(?<=...)s$/, ''));
+}
+
+function getWordFeatures(item: Item): Feature[] {
+  const words = getTitleWords(item);
+  const [creditKey] = item.creditKeys;
   return [
     ...createFeatures('word', words),
     // The last word often names the object or its series: "poster", "Myths".

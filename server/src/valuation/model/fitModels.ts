@@ -2,7 +2,7 @@ import { isReproduction } from '../items';
 import type { SaleRecord } from '../types';
 import {
   calibrateRange,
-  chooseWordShare,
+  crossValidate,
   estimateVariances,
 } from './crossValidation';
 import { countPeers } from './peers';
@@ -22,10 +22,10 @@ function fitPriceModel(sales: readonly SaleRecord[]): PriceModel | null {
   const trainingSet = createTrainingSet(sales);
   const { rows, priceIndex, saleVariance } = trainingSet;
   const fitRegression = createRegressionFitter(trainingSet);
-  const { wordShare, works } = chooseWordShare(trainingSet, fitRegression);
+  const { trustsTitles, works } = crossValidate(trainingSet, fitRegression);
   const variances = estimateVariances(works, saleVariance);
   return {
-    ...fitRegression(wordShare, () => true),
+    ...fitRegression({ trustsTitles, isIncluded: () => true }),
     priceIndex,
     variances,
     rangeFactors: calibrateRange(works, priceIndex, variances),

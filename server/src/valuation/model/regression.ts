@@ -1,105 +1,65 @@
-import { DAYS_PER_YEAR } from '../days';
-import { groupBy } from '../groupBy';
-import { getSum } from '../statistics';
+import { DAYS_PER_YEAR, type EpochDay } from '../days';
 import type { Item } from '../types';
+import { createDesignMatrix } from './designMatrix';
+import { getFeatures, getVarianceShare, isWordGroup } from './features';
+import { solveRidge } from './ridge';
 import {
-  getFeatures,
-  getVarianceShare,
-  isWordGroup,
-  type Feature,
-} from './features';
-import { solveRidge, type SparseMatrix } from './ridge';
+  createTitleIndex,
+  refineTitleEffect,
+  type TitleIndex,
+} from './similarTitles';
 import type { TrainingRow, TrainingSet } from './trainingSet';
 import type { Regression } from './types';
 
-interface Column {
-  rowIndexes: number[];
-  values: number[];
-}
+export type RegressionFitter = (options: {
+  /** Whether titles may explain most of the difference between works. */
+  trustsTitles: boolean;
+  isIncluded: (row: TrainingRow) => boolean;
+}) => Regression;
 
-type FeatureColumn = Column & Omit<Feature, 'value'>;
-
-/** Fits on the rows that `isIncluded` accepts. `wordShare` is below 1. */
-export type RegressionFitter = (
-  wordShare: number,
-  isIncluded: (row: TrainingRow) => boolean,
-) => Regression;
-
+// Shares of the variance between printings.
+const WORD_SHARE = { trusted: 0.85, distrusted: 0.05 };
 const PRINTING_VARIANCE_SHARE = 0.1;
 const AGE_VARIANCE_SHARE_PER_YEAR = 0.03;
 
 /** Bounds the stored model, which every process keeps in memory. */
-const MAX_WORD_WEIGHT_COUNT = 20_000;
+const MAX_INDEXED_TITLE_COUNT = 5_000;
 
-function createFeatureColumns(rows: readonly TrainingRow[]): FeatureColumn[] {
-  const columns = new Map<string, FeatureColumn>();
-  rows.forEach(({ item }, rowIndex) => {
-    for (const { group, key, value } of getFeatures(item)) {
-      const column = columns.get(key) ?? {
-        group,
-        key,
-        rowIndexes: [],
-        values: [],
-      };
-      column.rowIndexes.push(rowIndex);
-      column.values.push(value);
-      columns.set(key, column);
-    }
-  });
-  const wordColumns = [...columns.values()]
-    .filter(column => isWordGroup(column.group))
-    .sort((a, b) => b.values.length - a.values.length)
-    .slice(0, MAX_WORD_WEIGHT_COUNT);
-  return [...columns.values()]
-    .filter(column => !isWordGroup(column.group))
-    .concat(wordColumns);
-}
-
-/**
- * Each work gets a weight of its own, so that size and edition are learned by
- * comparing printings of one work. It is not kept: a prediction derives it
- * from the work's sales.
- */
-function createWorkColumns(rows: readonly TrainingRow[]): Column[] {
-  const groups = groupBy(rows.keys(), rowIndex => rows[rowIndex]?.workIndex);
-  return [...groups.values()].map(rowIndexes => ({
-    rowIndexes,
-    values: rowIndexes.map(() => 1),
-  }));
-}
-
-function toSparseMatrix(columns: readonly Column[]): SparseMatrix {
-  const entryCount = getSum(columns.map(column => column.values.length));
-  const matrix = {
-    rowIndexes: new Int32Array(entryCount),
-    columnIndexes: new Int32Array(entryCount),
-    values: new Float64Array(entryCount),
-  };
-  let offset = 0;
-  columns.forEach(({ rowIndexes, values }, columnIndex) => {
-    matrix.rowIndexes.set(rowIndexes, offset);
-    matrix.values.set(values, offset);
-    matrix.columnIndexes.fill(columnIndex, offset, offset + values.length);
-    offset += values.length;
-  });
-  return matrix;
+function getLastSoldDay({ sales }: TrainingRow): EpochDay {
+  return sales.at(-1)!.soldDay;
 }
 
 /** A printing counts for less when its sales are few or old. */
-function getRowVariance(
-  { sales }: TrainingRow,
-  trainingSet: TrainingSet,
-): number {
-  const {
-    totalVariance,
-    saleVariance,
-    priceIndex: { lastDay },
-  } = trainingSet;
-  const ageYears =
-    (lastDay - (sales.at(-1)?.soldDay ?? lastDay)) / DAYS_PER_YEAR;
+function getRowVariance(row: TrainingRow, trainingSet: TrainingSet): number {
+  const { totalVariance, saleVariance, priceIndex } = trainingSet;
+  const ageYears = (priceIndex.lastDay - getLastSoldDay(row)) / DAYS_PER_YEAR;
   const share =
     PRINTING_VARIANCE_SHARE + AGE_VARIANCE_SHARE_PER_YEAR * ageYears;
-  return totalVariance * share + saleVariance / sales.length;
+  return totalVariance * share + saleVariance / row.sales.length;
+}
+
+function getEffects(weights: Regression['weights'], item: Item) {
+  const effects = { facts: 0, words: 0 };
+  for (const { group, key, value } of getFeatures(item)) {
+    effects[isWordGroup(group) ? 'words' : 'facts'] +=
+      value * (weights.get(key) ?? 0);
+  }
+  return effects;
+}
+
+function indexTitles(
+  rows: readonly TrainingRow[],
+  weights: Regression['weights'],
+  { meanLogPrice, totalVariance }: TrainingSet,
+): TitleIndex {
+  const titles = rows
+    .toSorted((a, b) => getLastSoldDay(b) - getLastSoldDay(a))
+    .slice(0, MAX_INDEXED_TITLE_COUNT)
+    .map(({ item, logPrice }) => ({
+      item,
+      effect: logPrice - meanLogPrice - getEffects(weights, item).facts,
+    }));
+  return createTitleIndex(titles, totalVariance);
 }
 
 /** Builds the design matrix once, for all cross-validation folds. */
@@ -107,43 +67,50 @@ export function createRegressionFitter(
   trainingSet: TrainingSet,
 ): RegressionFitter {
   const { rows, meanLogPrice, totalVariance } = trainingSet;
-  const featureColumns = createFeatureColumns(rows);
-  const workColumns = createWorkColumns(rows);
-  const matrix = toSparseMatrix([...featureColumns, ...workColumns]);
-  const targets = Float64Array.from(rows, row => row.logPrice - meanLogPrice);
+  const { matrix, features, workCount } = createDesignMatrix(rows);
+  const targets = new Float64Array(
+    rows.map(row => row.logPrice - meanLogPrice),
+  );
 
-  return (wordShare, isIncluded) => {
-    const varianceShares = [
-      ...featureColumns.map(({ group }) => getVarianceShare(group, wordShare)),
-      ...workColumns.map(() => 1 - wordShare),
-    ];
-    const penalties = new Float64Array(
-      varianceShares.map(share => 1 / (share * totalVariance)),
+  return ({ trustsTitles, isIncluded }) => {
+    const wordShare = trustsTitles ? WORD_SHARE.trusted : WORD_SHARE.distrusted;
+    const varianceShares = features
+      .map(({ group }) => getVarianceShare(group, wordShare))
+      .concat(Array(workCount).fill(1 - wordShare));
+    const solution = solveRidge({
+      matrix,
+      targets,
+      precisions: new Float64Array(
+        rows.map(row =>
+          isIncluded(row) ? 1 / getRowVariance(row, trainingSet) : 0,
+        ),
+      ),
+      penalties: new Float64Array(
+        varianceShares.map(share => 1 / (share * totalVariance)),
+      ),
+    });
+    const weights = new Map(
+      features.map(({ key }, index) => [key, solution[index]!]),
     );
-    const precisions = Float64Array.from(rows, row =>
-      isIncluded(row) ? 1 / getRowVariance(row, trainingSet) : 0,
-    );
-    const solution = solveRidge({ matrix, targets, precisions, penalties });
     return {
       intercept: meanLogPrice,
-      weights: new Map(
-        featureColumns.map(({ key }, index) => [key, solution[index]!]),
-      ),
+      weights,
+      titleIndex: trustsTitles
+        ? indexTitles(rows.filter(isIncluded), weights, trainingSet)
+        : null,
     };
   };
 }
 
-/** The log price that the item's facts suggest, before any sale of its work. */
+/** The log price that the item's description suggests, before its own sales. */
 export function applyRegression(
-  { intercept, weights }: Regression,
+  { intercept, weights, titleIndex }: Regression,
   item: Item,
 ): number {
+  const { facts, words } = getEffects(weights, item);
   return (
     intercept +
-    getSum(
-      getFeatures(item).map(
-        ({ key, value }) => value * (weights.get(key) ?? 0),
-      ),
-    )
+    facts +
+    (titleIndex ? refineTitleEffect(titleIndex, item, words) : words)
   );
 }

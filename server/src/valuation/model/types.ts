@@ -1,4 +1,5 @@
 import type { EpochDay } from '../days';
+import type { TitleIndex } from './similarTitles';
 
 /** The market's log price level by period, relative to the latest period. */
 export interface PriceIndex {
@@ -20,6 +21,8 @@ export interface Variances {
 export interface Regression {
   intercept: number;
   weights: Map<string, number>;
+  /** Null when titles proved to say little about price. */
+  titleIndex: TitleIndex | null;
 }
 
 /** All that is needed to predict a log price. */

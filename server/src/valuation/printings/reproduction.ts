@@ -14,18 +14,16 @@ const EDITION_WITH_SOURCE = /^Reproduction \((.+)\)$/;
 export function createReproductionOption(
   source: PrintingOption | null,
 ): PrintingOption {
-  const option = createOption({
+  const editionWithSource = `${EDITION} (${source?.edition})`;
+  const namesSource =
+    source !== null &&
+    source.editionKey !== 'original' &&
+    countCharacters(editionWithSource) <= MAX_LENGTH.edition;
+  return createOption({
     year: source?.year ?? null,
-    edition: EDITION,
+    edition: namesSource ? editionWithSource : EDITION,
     sizeLabel: source?.sizeLabel ?? null,
   });
-  if (!source || source.editionKey === 'original') return option;
-  const edition = `${EDITION} (${source.edition})`;
-  const optionWithSource = createOption({ ...option, edition });
-  return optionWithSource.type === 'reproduction' &&
-    countCharacters(edition) <= MAX_LENGTH.edition
-    ? optionWithSource
-    : option;
 }
 
 /** The printing that `reproduction` copies, or null if its fields name none. */

@@ -1,0 +1,142 @@
+import { groupBy } from '../groupBy';
+import { getSum } from '../statistics';
+import type { Item } from '../types';
+import { getTitleWords } from './features';
+
+interface SoldTitle {
+  item: Item;
+  /** The part of its log price that kind, era, artist and format leave open. */
+  effect: number;
+}
+
+interface IndexEntry {
+  titleKey: string;
+  effect: number;
+  /** The length of the title's vector of word weights. */
+  norm: number;
+}
+
+/** An inverted index for finding an artist's titles that share words. */
+export interface TitleIndex {
+  titleCount: number;
+  titleCountsByWord: Map<string, number>;
+  entriesByArtistWord: Map<string, IndexEntry[]>;
+  /** The variance of log price between printings. */
+  variance: number;
+}
+
+/** Bounds the search for a word that many of an artist's titles contain. */
+const MAX_ENTRIES_PER_WORD = 200;
+const MAX_NEIGHBOR_COUNT = 20;
+
+/** The weight of "like none of them", beside a neighbor's squared similarity. */
+const BACKGROUND_WEIGHT = 0.05;
+const KERNEL_VARIANCE_SHARE = 0.1;
+
+/** Log price offsets from -3 to 3 at which the density is evaluated. */
+const OFFSETS = Array.from({ length: 121 }, (_, index) => (index - 60) / 20);
+
+function getDistinctWords(item: Item): string[] {
+  return [...new Set(getTitleWords(item))];
+}
+
+function getArtistWordKey(item: Item, word: string): string {
+  return `${item.creditKeys[0] ?? item.kind}:${word}`;
+}
+
+/** Inverse document frequency, smoothed to stay above zero. */
+function getWordWeight(index: TitleIndex, word: string): number {
+  return Math.log(
+    (index.titleCount + 2) / ((index.titleCountsByWord.get(word) ?? 0) + 1),
+  );
+}
+
+function getNorm(index: TitleIndex, words: readonly string[]): number {
+  return Math.hypot(...words.map(word => getWordWeight(index, word)));
+}
+
+export function createTitleIndex(
+  titles: readonly SoldTitle[],
+  variance: number,
+): TitleIndex {
+  const occurrences = groupBy(
+    titles.flatMap(({ item }) => getDistinctWords(item)),
+    word => word,
+  );
+  const index: TitleIndex = {
+    titleCount: titles.length,
+    titleCountsByWord: new Map(
+      [...occurrences].map(([word, group]) => [word, group.length]),
+    ),
+    entriesByArtistWord: new Map(),
+    variance,
+  };
+  for (const { item, effect } of titles) {
+    const words = getDistinctWords(item);
+    const entry = {
+      titleKey: item.titleKey,
+      effect,
+      norm: getNorm(index, words),
+    };
+    for (const key of words.map(word => getArtistWordKey(item, word))) {
+      const entries = index.entriesByArtistWord.get(key) ?? [];
+      if (entries.length < MAX_ENTRIES_PER_WORD) entries.push(entry);
+      index.entriesByArtistWord.set(key, entries);
+    }
+  }
+  return index;
+}
+
+/** The artist's other titles with the highest cosine similarity to the item's. */
+function findNeighbors(index: TitleIndex, item: Item) {
+  const words = getDistinctWords(item);
+  const dotProducts = new Map<IndexEntry, number>();
+  for (const word of words) {
+    const product = getWordWeight(index, word) ** 2;
+    for (const entry of index.entriesByArtistWord.get(
+      getArtistWordKey(item, word),
+    ) ?? []) {
+      dotProducts.set(entry, (dotProducts.get(entry) ?? 0) + product);
+    }
+  }
+  const itemNorm = getNorm(index, words);
+  return [...dotProducts]
+    .filter(([entry]) => entry.titleKey !== item.titleKey)
+    .map(([{ effect, norm }, product]) => ({
+      effect,
+      similarity: product / (norm * itemNorm),
+    }))
+    .sort((a, b) => b.similarity - a.similarity)
+    .slice(0, MAX_NEIGHBOR_COUNT);
+}
+
+function getGaussianWeight(distance: number, variance: number): number {
+  return Math.exp(-(distance ** 2) / (2 * variance));
+}
+
+/**
+ * Moves `wordEffect` to the likeliest price level among similar titles. Prices
+ * cluster (a print, or the poster of that print), and an average of two
+ * clusters would match neither, so this takes the mode of a kernel density.
+ */
+export function refineTitleEffect(
+  index: TitleIndex,
+  item: Item,
+  wordEffect: number,
+): number {
+  const neighbors = findNeighbors(index, item);
+  if (neighbors.length === 0) return wordEffect;
+  const kernelVariance = index.variance * KERNEL_VARIANCE_SHARE;
+  const densities = OFFSETS.map(offset => {
+    const weights = neighbors.map(
+      ({ effect, similarity }) =>
+        similarity ** 2 *
+        getGaussianWeight(wordEffect + offset - effect, kernelVariance),
+    );
+    return (
+      getGaussianWeight(offset, index.variance) *
+      (BACKGROUND_WEIGHT + getSum(weights))
+    );
+  });
+  return wordEffect + OFFSETS[densities.indexOf(Math.max(...densities))]!;
+}
