@@ -1,3 +1,4 @@
+import { Console } from 'node:console';
 import type { MessagePort } from 'node:worker_threads';
 import Piscina from 'piscina';
 import { catchImageError } from './image';
@@ -24,6 +25,10 @@ export interface RecognitionTask extends CatalogIndexes {
   photo: Uint8Array;
   referencePort: MessagePort;
 }
+
+// libheif reports a damaged file with console.log. Standard output is kept for
+// the results of `identify` and the server's JSON log.
+globalThis.console = new Console(process.stderr);
 
 let ocrModels: Promise<OcrModels> | undefined;
 

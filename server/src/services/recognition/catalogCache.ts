@@ -1,9 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { queryRows } from '../../db/connection';
 
-/** How long a scan waits for a reload before it uses the previous catalog. */
-const RELOAD_TIMEOUT_MS = 20_000;
-
 async function getCatalogRevision(): Promise<number> {
   const [row] = await queryRows<{ revision: number }>(
     'SELECT revision FROM catalog_revision',
@@ -11,8 +8,15 @@ async function getCatalogRevision(): Promise<number> {
   return row?.revision ?? 0;
 }
 
-/** Calls `load` now, and again whenever an import has changed the catalog. */
-export async function createCatalogCache<Value>(load: () => Promise<Value>) {
+/**
+ * Calls `load` now, and again whenever an import has changed the catalog. Once
+ * a reload has taken `reloadTimeoutMs`, callers get the previous value until it
+ * finishes.
+ */
+export async function createCatalogCache<Value>(
+  load: () => Promise<Value>,
+  reloadTimeoutMs: number,
+) {
   // The revision is read first, so an import during a load causes another load.
   const loadSnapshot = async () => ({
     revision: await getCatalogRevision(),
@@ -33,7 +37,7 @@ export async function createCatalogCache<Value>(load: () => Promise<Value>) {
     if ((await getCatalogRevision()) !== snapshot.revision) {
       pendingReload ??= Promise.race([
         reloadSnapshot(),
-        setTimeout(RELOAD_TIMEOUT_MS, undefined, { ref: false }),
+        setTimeout(reloadTimeoutMs, undefined, { ref: false }),
       ]);
       await pendingReload;
     }

@@ -8,6 +8,9 @@ import type { CatalogIndexes } from '../../recognition/worker';
 import { createCatalogCache } from './catalogCache';
 import { loadPictureIndex, loadReferences } from './references';
 
+/** How long a scan waits for a reload before it uses the previous catalog. */
+const RELOAD_TIMEOUT_MS = 15_000;
+
 async function loadIndexes(pool: RecognitionPool): Promise<CatalogIndexes> {
   // References are read first, so that each one's work is in the text index.
   const pictureIndex = await loadPictureIndex();
@@ -28,7 +31,7 @@ export async function createRecognizer(
   const pool = new RecognitionPool(options);
   try {
     const [indexCache] = await Promise.all([
-      createCatalogCache(() => loadIndexes(pool)),
+      createCatalogCache(() => loadIndexes(pool), RELOAD_TIMEOUT_MS),
       pool.warmUpThreads(),
     ]);
     return {
