@@ -22,8 +22,9 @@ export function createApp(
     response.set('Cache-Control', 'no-store');
     next();
   });
-  for (const route of routes)
+  for (const route of routes) {
     app[route.method](route.path, createRouteHandler(route, context));
+  }
   app.use(() => {
     throw createNotFoundError('page');
   });

@@ -7,7 +7,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const REQUEST_TIMEOUT_MS = 120_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-export interface HttpServer {
+interface HttpServer {
   url: string;
   /** Finishes the requests in flight, and aborts them after `timeoutMs`. */
   stop(timeoutMs: number): Promise<void>;

@@ -183,7 +183,7 @@ describe('when database connections drop', () => {
     );
     worker.recognizer.release();
     await waitUntil(() =>
-      worker.logLines.some(line => line.includes('Job stays active')),
+      worker.logLines.some(line => line.includes('Job failed')),
     );
     const reply = await user.request('GET', '/me');
     await setConnectionsAllowed(true);

@@ -19,7 +19,8 @@ export class Gate {
   }
 
   protected async waitForRelease(): Promise<void> {
-    if (this.isHeld)
+    if (this.isHeld) {
       await new Promise<void>(resolve => this.resolvers.push(resolve));
+    }
   }
 }

@@ -43,10 +43,11 @@ export class HttpClient {
     body?: unknown,
   ): Promise<Body> {
     const reply = await this.request<Body>(method, path, body);
-    if (reply.status >= 300)
+    if (reply.status >= 300) {
       throw new Error(
         `${method} ${path} gave ${reply.status}: ${JSON.stringify(reply.body)}`,
       );
+    }
     return reply.body;
   }
 }

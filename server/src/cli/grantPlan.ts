@@ -31,8 +31,9 @@ const command = new Command('plan:grant')
     const isNewAccount = !(await User.findOne({ where: { email } }));
     const user = await findOrCreateUser(email, now);
     await grantPremium(user.id, until);
-    if (isNewAccount)
+    if (isNewAccount) {
       console.log(`${email} had no account, so one was created.`);
+    }
     console.log(
       until < toUtcDate(now)
         ? `The grant for ${email} ended on ${until}.`

@@ -15,7 +15,7 @@ interface ConsumerOptions<Name extends QueueName> {
   handle(job: Job<Name>): Promise<unknown>;
 }
 
-export interface Consumer {
+interface Consumer {
   name: QueueName;
   /** Makes idle loops look for a job now. */
   wake(): void;

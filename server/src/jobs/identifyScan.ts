@@ -43,8 +43,9 @@ async function recognizePhoto(
   scan: Scan,
 ): Promise<Recognition> {
   const photo = await mediaStore.read(getMediaName(scan.imageKey, 'full'));
-  if (!photo)
+  if (!photo) {
     throw new Error(`Image ${scan.imageKey} is not in the media store`);
+  }
   return recognizer.recognize(photo);
 }
 

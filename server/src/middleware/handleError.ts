@@ -22,8 +22,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const { code, message, fields, retryAfterSeconds } = toApiError(error);
     const status = ERROR_STATUS[code];
     if (status >= 500) logger.error({ err: error }, 'Request failed');
-    if (retryAfterSeconds !== undefined)
+    if (retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(retryAfterSeconds));
+    }
     const body: ErrorBody = { error: { code, message, fields } };
     response.status(status).json(body);
   };

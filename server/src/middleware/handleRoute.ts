@@ -57,8 +57,9 @@ function sendReply(route: Route, response: Response, reply: unknown): void {
   } else if ('contentType' in route.response) {
     const { contentType, cacheControl, fileName } = route.response;
     if (fileName) response.attachment(fileName);
-    if (cacheControl)
+    if (cacheControl) {
       response.set('Cache-Control', cacheControl).vary('Authorization');
+    }
     response.type(contentType).send(reply);
   } else {
     response.json(reply);

@@ -2,8 +2,9 @@ import { promisify } from 'node:util';
 import { MAX_IMAGE_BYTES } from '@foldline/contract';
 import { json, type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
-import { ImageError } from '../recognition/image/ImageError';
+import { ImageError } from '../recognition/image';
 import { ApiError, createFieldError } from '../services/ApiError';
+import { toUploadError } from '../services/images/images';
 
 const MAX_JSON_BYTES = 100 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
@@ -18,7 +19,7 @@ export function createUnreadableRequestError(): ApiError {
 }
 
 function createImageTooLargeError(): ApiError {
-  return new ApiError('too_large', new ImageError('too_many_bytes').message);
+  return toUploadError(new ImageError('too_many_bytes'));
 }
 
 export async function readJsonBody(

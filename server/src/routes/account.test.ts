@@ -165,8 +165,9 @@ describe('account deletion', () => {
     await waitUntil(() => server.recognizer.heldCount === 1);
 
     await user.requestOk('DELETE', '/account');
-    for (const scan of scans)
+    for (const scan of scans) {
       expect(await findTablesContaining(scan.id)).toEqual([]);
+    }
     server.recognizer.release();
     // With a concurrency of 1, this ends after the deleted user's job.
     const laterScan = await otherUser.runScan();

@@ -11,6 +11,8 @@ import {
 import { findTablesContaining } from '../../../test/server/database';
 import { SignInCode } from '../db/models/SignInCode';
 import { queryRows } from '../db/connection';
+import { Session } from '../db/models/Session';
+import { removeExpiredData } from '../jobs/cleanUp';
 
 const rateLimits = {
   ...RELAXED_RATE_LIMITS,
@@ -234,4 +236,17 @@ describe('a token', () => {
     expectError(await firstPhone.request('GET', '/me'), 'unauthorized');
     expect((await secondPhone.request('GET', '/me')).status).toBe(200);
   });
+});
+
+test('the clean-up keeps only live sessions and codes', async () => {
+  await server.signIn();
+  await postCode(createEmail());
+  server.clock.advance({ days: 90 });
+  const user = await server.signIn();
+  await postCode(email);
+
+  await removeExpiredData(server);
+
+  expect(await Session.findAll()).toMatchObject([{ userId: user.id }]);
+  expect(await SignInCode.findAll()).toMatchObject([{ email }]);
 });

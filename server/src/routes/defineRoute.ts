@@ -6,7 +6,7 @@ import type { ServiceContext } from '../services/context';
 export const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 
 /** Declares a binary response. The handler returns the bytes. */
-export interface FileResponse {
+interface FileResponse {
   contentType: string;
   cacheControl?: string;
   /** Makes the response a download with this name. */

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_IMAGE_BYTES } from '@foldline/contract';
 import sharp from 'sharp';
 import { expectError } from '../../../test/server/expectError';
+import { waitForScanJobs } from '../../../test/server/jobs';
 import {
   createImageForm,
   createJpeg,
@@ -14,7 +16,11 @@ import { Image } from '../db/models/Image';
 import { removeExpiredData } from '../jobs/cleanUp';
 
 const server = setUpTestServer({
-  rateLimits: { ...RELAXED_RATE_LIMITS, LIMIT_UPLOADS_PER_USER: 3 },
+  rateLimits: {
+    ...RELAXED_RATE_LIMITS,
+    LIMIT_UPLOADS_PER_USER: 3,
+    LIMIT_SCANS_PER_USER: 3,
+  },
 });
 
 let user: TestUser;
@@ -128,6 +134,17 @@ describe('an upload', () => {
   test('is refused above the hourly limit', async () => {
     await runInParallel(3, () => user.uploadImage());
     expectError(await postImage(await createJpeg()), 'rate_limited');
+  });
+
+  test('cannot be scanned more often than the hourly limit', async () => {
+    const imageKey = await user.uploadImage();
+    const replies = await runInParallel(4, () =>
+      user.request('POST', '/scans', { id: randomUUID(), imageKey }),
+    );
+    await waitForScanJobs();
+    expect(replies.map(reply => reply.status).sort()).toEqual([
+      200, 200, 200, 429,
+    ]);
   });
 
   test.each(['ENOSPC', 'EROFS'])('can be repeated after %s', async code => {

@@ -222,8 +222,9 @@ test('logs hold no token, code, address or note, even from a failed query', asyn
   expectError(reply, 'internal');
   const log = server.logLines.join('');
   expect(log).toContain('injected_fault');
-  for (const secret of [user.session.token, user.email, 'piano'])
+  for (const secret of [user.session.token, user.email, 'piano']) {
     expect(log).not.toContain(secret);
+  }
   expect(log).not.toMatch(
     new RegExp(`\\b${server.mailer.getLatestCode(user.email)}\\b`),
   );

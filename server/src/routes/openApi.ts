@@ -26,8 +26,9 @@ const COMPONENTS = {
 const UNBOUNDED_TODAY = '9999-12-31';
 
 const registry = z.registry<{ id: string }>();
-for (const [id, schema] of Object.entries(COMPONENTS))
+for (const [id, schema] of Object.entries(COMPONENTS)) {
   registry.add(schema, { id });
+}
 
 const getComponentUri = (id: string) => `#/components/schemas/${id}`;
 

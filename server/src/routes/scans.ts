@@ -20,7 +20,7 @@ export const scanRoutes = [
     summary: 'Start identifying an uploaded photo',
     body: startScanSchema,
     response: scanSchema,
-    errors: ['scan_limit', 'not_found'],
+    errors: ['scan_limit', 'not_found', 'rate_limited'],
     handle: ({ context, caller, body }) => startScan(context, caller, body),
   }),
   defineRoute({

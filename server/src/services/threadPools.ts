@@ -14,7 +14,7 @@ export interface ThreadPools {
 export function createThreadPools(): ThreadPools {
   const imagePool = new Piscina({
     filename: require.resolve('./images/worker'),
-    name: 'encodeVariants',
+    name: 'processImage',
     minThreads: 1,
     // sharp runs on libuv's four threads, which file reads need as well.
     maxThreads: 2,

@@ -1,10 +1,18 @@
-import type { Account, IsoDate, Plan } from '@foldline/contract';
+import type { Account, IsoDate } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
 import { Entitlement } from '../../db/models/Entitlement';
 
 const GRANT_PRODUCT_ID = 'operator-grant';
 
-function isInForce({ status, expiresAt }: Entitlement, now: Date): boolean {
+export interface EntitlementState {
+  status: Entitlement['status'] | null;
+  expiresAt: Date | null;
+}
+
+export function isInForce(
+  { status, expiresAt }: EntitlementState,
+  now: Date,
+): boolean {
   return (
     (status === 'active' || status === 'grace') &&
     (expiresAt === null || expiresAt > now)
@@ -32,14 +40,6 @@ export async function getSubscription(
       expiresAt: current?.expiresAt?.toISOString() ?? null,
     },
   };
-}
-
-export async function getPlan(
-  userId: string,
-  now: Date,
-  transaction?: Transaction,
-): Promise<Plan> {
-  return (await getSubscription(userId, now, transaction)).plan;
 }
 
 /** Grants premium through `lastDate` in UTC, replacing any earlier grant. */

@@ -27,11 +27,12 @@ async function verifyProof(
   verifier: PurchaseVerifier | undefined,
   proof: string,
 ): Promise<VerifiedPurchase> {
-  if (!verifier)
+  if (!verifier) {
     throw new ApiError(
       'purchase_refused',
       "Subscriptions aren't available yet.",
     );
+  }
   const purchase = await verifier.verify(proof).catch((cause: unknown) => {
     throw new ApiError(
       'unavailable',
@@ -39,11 +40,12 @@ async function verifyProof(
       { cause },
     );
   });
-  if (!purchase)
+  if (!purchase) {
     throw new ApiError(
       'purchase_refused',
       "The store didn't confirm this purchase.",
     );
+  }
   return purchase;
 }
 

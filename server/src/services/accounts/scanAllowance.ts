@@ -1,7 +1,7 @@
 import { FREE_SCANS_PER_MONTH, toUtcDate } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
 import type { User } from '../../db/models/User';
-import { getPlan } from './entitlements';
+import { getSubscription } from './entitlements';
 
 /** YYYY-MM. */
 export function toUtcMonth(instant: Date): string {
@@ -23,7 +23,7 @@ export async function hasScanAllowance(
 ): Promise<boolean> {
   return (
     countScansThisMonth(user, now) < FREE_SCANS_PER_MONTH ||
-    (await getPlan(user.id, now, transaction)) === 'premium'
+    (await getSubscription(user.id, now, transaction)).plan === 'premium'
   );
 }
 

@@ -2,16 +2,19 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Session as SessionReply } from '@foldline/contract';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
+import { queryRows } from '../../db/connection';
 import { Session } from '../../db/models/Session';
 import { getAccount } from '../accounts/accounts';
 import type { Caller } from '../accounts/caller';
-import { getPlan } from '../accounts/entitlements';
+import { isInForce, type EntitlementState } from '../accounts/entitlements';
 import { createUnauthorizedError, findOrCreateUser } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { redeemSignInCode, type CodeAttempt } from './signInCodes';
 
 const TOKEN_BYTES = 32;
 const IDLE_TIMEOUT_HOURS = 30 * 24;
+
+type SessionRow = Pick<Session, 'userId' | 'lastUsedAt'> & EntitlementState;
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
@@ -42,13 +45,23 @@ export async function authenticateToken(
   token: string,
   now: Date,
 ): Promise<Caller> {
-  const session = await Session.findByPk(hashToken(token));
-  if (!session || session.lastUsedAt <= getSessionCutoff(now))
-    throw createUnauthorizedError();
-  // At most one write a minute, so that reads stay reads.
-  if (session.lastUsedAt < subMinutes(now, 1))
-    await session.update({ lastUsedAt: now });
-  return { id: session.userId, plan: await getPlan(session.userId, now) };
+  const tokenHash = hashToken(token);
+  // One query for the session and the plan, because every request needs both.
+  const rows = await queryRows<SessionRow>(
+    `SELECT user_id AS "userId", last_used_at AS "lastUsedAt",
+       status, expires_at AS "expiresAt"
+     FROM sessions LEFT JOIN entitlements USING (user_id)
+     WHERE token_hash = $tokenHash AND last_used_at > $cutoff`,
+    { tokenHash, cutoff: getSessionCutoff(now) },
+  );
+  const [session] = rows;
+  if (!session) throw createUnauthorizedError();
+  // Limits the writes to one a minute per session.
+  if (session.lastUsedAt < subMinutes(now, 1)) {
+    await Session.update({ lastUsedAt: now }, { where: { tokenHash } });
+  }
+  const isPremium = rows.some(row => isInForce(row, now));
+  return { id: session.userId, plan: isPremium ? 'premium' : 'free' };
 }
 
 export async function deleteSession(token: string): Promise<void> {

@@ -88,8 +88,9 @@ function checkCode(
       transaction,
       lock: true,
     });
-    if (!stored || stored.expiresAt <= context.clock.now())
+    if (!stored || stored.expiresAt <= context.clock.now()) {
       return EXPIRED_CODE_MESSAGE;
+    }
     if (stored.attemptCount >= MAX_ATTEMPT_COUNT) return EXHAUSTED_CODE_MESSAGE;
     if (stored.codeHash === hashCode(context, email, code)) {
       await stored.destroy({ transaction });
@@ -113,8 +114,9 @@ export async function redeemSignInCode(
   await rateLimiter.consume('LIMIT_FAILURES_PER_ADDRESS', email);
 
   const refusal = await checkCode(context, email, code);
-  if (refusal)
+  if (refusal) {
     throw new ApiError('invalid_code', refusal, { fields: { code: refusal } });
+  }
 
   await rateLimiter.refund('LIMIT_FAILURES_PER_CLIENT', clientAddress);
   await rateLimiter.refund('LIMIT_FAILURES_PER_ADDRESS', email);

@@ -1,27 +1,33 @@
 import type { ImageSize } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
 import { Image } from '../../db/models/Image';
+import { ImageError, unwrapOutcome } from '../../recognition/image';
 import type { Caller } from '../accounts/caller';
 import { createUnauthorizedError, withUserLock } from '../accounts/users';
 import { ApiError, createNotFoundError } from '../ApiError';
 import type { ServiceContext } from '../context';
 import { removeImageFiles } from './removeImages';
 import { getMediaName, IMAGE_VARIANTS } from './variants';
-import type { EncodedVariants, EncodeResult } from './worker';
+import type { EncodedVariants } from './worker';
 
 /** Bounds the memory that waiting uploads hold. */
 const MAX_QUEUED_UPLOAD_COUNT = 64;
 
-async function encodeVariants(
+export function toUploadError({ reason, message }: ImageError): ApiError {
+  const isTooLarge =
+    reason === 'too_many_bytes' || reason === 'too_many_pixels';
+  return new ApiError(isTooLarge ? 'too_large' : 'invalid_image', message);
+}
+
+async function processImage(
   { threadPools }: ServiceContext,
   bytes: Uint8Array,
 ): Promise<EncodedVariants> {
-  const result: EncodeResult = await threadPools.images.run(bytes);
-  if ('variants' in result) return result.variants;
-  const { reason, message } = result.failure;
-  const isTooLarge =
-    reason === 'too_many_bytes' || reason === 'too_many_pixels';
-  throw new ApiError(isTooLarge ? 'too_large' : 'invalid_image', message);
+  try {
+    return unwrapOutcome(await threadPools.images.run(bytes));
+  } catch (error) {
+    throw error instanceof ImageError ? toUploadError(error) : error;
+  }
 }
 
 /** Validates and stores an encoded image for `userId`, and returns its key. */
@@ -31,7 +37,7 @@ export async function storeImage(
   bytes: Uint8Array,
 ): Promise<string> {
   const { mediaStore, clock } = context;
-  const variants = await encodeVariants(context, bytes);
+  const variants = await processImage(context, bytes);
   // The row comes first, so the clean-up job finds the files of a failed write.
   const { key } = await withUserLock(userId, transaction =>
     Image.create({ userId, lastUsedAt: clock.now() }, { transaction }),

@@ -10,8 +10,9 @@ export async function removeImageFiles(
   mediaStore: MediaStore,
   key: string,
 ): Promise<void> {
-  for (const variant of IMAGE_VARIANTS)
+  for (const variant of IMAGE_VARIANTS) {
     await mediaStore.remove(getMediaName(key, variant));
+  }
 }
 
 /** An image without an owner can no longer be read or scanned. */

@@ -1,8 +1,9 @@
 import {
+  catchImageError,
   decodeImage,
   encodeJpeg,
-  ImageError,
   openPixels,
+  type ImageOutcome,
 } from '../../recognition/image';
 import type { RgbImage } from '../../recognition/types';
 import type { ImageVariant } from './variants';
@@ -12,11 +13,6 @@ const THUMBNAIL_SHORT_EDGE = 576;
 const REPORT_LONG_EDGE = 300;
 
 export type EncodedVariants = Record<ImageVariant, Uint8Array>;
-
-/** A thrown ImageError would lose its class at the thread boundary. */
-export type EncodeResult =
-  | { variants: EncodedVariants }
-  | { failure: Pick<ImageError, 'reason' | 'message'> };
 
 function encodeThumbnail(image: RgbImage): Promise<Buffer> {
   return openPixels(image)
@@ -29,21 +25,16 @@ function encodeThumbnail(image: RgbImage): Promise<Buffer> {
 }
 
 /** Encoding from raw pixels leaves every kind of metadata behind. */
-export async function encodeVariants(bytes: Uint8Array): Promise<EncodeResult> {
-  try {
-    const image = await decodeImage(bytes);
-    return {
-      variants: {
-        full: await encodeJpeg(image, { quality: 92 }),
-        thumbnail: await encodeThumbnail(image),
-        report: await encodeJpeg(image, {
-          maxEdge: REPORT_LONG_EDGE,
-          quality: 72,
-        }),
-      },
-    };
-  } catch (error) {
-    if (!(error instanceof ImageError)) throw error;
-    return { failure: { reason: error.reason, message: error.message } };
-  }
+async function encodeVariants(image: RgbImage): Promise<EncodedVariants> {
+  return {
+    full: await encodeJpeg(image, { quality: 92 }),
+    thumbnail: await encodeThumbnail(image),
+    report: await encodeJpeg(image, { maxEdge: REPORT_LONG_EDGE, quality: 72 }),
+  };
+}
+
+export function processImage(
+  bytes: Uint8Array,
+): Promise<ImageOutcome<EncodedVariants>> {
+  return catchImageError(decodeImage(bytes).then(encodeVariants));
 }

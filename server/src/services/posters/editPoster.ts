@@ -72,8 +72,9 @@ async function applyChanges(
       transaction,
     );
   }
-  if (WORK_FIELDS.some(field => poster.changed(field)))
+  if (WORK_FIELDS.some(field => poster.changed(field))) {
     await relinkWork(poster, transaction);
+  }
   if (VALUE_FIELDS.some(field => poster.changed(field))) {
     poster.set(await revaluePoster(poster.get(), now, transaction));
   }

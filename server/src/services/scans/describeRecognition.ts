@@ -61,8 +61,9 @@ export async function describeRecognition(
   now: Date,
 ): Promise<RecognitionDescription> {
   const matches = recognition.matches.slice(0, 1 + MAX_ALTERNATIVE_COUNT);
-  if ((matches[0]?.confidence ?? 0) < MIN_CONFIDENCE)
+  if ((matches[0]?.confidence ?? 0) < MIN_CONFIDENCE) {
     return { candidates: [], estimate: null };
+  }
 
   const workIdsWithReferences = await findWorkIdsWithReferences(
     matches.map(match => match.workId),

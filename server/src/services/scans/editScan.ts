@@ -18,8 +18,9 @@ import { selectPrinting, setSubject } from './selection';
 /** Sets the candidate's identity on `scan` without saving it. */
 export function chooseCandidate(scan: Scan, chosenIndex: number): void {
   const candidate = scan.candidates[chosenIndex];
-  if (!candidate)
+  if (!candidate) {
     throw createFieldError('chosenIndex', 'Choose one of the matches shown');
+  }
   setSubject(scan, identitySchema.parse(candidate), candidate.workId);
   scan.set({ chosenIndex, isPrintingConfirmed: false });
 }

@@ -38,10 +38,13 @@ export async function startScan(
   caller: Caller,
   { id, imageKey }: { id: string; imageKey: string },
 ): Promise<ScanReply> {
+  // Failed scans are not counted by the plan, and could fill the queue.
+  await context.rateLimiter.consume('LIMIT_SCANS_PER_USER', caller.id);
   const now = context.clock.now();
   const scan = await withUserLock(caller.id, async (transaction, user) => {
-    if (await Scan.findByPk(id, { transaction }))
+    if (await Scan.findByPk(id, { transaction })) {
       return findOwnScan(caller, id, transaction);
+    }
     await markImageUsed(caller, imageKey, now, transaction);
     return Scan.create(
       {

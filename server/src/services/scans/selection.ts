@@ -5,7 +5,7 @@ import { ApiError, createFieldError } from '../ApiError';
 import { applyPrinting, getSelectedPrinting, valueSubject } from '../valuation';
 
 /** What saving a scan would record. */
-export interface Selection {
+interface Selection {
   identity: Identity;
   printing: Printing;
   valuation: Valuation;
@@ -53,8 +53,9 @@ export async function selectPrinting(
 ): Promise<Selection> {
   if (printingId) scan.set({ printingId, isPrintingConfirmed: true });
   const selection = await getSelection(scan, now, transaction);
-  if (!selection)
+  if (!selection) {
     throw new ApiError('invalid_state', "Enter the poster's title first.");
+  }
   if (printingId && selection.printing.id !== printingId) {
     throw createFieldError('printingId', 'Choose one of the printings shown');
   }

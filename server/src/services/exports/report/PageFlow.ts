@@ -60,8 +60,9 @@ export class PageFlow {
     }
     for (const block of row.blocks) block.draw(contentTop);
     this.y += row.height;
-    if (row.hasDivider)
+    if (row.hasDivider) {
       this.pdf.rect(CONTENT.x, this.y, CONTENT.width, 0.5).fill(COLORS.divider);
+    }
     return contentTop;
   }
 

@@ -54,9 +54,9 @@ export function splitIntoRuns(line: string, isBold = false): FontRun[] {
     const fontPath =
       fontPaths.find(candidate => hasGlyph(candidate, character)) ??
       primaryPath;
-    if (lastRun && (lastRun.fontPath === fontPath || character === ' '))
+    if (lastRun && (lastRun.fontPath === fontPath || character === ' ')) {
       lastRun.text += character;
-    else runs.push({ fontPath, text: character });
+    } else runs.push({ fontPath, text: character });
   }
   // A space between two runs must stay between them in either direction.
   const spacedRuns = runs.flatMap(run =>

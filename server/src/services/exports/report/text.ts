@@ -102,8 +102,9 @@ export function layOutText(
   return {
     height,
     draw(top) {
-      for (const { line, style, offset } of lines)
+      for (const { line, style, offset } of lines) {
         drawLine(pdf, line, style, column, top + offset);
+      }
     },
   };
 }
