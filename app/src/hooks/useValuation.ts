@@ -5,10 +5,10 @@ import { useResource } from './useResource';
 
 /** The sales and printings behind a poster's value. Needs a connection. */
 export function usePosterValuation(posterId: string) {
-  const { api } = useUserServices();
+  const { market } = useUserServices();
   const query = useQuery({
     queryKey: [...MARKET_QUERY_KEY, 'valuation', posterId],
-    queryFn: () => api.getValuation(posterId),
+    queryFn: () => market.loadValuation(posterId),
   });
   return useResource(query);
 }

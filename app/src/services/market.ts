@@ -46,10 +46,18 @@ export function createMarketService(
   });
 
   return {
+    /** Reloads the poster too, so that its value matches the evidence. */
+    loadValuation(posterId: string) {
+      serverData.reloadPoster(posterId).catch(ignoreError);
+      return api.getValuation(posterId);
+    },
+
     async refreshValue(posterId: string): Promise<Poster> {
       try {
         const poster = await api.refreshValue(posterId);
         await serverData.storePoster(poster);
+        // New sales can change the evidence of a poster that stays unvalued.
+        void queryClient.invalidateQueries(filter, { cancelRefetch: false });
         return poster;
       } catch (error) {
         // If only the response was lost, a second refresh would be refused.

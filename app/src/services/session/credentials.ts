@@ -18,7 +18,7 @@ export function createCredentials(
   return {
     readToken: () => tokenStore.getToken(),
 
-    /** Undefined after an iOS reinstall, which keeps only the token. */
+    /** Undefined when only the token is stored. */
     async readCachedAccount(): Promise<Account | undefined> {
       const userId = await readValue(USER_ID_KEY);
       if (!userId) return undefined;
