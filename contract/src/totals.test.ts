@@ -1,0 +1,40 @@
+import { computeTotals } from './totals';
+
+const totals = computeTotals([
+  {
+    currentValueCents: 12000,
+    purchasePriceCents: 5000,
+    estimate: { method: 'comps' },
+  },
+  {
+    currentValueCents: 8000,
+    purchasePriceCents: null,
+    estimate: { method: 'model' },
+  },
+  {
+    currentValueCents: 1000,
+    purchasePriceCents: 0,
+    estimate: { method: 'comps', isSample: true },
+  },
+  { currentValueCents: null, purchasePriceCents: 3000, estimate: null },
+]);
+
+test('the total counts an unvalued poster as zero', () => {
+  expect(totals).toMatchObject({
+    totalCents: 21000,
+    unvaluedCount: 1,
+    modelEstimateCount: 1,
+  });
+});
+
+test('the cost covers every price', () => {
+  expect(totals).toMatchObject({ costCents: 8000, purchaseCount: 3 });
+});
+
+test('the gain covers only posters with both a value and a price', () => {
+  expect(totals).toMatchObject({ gainCents: 8000, gainCount: 2 });
+});
+
+test('one sample estimate marks the totals as sample data', () => {
+  expect(totals.isSample).toBe(true);
+});
