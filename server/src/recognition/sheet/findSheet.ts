@@ -66,6 +66,15 @@ function splitRow(outline: Outline, outlines: Outline[]): Outline {
   return part ? splitRow(part, outlines) : outline;
 }
 
+/** A scan's outlines are exactly parallel to its edges; a photo's never are. */
+function isFrameInScan({ sides, corners }: Outline, image: Size): boolean {
+  const offsetsX = corners.map(({ x }) => x);
+  return (
+    sides.every(({ normal }) => Math.abs(normal.x * normal.y) < 0.01) &&
+    Math.max(...offsetsX) - Math.min(...offsetsX) > 0.8 * image.width
+  );
+}
+
 /**
  * The largest well-defined rectangle around the center of the photo. It may be
  * a panel printed on the poster: only the text around it can tell.
@@ -81,5 +90,7 @@ export async function findSheet(photo: RgbImage): Promise<Quad | null> {
     .sort((a, b) => scoreOutline(b) - scoreOutline(a));
   const [best] = outlines;
   if (!best) return null;
-  return orientQuad(toImageQuad(splitRow(best, outlines), image, photo), 0);
+  const outline = splitRow(best, outlines);
+  if (isFrameInScan(outline, image)) return null;
+  return orientQuad(toImageQuad(outline, image, photo), 0);
 }

@@ -46,3 +46,8 @@ export function getCoveredShare(box: TextBox, cover: TextBox): number {
   };
   return getShare('width', offset.x) * getShare('height', offset.y);
 }
+
+/** True when one box covers most of the other. */
+export function isOverlapping(a: TextBox, b: TextBox): boolean {
+  return Math.max(getCoveredShare(a, b), getCoveredShare(b, a)) > 0.7;
+}

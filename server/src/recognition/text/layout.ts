@@ -1,4 +1,4 @@
-import { getBoxOffset, getCoveredShare } from './boxes';
+import { getBoxOffset, isOverlapping } from './boxes';
 import type { TextLine } from './types';
 
 /** Lines below this confidence are often artwork that was mistaken for text. */
@@ -24,8 +24,7 @@ export function getReadingGap(
   { box: a }: TextLine,
   { box: b }: TextLine,
 ): number {
-  if (Math.max(getCoveredShare(a, b), getCoveredShare(b, a)) > 0.7)
-    return Infinity;
+  if (isOverlapping(a, b)) return Infinity;
   const offset = getBoxOffset(a, b);
   const height = Math.max(a.height, b.height);
   const gapX = (Math.abs(offset.x) - (a.width + b.width) / 2) / height;

@@ -4,6 +4,7 @@ import { warpQuad } from '../sheet/warp';
 import type { Quad, RgbImage } from '../types';
 import { scaleBox } from './boxes';
 import { detectRegions } from './ocr/detectRegions';
+import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
 import { readRegions } from './ocr/readRegions';
 import { MAX_SMALL_PRINT_HEIGHT } from './printingHints';
@@ -53,8 +54,11 @@ export async function readBorder(
   const strip = cropQuad(sheet, BORDER_STRIP);
   if (!(await hasPaperMargin(photo, strip))) return [];
   const sheetWidth = Math.min(1, estimateAspectRatio(sheet, photo));
-  const regions = (await detectRegions(models, photo, strip, STRIP_WIDTH))
+  const regions = (
+    await detectRegions(models, photo, strip, { longEdge: STRIP_WIDTH })
+  )
     .map(({ box, quad }) => ({ box: scaleBox(box, sheetWidth), quad }))
-    .filter(({ box }) => box.height <= MAX_SMALL_PRINT_HEIGHT);
-  return readRegions(models, photo, regions, COLUMN_BUDGET);
+    .filter(({ box }) => box.height <= MAX_SMALL_PRINT_HEIGHT)
+    .sort((a, b) => a.box.width - b.box.width);
+  return readRegions(new LineRecognizer(models, photo, COLUMN_BUDGET), regions);
 }

@@ -1,72 +1,51 @@
-import { findSheet } from '../sheet/findSheet';
-import {
-  containsPoint,
-  cropQuad,
-  getImageQuad,
-  getQuadAngle,
-  getQuadCenter,
-  orientQuad,
-} from '../sheet/quad';
+import { cropQuad, getImageQuad } from '../sheet/quad';
 import type { Quad, RgbImage } from '../types';
+import { locateSheet, type SheetLocation } from './locateSheet';
 import { detectRegions, type TextRegion } from './ocr/detectRegions';
+import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
 import { readRegions } from './ocr/readRegions';
-import { findTextAngle } from './ocr/textAngle';
 import type { TextLine } from './types';
 
-const SURVEY_EDGE = 512;
-/** The detector misses small print at low resolution and headlines at high. */
-const DETECTION_EDGES = [896, 448, 224];
-/** Bounds the time spent on a poster that is covered in small print. */
-const COLUMN_BUDGET = 9000;
-/** Border text may lie outside the outline when paper and wall look alike. */
+const MAIN_SCALE = { longEdge: 896 };
+/** These find the spaced and the very large lettering that the main pass misses. */
+const HEADLINE_SCALES = [
+  { longEdge: 768, widthFactor: 0.5, minHeight: 0.022 },
+  { longEdge: 224, minHeight: 0.06 },
+];
+const COLUMN_BUDGET = 8000;
+/** Border text lies outside the outline when paper and wall look alike. */
 const SHEET_MARGIN = { left: -0.03, top: -0.03, right: 1.03, bottom: 1.05 };
 
-export interface PosterReading {
+export interface PosterReading extends SheetLocation {
   lines: TextLine[];
-  /** Null when the photo needs neither a crop nor a rotation. */
-  sheet: Quad | null;
 }
 
-function selectRegions(regions: TextRegion[], area: Quad): TextRegion[] {
-  return regions.filter(({ quad }) => containsPoint(area, getQuadCenter(quad)));
+/** Large, short lines come first: they tell the most for the time they take. */
+function getPriority({ box }: TextRegion): number {
+  return box.height ** 2 / Math.sqrt(box.width);
 }
 
-/** An outline with parallel text right above or below is part of the design. */
-function isPrintedPanel(outline: Quad, regions: TextRegion[]): boolean {
-  return [
-    cropQuad(outline, { left: 0.1, right: 0.9, top: -0.35, bottom: 0 }),
-    cropQuad(outline, { left: 0.1, right: 0.9, top: 1, bottom: 1.35 }),
-  ].some(band =>
-    selectRegions(regions, band).some(
-      ({ box }) =>
-        box.width > 2 * box.height &&
-        Math.abs(Math.sin(box.angle - getQuadAngle(band))) < 0.15,
-    ),
-  );
-}
-
-async function locateSheet(
+async function detectAllRegions(
   models: OcrModels,
   photo: RgbImage,
-): Promise<Quad | null> {
-  const frame = getImageQuad(photo);
-  const outline = await findSheet(photo);
-  const regions = await detectRegions(models, photo, frame, SURVEY_EDGE);
-  if (outline) {
-    const angle = await findTextAngle(
-      models,
-      photo,
-      selectRegions(regions, outline),
-    );
-    const sheet = orientQuad(outline, angle);
-    if (!isPrintedPanel(sheet, regions)) return sheet;
-  }
-  const upright = orientQuad(
-    frame,
-    await findTextAngle(models, photo, regions),
+  view: Quad,
+): Promise<TextRegion[]> {
+  const queue = (await detectRegions(models, photo, view, MAIN_SCALE)).sort(
+    (a, b) => getPriority(b) - getPriority(a),
   );
-  return upright === frame ? null : upright;
+  const headlines: TextRegion[] = [];
+  for (const scale of HEADLINE_SCALES) {
+    const regions = await detectRegions(models, photo, view, scale);
+    headlines.push(
+      ...regions.filter(({ box }) => box.height >= scale.minHeight),
+    );
+  }
+  const isLong = ({ box }: TextRegion) => box.width > 12 * box.height;
+  return [
+    ...[...queue, ...headlines].filter(region => !isLong(region)),
+    ...queue.filter(isLong),
+  ];
 }
 
 /** Finds the poster in `photo`, turns it upright and reads its text. */
@@ -74,19 +53,11 @@ export async function readPoster(
   models: OcrModels,
   photo: RgbImage,
 ): Promise<PosterReading> {
-  const sheet = await locateSheet(models, photo);
-  const view = sheet ? cropQuad(sheet, SHEET_MARGIN) : getImageQuad(photo);
-  const regions: TextRegion[] = [];
-  for (const longEdge of DETECTION_EDGES) {
-    const found = await detectRegions(models, photo, view, longEdge);
-    regions.push(
-      ...found.filter(
-        ({ box }) => longEdge === 896 || box.height * longEdge >= 16,
-      ),
-    );
-  }
-  return {
-    lines: await readRegions(models, photo, regions, COLUMN_BUDGET),
-    sheet,
-  };
+  const recognizer = new LineRecognizer(models, photo, COLUMN_BUDGET);
+  const location = await locateSheet(models, recognizer, photo);
+  const view = location.sheet
+    ? cropQuad(location.sheet, SHEET_MARGIN)
+    : getImageQuad(photo);
+  const regions = await detectAllRegions(models, photo, view);
+  return { ...location, lines: await readRegions(recognizer, regions) };
 }

@@ -2,9 +2,10 @@ import type { Point, RgbImage } from '../../types';
 import type { TextBox } from '../types';
 import type { OcrModels } from './models';
 
-const MIN_PIXEL_PROBABILITY = 0.25;
-const MIN_BOX_PROBABILITY = 0.45;
-const MIN_PIXEL_COUNT = 12;
+/** Far below PaddleOCR's defaults: recognition discards what is not text. */
+const MIN_PIXEL_PROBABILITY = 0.03;
+const MIN_BOX_PROBABILITY = 0.15;
+const MIN_PIXEL_COUNT = 20;
 /** The detector marks a shrunken core of each line. This factor restores it. */
 const UNCLIP_RATIO = 1.6;
 /** A rounder region, such as one letter, has no reliable direction. */

@@ -12,19 +12,37 @@ export interface OcrModels {
   alphabet: Alphabet;
 }
 
-/** PaddleOCR takes planar BGR, scaled to the range -1 to 1. */
-function toPlanarBgr({ data, width, height }: RgbImage): Float32Array {
+/** What each network was trained with, for blue, green and red from 0 to 1. */
+const DETECTOR_INPUT = {
+  means: [0.485, 0.456, 0.406],
+  deviations: [0.229, 0.224, 0.225],
+};
+const RECOGNIZER_INPUT = {
+  means: [0.5, 0.5, 0.5],
+  deviations: [0.5, 0.5, 0.5],
+};
+type Normalization = typeof DETECTOR_INPUT;
+
+function toPlanarBgr(
+  { data, width, height }: RgbImage,
+  { means, deviations }: Normalization,
+): Float32Array {
   const pixelCount = width * height;
   const planes = new Float32Array(pixelCount * 3);
-  for (let index = 0; index < pixelCount; index++) {
-    planes[index] = data[index * 3 + 2]! / 127.5 - 1;
-    planes[pixelCount + index] = data[index * 3 + 1]! / 127.5 - 1;
-    planes[pixelCount * 2 + index] = data[index * 3]! / 127.5 - 1;
+  for (let plane = 0; plane < 3; plane++) {
+    for (let index = 0; index < pixelCount; index++) {
+      const level = data[index * 3 + 2 - plane]! / 255;
+      planes[plane * pixelCount + index] =
+        (level - means[plane]!) / deviations[plane]!;
+    }
   }
   return planes;
 }
 
-async function loadNetwork(file: string): Promise<Network> {
+async function loadNetwork(
+  file: string,
+  normalization: Normalization,
+): Promise<Network> {
   // onnxruntime reads this variable when it loads, hence the dynamic import.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
@@ -37,7 +55,7 @@ async function loadNetwork(file: string): Promise<Network> {
   return async image => {
     const shape = [1, 3, image.height, image.width];
     const outputs = await session.run({
-      x: new Tensor('float32', toPlanarBgr(image), shape),
+      x: new Tensor('float32', toPlanarBgr(image, normalization), shape),
     });
     return Object.values(outputs)[0]!.data as Float32Array;
   };
@@ -60,8 +78,14 @@ export async function loadOcrModels(directory?: string): Promise<OcrModels> {
     'utf8',
   );
   return {
-    detect: await loadNetwork(resolveFile(packaged.detectionPath)),
-    recognize: await loadNetwork(resolveFile(packaged.recognitionPath)),
+    detect: await loadNetwork(
+      resolveFile(packaged.detectionPath),
+      DETECTOR_INPUT,
+    ),
+    recognize: await loadNetwork(
+      resolveFile(packaged.recognitionPath),
+      RECOGNIZER_INPUT,
+    ),
     alphabet: createAlphabet(dictionary),
   };
 }

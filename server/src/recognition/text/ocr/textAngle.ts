@@ -1,42 +1,63 @@
 import { cropQuad, rotateQuad } from '../../sheet/quad';
-import type { Quad, RgbImage } from '../../types';
 import type { TextRegion } from './detectRegions';
-import type { OcrModels } from './models';
-import { cropLine, recognizeLine, scoreTranscript } from './recognizeLine';
+import { scoreTranscript, type LineRecognizer } from './LineRecognizer';
 
-const MAX_PROBE_COUNT = 6;
+const MAX_PROBE_COUNT = 5;
 /** Only the start of a long line is read. In line heights. */
-const MAX_PROBE_LENGTH = 6;
+const MAX_PROBE_LENGTH = 4;
 const MIN_ELONGATION = 1.5;
-/** Votes are in characters. Most photos are upright, so that has a head start. */
-const UPRIGHT_PRIOR = 2;
-const DECISIVE_VOTE = 16;
+/** Votes are in legible characters. */
+const MAX_VOTE = 6;
+/** Most photos are upright, so that direction starts ahead. */
+const UPRIGHT_VOTE = { angle: 0, weight: 2.5 };
+const DECISIVE_SUPPORT = 12;
+
+interface Vote {
+  angle: number;
+  weight: number;
+}
+
+async function probeRegion(
+  recognizer: LineRecognizer,
+  { box, quad }: TextRegion,
+): Promise<Vote> {
+  const probe = cropQuad(quad, {
+    right: Math.min(1, (MAX_PROBE_LENGTH * box.height) / box.width),
+  });
+  const forwardScore = scoreTranscript(await recognizer.readQuad(probe));
+  const backwardScore = scoreTranscript(
+    await recognizer.readQuad(rotateQuad(probe, 2)),
+  );
+  return {
+    angle: forwardScore >= backwardScore ? box.angle : box.angle + Math.PI,
+    weight: Math.min(MAX_VOTE, Math.abs(forwardScore - backwardScore)),
+  };
+}
 
 /**
  * The reading direction in the photo, in radians. The largest lines are read
  * both ways, and each votes for the way in which it is more legible.
  */
 export async function findTextAngle(
-  models: OcrModels,
-  photo: RgbImage,
+  recognizer: LineRecognizer,
   regions: TextRegion[],
 ): Promise<number> {
-  const scoreQuad = async (quad: Quad) =>
-    scoreTranscript(await recognizeLine(models, await cropLine(photo, quad)));
   const probes = regions
     .filter(({ box }) => box.width >= MIN_ELONGATION * box.height)
-    .sort((a, b) => b.box.width * b.box.height - a.box.width * a.box.height)
+    .sort(
+      (a, b) =>
+        b.box.width * b.box.height ** 2 - a.box.width * a.box.height ** 2,
+    )
     .slice(0, MAX_PROBE_COUNT);
-  const vote = { x: UPRIGHT_PRIOR, y: 0 };
-  for (const { box, quad } of probes) {
-    const probe = cropQuad(quad, {
-      right: Math.min(1, (MAX_PROBE_LENGTH * box.height) / box.width),
-    });
-    const margin =
-      (await scoreQuad(probe)) - (await scoreQuad(rotateQuad(probe, 2)));
-    vote.x += margin * Math.cos(box.angle);
-    vote.y += margin * Math.sin(box.angle);
-    if (Math.hypot(vote.x, vote.y) >= DECISIVE_VOTE) break;
+  const votes = [UPRIGHT_VOTE];
+  const getSupport = ({ angle }: Vote) =>
+    votes.reduce(
+      (sum, vote) => sum + vote.weight * Math.cos(vote.angle - angle),
+      0,
+    );
+  for (const region of probes) {
+    votes.push(await probeRegion(recognizer, region));
+    if (votes.some(vote => getSupport(vote) >= DECISIVE_SUPPORT)) break;
   }
-  return Math.atan2(vote.y, vote.x);
+  return votes.reduce((a, b) => (getSupport(b) > getSupport(a) ? b : a)).angle;
 }
