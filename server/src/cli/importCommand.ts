@@ -62,18 +62,19 @@ export function printReport(
     refusedCount,
     refusals,
   } = report;
-  for (const { line, reason } of refusals) {
-    console.log(`Refused line ${line}: ${reason}`);
-  }
+  const lines = refusals.map(
+    ({ line, reason }) => `Refused line ${line}: ${reason}`,
+  );
   if (refusedCount > refusals.length) {
-    console.log(`Refused ${refusedCount - refusals.length} more.`);
+    lines.push(`Refused ${refusedCount - refusals.length} more.`);
   }
   const updated = updatedCount > 0 ? `${updatedCount} updated, ` : '';
-  console.log(
+  lines.push(
     `${addedCount} added, ${updated}${heldCount} already held, ${refusedCount} refused.`,
+    ...notes.map(note => `  ${note}`),
   );
-  for (const note of notes) console.log(`  ${note}`);
-  if (dryRun) console.log('Dry run: nothing was stored.');
+  if (dryRun) lines.push('Dry run: nothing was stored.');
+  console.log(lines.join('\n'));
   if (refusedCount > 0 && addedCount + updatedCount + heldCount === 0) {
     process.exitCode = 1;
   }

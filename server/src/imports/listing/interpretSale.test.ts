@@ -182,6 +182,7 @@ describe('printings', () => {
     ['Jaws original reprint', 'reproduction'],
     ['Jaws poster, not original', 'reproduction'],
     ['Jaws vintage style poster', 'reproduction'],
+    ['Jaws (Universal reprint, 1975). One Sheet', 'reproduction'],
     ['Jaws 11x17', 'reproduction'],
     ['Jaws original Belgian poster', 'belgian'],
     ['Alien original advance 1sh', 'teaser'],
@@ -207,6 +208,13 @@ describe('printings', () => {
     ['Rocky reissue', null],
   ])('%p takes the year %p from the catalog', (title, expected) => {
     expect(interpretTitle(title).year).toBe(expected);
+  });
+
+  test('a listed reprint is a reproduction whatever its edition column', () => {
+    const fields = { statedFacts: { edition: 'Original' } };
+    expect(interpretTitle('Jaws reprint', fields).editionKey).toBe(
+      'reproduction',
+    );
   });
 
   test('columns win over the title', () => {

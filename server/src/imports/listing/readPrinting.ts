@@ -84,12 +84,12 @@ function readEdition(
   isVouched: boolean,
 ): string | null {
   const { terms, work, isListing } = title;
+  if (hasTerm(terms, 'reproduction')) return 'reproduction';
+  if (context.editionKey) return context.editionKey;
   if (!isListing) return 'original';
-  const isFilm = (context.kind ?? work?.kind ?? readKind(terms)) === 'movie';
-  if (hasTerm(terms, 'reproduction') || (isFilm && hasTerm(terms, 'canvas'))) {
-    return 'reproduction';
-  }
 
+  const isFilm = (context.kind ?? work?.kind ?? readKind(terms)) === 'movie';
+  if (isFilm && hasTerm(terms, 'canvas')) return 'reproduction';
   const isOriginal = hasSignOfOriginal(title, context.saleYear);
   if (isFilm && !isOriginal && REPRINT_SIZES.includes(sizeKey ?? '')) {
     return 'reproduction';
@@ -141,7 +141,10 @@ function findCatalogYear(
   return otherYears.length === 0 ? year : null;
 }
 
-/** A stated column wins over the title, and the title over the catalog. */
+/**
+ * A stated column wins over the title, unless the title admits to a
+ * reproduction. The title wins over the catalog.
+ */
 export function readPrinting(
   title: ParsedTitle,
   context: SaleContext,
@@ -149,8 +152,7 @@ export function readPrinting(
 ): SalePrinting {
   const sizeKey =
     context.sizeKey ?? normalizeSize(joinTerms(title.terms, 'size') || null);
-  const editionKey =
-    context.editionKey ?? readEdition(title, sizeKey, context, isVouched);
+  const editionKey = readEdition(title, sizeKey, context, isVouched);
   const presumedEditionKey = editionKey ?? 'original';
   const year =
     context.year ??

@@ -2,6 +2,8 @@ import { DIMENSIONS, FORMAT_NAME } from '../../catalog/sizes';
 import { GRADE_NUMBER, GRADE_WORDS } from './grades';
 
 const { raw } = String;
+const NOT_A_STUDIO =
+  'repr|replica|bootleg|commercial|re-?release|re-?issue|signed|autograph';
 const COUNT = raw`(?:\d{1,3}|two|three|four|five|six|seven|eight|nine|ten)`;
 
 /**
@@ -21,7 +23,9 @@ export const TERM_SOURCES = {
     raw`(?:un)?(?:folded|restored)|rolled|unused|fine art|(?:19|20)?\d0'?s`,
   ],
   // The "(Universal," of an auction description. Its year is a term of its own.
-  studio: [raw`(?<=\()[a-z0-9][^(),]{1,40}(?=, (?:r-?)?\d{4}s?\))`],
+  studio: [
+    raw`(?<=\()(?![^(),]*(?:${NOT_A_STUDIO}))[a-z0-9][^(),]{1,40}(?=, (?:r-?)?\d{4}s?\))`,
+  ],
   size: [
     FORMAT_NAME.source,
     DIMENSIONS.source.replace(/\((?!\?)/g, '(?:'),
