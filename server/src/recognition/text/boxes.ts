@@ -15,18 +15,6 @@ export function getBoxQuad({ center, width, height, angle }: TextBox): Quad {
   ];
 }
 
-export function scaleBox(
-  { center, width, height, angle }: TextBox,
-  factor: number,
-): TextBox {
-  return {
-    center: { x: center.x * factor, y: center.y * factor },
-    width: width * factor,
-    height: height * factor,
-    angle,
-  };
-}
-
 /** From the center of `a` to that of `b`, along and across the wider box. */
 export function getBoxOffset(a: TextBox, b: TextBox): Point {
   const { angle } = a.width > b.width ? a : b;

@@ -1,5 +1,5 @@
 import { getBoxOffset, isOverlapping } from './boxes';
-import type { TextLine } from './types';
+import type { TextLine, Transcript } from './types';
 
 /** Lines below this confidence are often artwork that was mistaken for text. */
 const LEGIBLE_CONFIDENCE = 0.8;
@@ -33,4 +33,29 @@ export function getReadingGap(
   // Word spaces are wider than the gaps between rows.
   if (isSameRow) return offset.x > 0 ? Math.max(gapX, 0) / 2 : Infinity;
   return offset.y > 0 ? Math.max(gapY, gapX / 2, 0) : Infinity;
+}
+
+/** About the number of correct characters: doubtful ones count for little. */
+export function scoreTranscript({ distributions }: Transcript): number {
+  return distributions.reduce(
+    (sum, distribution) => sum + Math.max(...Object.values(distribution)) ** 4,
+    0,
+  );
+}
+
+/** The legible lines, with only the best of several readings of one region. */
+export function selectDistinctLines(lines: TextLine[]): TextLine[] {
+  const ranked = lines
+    .filter(isLegible)
+    .sort((a, b) => scoreTranscript(b) - scoreTranscript(a));
+  const distinct: TextLine[] = [];
+  for (const line of ranked) {
+    const isRepeat = distinct.some(
+      other =>
+        isOverlapping(other.box, line.box) &&
+        line.box.height < 2.5 * other.box.height,
+    );
+    if (!isRepeat) distinct.push(line);
+  }
+  return distinct;
 }

@@ -9,10 +9,12 @@ import {
   orientQuad,
 } from '../sheet/quad';
 import type { Quad, RgbImage } from '../types';
-import { detectRegions, type TextRegion } from './ocr/detectRegions';
+import { detectBoxes } from './ocr/detectBoxes';
 import type { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
 import { findTextAngle } from './ocr/textAngle';
+import { createView, getPhotoQuad, type View } from './ocr/view';
+import type { TextBox } from './types';
 
 const SURVEY_SCALE = { longEdge: 576 };
 const BANDS_ABOVE_AND_BELOW = [
@@ -29,18 +31,21 @@ export interface SheetLocation {
   aspectRatio: number | null;
 }
 
-function selectRegions(regions: TextRegion[], area: Quad): TextRegion[] {
-  return regions.filter(({ quad }) => containsPoint(area, getQuadCenter(quad)));
+function selectBoxes(view: View, boxes: TextBox[], area: Quad): TextBox[] {
+  return boxes.filter(box =>
+    containsPoint(area, getQuadCenter(getPhotoQuad(view, box))),
+  );
+}
+
+function isParallelLine(box: TextBox, area: Quad): boolean {
+  const skew = Math.abs(Math.sin(box.angle - getQuadAngle(area)));
+  return box.width > 2.5 * box.height && skew < MAX_PARALLEL_ANGLE;
 }
 
 /** An outline with parallel text right above or below is part of the design. */
-function isPrintedPanel(outline: Quad, regions: TextRegion[]): boolean {
+function isPrintedPanel(outline: Quad, view: View, boxes: TextBox[]): boolean {
   return BANDS_ABOVE_AND_BELOW.map(band => cropQuad(outline, band)).some(band =>
-    selectRegions(regions, band).some(
-      ({ box }) =>
-        box.width > 2.5 * box.height &&
-        Math.abs(Math.sin(box.angle - getQuadAngle(band))) < MAX_PARALLEL_ANGLE,
-    ),
+    selectBoxes(view, boxes, band).some(box => isParallelLine(box, band)),
   );
 }
 
@@ -50,17 +55,19 @@ export async function locateSheet(
   recognizer: LineRecognizer,
   photo: RgbImage,
 ): Promise<SheetLocation> {
-  const frame = getImageQuad(photo);
+  const view = createView(getImageQuad(photo), photo);
   const outline = await findSheet(photo);
-  const regions = await detectRegions(models, photo, frame, SURVEY_SCALE);
-  if (outline) {
-    const sheet = orientQuad(
-      outline,
-      await findTextAngle(recognizer, selectRegions(regions, outline)),
-    );
-    if (!isPrintedPanel(sheet, regions))
-      return { sheet, aspectRatio: estimateAspectRatio(sheet, photo) };
+  const boxes = await detectBoxes(models, photo, view, SURVEY_SCALE);
+  const innerBoxes = outline ? selectBoxes(view, boxes, outline) : [];
+  const angle = await findTextAngle(
+    recognizer,
+    view,
+    innerBoxes.length > 0 ? innerBoxes : boxes,
+  );
+  const sheet = outline && orientQuad(outline, angle);
+  if (sheet && !isPrintedPanel(sheet, view, boxes)) {
+    return { sheet, aspectRatio: estimateAspectRatio(sheet, photo) };
   }
-  const upright = orientQuad(frame, await findTextAngle(recognizer, regions));
-  return { sheet: upright === frame ? null : upright, aspectRatio: null };
+  const upright = orientQuad(view.quad, angle);
+  return { sheet: upright === view.quad ? null : upright, aspectRatio: null };
 }

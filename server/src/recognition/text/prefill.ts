@@ -1,5 +1,5 @@
 import { titleSchema, type Kind, type Prefill } from '@foldline/contract';
-import { getLetterSize, getReadingGap, isLegible } from './layout';
+import { getLetterSize, getReadingGap, selectDistinctLines } from './layout';
 import { isMinorWord } from './lookup/terms';
 import type { TextLine } from './types';
 import { findYears } from './years';
@@ -104,9 +104,9 @@ export function getPrefill(
   lines: TextLine[],
   currentYear: number,
 ): Prefill | null {
-  const legibleLines = lines
-    .filter(isLegible)
-    .sort((a, b) => getLetterSize(b) - getLetterSize(a));
+  const legibleLines = selectDistinctLines(lines).sort(
+    (a, b) => getLetterSize(b) - getLetterSize(a),
+  );
   const prefill = {
     title:
       titleSchema.safeParse(formatHeadline(findHeadline(legibleLines))).data ??

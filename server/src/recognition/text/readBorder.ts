@@ -1,18 +1,17 @@
-import { estimateAspectRatio } from '../sheet/aspectRatio';
 import { cropQuad } from '../sheet/quad';
 import { warpQuad } from '../sheet/warp';
 import type { Quad, RgbImage } from '../types';
-import { scaleBox } from './boxes';
-import { detectRegions } from './ocr/detectRegions';
+import { detectBoxes } from './ocr/detectBoxes';
 import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
-import { readRegions } from './ocr/readRegions';
+import { readBoxes } from './ocr/readBoxes';
+import { createView } from './ocr/view';
 import { MAX_SMALL_PRINT_HEIGHT } from './printingHints';
 import type { TextLine } from './types';
 
 /** Reaches past the sheet, since a reference image may lack its margins. */
 const BORDER_STRIP = { top: 0.94, bottom: 1.04 };
-const STRIP_WIDTH = 832;
+const DETECTION_SCALE = { longEdge: 1248 };
 const COLUMN_BUDGET = 2000;
 const PREVIEW_SIZE = { width: 192, height: 32 };
 const MIN_PAPER_LEVEL = 110;
@@ -53,12 +52,18 @@ export async function readBorder(
 ): Promise<TextLine[]> {
   const strip = cropQuad(sheet, BORDER_STRIP);
   if (!(await hasPaperMargin(photo, strip))) return [];
-  const sheetWidth = Math.min(1, estimateAspectRatio(sheet, photo));
-  const regions = (
-    await detectRegions(models, photo, strip, { longEdge: STRIP_WIDTH })
-  )
-    .map(({ box, quad }) => ({ box: scaleBox(box, sheetWidth), quad }))
-    .filter(({ box }) => box.height <= MAX_SMALL_PRINT_HEIGHT)
-    .sort((a, b) => a.box.width - b.box.width);
-  return readRegions(new LineRecognizer(models, photo, COLUMN_BUDGET), regions);
+  const { width, height } = createView(sheet, photo);
+  const view = {
+    quad: strip,
+    width,
+    height: height * (BORDER_STRIP.bottom - BORDER_STRIP.top),
+  };
+  const boxes = (await detectBoxes(models, photo, view, DETECTION_SCALE))
+    .filter(box => box.height <= MAX_SMALL_PRINT_HEIGHT)
+    .sort((a, b) => a.width - b.width);
+  return readBoxes(
+    new LineRecognizer(models, photo, COLUMN_BUDGET),
+    view,
+    boxes,
+  );
 }

@@ -1,16 +1,19 @@
 import { cropQuad, getImageQuad } from '../sheet/quad';
-import type { Quad, RgbImage } from '../types';
+import type { RgbImage } from '../types';
 import { locateSheet, type SheetLocation } from './locateSheet';
-import { detectRegions, type TextRegion } from './ocr/detectRegions';
+import { detectBoxes } from './ocr/detectBoxes';
 import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
-import { readRegions } from './ocr/readRegions';
-import type { TextLine } from './types';
+import { readBoxes } from './ocr/readBoxes';
+import { joinSpacedLetters } from './ocr/regroupBoxes';
+import { createView, type View } from './ocr/view';
+import type { TextBox, TextLine } from './types';
 
 const MAIN_SCALE = { longEdge: 896 };
+const MIN_SPACED_HEIGHT = 0.022;
 /** These find the spaced and the very large lettering that the main pass misses. */
 const HEADLINE_SCALES = [
-  { longEdge: 768, widthFactor: 0.5, minHeight: 0.022 },
+  { longEdge: 768, widthFactor: 0.5, minHeight: MIN_SPACED_HEIGHT },
   { longEdge: 224, minHeight: 0.06 },
 ];
 const COLUMN_BUDGET = 8000;
@@ -21,30 +24,32 @@ export interface PosterReading extends SheetLocation {
   lines: TextLine[];
 }
 
-/** Large, short lines come first: they tell the most for the time they take. */
-function getPriority({ box }: TextRegion): number {
+function getPriority(box: TextBox): number {
   return box.height ** 2 / Math.sqrt(box.width);
 }
 
-async function detectAllRegions(
+function isLongLine(box: TextBox): boolean {
+  return box.width > 12 * box.height;
+}
+
+/** Large, short lines come first: they tell the most for the time they take. */
+async function detectAllBoxes(
   models: OcrModels,
   photo: RgbImage,
-  view: Quad,
-): Promise<TextRegion[]> {
-  const queue = (await detectRegions(models, photo, view, MAIN_SCALE)).sort(
-    (a, b) => getPriority(b) - getPriority(a),
+  view: View,
+): Promise<TextBox[]> {
+  const mainBoxes = await detectBoxes(models, photo, view, MAIN_SCALE);
+  mainBoxes.sort((a, b) => getPriority(b) - getPriority(a));
+  const headlines = joinSpacedLetters(mainBoxes).filter(
+    box => box.height >= MIN_SPACED_HEIGHT,
   );
-  const headlines: TextRegion[] = [];
   for (const scale of HEADLINE_SCALES) {
-    const regions = await detectRegions(models, photo, view, scale);
-    headlines.push(
-      ...regions.filter(({ box }) => box.height >= scale.minHeight),
-    );
+    const boxes = await detectBoxes(models, photo, view, scale);
+    headlines.push(...boxes.filter(box => box.height >= scale.minHeight));
   }
-  const isLong = ({ box }: TextRegion) => box.width > 12 * box.height;
   return [
-    ...[...queue, ...headlines].filter(region => !isLong(region)),
-    ...queue.filter(isLong),
+    ...[...mainBoxes, ...headlines].filter(box => !isLongLine(box)),
+    ...mainBoxes.filter(isLongLine),
   ];
 }
 
@@ -55,9 +60,12 @@ export async function readPoster(
 ): Promise<PosterReading> {
   const recognizer = new LineRecognizer(models, photo, COLUMN_BUDGET);
   const location = await locateSheet(models, recognizer, photo);
-  const view = location.sheet
-    ? cropQuad(location.sheet, SHEET_MARGIN)
-    : getImageQuad(photo);
-  const regions = await detectAllRegions(models, photo, view);
-  return { ...location, lines: await readRegions(recognizer, regions) };
+  const view = createView(
+    location.sheet
+      ? cropQuad(location.sheet, SHEET_MARGIN)
+      : getImageQuad(photo),
+    photo,
+  );
+  const boxes = await detectAllBoxes(models, photo, view);
+  return { ...location, lines: await readBoxes(recognizer, view, boxes) };
 }

@@ -17,10 +17,12 @@ import {
 
 const MAX_TITLE_COUNT = 120;
 const MAX_NAME_COUNT = 80;
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_SURNAME_COUNT = 30;
+const MAX_CANDIDATE_COUNT = 50;
 const MIN_TRIGRAM_SHARE = 0.3;
 /** Among 100,000 names, one often reaches this alignment score by chance. */
 const CHANCE_NAME_SCORE = 12;
+const CHANCE_SURNAME_SCORE = 6;
 
 /** A line with the ends of the lines that lead into it and follow it. */
 interface Passage {
@@ -29,7 +31,7 @@ interface Passage {
   weight: number;
 }
 
-export interface TermMatch extends Alignment {
+interface TermMatch extends Alignment {
   workIndexes: Uint32Array;
 }
 
@@ -87,6 +89,32 @@ function getBestKeys(scores: Map<number, number>, limit: number): number[] {
     .map(([key]) => key);
 }
 
+/** A rough score for each work that one of the matched terms belongs to. */
+function scoreWorks(
+  titles: TermMatch[],
+  names: TermMatch[],
+  surnames: TermMatch[],
+): Map<number, number> {
+  const scores = new Map<number, number>();
+  for (const { score, glyphs, workIndexes } of titles) {
+    const titleScore = score * (0.5 + glyphs[0]!.prominence);
+    for (const workIndex of workIndexes) {
+      scores.set(workIndex, Math.max(titleScore, scores.get(workIndex) ?? 0));
+    }
+  }
+  const addScore = ({ workIndexes }: TermMatch, score: number) => {
+    if (score <= 0) return;
+    for (const workIndex of workIndexes)
+      scores.set(workIndex, score + (scores.get(workIndex) ?? 0));
+  };
+  // The limits keep one star's many works from crowding out a title.
+  for (const name of names)
+    addScore(name, Math.min(6, name.score - CHANCE_NAME_SCORE));
+  for (const name of surnames)
+    addScore(name, Math.min(4, name.score - CHANCE_SURNAME_SCORE));
+  return scores;
+}
+
 /** The works worth a close comparison, and the catalog's names that were read. */
 export function findCandidates(
   index: TextIndex,
@@ -99,25 +127,12 @@ export function findCandidates(
       ...align(getString(terms.keys, term)),
       workIndexes: getIntegers(terms.worksByTerm, term),
     }));
-  const scores = new Map<number, number>();
-  for (const title of matchTerms(index.titles, MAX_TITLE_COUNT)) {
-    const score = title.score * (0.5 + title.glyphs[0]!.prominence);
-    for (const workIndex of title.workIndexes) {
-      scores.set(workIndex, Math.max(score, scores.get(workIndex) ?? 0));
-    }
-  }
-  const names = matchTerms(index.names, MAX_NAME_COUNT).filter(
-    name => name.score > CHANCE_NAME_SCORE,
+  const names = matchTerms(index.names, MAX_NAME_COUNT);
+  const scores = scoreWorks(
+    matchTerms(index.titles, MAX_TITLE_COUNT),
+    names,
+    matchTerms(index.surnames, MAX_SURNAME_COUNT),
   );
-  for (const name of names) {
-    const score = Math.min(
-      name.score - CHANCE_NAME_SCORE,
-      12 - Math.log(name.workIndexes.length),
-    );
-    for (const workIndex of name.workIndexes) {
-      scores.set(workIndex, score + (scores.get(workIndex) ?? -4));
-    }
-  }
   return {
     works: getBestKeys(scores, MAX_CANDIDATE_COUNT).map(workIndex =>
       getWork(index, workIndex),

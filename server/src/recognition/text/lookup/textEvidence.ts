@@ -1,5 +1,6 @@
 import type { WorkSummary } from '@foldline/contract';
-import { isLegible } from '../layout';
+import { isOverlapping } from '../boxes';
+import { isLegible, selectDistinctLines } from '../layout';
 import type { TextLine } from '../types';
 import { findYears } from '../years';
 import { createAligner, type Aligner } from './alignment';
@@ -14,6 +15,7 @@ const CERTAIN_NAME_SCORE = 18;
 
 interface PosterText {
   lines: TextLine[];
+  distinctLines: TextLine[];
   glyphs: Glyph[];
   align: Aligner;
   /** Glyphs that spell a name credited anywhere in the catalog. */
@@ -33,7 +35,16 @@ function getTextEvidence(work: WorkSummary, poster: PosterText) {
   const matchedGlyphs = new Set(
     [title, ...credits].flatMap(({ glyphs }) => glyphs),
   );
-  const otherGlyphs = poster.glyphs.filter(glyph => !matchedGlyphs.has(glyph));
+  const titleLines = [...new Set(title.glyphs.map(({ line }) => line))];
+  const otherLines = new Set([
+    ...titleLines,
+    ...poster.distinctLines.filter(
+      line => !titleLines.some(({ box }) => isOverlapping(box, line.box)),
+    ),
+  ]);
+  const otherGlyphs = poster.glyphs.filter(
+    glyph => otherLines.has(glyph.line) && !matchedGlyphs.has(glyph),
+  );
   const area = (glyphs: Glyph[]) =>
     sumBy(glyphs, glyph => glyph.prominence ** 2);
   const unknown = otherGlyphs.filter(glyph => !poster.nameGlyphs.has(glyph));
@@ -85,7 +96,14 @@ export function findTextEvidence(
       .filter(({ score }) => score >= CERTAIN_NAME_SCORE)
       .flatMap(name => name.glyphs),
   );
-  const poster = { lines, glyphs, align, nameGlyphs, years: findYears(lines) };
+  const poster = {
+    lines,
+    distinctLines: selectDistinctLines(lines),
+    glyphs,
+    align,
+    nameGlyphs,
+    years: findYears(lines),
+  };
   const worksById = new Map(
     [...works, ...extraWorks].map(work => [work.id, work]),
   );

@@ -7,7 +7,9 @@ import {
   shareStrings,
   type SharedLists,
 } from './sharedLists';
-import { getNameKey, getTitleTerms } from './terms';
+import { getNameKey, getSurnameKey, getTitleTerms } from './terms';
+
+const STAR_COUNT = 5;
 
 /** An inverted file from trigrams to terms, and from terms to works. */
 export interface TermIndex {
@@ -21,6 +23,8 @@ export interface TextIndex {
   works: SharedLists<Uint8Array>;
   titles: TermIndex;
   names: TermIndex;
+  /** Posters often bill their stars by surname alone. */
+  surnames: TermIndex;
 }
 
 /** A key shorter than three symbols counts as one trigram. */
@@ -64,6 +68,9 @@ export function buildTextIndex(works: WorkSummary[]): TextIndex {
     works: shareStrings(sorted.map(work => JSON.stringify(work))),
     titles: buildTermIndex(sorted.map(work => getTitleTerms(work.title))),
     names: buildTermIndex(sorted.map(work => work.credits.map(getNameKey))),
+    surnames: buildTermIndex(
+      sorted.map(work => work.credits.slice(0, STAR_COUNT).map(getSurnameKey)),
+    ),
   };
 }
 

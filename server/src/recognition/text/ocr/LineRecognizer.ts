@@ -41,11 +41,3 @@ export class LineRecognizer {
     );
   }
 }
-
-/** About the number of correct characters: doubtful ones count for little. */
-export function scoreTranscript({ distributions }: Transcript): number {
-  return distributions.reduce(
-    (sum, distribution) => sum + Math.max(...Object.values(distribution)) ** 4,
-    0,
-  );
-}

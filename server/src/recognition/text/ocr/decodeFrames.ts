@@ -2,33 +2,58 @@ import type { Transcript } from '../types';
 import type { Alphabet, CharacterClass } from './alphabet';
 
 const MIN_PLAUSIBLE_PROBABILITY = 0.002;
+/**
+ * The recognizer was trained on Chinese and rarely ranks a space first, but it
+ * gives one some probability between words and almost none within them.
+ */
+const MIN_SPACE_PROBABILITY = 0.018;
+const MIN_SHARE_OF_CLEAREST_SPACE = 0.13;
 
-interface Emission {
+interface Run {
   best: CharacterClass;
   /** The frame of the run in which `best` is most probable. */
   frame: Float32Array;
+  spaceProbability: number;
 }
 
-/** Greedy CTC decoding: merges runs of one class and drops the blanks. */
-function findEmissions(output: Float32Array, alphabet: Alphabet): Emission[] {
-  const runs: Emission[] = [];
+/** Greedy CTC decoding: consecutive frames of one class are one character. */
+function findRuns(output: Float32Array, alphabet: Alphabet): Run[] {
+  const runs: Run[] = [];
   for (let start = 0; start < output.length; start += alphabet.frameLength) {
     const frame = output.subarray(start, start + alphabet.frameLength);
     const best = alphabet.classes.reduce((a, b) =>
       frame[b.index]! > frame[a.index]! ? b : a,
     );
-    const run = runs.at(-1);
-    if (run?.best !== best) runs.push({ best, frame });
-    else if (frame[best.index]! > run.frame[best.index]!) run.frame = frame;
+    if (runs.at(-1)?.best !== best)
+      runs.push({ best, frame, spaceProbability: 0 });
+    const run = runs.at(-1)!;
+    if (frame[best.index]! > run.frame[best.index]!) run.frame = frame;
+    run.spaceProbability = Math.max(run.spaceProbability, frame.at(-1)!);
   }
-  return runs.filter(({ best }) => best.character !== '');
+  return runs;
+}
+
+function getText(runs: Run[]): string {
+  const spaceThreshold = Math.max(
+    MIN_SPACE_PROBABILITY,
+    ...runs.map(run => run.spaceProbability * MIN_SHARE_OF_CLEAREST_SPACE),
+  );
+  return runs
+    .map(
+      run =>
+        run.best.character ||
+        (run.spaceProbability >= spaceThreshold ? ' ' : ''),
+    )
+    .join('')
+    .replace(/ +/g, ' ')
+    .trim();
 }
 
 function getDistributions(
-  { best, frame }: Emission,
+  { best, frame }: Run,
   alphabet: Alphabet,
 ): Record<string, number>[] {
-  // Punctuation has no key, and "&" has the key "and".
+  // Blanks and punctuation have no key, and "&" has the key "and".
   if (best.searchKey.length !== 1) {
     return Array.from(best.searchKey, key => ({ [key]: frame[best.index]! }));
   }
@@ -49,19 +74,14 @@ export function decodeFrames(
   output: Float32Array,
   alphabet: Alphabet,
 ): Transcript {
-  const emissions = findEmissions(output, alphabet);
-  const distributions = emissions.flatMap(emission =>
-    getDistributions(emission, alphabet),
-  );
+  const runs = findRuns(output, alphabet);
+  const distributions = runs.flatMap(run => getDistributions(run, alphabet));
   const probabilitySum = distributions.reduce(
     (sum, distribution) => sum + Math.max(...Object.values(distribution)),
     0,
   );
   return {
-    text: emissions
-      .map(({ best }) => best.character)
-      .join('')
-      .trim(),
+    text: getText(runs),
     confidence: probabilitySum / Math.max(1, distributions.length),
     distributions,
   };

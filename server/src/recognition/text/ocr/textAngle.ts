@@ -1,6 +1,8 @@
 import { cropQuad, rotateQuad } from '../../sheet/quad';
-import type { TextRegion } from './detectRegions';
-import { scoreTranscript, type LineRecognizer } from './LineRecognizer';
+import { scoreTranscript } from '../layout';
+import type { TextBox } from '../types';
+import type { LineRecognizer } from './LineRecognizer';
+import { getPhotoQuad, type View } from './view';
 
 const MAX_PROBE_COUNT = 5;
 /** Only the start of a long line is read. In line heights. */
@@ -17,11 +19,12 @@ interface Vote {
   weight: number;
 }
 
-async function probeRegion(
+async function probeBox(
   recognizer: LineRecognizer,
-  { box, quad }: TextRegion,
+  view: View,
+  box: TextBox,
 ): Promise<Vote> {
-  const probe = cropQuad(quad, {
+  const probe = cropQuad(getPhotoQuad(view, box), {
     right: Math.min(1, (MAX_PROBE_LENGTH * box.height) / box.width),
   });
   const forwardScore = scoreTranscript(await recognizer.readQuad(probe));
@@ -40,14 +43,12 @@ async function probeRegion(
  */
 export async function findTextAngle(
   recognizer: LineRecognizer,
-  regions: TextRegion[],
+  view: View,
+  boxes: TextBox[],
 ): Promise<number> {
-  const probes = regions
-    .filter(({ box }) => box.width >= MIN_ELONGATION * box.height)
-    .sort(
-      (a, b) =>
-        b.box.width * b.box.height ** 2 - a.box.width * a.box.height ** 2,
-    )
+  const probes = boxes
+    .filter(box => box.width >= MIN_ELONGATION * box.height)
+    .sort((a, b) => b.width * b.height ** 2 - a.width * a.height ** 2)
     .slice(0, MAX_PROBE_COUNT);
   const votes = [UPRIGHT_VOTE];
   const getSupport = ({ angle }: Vote) =>
@@ -55,8 +56,8 @@ export async function findTextAngle(
       (sum, vote) => sum + vote.weight * Math.cos(vote.angle - angle),
       0,
     );
-  for (const region of probes) {
-    votes.push(await probeRegion(recognizer, region));
+  for (const box of probes) {
+    votes.push(await probeBox(recognizer, view, box));
     if (votes.some(vote => getSupport(vote) >= DECISIVE_SUPPORT)) break;
   }
   return votes.reduce((a, b) => (getSupport(b) > getSupport(a) ? b : a)).angle;

@@ -1,11 +1,12 @@
 import { cropQuad, getQuadSize, rotateQuad } from '../../sheet/quad';
 import type { Quad } from '../../types';
 import { getCoveredShare, isOverlapping } from '../boxes';
-import { isLegible } from '../layout';
+import { isLegible, scoreTranscript } from '../layout';
 import { toSearchKey } from '../searchKey';
 import type { TextBox, TextLine } from '../types';
-import { splitRegion, type TextRegion } from './detectRegions';
-import { scoreTranscript, type LineRecognizer } from './LineRecognizer';
+import type { LineRecognizer } from './LineRecognizer';
+import { splitBox } from './regroupBoxes';
+import { getPhotoQuad, type View } from './view';
 
 const MIN_PIXEL_HEIGHT = 9;
 const MIN_LINE_CONFIDENCE = 0.55;
@@ -16,11 +17,13 @@ const MIN_STACK_HEIGHT = 0.09;
 /** The width of a character in line heights, below which type is condensed. */
 const MAX_CONDENSED_PITCH = 0.42;
 
-/** Reads `region`, and again from other crops where those are known to help. */
-async function readRegion(
+/** Reads `box`, and again from other crops where those are known to help. */
+async function readBox(
   recognizer: LineRecognizer,
-  { box, quad }: TextRegion,
+  view: View,
+  box: TextBox,
 ): Promise<TextLine> {
+  const quad = getPhotoQuad(view, box);
   let best = { quad, transcript: await recognizer.readQuad(quad) };
   async function tryCrop(crop: Quad, widthFactor?: number): Promise<void> {
     const transcript = await recognizer.readQuad(crop, widthFactor);
@@ -62,16 +65,18 @@ async function readRegion(
   return { ...best.transcript, box };
 }
 
+/** Small print is not worth a second reading, however doubtful the first. */
+function isFinalReading({ confidence, box, distributions }: TextLine): boolean {
+  const isSmallPrint =
+    box.height < MIN_HEADLINE_HEIGHT && distributions.length > 20;
+  return confidence >= CERTAIN_CONFIDENCE || isSmallPrint;
+}
+
 function isAlreadyRead(box: TextBox, lines: TextLine[]): boolean {
   // Passes disagree on a line's height, so only its middle must be covered.
   const middle = { ...box, height: box.height / 2 };
   const coveredShare = lines
-    .filter(
-      line =>
-        line.confidence >= CERTAIN_CONFIDENCE ||
-        (line.box.height < MIN_HEADLINE_HEIGHT &&
-          line.distributions.length > 20),
-    )
+    .filter(isFinalReading)
     .reduce((sum, line) => sum + getCoveredShare(middle, line.box), 0);
   return coveredShare > 0.85;
 }
@@ -93,42 +98,54 @@ function mergeLine(lines: TextLine[], line: TextLine): TextLine[] {
 }
 
 /** The detector takes tightly stacked words for one illegible line. */
-async function readStack(
-  recognizer: LineRecognizer,
-  region: TextRegion,
-): Promise<TextLine[]> {
-  const rows: TextLine[] = [];
-  for (const { box, quad } of [2, 3].flatMap(rowCount =>
-    splitRegion(region, rowCount),
-  )) {
-    rows.push({ ...(await recognizer.readQuad(quad)), box });
-  }
-  return rows.filter(row => isLegible(row) && row.distributions.length >= 3);
+function mayBeStack(line: TextLine, lines: TextLine[]): boolean {
+  const { box } = line;
+  return (
+    !isLegible(line) &&
+    box.height >= MIN_STACK_HEIGHT &&
+    box.width < 2.5 * box.height &&
+    !lines.some(other => isOverlapping(other.box, box))
+  );
 }
 
-/** Reads `regions` in order, until the recognizer's budget is spent. */
-export async function readRegions(
+async function readStack(
   recognizer: LineRecognizer,
-  regions: TextRegion[],
+  view: View,
+  stack: TextBox,
+): Promise<TextLine[]> {
+  const lines: TextLine[] = [];
+  for (const rowCount of [2, 3]) {
+    const rows: TextLine[] = [];
+    for (const box of splitBox(stack, rowCount)) {
+      rows.push({
+        ...(await recognizer.readQuad(getPhotoQuad(view, box))),
+        box,
+      });
+    }
+    if (rows.some(row => isLegible(row) && row.distributions.length >= 4))
+      lines.push(...rows);
+  }
+  return lines;
+}
+
+/** Reads `boxes` in order, until the recognizer's budget is spent. */
+export async function readBoxes(
+  recognizer: LineRecognizer,
+  view: View,
+  boxes: TextBox[],
 ): Promise<TextLine[]> {
   let lines: TextLine[] = [];
-  for (const region of regions) {
-    const { box, quad } = region;
+  for (const box of boxes) {
     if (!recognizer.hasBudget()) break;
-    if (
-      getQuadSize(quad).height < MIN_PIXEL_HEIGHT ||
-      isAlreadyRead(box, lines)
-    )
-      continue;
-    const line = await readRegion(recognizer, region);
-    const mayBeStack =
-      !isLegible(line) &&
-      box.height >= MIN_STACK_HEIGHT &&
-      box.width < 2.5 * box.height &&
-      !lines.some(other => isOverlapping(other.box, box));
-    if (mayBeStack)
-      lines = (await readStack(recognizer, region)).reduce(mergeLine, lines);
-    if (line.confidence >= MIN_LINE_CONFIDENCE) lines = mergeLine(lines, line);
+    const pixelHeight = getQuadSize(getPhotoQuad(view, box)).height;
+    if (pixelHeight < MIN_PIXEL_HEIGHT || isAlreadyRead(box, lines)) continue;
+    const line = await readBox(recognizer, view, box);
+    const rows = mayBeStack(line, lines)
+      ? await readStack(recognizer, view, box)
+      : [];
+    lines = [...rows, line]
+      .filter(({ confidence }) => confidence >= MIN_LINE_CONFIDENCE)
+      .reduce(mergeLine, lines);
   }
   return lines;
 }
