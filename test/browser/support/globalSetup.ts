@@ -1,0 +1,3 @@
+import { buildPreview } from './previewBuild';
+
+export default () => buildPreview('development');
