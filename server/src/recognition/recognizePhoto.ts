@@ -1,4 +1,5 @@
 import { MIN_CONFIDENCE } from '@foldline/contract';
+import { inspectPhoto, type PhotoSubject } from './condition';
 import { decodeImage, encodeJpeg } from './image';
 import {
   isFirmMatch,
@@ -18,12 +19,15 @@ import {
   type OcrModels,
   type PosterReading,
   type TextIndex,
+  type TextLine,
 } from './text';
 import type { Quad, Recognition, RgbImage, WorkMatch } from './types';
 
 const STRAIGHTENED_EDGE = 1280;
 /** With less of the sheet in the photo, straightening would invent the rest. */
 const MIN_VISIBLE_SHARE = 0.9;
+/** A line below either limit may be noise that was read as text. */
+const LEGIBLE_LINE = { minConfidence: 0.8, minCharacterCount: 4 };
 
 export interface RecognitionContext extends PictureCatalog {
   textIndex: TextIndex;
@@ -86,6 +90,34 @@ function getBestWorkYear(
   return findWorkById(textIndex, best.workId)?.year ?? null;
 }
 
+function isLegible({ confidence, text }: TextLine): boolean {
+  return (
+    confidence >= LEGIBLE_LINE.minConfidence &&
+    text.length >= LEGIBLE_LINE.minCharacterCount
+  );
+}
+
+function getPhotoSubject(identification: Identification): PhotoSubject {
+  const { matches, lines, pictureMatch, sheet, aspectRatio } = identification;
+  const isRecognized =
+    matches.some(({ confidence }) => confidence >= MIN_CONFIDENCE) ||
+    lines.some(isLegible);
+  // A weak match may be other artwork, whose differences would pass for damage.
+  if (pictureMatch && isFirmMatch(pictureMatch)) {
+    return {
+      sheet: pictureMatch.quad,
+      referenceJpeg: pictureMatch.reference.thumbnail,
+      isRecognized,
+    };
+  }
+  // Without an aspect ratio, `sheet` is only the photo's frame turned upright.
+  return {
+    sheet: aspectRatio === null ? null : sheet,
+    referenceJpeg: null,
+    isRecognized,
+  };
+}
+
 async function encodeSheet(photo: RgbImage, sheet: Quad): Promise<Buffer> {
   return encodeJpeg(await straightenSheet(photo, sheet, STRAIGHTENED_EDGE));
 }
@@ -96,18 +128,14 @@ export async function recognizePhoto(
   context: RecognitionContext,
 ): Promise<Recognition> {
   const photo = await decodeImage(bytes);
-  const { matches, lines, sheet, aspectRatio } = await identifyPoster(
-    photo,
-    context,
-  );
+  const identification = await identifyPoster(photo, context);
+  const { matches, lines, sheet, aspectRatio } = identification;
   const workYear = getBestWorkYear(context.textIndex, matches);
   return {
     matches,
     prefill: getPrefill(lines, new Date().getUTCFullYear()),
     printingHints: getPrintingHints(lines, aspectRatio, workYear),
-    condition: { grade: null, findings: [] },
-    photoProblem: null,
-    isUnreadable: false,
+    ...(await inspectPhoto(photo, getPhotoSubject(identification))),
     straightenedJpeg: sheet && (await encodeSheet(photo, sheet)),
   };
 }

@@ -1,0 +1,5 @@
+export {
+  inspectPhoto,
+  type Inspection,
+  type PhotoSubject,
+} from './inspectPhoto';

@@ -1,0 +1,148 @@
+import { samplePixel, type GrayImage } from '../picture/grayImage';
+import type { Size } from '../sheet/quad';
+import type { RgbImage } from '../types';
+
+export type Color = [red: number, green: number, blue: number];
+export type ColorPlanes = [red: GrayImage, green: GrayImage, blue: GrayImage];
+
+/** Color is analyzed on square cells with a side of this many pixels. */
+export const CELL_SIZE = 4;
+
+/** For planes of cells. A call per element is too slow at full resolution. */
+export function createPlane(
+  { width, height }: Size,
+  getValue: (index: number) => number,
+): GrayImage {
+  const data = new Float32Array(width * height);
+  for (let index = 0; index < data.length; index++)
+    data[index] = getValue(index);
+  return { data, width, height };
+}
+
+export function mapChannels<Value>(
+  getValue: (channel: 0 | 1 | 2) => Value,
+): [Value, Value, Value] {
+  return [getValue(0), getValue(1), getValue(2)];
+}
+
+/** The mean color of each cell. Both sides must be multiples of CELL_SIZE. */
+export function reduceToCells(image: RgbImage): ColorPlanes {
+  const width = image.width / CELL_SIZE;
+  const height = image.height / CELL_SIZE;
+  return mapChannels(channel => {
+    const data = new Float32Array(width * height);
+    let offset = channel;
+    for (let row = 0; row < image.height; row++) {
+      const firstCell = Math.floor(row / CELL_SIZE) * width;
+      for (let cell = firstCell; cell < firstCell + width; cell++) {
+        let sum = 0;
+        for (let step = 0; step < CELL_SIZE; step++, offset += 3)
+          sum += image.data[offset]!;
+        data[cell]! += sum / (CELL_SIZE * CELL_SIZE);
+      }
+    }
+    return { data, width, height };
+  });
+}
+
+export function getLuma([red, green, blue]: ColorPlanes): GrayImage {
+  return createPlane(
+    red,
+    index =>
+      0.3 * red.data[index]! +
+      0.59 * green.data[index]! +
+      0.11 * blue.data[index]!,
+  );
+}
+
+function averageRowsAndTranspose(
+  { data, width, height }: GrayImage,
+  radius: number,
+): GrayImage {
+  const output = new Float32Array(data.length);
+  const sums = new Float64Array(width + 1);
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      sums[column + 1] = sums[column]! + data[row * width + column]!;
+    }
+    for (let column = 0; column < width; column++) {
+      const start = Math.max(0, column - radius);
+      const end = Math.min(width, column + radius + 1);
+      output[column * height + row] =
+        (sums[end]! - sums[start]!) / (end - start);
+    }
+  }
+  return { data: output, width: height, height: width };
+}
+
+/** A box filter with a side of 2 · `radius` + 1. */
+export function getLocalMean(plane: GrayImage, radius: number): GrayImage {
+  return averageRowsAndTranspose(
+    averageRowsAndTranspose(plane, radius),
+    radius,
+  );
+}
+
+export function multiplyPlanes(first: GrayImage, second: GrayImage): GrayImage {
+  const data = new Float32Array(first.data.length);
+  for (let index = 0; index < data.length; index++) {
+    data[index] = first.data[index]! * second.data[index]!;
+  }
+  return { data, width: first.width, height: first.height };
+}
+
+/** Bilinear interpolation. */
+export function enlargePlane(
+  plane: GrayImage,
+  { width, height }: Size,
+): GrayImage {
+  const wide = createPlane({ width, height: plane.height }, index =>
+    samplePixel(
+      plane,
+      (((index % width) + 0.5) * plane.width) / width - 0.5,
+      Math.floor(index / width),
+    ),
+  ).data;
+  const data = new Float32Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const y = Math.max(0, ((row + 0.5) * plane.height) / height - 0.5);
+    const upper = Math.floor(y) * width;
+    const lower = Math.min(plane.height - 1, Math.ceil(y)) * width;
+    const weight = y - Math.floor(y);
+    for (let column = 0; column < width; column++) {
+      data[row * width + column] =
+        wide[upper + column]! * (1 - weight) + wide[lower + column]! * weight;
+    }
+  }
+  return { data, width, height };
+}
+
+/** `share` is from 0 to 1. NaN when `values` is empty. */
+export function getQuantile(values: ArrayLike<number>, share: number): number {
+  return (
+    new Float32Array(values).sort()[Math.round(share * (values.length - 1))] ??
+    NaN
+  );
+}
+
+/** NaN when `values` is empty. */
+export function getMean(values: ArrayLike<number>): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sum += values[index]!;
+  return sum / values.length;
+}
+
+/** 0 when `items` is empty. */
+export function getShare<Item>(
+  items: Item[],
+  predicate: (item: Item) => boolean,
+): number {
+  return items.filter(predicate).length / Math.max(1, items.length);
+}
+
+/** The largest difference of a channel. */
+export function getColorDistance(first: Color, second: Color): number {
+  return Math.max(
+    ...mapChannels(channel => Math.abs(first[channel] - second[channel])),
+  );
+}
