@@ -16,10 +16,7 @@ const MAX_LISTED_COMP_COUNT = 100;
 const MAX_LISTED_OLDER_SALE_COUNT = 20;
 
 /** A valuation whose sales still lack their source, title and link. */
-export interface ComputedValuation extends Omit<
-  Valuation,
-  'comps' | 'olderSales'
-> {
+interface ComputedValuation extends Omit<Valuation, 'comps' | 'olderSales'> {
   comps: SaleRecord[];
   olderSales: SaleRecord[];
 }

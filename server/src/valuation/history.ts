@@ -1,11 +1,20 @@
-import { hash } from 'node:crypto';
 import { TREND_WINDOWS, type Grade } from '@foldline/contract';
-import { adjustPrice, applyCompsRule } from './compsRule';
+import { applyCompsRule } from './compsRule';
 import type { EpochDay } from './days';
 import { estimateValue } from './estimate';
+import {
+  findStalePoints,
+  getSalesChecksum,
+  getSubjectDigest,
+  type HistoryState,
+  type StalePoints,
+} from './historyState';
 import { getMarketItem, type Market } from './market';
-import { isInCompWindow, selectMatchingSales } from './selectComps';
-import { getSum } from './statistics';
+import {
+  isInCompWindow,
+  selectMatchingSales,
+  selectSalesUntil,
+} from './selectComps';
 import type {
   DayEstimate,
   Item,
@@ -16,69 +25,30 @@ import type {
 
 export const HISTORY_DAYS = Math.max(...TREND_WINDOWS);
 
-export interface HistoryPoint extends PriceRange {
+type PointValue = PriceRange & Pick<DayEstimate, 'method'>;
+
+export interface HistoryPoint extends PointValue {
   day: EpochDay;
-  method: DayEstimate['method'];
   /** The printing's sales of any age, up to and including `day`. */
   cumulativeSaleCount: number;
 }
 
-/** What a stored history was computed from. */
-export interface HistoryState {
-  lastDay: EpochDay;
-  subjectDigest: string;
-  /** Covers the printing's sales up to and including `lastDay`. */
-  salesChecksum: string;
-}
-
 export interface HistoryUpdate {
   estimate: DayEstimate | null;
-  /** Which stored points to delete before `points` are written. */
-  stalePoints: 'all' | 'comps' | 'none';
+  /** To be deleted before `points` are written. */
+  stalePoints: StalePoints;
   points: HistoryPoint[];
   state: HistoryState;
 }
 
-function getSubjectDigest(item: Item, grade: Grade, isSample: boolean): string {
-  // A catalog import can link a poster to a work without changing what it is.
-  const { workId, ...identityKeys } = item;
-  return hash(
-    'sha1',
-    JSON.stringify([identityKeys, grade, isSample]),
-    'base64',
-  );
-}
-
-function selectSalesUntil(sales: readonly SaleRecord[], day: EpochDay) {
-  return sales.filter(sale => sale.soldDay <= day);
-}
-
-function getSalesChecksum(sales: readonly SaleRecord[]): string {
-  return [
-    sales.length,
-    getSum(sales.map(sale => sale.id)),
-    getSum(sales.map(sale => Math.round(adjustPrice(sale, 'C10')))),
-  ].join(':');
-}
-
-function findStalePoints(
-  stored: HistoryState | null,
-  subjectDigest: string,
-  sales: readonly SaleRecord[],
-): HistoryUpdate['stalePoints'] {
-  if (stored?.subjectDigest !== subjectDigest) return 'all';
-  const checksum = getSalesChecksum(selectSalesUntil(sales, stored.lastDay));
-  return checksum === stored.salesChecksum ? 'none' : 'comps';
-}
-
 /** The comps rule's result on each day of the span that has enough comps. */
-function computeDailyRanges(
+function computeCompsValues(
   sales: readonly SaleRecord[],
   grade: Grade,
   firstDay: EpochDay,
   lastDay: EpochDay,
-): Map<EpochDay, PriceRange> {
-  const ranges = new Map<EpochDay, PriceRange>();
+): Map<EpochDay, PointValue> {
+  const values = new Map<EpochDay, PointValue>();
   let range: PriceRange | null = null;
   for (let day = firstDay; day <= lastDay; day += 1) {
     const haveCompsChanged =
@@ -90,9 +60,35 @@ function computeDailyRanges(
       const comps = sales.filter(sale => isInCompWindow(sale, day));
       range = applyCompsRule(comps, grade);
     }
-    if (range) ranges.set(day, range);
+    if (range) values.set(day, { ...range, method: 'comps' });
   }
-  return ranges;
+  return values;
+}
+
+/** Each day's estimate from `firstDay` to today, from the sales made by that day. */
+function computeEstimates(
+  item: Item,
+  grade: Grade,
+  market: Market,
+  firstDay: EpochDay,
+): Map<EpochDay, DayEstimate> {
+  const estimates = new Map<EpochDay, DayEstimate>();
+  for (let today = firstDay; today <= market.today; today += 1) {
+    const sales = selectSalesUntil(market.sales, today);
+    const estimate = estimateValue(item, grade, { ...market, today, sales });
+    if (estimate) estimates.set(today, estimate);
+  }
+  return estimates;
+}
+
+function createPoint(
+  day: EpochDay,
+  { lowCents, fairCents, highCents, method }: PointValue,
+  sales: readonly SaleRecord[],
+): HistoryPoint {
+  const cumulativeSaleCount =
+    sales.findLastIndex(sale => sale.soldDay <= day) + 1;
+  return { day, lowCents, fairCents, highCents, method, cumulativeSaleCount };
 }
 
 /**
@@ -121,39 +117,19 @@ export function computeHistoryUpdate(
       : today;
   const firstDay = stalePoints === 'none' ? firstNewDay : oldestDay;
 
-  const points: HistoryPoint[] = [];
-  const addPoint = (
-    day: EpochDay,
-    { lowCents, fairCents, highCents }: PriceRange,
-    method: HistoryPoint['method'],
-  ) => {
-    const cumulativeSaleCount =
-      sales.findLastIndex(sale => sale.soldDay <= day) + 1;
-    points.push({
-      day,
-      lowCents,
-      fairCents,
-      highCents,
-      method,
-      cumulativeSaleCount,
-    });
-  };
-  computeDailyRanges(sales, grade, firstDay, firstNewDay - 1).forEach(
-    (range, day) => addPoint(day, range, 'comps'),
+  const rebuiltValues = computeCompsValues(
+    sales,
+    grade,
+    firstDay,
+    firstNewDay - 1,
   );
-  let estimate: DayEstimate | null = null;
-  for (let day = firstNewDay; day <= today; day += 1) {
-    estimate = estimateValue(item, grade, {
-      ...market,
-      today: day,
-      sales: selectSalesUntil(market.sales, day),
-    });
-    if (estimate) addPoint(day, estimate, estimate.method);
-  }
-
+  const newValues = computeEstimates(item, grade, market, firstNewDay);
+  const points = [...rebuiltValues, ...newValues].map(([day, value]) =>
+    createPoint(day, value, sales),
+  );
   const salesChecksum = getSalesChecksum(sales);
   return {
-    estimate,
+    estimate: newValues.get(today) ?? null,
     stalePoints,
     points,
     state: { lastDay: today, subjectDigest, salesChecksum },

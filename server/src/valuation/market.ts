@@ -10,6 +10,7 @@ import {
 import type { ModelPair, PriceModel, PriceModels } from './model/types';
 import { resolveWork } from './resolveWork';
 import { compareSales } from './saleGroups';
+import { selectSalesUntil } from './selectComps';
 import type { Item, SaleRecord, Subject, TitleRecords } from './types';
 
 /** What one work's printings are valued from: all real, or all samples. */
@@ -47,7 +48,7 @@ export function createMarket(
 ): Market {
   const item = createSubjectItem(subject, subject.workId);
   const work = resolveWork(item, records.works);
-  const sales = records.sales.filter(sale => sale.soldDay <= today);
+  const sales = selectSalesUntil(records.sales, today);
   const isSample = shouldUseSamples(
     { ...item, workId: work?.id ?? null },
     sales,

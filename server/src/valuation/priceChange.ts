@@ -1,7 +1,7 @@
 import type { Trend } from '@foldline/contract';
 import type { HistoryPoint } from './history';
 
-export type PriceChange = Pick<
+type PriceChange = Pick<
   Trend,
   'percentChange' | 'changeCents' | 'spanDays' | 'saleCount'
 >;

@@ -62,3 +62,10 @@ export function countExclusions(
     .map(reason => ({ reason, count: salesByReason.get(reason)?.length ?? 0 }))
     .filter(({ count }) => count > 0);
 }
+
+export function selectSalesUntil(
+  sales: readonly SaleRecord[],
+  day: EpochDay,
+): SaleRecord[] {
+  return sales.filter(sale => sale.soldDay <= day);
+}

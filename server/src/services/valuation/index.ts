@@ -12,11 +12,18 @@ export {
 
 /** Refits the price models and revalues every poster. Safe to run concurrently. */
 export async function runNightlyValuation(now: Date): Promise<void> {
-  await refitPriceModels(now);
-  await revalueAllPosters(now);
+  try {
+    await refitPriceModels(now);
+  } finally {
+    // After a failed refit, comps and the previous fit still give values.
+    await revalueAllPosters(now);
+  }
 }
 
-/** Call after committing a change to the sales or the catalog. */
+/**
+ * Call after committing a change to the sales or the catalog. Each history's
+ * checksum shows whether the change affects it, so no list of titles is needed.
+ */
 export async function applySalesChange(now: Date): Promise<void> {
   await runNightlyValuation(now);
 }

@@ -4,10 +4,8 @@ import { normalizeTitle } from '../../catalog/normalizeTitle';
 import { queryRows } from '../../db/connection';
 import { EPOCH_DATE, toEpochDay } from '../../valuation/days';
 import { groupBy } from '../../valuation/groupBy';
-import {
-  computeHistoryUpdate,
-  type HistoryState,
-} from '../../valuation/history';
+import { computeHistoryUpdate } from '../../valuation/history';
+import type { HistoryState } from '../../valuation/historyState';
 import { createMarket } from '../../valuation/market';
 import { rateRarity, type RarityRating } from '../../valuation/rarity';
 import type { Subject } from '../../valuation/types';

@@ -1,26 +1,15 @@
-import { MIN_COMP_COUNT } from '@foldline/contract';
 import { groupBy } from '../groupBy';
-import { isInCompWindow } from '../selectComps';
-import { getMean, getMedian, shrinkEstimate } from '../statistics';
-import type { SaleRecord } from '../types';
-import { MAX_OWN_SALE_COUNT, predictLogPrice, type Evidence } from './predict';
-import { getCurrentLogPrice } from './priceIndex';
+import { getMean, shrinkEstimate } from '../statistics';
 import { applyRegression, type RegressionFitter } from './regression';
 import {
   MIN_VARIANCE,
   type TrainingRow,
   type TrainingSet,
 } from './trainingSet';
-import type {
-  Predictor,
-  PriceIndex,
-  PriceModel,
-  Regression,
-  Variances,
-} from './types';
+import type { Regression, Variances } from './types';
 
 /** A work with a regression that was fitted without it. */
-interface HeldOutWork {
+export interface HeldOutWork {
   regression: Regression;
   rows: (TrainingRow & { residual: number })[];
 }
@@ -33,10 +22,8 @@ interface Validation {
 const FOLD_COUNT = 5;
 /** More held-out works than this add time but no accuracy. */
 const MAX_HELD_OUT_WORK_COUNT = 2_000;
-const MAX_REPLAYED_SALE_COUNT = 10;
 
 const DEFAULT_PRINTING_SHARE = 0.25;
-const NORMAL_QUARTILE = 0.6745;
 
 function holdOutWorks(
   rows: readonly TrainingRow[],
@@ -117,60 +104,4 @@ export function estimateVariances(
     printing,
     sale: saleVariance,
   };
-}
-
-function getEvidenceBefore(
-  sale: SaleRecord,
-  row: TrainingRow,
-  work: HeldOutWork,
-): Evidence {
-  const isEarlier = (other: SaleRecord) => other.soldDay < sale.soldDay;
-  return {
-    item: row.item,
-    day: sale.soldDay,
-    ownSales: row.sales.filter(isEarlier).slice(-MAX_OWN_SALE_COUNT),
-    otherPrintings: work.rows
-      .filter(other => other !== row)
-      .map(({ item, sales }) => ({ item, sales: sales.filter(isEarlier) }))
-      .filter(({ sales }) => sales.length > 0),
-  };
-}
-
-/** Predicts those of the work's sales that the comps rule could not have. */
-function replaySales(work: HeldOutWork, predictor: Predictor) {
-  return work.rows.flatMap(row =>
-    row.sales.slice(-MAX_REPLAYED_SALE_COUNT).flatMap(sale => {
-      const evidence = getEvidenceBefore(sale, row, work);
-      const comps = evidence.ownSales.filter(other =>
-        isInCompWindow(other, sale.soldDay),
-      );
-      if (comps.length >= MIN_COMP_COUNT) return [];
-      const { mean, variance } = predictLogPrice(predictor, evidence);
-      const error = getCurrentLogPrice(sale, predictor.priceIndex) - mean;
-      return {
-        hasOwnSales: evidence.ownSales.length > 0,
-        score: Math.abs(error) / Math.sqrt(variance),
-      };
-    }),
-  );
-}
-
-/** Finds the range widths that held half of the held-out prices. */
-export function calibrateRange(
-  works: readonly HeldOutWork[],
-  priceIndex: PriceIndex,
-  variances: Variances,
-): PriceModel['rangeFactors'] {
-  const replays = works.flatMap(work =>
-    replaySales(work, { ...work.regression, priceIndex, variances }),
-  );
-  const getFactor = (hasOwnSales: boolean) =>
-    shrinkEstimate(
-      replays
-        .filter(replay => replay.hasOwnSales === hasOwnSales)
-        .map(replay => replay.score),
-      getMedian,
-      NORMAL_QUARTILE,
-    );
-  return { withOwnSales: getFactor(true), withoutOwnSales: getFactor(false) };
 }

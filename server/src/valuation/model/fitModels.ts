@@ -1,10 +1,7 @@
 import { isReproduction } from '../items';
 import type { SaleRecord } from '../types';
-import {
-  calibrateRange,
-  crossValidate,
-  estimateVariances,
-} from './crossValidation';
+import { calibrateRange } from './calibration';
+import { crossValidate, estimateVariances } from './crossValidation';
 import { countPeers } from './peers';
 import { createRegressionFitter } from './regression';
 import { isLearnable } from './soldPrintings';

@@ -157,3 +157,11 @@ test.each([1831, 2027])(
     ]);
   },
 );
+
+test('keeps the year on the Reproduction of an unlinked poster, to tell it from a remake', () => {
+  const works = [createWork(), createWork({ year: 2005 })];
+  expect(getValuation({ works }).printings.at(-1)).toMatchObject({
+    id: 'reproduction',
+    year: 1975,
+  });
+});

@@ -10,7 +10,7 @@ import {
 } from './options';
 import { createReproductionOption, getSourceOption } from './reproduction';
 
-export interface OptionList {
+interface OptionList {
   options: PrintingOption[];
   /** The entry of `options` that has the subject's year, edition and size. */
   ownOption: PrintingOption;
@@ -27,8 +27,12 @@ export function listOptions(subject: Subject, market: Market): OptionList {
     const source = known ? null : getSourceOption(stated, market.work);
     if (source && !findOption(options, source)) options.push(source);
   } else if (!options.some(option => option.type === 'reproduction')) {
-    const isFullyKnown = market.work && known?.sizeKey === stated.sizeKey;
-    options.push(createReproductionOption(isFullyKnown ? null : stated));
+    // Through its link, the poster can always return to a known printing.
+    const isRestorable =
+      subject.workId === market.work?.id &&
+      known !== undefined &&
+      [null, known.sizeKey].includes(stated.sizeKey);
+    options.push(createReproductionOption(isRestorable ? null : stated));
   }
 
   const ownOption = applyPrinting(known ?? stated, stated);
