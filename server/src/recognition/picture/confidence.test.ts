@@ -16,6 +16,7 @@ function createDetection(
     visibleShare: 1,
     comparedCellCount: 36,
     agreeingCellCount: 34,
+    clutterRatio: 0.2,
     ...fields,
   };
 }
@@ -40,6 +41,14 @@ test('accepts a poster with glare on a third of it', () => {
 test('rejects many inliers that agree on only a third of the poster', () => {
   const { poster } = getConfidences(
     createDetection('poster', { inlierCount: 400, agreeingCellCount: 12 }),
+  );
+
+  expect(poster).toBeLessThan(MIN_CONFIDENCE);
+});
+
+test('rejects a simple design whose few features fit a busy scene', () => {
+  const { poster } = getConfidences(
+    createDetection('poster', { inlierCount: 18, clutterRatio: 1 }),
   );
 
   expect(poster).toBeLessThan(MIN_CONFIDENCE);

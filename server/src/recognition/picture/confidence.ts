@@ -10,7 +10,9 @@ const WHOLE_VIEW_AGREEMENT = 0.5;
 const CLOSE_UP_AGREEMENT = 0.7;
 const AGREEMENT_SLOPE = 18;
 /** The inlier count at which a match is as likely right as wrong. */
-const BREAK_EVEN_INLIER_COUNT = 10;
+const CLEAN_INLIER_COUNT = 10;
+/** Added for a busy scene, where some edges fit a simple design by chance. */
+const CLUTTER_INLIER_COUNT = 25;
 /** The spread of where people aim, as a share of the photo's width and height. */
 const AIM_SIGMA = 0.15;
 const AIM_GRID_SIDE = 32;
@@ -44,14 +46,16 @@ function getAgreement({
 
 /** The probability that the reference's artwork is somewhere in the photo. */
 function getPresenceProbability(detection: Detection): number {
-  const { visibleShare, inlierCount } = detection;
+  const { visibleShare, inlierCount, clutterRatio } = detection;
   const breakEvenAgreement =
     visibleShare * WHOLE_VIEW_AGREEMENT +
     (1 - visibleShare) * CLOSE_UP_AGREEMENT;
   const otherArtworkOdds = Math.exp(
     AGREEMENT_SLOPE * (breakEvenAgreement - getAgreement(detection)),
   );
-  const coincidenceOdds = (BREAK_EVEN_INLIER_COUNT / inlierCount) ** 4;
+  const breakEvenInlierCount =
+    CLEAN_INLIER_COUNT + CLUTTER_INLIER_COUNT * Math.min(1, clutterRatio) ** 2;
+  const coincidenceOdds = (breakEvenInlierCount / inlierCount) ** 4;
   return MAX_CONFIDENCE / (1 + otherArtworkOdds) / (1 + coincidenceOdds);
 }
 

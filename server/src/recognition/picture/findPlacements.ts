@@ -9,8 +9,6 @@ import {
 } from './verification/locateReference';
 import { mapToPhoto, type View } from './views';
 
-export const VIEW_FEATURE_COUNT = 1400;
-
 export interface PictureCatalog {
   pictureIndex: PictureIndex;
   loadReferences: ReferenceLoader;
@@ -21,7 +19,7 @@ export async function findPlacements(
   view: View,
   { pictureIndex, loadReferences }: PictureCatalog,
 ): Promise<Placement[]> {
-  const features = extractFeatures(view.image, VIEW_FEATURE_COUNT);
+  const features = extractFeatures(view.image, view.featureCount);
   const candidates = searchIndex(pictureIndex, features);
   if (candidates.length === 0) return [];
   const references = await loadReferences(

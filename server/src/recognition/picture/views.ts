@@ -12,26 +12,33 @@ interface ViewSettings {
   /** Applied after the long edge has been resized to VIEW_EDGE. */
   scaleX: number;
   scaleY: number;
+  featureCount: number;
 }
 
-export const FULL_VIEW: ViewSettings = { cropShare: 1, scaleX: 1, scaleY: 1 };
+export const FULL_VIEW: ViewSettings = {
+  cropShare: 1,
+  scaleX: 1,
+  scaleY: 1,
+  featureCount: 1400,
+};
 
 /** For a distant poster, one seen from the side, and one lying on a table. */
 export const RETRY_VIEWS: ViewSettings[] = [
-  { cropShare: 0.56, scaleX: 0.85, scaleY: 0.85 },
-  { cropShare: 1, scaleX: 1, scaleY: 0.6 },
-  { cropShare: 1, scaleX: 0.6, scaleY: 1 },
+  { cropShare: 0.56, scaleX: 0.85, scaleY: 0.85, featureCount: 1400 },
+  { cropShare: 1, scaleX: 1, scaleY: 0.6, featureCount: 1100 },
+  { cropShare: 1, scaleX: 0.6, scaleY: 1, featureCount: 1100 },
 ];
 
 /** A region of the photo, resampled for feature extraction. */
 export interface View {
   image: GrayImage;
   region: Region;
+  featureCount: number;
 }
 
 export async function renderView(
   photo: RgbImage,
-  { cropShare, scaleX, scaleY }: ViewSettings,
+  { cropShare, scaleX, scaleY, featureCount }: ViewSettings,
 ): Promise<View> {
   const left = Math.floor((photo.width * (1 - cropShare)) / 2);
   const top = Math.floor((photo.height * (1 - cropShare)) / 2);
@@ -50,7 +57,11 @@ export async function renderView(
       fit: 'fill',
       kernel: 'cubic',
     });
-  return { image: convertToGray(await readPixels(resized)), region };
+  return {
+    image: convertToGray(await readPixels(resized)),
+    region,
+    featureCount,
+  };
 }
 
 export function mapToPhoto({ image, region }: View, quad: Quad): Quad {

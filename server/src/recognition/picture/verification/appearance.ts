@@ -3,18 +3,13 @@ import { getProjection, projectPoint, type Size } from '../../sheet/quad';
 import type { Quad } from '../../types';
 import { blurImage } from '../features/blur';
 import { convertToGray, samplePixel, type GrayImage } from '../grayImage';
+import { getCellSimilarities, getClutterRatio } from './gradientComparison';
 
 const COMPARISON_EDGE = 128;
 const MAX_CLOSE_UP_ZOOM = 3;
 const VISIBILITY_SAMPLES = { width: 24, height: 24 };
 const COMPARISON_SIGMA = 1;
-const GRID_SIDE = 6;
-/** In gray levels across two pixels. A weaker gradient is a flat area. */
-const MIN_GRADIENT = 4;
-/** Leaves out the outline of the artwork, which any two posters share. */
-const OUTLINE_WIDTH = 4;
-const MIN_PIXELS_PER_CELL = 20;
-const MIN_MEAN_COSINE = 0.5;
+const MIN_SIMILARITY = 0.55;
 
 export interface Appearance {
   /** The share of the reference that lies inside the photo. */
@@ -22,13 +17,8 @@ export interface Appearance {
   /** Cells of a grid over the visible artwork that are not flat. */
   comparedCellCount: number;
   agreeingCellCount: number;
-}
-
-interface EdgePixel {
-  column: number;
-  row: number;
-  /** Of the angle between the gradients of the reference and the photo. */
-  cosine: number;
+  /** Near 0 when the photo is flat wherever the reference is. */
+  clutterRatio: number;
 }
 
 /** The part of the photo inside `quad`, with NaN where `quad` leaves the photo. */
@@ -61,60 +51,6 @@ function getVisibleShare(photo: GrayImage, quad: Quad): number {
   return data.filter(Number.isFinite).length / data.length;
 }
 
-function listEdgePixels(expected: GrayImage, actual: GrayImage): EdgePixel[] {
-  const { width, height } = expected;
-  const pixels: EdgePixel[] = [];
-  for (let row = 1; row < height - 1; row++) {
-    for (let column = 1; column < width - 1; column++) {
-      const offset = row * width + column;
-      const expectedX = expected.data[offset + 1]! - expected.data[offset - 1]!;
-      const expectedY =
-        expected.data[offset + width]! - expected.data[offset - width]!;
-      const actualX = actual.data[offset + 1]! - actual.data[offset - 1]!;
-      const actualY =
-        actual.data[offset + width]! - actual.data[offset - width]!;
-      const expectedEnergy = expectedX * expectedX + expectedY * expectedY;
-      const actualEnergy = actualX * actualX + actualY * actualY;
-      if (expectedEnergy < MIN_GRADIENT ** 2 || Number.isNaN(actualEnergy))
-        continue;
-      const product = expectedX * actualX + expectedY * actualY;
-      const cosine = product / Math.sqrt(expectedEnergy * actualEnergy) || 0;
-      pixels.push({ column, row, cosine });
-    }
-  }
-  return pixels;
-}
-
-/** Maps a coordinate to a cell of a grid that spans `coordinates`, or to null. */
-function createCellLocator(coordinates: number[]) {
-  const start = Math.min(...coordinates) + OUTLINE_WIDTH;
-  const end = Math.max(...coordinates) + 1 - OUTLINE_WIDTH;
-  return (coordinate: number) =>
-    coordinate >= start && coordinate < end
-      ? Math.floor(((coordinate - start) * GRID_SIDE) / (end - start))
-      : null;
-}
-
-function getCellCosines(pixels: EdgePixel[]): number[] {
-  const locateColumn = createCellLocator(pixels.map(({ column }) => column));
-  const locateRow = createCellLocator(pixels.map(({ row }) => row));
-  const cells = Array.from({ length: GRID_SIDE ** 2 }, () => ({
-    pixelCount: 0,
-    cosineSum: 0,
-  }));
-  for (const pixel of pixels) {
-    const column = locateColumn(pixel.column);
-    const row = locateRow(pixel.row);
-    if (column === null || row === null) continue;
-    const cell = cells[row * GRID_SIDE + column]!;
-    cell.pixelCount += 1;
-    cell.cosineSum += pixel.cosine;
-  }
-  return cells
-    .filter(({ pixelCount }) => pixelCount >= MIN_PIXELS_PER_CELL)
-    .map(({ pixelCount, cosineSum }) => cosineSum / pixelCount);
-}
-
 /**
  * Compares the photo inside `quad` with a reference's thumbnail, cell by cell.
  * Gradient directions do not depend on exposure, shadow or color cast. A sequel
@@ -128,20 +64,21 @@ export async function compareAppearance(
   const visibleShare = getVisibleShare(photo, quad);
   // A close-up is compared on as many pixels as a whole poster.
   const zoom = Math.min(MAX_CLOSE_UP_ZOOM, 1 / Math.sqrt(visibleShare));
-  const expected = convertToGray(
-    await decodeImage(thumbnail, Math.round(COMPARISON_EDGE * zoom)),
+  const reference = await decodeImage(
+    thumbnail,
+    Math.round(COMPARISON_EDGE * zoom),
   );
-  const actual = rectifyPhoto(photo, quad, expected);
-  const cosines = getCellCosines(
-    listEdgePixels(
-      blurImage(expected, COMPARISON_SIGMA),
-      blurImage(actual, COMPARISON_SIGMA),
-    ),
+  const expected = blurImage(convertToGray(reference), COMPARISON_SIGMA);
+  const actual = blurImage(
+    rectifyPhoto(photo, quad, expected),
+    COMPARISON_SIGMA,
   );
+  const similarities = getCellSimilarities(expected, actual);
   return {
     visibleShare,
-    comparedCellCount: cosines.length,
-    agreeingCellCount: cosines.filter(cosine => cosine >= MIN_MEAN_COSINE)
+    comparedCellCount: similarities.length,
+    agreeingCellCount: similarities.filter(value => value >= MIN_SIMILARITY)
       .length,
+    clutterRatio: getClutterRatio(expected, actual),
   };
 }

@@ -57,6 +57,11 @@ function refineAlignment(
   return best;
 }
 
+/** One blob can give several features, which differ only in orientation. */
+function countDistinctInliers({ inliers }: Alignment): number {
+  return new Set(inliers.map(({ reference: { x, y } }) => `${x} ${y}`)).size;
+}
+
 /** Null when no view of the reference explains the correspondences. */
 export function locateReference(
   reference: Reference,
@@ -66,7 +71,7 @@ export function locateReference(
   const initial = findAlignment(correspondences);
   if (!initial) return null;
   const alignment = refineAlignment(initial, reference, grid);
-  const inlierCount = alignment.inliers.length;
+  const inlierCount = countDistinctInliers(alignment);
   const quad = projectCorners(reference, alignment);
   return inlierCount >= MIN_INLIER_COUNT && isFrontView(quad)
     ? { reference, quad, inlierCount }
