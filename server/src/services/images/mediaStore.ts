@@ -10,13 +10,16 @@ export interface MediaStore {
   remove(name: string): Promise<void>;
 }
 
+/** 256 subdirectories keep each one small. */
+export function getMediaPath(directory: string, name: string): string {
+  return path.join(directory, name.slice(0, 2), name);
+}
+
 export async function createDiskMediaStore(
   directory: string,
 ): Promise<MediaStore> {
   await mkdir(directory, { recursive: true });
-  // 256 subdirectories keep each one small.
-  const getFilePath = (name: string) =>
-    path.join(directory, name.slice(0, 2), name);
+  const getFilePath = (name: string) => getMediaPath(directory, name);
 
   return {
     async write(name, bytes) {
