@@ -1,8 +1,14 @@
 import { normalizeText } from './normalizeTitle';
 
-/** "Warhol, Andy" and "ANDY WARHOL" share a key. */
+/** Auction houses add "(American, 1928-1987)". "(after)" is another maker. */
+const LIFE_DATES = /\([^()]*\d{4}[^()]*\)/g;
+
+/** "Warhol, Andy" and "ANDY WARHOL (1928-1987)" share a key. */
 export function normalizeCredit(name: string): string {
-  return normalizeText(name).split(' ').sort().join(' ');
+  return normalizeText(name.replace(LIFE_DATES, ''))
+    .split(' ')
+    .sort()
+    .join(' ');
 }
 
 export function compareCredits(

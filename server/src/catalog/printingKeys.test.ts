@@ -1,4 +1,5 @@
 import {
+  findEditionYear,
   getEditionLabel,
   getPrintingType,
   getSizeInches,
@@ -13,6 +14,14 @@ const EDITIONS = [
   ['Original release', 'original'],
   ['First printing', 'original'],
   ['OP-1', 'original'],
+  ['1st', 'original'],
+  ['Original (1975)', 'original'],
+  ['1975 original U.S. release', 'original'],
+  ['Regular edition', 'original'],
+  ['Original edition of 2000', 'of 2000'],
+  ['UK original', 'uk'],
+  ['US re-release', 'rerelease'],
+  ['Second', 'printing 2'],
   ['Re-release', 'rerelease'],
   ['1979 reissue', 'rerelease'],
   ['R79', 'rerelease'],
@@ -51,6 +60,17 @@ test.each(EDITIONS)(
     expect(normalizeEdition(getEditionLabel(key))).toBe(key);
   },
 );
+
+test.each([
+  ['R79', 1979],
+  ['R03', 2003],
+  ['1982 re-release', 1982],
+  ['Original (1975)', 1975],
+  ['Edition of 2000', null],
+  ['Re-release', null],
+])('edition %p states the year %p', (text, expected) => {
+  expect(findEditionYear(text)).toBe(expected);
+});
 
 test.each([
   ['original', 'original'],

@@ -6,8 +6,10 @@ export { getSizeInches } from './sizes';
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 
+const ORDINAL = `${ORDINALS.join('|')}|\\d(?:st|nd|rd|th)`;
+const BARE_ORDINAL = new RegExp(`^(?:${ORDINAL})$`);
 const NUMBERED_PRINTING = new RegExp(
-  `\\b(?:(${ORDINALS.join('|')}|\\d(?:st|nd|rd|th)) (?:print(?:ing)?|edition|release|issue)|[or]p ?(\\d))\\b`,
+  `\\b(?:(${ORDINAL}) (?:print(?:ing)?|edition|release|issue)|[or]p ?(\\d))\\b`,
 );
 const REPRODUCTION =
   /\b(?:repro(?:duction)?|replica|facsimile|restrike|bootleg|commercial)\b/;
@@ -16,10 +18,18 @@ const RERELEASE =
   /\b(?:(?:\d{4} )?re ?(?:released?|issued?)(?: \d{4})?|rr|r ?(?:19|20)?\d\ds?)\b/g;
 const ORIGINAL =
   /\b(?:orig(?:inal)?(?: theatrical)?(?: (?:release|issue|print(?:ing)?|edition))?|printing 1)\b/g;
+/** Text made only of these words names no variant: "US", "Regular edition". */
+const NO_VARIANT =
+  /^(?:\s|\b(?:usa?|u s|domestic|regular|standard|theatrical|unsigned|release|issue|edition|printing)\b)*$/;
+const YEAR_OF_ORIGINAL = /\b\d{4}(?= orig)|(?<=\borig[a-z ]*)(?<!of )\b\d{4}\b/;
+const YEAR = /\b(?:r ?(\d\d)|r?((?:18|19|20)\d\d))\b/;
+/** "R29" is read as 2029, and "R30" as 1930. */
+const CENTURY_PIVOT = 30;
 
-/** Rewrites "second printing", "2nd print" and "RP-2" as "printing 2". */
+/** Rewrites "second printing", "2nd" and "RP-2" as "printing 2". */
 function normalizePrintingNumber(text: string): string {
-  return text.replace(NUMBERED_PRINTING, (_match, ordinal, digit) => {
+  const fullText = text.replace(BARE_ORDINAL, '$& printing');
+  return fullText.replace(NUMBERED_PRINTING, (_match, ordinal, digit) => {
     const word: string = ordinal ?? digit;
     return `printing ${ORDINALS.indexOf(word) + 1 || word.charAt(0)}`;
   });
@@ -38,9 +48,22 @@ export function normalizeEdition(text: string | null): string {
   if (REPRINT.test(edition) && !isLaterPrinting) return 'reproduction';
 
   const withoutRerelease = edition.replace(RERELEASE, '');
-  const variant = withoutRerelease.replace(ORIGINAL, '').replace(REPRINT, '');
+  const remainder = withoutRerelease
+    .replace(YEAR_OF_ORIGINAL, '')
+    .replace(ORIGINAL, '')
+    .replace(REPRINT, '');
+  const variant = NO_VARIANT.test(remainder) ? '' : remainder;
   const prefix = withoutRerelease === edition ? '' : 'rerelease';
   return normalizeText(`${prefix} ${variant}`) || 'original';
+}
+
+/** The year that `normalizeEdition` removes from "R79" or "1979 re-release". */
+export function findEditionYear(text: string | null): number | null {
+  const match = text && YEAR.exec(normalizeText(text));
+  if (!match || normalizeEdition(text).includes(match[0])) return null;
+  const [, shortYear, fullYear] = match;
+  if (fullYear) return Number(fullYear);
+  return Number(shortYear) + (Number(shortYear) < CENTURY_PIVOT ? 2000 : 1900);
 }
 
 /** Teasers, styles and variants are originals; later printings are not. */

@@ -10,3 +10,24 @@ export function isReleaseYear(work: CatalogWork, year: number): boolean {
 export function isPrintingYear(work: CatalogWork, year: number): boolean {
   return work.printings.some(printing => printing.year === year);
 }
+
+/**
+ * The year of the catalog printings that fit, if they share one. Undated sales
+ * and undated posters both take it, so that they keep matching each other.
+ */
+export function findCatalogYear(
+  work: CatalogWork,
+  editionKey: string,
+  sizeKey: string | null,
+): number | null {
+  const printings = work.printings.filter(
+    printing => printing.editionKey === editionKey,
+  );
+  const sameSize = printings.filter(
+    printing => sizeKey !== null && printing.sizeKey === sizeKey,
+  );
+  const [year = null, ...otherYears] = new Set(
+    (sameSize.length > 0 ? sameSize : printings).map(printing => printing.year),
+  );
+  return otherYears.length === 0 ? year : null;
+}

@@ -116,6 +116,19 @@ describe('a result', () => {
     expect(scan.prefill).toEqual({ title: 'Tide', year: null, kind: null });
   });
 
+  test.each([1885, 2099])(
+    'saves a printing of %i without a year, and with its comps',
+    async year => {
+      const work = await insertWork({ title: `Circus ${year}`, year });
+      await insertSales(work, FOUR_SALES);
+      const scan = await runScriptedScan({ matches: [createMatch(work)] });
+      expect(await user.saveScan(scan.id)).toMatchObject({
+        year: null,
+        currentValueCents: 25_000,
+      });
+    },
+  );
+
   test('stores the straightened poster beside the photo', async () => {
     const scan = await runScriptedScan({
       straightenedJpeg: await createJpeg(),
@@ -369,6 +382,8 @@ describe('manual entry', () => {
       { title: 'Harbor of Glass', kind: 'music' },
       { kind: 'music', credits: [] },
     ],
+    [{ title: 'Harbor of Glass', edition: 'Re-release' }, { year: 1979 }],
+    [{ title: 'Harbor of Glass', edition: 'R82' }, { year: 1982 }],
     [{ title: 'Night Orchard' }, { kind: 'other', year: null }],
     [{ title: 'Night Orchard', year: 1976 }, { credits: ['Rex Halloran'] }],
   ] as const)('of %j gives %j', async (manual, identity) => {

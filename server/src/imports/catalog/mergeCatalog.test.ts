@@ -136,3 +136,11 @@ test('a later row fills in the size and rarity of a printing', async () => {
     { sizeKey: 'insert', rarity: null },
   ]);
 });
+
+test('a dated original also dates the original in another size', async () => {
+  const [work] = await mergeLines(
+    'Jaws,movie,,,,Insert',
+    'Jaws,movie,1975,,,One sheet',
+  );
+  expect(work.printings.map(printing => printing.year)).toEqual([1975, 1975]);
+});

@@ -11,10 +11,13 @@ export interface MergedRow {
   outcome: 'added' | 'updated' | 'held';
 }
 
-/** A work takes the year of its first dated original. */
+/** A work and all its originals take the year of its first dated original. */
 function mergeYear(work: CatalogWork, row: CatalogRow): void {
   if (row.editionKey !== 'original' || row.year === null) return;
   if (work.year === null || !hasOriginalPrinting(work)) work.year = row.year;
+  for (const printing of work.printings) {
+    if (printing.editionKey === 'original') printing.year ??= work.year;
+  }
 }
 
 function areCompatible<Value>(first: Value | null, second: Value | null) {

@@ -34,6 +34,8 @@ const WORKS = [
   createWork('The French Connection', 1971),
   createWork('Elvis', 1979, { credits: ['Elvis Presley'] }),
   createWork('Sin', 1915),
+  createWork('Vanity', 1927),
+  createWork('Parking', 1985),
   createWork('W.', 2008),
   createWork('Flowers', 1964, { kind: 'art', credits: ['Andy Warhol'] }),
   createWork('Flowers', 1990, { kind: 'art', credits: ['Keith Haring'] }),
@@ -97,6 +99,11 @@ describe.each([
       { titleKey: 'french connection', editionKey: 'original' },
     ],
     ['Jaws (1975)', { titleKey: 'jaws', year: 1975, editionKey: 'original' }],
+    [
+      'Jaws 1975 original',
+      { titleKey: 'jaws', year: 1975, editionKey: 'original' },
+    ],
+    ['Original Sin (2001)', { titleKey: 'original sin', year: 2001 }],
   ])('reads %p', (title, expected) => {
     expect(interpretTitle(title, {}, catalog)).toMatchObject(expected);
   });
@@ -111,6 +118,10 @@ describe.each([
     'Death Race 2000',
     'Harbor Regatta poster',
     'Scary Movie',
+    'Vanity Fair',
+    'Parking Lot',
+    '1984',
+    'Lot in Life',
   ])('takes the plain name %p as an original of that name', title => {
     expect(interpretTitle(title, {}, catalog)).toMatchObject({
       titleKey: normalizeTitle(title),

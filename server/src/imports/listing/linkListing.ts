@@ -9,7 +9,7 @@ import {
   type Term,
   type Token,
 } from './tokenize';
-import { CONNECTORS } from './vocabulary';
+import { CONNECTORS, NAME_ENDINGS } from './vocabulary';
 import { assessWork, selectBest, type SaleContext } from './workEvidence';
 
 export interface ListingLink {
@@ -104,6 +104,12 @@ function isNameSufficient(
   return countNameWords(nameTokens) >= minWordCount;
 }
 
+/** False for a term that may continue a name that the catalog lacks. */
+function isDescriptionTerm({ term, startsPhrase }: Token): boolean {
+  if (!term || term.type === 'movie') return false;
+  return startsPhrase || !NAME_ENDINGS.has(term.text);
+}
+
 function linkSpan(
   tokens: Token[],
   span: NameSpan,
@@ -140,8 +146,7 @@ function linkSpan(
       work,
       terms,
       hasDescription:
-        creditTokens.length > 1 ||
-        followingTokens.some(({ term }) => term && term.type !== 'movie'),
+        creditTokens.length > 1 || followingTokens.some(isDescriptionTerm),
       // The name's length only breaks ties.
       score:
         evidence.score + Number(hasCredit) + countNameWords(nameTokens) / 100,

@@ -18,10 +18,23 @@ export interface ParsedTitle {
 
 const YEAR_SUFFIX = /(?<=\S) ?\((?:18|19|20)\d\d\)$/;
 
+/** The length of ") " or ", ". */
+const MAX_SEPARATOR_LENGTH = 2;
+
+/** True for "1961 original", and false for "Original Sin (2001)". */
+function hasOriginalBesideYear(terms: Term[]): boolean {
+  return terms.some((term, index) => {
+    const next = terms[index + 1];
+    if (!next || next.start - term.end > MAX_SEPARATOR_LENGTH) return false;
+    return hasTerm([term, next], 'original') && hasTerm([term, next], 'year');
+  });
+}
+
 /** "Original Sin" and "Salem's Lot" hold terms too, but are only names. */
 function hasListingWording(terms: Term[]): boolean {
   return (
     terms.some(term => term.isJargon) ||
+    hasOriginalBesideYear(terms) ||
     (hasTerm(terms, 'studio', 'year') && hasTerm(terms, 'size')) ||
     (terms.some(term => term.text.startsWith('poster')) &&
       hasTerm(

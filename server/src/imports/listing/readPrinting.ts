@@ -4,7 +4,11 @@ import {
   normalizeSize,
 } from '../../catalog/printingKeys';
 import type { CatalogWork } from '../../catalog/types';
-import { isPrintingYear, isReleaseYear } from '../../catalog/workYears';
+import {
+  findCatalogYear,
+  isPrintingYear,
+  isReleaseYear,
+} from '../../catalog/workYears';
 import type { ParsedTitle } from './parseTitle';
 import { hasTerm, joinTerms } from './tokenize';
 import { readKind, type SaleContext } from './workEvidence';
@@ -121,24 +125,6 @@ function readListedYear(
   const isOffByOne =
     work && isReleaseYear(work, year) && !isPrintingYear(work, year);
   return isOffByOne ? work.year : year;
-}
-
-/** The year of the catalog printings that fit, if they share one. */
-function findCatalogYear(
-  work: CatalogWork,
-  editionKey: string,
-  sizeKey: string | null,
-): number | null {
-  const printings = work.printings.filter(
-    printing => printing.editionKey === editionKey,
-  );
-  const sameSize = printings.filter(
-    printing => sizeKey !== null && printing.sizeKey === sizeKey,
-  );
-  const [year = null, ...otherYears] = new Set(
-    (sameSize.length > 0 ? sameSize : printings).map(printing => printing.year),
-  );
-  return otherYears.length === 0 ? year : null;
 }
 
 /**

@@ -113,3 +113,9 @@ export const FILLER_WORDS = new Set(
   framed unframed numbered limited edition final regular size os starring free
   shipping sale`.split(/\s+/),
 );
+
+/** Terms that also end names, as in "County Fair" and "Reclining Figure". */
+export const NAME_ENDINGS = new Set(
+  `lot set pair fair good fine mint poor figure pen puzzle book ticket program
+  still canvas foil travel tour video`.split(/\s+/),
+);

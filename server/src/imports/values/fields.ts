@@ -7,6 +7,7 @@ import {
   type Rarity,
 } from '@foldline/contract';
 import { normalizeText } from '../../catalog/normalizeTitle';
+import { findEditionYear } from '../../catalog/printingKeys';
 import { CellError, RowError } from '../report';
 
 const MAX_CREDIT_LENGTH = 500;
@@ -113,10 +114,15 @@ function parseCredits(text: string): string[] {
 export function parseIdentityFields(
   values: Record<keyof IdentityFields, string>,
 ): IdentityFields {
+  const edition = parseOptionalText(
+    'edition',
+    values.edition,
+    MAX_LENGTH.edition,
+  );
   return {
     kind: parseKind(values.kind),
-    year: parseYear(values.year),
-    edition: parseOptionalText('edition', values.edition, MAX_LENGTH.edition),
+    year: parseYear(values.year) ?? findEditionYear(edition),
+    edition,
     size: parseOptionalText('size', values.size, MAX_LENGTH.sizeLabel),
     credits: parseCredits(values.credits),
   };

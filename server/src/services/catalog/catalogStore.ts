@@ -24,6 +24,24 @@ const UPSERT_PRINTINGS = `
     size_key = excluded.size_key, rarity = excluded.rarity,
     how_to_tell = excluded.how_to_tell`;
 
+const SELECT_WORKS_BY_TITLE = `
+  SELECT id, title, title_key AS "titleKey", kind, year, credits, (
+    SELECT coalesce(json_agg(json_build_object(
+      'id', id, 'year', year, 'edition', edition, 'editionKey', edition_key,
+      'sizeLabel', size_label, 'sizeKey', size_key, 'rarity', rarity,
+      'howToTell', how_to_tell
+    ) ORDER BY id), '[]')
+    FROM printings WHERE work_id = works.id
+  ) AS printings
+  FROM works WHERE title_key = ANY($titleKeys)`;
+
+export function loadWorksByTitle(
+  titleKeys: string[],
+  transaction?: Transaction,
+): Promise<CatalogWork[]> {
+  return queryRows(SELECT_WORKS_BY_TITLE, { titleKeys }, transaction);
+}
+
 export async function loadWorks(
   transaction: Transaction,
 ): Promise<CatalogWork[]> {

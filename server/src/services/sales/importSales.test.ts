@@ -65,6 +65,48 @@ test('reports added, held and refused rows and what it assumed', async () => {
   });
 });
 
+test('reports a row that gets no year because remakes share its title', async () => {
+  await importCatalog(
+    files.writeCsv(
+      'title,kind,year',
+      'Jaws,movie,1975',
+      'King Kong,movie,1933',
+      'King Kong,movie,1976',
+    ),
+  );
+  const report = await importSales(writeSales('Jaws', 'King Kong'), { now });
+  expect(report.noteCounts.undated).toBe(1);
+});
+
+test('reports a condition that is not a grade', async () => {
+  const filePath = files.writeCsv(
+    `${SALES_HEADER},condition`,
+    'Lantern,1,Jaws,10,2026-05-01,Used',
+    'Lantern,2,Jaws,10,2026-05-01,Fine',
+    'Lantern,3,Jaws,10,2026-05-01,',
+  );
+  const report = await importSales(filePath, { now });
+  expect(report.noteCounts.unreadCondition).toBe(1);
+});
+
+test("a year in the edition column wins over the catalog's", async () => {
+  await importCatalog(
+    files.writeCsv(
+      'title,kind,year,edition',
+      'Jaws,movie,1975,',
+      'Jaws,movie,1979,Re-release',
+    ),
+  );
+  await importSales(
+    files.writeCsv(
+      `${SALES_HEADER},edition`,
+      'Lantern,1,Jaws,10,2026-05-01,R12',
+    ),
+    { now },
+  );
+  expect((await Sale.findOne()).year).toBe(2012);
+});
+
 test('a sale is unique on source, item id and date', async () => {
   const filePath = files.writeCsv(
     SALES_HEADER,

@@ -1,3 +1,4 @@
+import { ASSUMED_GRADE } from '@foldline/contract';
 import { formatCount } from '@foldline/contract';
 import type { InterpretedSale } from './insertSales';
 
@@ -31,6 +32,17 @@ const SALE_NOTES = {
   reproduction: {
     text: 'read as a reproduction',
     appliesTo: sale => sale.editionKey === 'reproduction',
+  },
+  unreadCondition: {
+    text: `condition is not a known grade; taken as ${ASSUMED_GRADE}`,
+    appliesTo: sale => sale.conditionText !== null && sale.grade === null,
+  },
+  undated: {
+    text: 'no year in the row or from the catalog; a comp only for posters without a year',
+    appliesTo: sale =>
+      sale.titleKey !== null &&
+      sale.year === null &&
+      sale.editionKey !== 'reproduction',
   },
   foreign: {
     text: 'not a US sale in USD; not used as a comp',

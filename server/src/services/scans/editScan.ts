@@ -5,6 +5,13 @@ import {
   type Scan as ScanReply,
 } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
+import {
+  findEditionYear,
+  normalizeEdition,
+  normalizeSize,
+} from '../../catalog/printingKeys';
+import type { CatalogWork } from '../../catalog/types';
+import { findCatalogYear } from '../../catalog/workYears';
 import type { Scan } from '../../db/models/Scan';
 import type { Caller } from '../accounts/caller';
 import { withUserLock } from '../accounts/users';
@@ -25,6 +32,22 @@ export function chooseCandidate(scan: Scan, chosenIndex: number): void {
   scan.set({ chosenIndex, isPrintingConfirmed: false });
 }
 
+/** The year that an undated sale of the same printing is given. */
+function inferYear(
+  { edition = null, sizeLabel = null }: ManualEntry,
+  work: CatalogWork | null,
+): number | null {
+  return (
+    findEditionYear(edition) ??
+    (work &&
+      findCatalogYear(
+        work,
+        normalizeEdition(edition),
+        normalizeSize(sizeLabel),
+      ))
+  );
+}
+
 async function applyManualEntry(
   scan: Scan,
   entry: ManualEntry,
@@ -35,7 +58,7 @@ async function applyManualEntry(
   const identity = {
     title: work?.title ?? entry.title,
     kind: work?.kind ?? entry.kind ?? 'other',
-    year: entry.year ?? toAcceptedYear(work?.year ?? null, now),
+    year: entry.year ?? toAcceptedYear(inferYear(entry, work), now),
     edition: entry.edition ?? null,
     sizeLabel: entry.sizeLabel ?? null,
     credits: work?.credits ?? [],
