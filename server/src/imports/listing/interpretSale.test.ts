@@ -104,6 +104,10 @@ describe.each([
       { titleKey: 'jaws', year: 1975, editionKey: 'original' },
     ],
     ['Original Sin (2001)', { titleKey: 'original sin', year: 2001 }],
+    [
+      'The Original Kings of Comedy 2000 one sheet',
+      { titleKey: 'original kings of comedy', editionKey: null },
+    ],
   ])('reads %p', (title, expected) => {
     expect(interpretTitle(title, {}, catalog)).toMatchObject(expected);
   });
@@ -195,6 +199,9 @@ describe('printings', () => {
     ['Jaws vintage style poster', 'reproduction'],
     ['Jaws (Universal reprint, 1975). One Sheet', 'reproduction'],
     ['Jaws 11x17', 'reproduction'],
+    ['Jaws original one sheet digital copy', 'reproduction'],
+    ['Jaws original poster giclée', 'reproduction'],
+    ['Jaws original poster, not a fake', 'original'],
     ['Jaws original Belgian poster', 'belgian'],
     ['Alien original advance 1sh', 'teaser'],
     ['BG-105 2nd printing', 'printing 2'],
@@ -249,6 +256,8 @@ test.each([
   ['Jaws lobby cards (4)', true],
   ['Jaws one sheet x2', true],
   ['Jaws & other one sheets', true],
+  ['Jaws one sheet and insert', true],
+  ['Jaws one sheet and frame', false],
   ['Lot #12 Jaws one sheet', false],
   ['Lot 12: Jaws one sheet', false],
   ['Jaws three sheet', false],

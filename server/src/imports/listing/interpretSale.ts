@@ -9,7 +9,7 @@ import { hasTerm, joinTerms, type Term } from './tokenize';
 import { readKind, type SaleContext } from './workEvidence';
 
 /** What a file's columns and the operator state about a sale. */
-export interface StatedFacts {
+interface StatedFacts {
   kind?: Kind;
   year?: number;
   edition?: string;

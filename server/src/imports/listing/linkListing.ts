@@ -12,7 +12,7 @@ import {
 import { CONNECTORS, NAME_ENDINGS } from './vocabulary';
 import { assessWork, selectBest, type SaleContext } from './workEvidence';
 
-export interface ListingLink {
+interface ListingLink {
   work: CatalogWork;
   /** The terms outside the work's name. */
   terms: Term[];

@@ -3,7 +3,7 @@ import { getWordKey, type CatalogIndex } from './CatalogIndex';
 import { isNameWord, type Token } from './tokenize';
 
 /** A range of token indexes; `end` is exclusive. */
-export interface Span {
+interface Span {
   start: number;
   end: number;
 }
@@ -84,7 +84,11 @@ function findRemainingWords(tokens: Token[]): Span | null {
     .slice(firstIndex, end)
     .some(token => isDescriptive(token) || token.term?.type === 'year');
   if (firstIndex < 0 || isInterrupted) return null;
-  // "The Great" and "The French" can begin a name.
+  // A term after a leading "The" is part of the name: "The Good Shepherd".
+  const isAfterArticle = tokens[0]?.word === 'the' && firstIndex === 2;
+  if (isAfterArticle && !tokens.slice(0, firstIndex).some(isDescriptive))
+    return { start: 0, end };
+  // "Great" and "French" can begin a name.
   const previousTermIndex = tokens
     .slice(0, firstIndex)
     .findLastIndex(({ term }) => term && term.type !== 'country');

@@ -93,7 +93,7 @@ function readEdition(
   if (!isListing) return 'original';
 
   const isFilm = (context.kind ?? work?.kind ?? readKind(terms)) === 'movie';
-  if (isFilm && hasTerm(terms, 'canvas')) return 'reproduction';
+  if (isFilm && hasTerm(terms, 'artMedium')) return 'reproduction';
   const isOriginal = hasSignOfOriginal(title, context.saleYear);
   if (isFilm && !isOriginal && REPRINT_SIZES.includes(sizeKey ?? '')) {
     return 'reproduction';

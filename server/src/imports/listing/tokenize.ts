@@ -104,7 +104,7 @@ export function joinTerms(terms: readonly Term[], type: TermType): string {
     .join(' ');
 }
 
-/** False for terms, sales talk, connectors and stock numbers such as "#12". */
+/** False for terms, filler words, connectors and stock numbers such as "#12". */
 export function isNameWord({ word, term, separator }: Token): boolean {
   return (
     !term &&

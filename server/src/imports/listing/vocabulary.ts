@@ -13,7 +13,7 @@ const COUNT = raw`(?:\d{1,3}|two|three|four|five|six|seven|eight|nine|ten)`;
  */
 export const TERM_SOURCES = {
   remark: [
-    raw`not? (?:an? )?(?:re-?print|repro(?:duction)?|copy)s?`,
+    raw`not? (?:an? )?(?:re-?print|repro(?:duction)?|copy|fake)s?`,
     raw`lot ?(?:#|no\.?|number)? ?\d+(?! (?:\w+ )?posters)`,
     raw`signed in (?:the )?(?:plate|stone)|(?:plate[- ]|not |un)signed`,
     raw`(?:facsimile|printed|pre-?print(?:ed)?) (?:signature|autograph|signed)s?`,
@@ -46,9 +46,11 @@ export const TERM_SOURCES = {
     raw`re-?print(?:s|ed)?|repro(?:duction)?s?|repo|rp|replica|facsimile`,
     raw`restrike|bootleg|commercial|(?:vintage|retro|original)[- ]style`,
     raw`(?:not|copy of|from) (?:an |the )?original|(?:tin|metal) sign`,
+    raw`fake|counterfeit|photocopy|digital (?:copy|download|file)`,
     raw`(?:choose|pick|select) (?:your |a )?size`,
   ],
-  canvas: ['canvas'],
+  // Media that art is issued in, but film posters are only copied in.
+  artMedium: ['canvas|giclee'],
   original: ['orig(?:inal)?'],
   variant: [
     raw`teaser|advance|adv|style "?[a-f]|video|international|variant|foil`,
@@ -62,6 +64,7 @@ export const TERM_SOURCES = {
     raw`(?:lot|set|group|pair|bundle|collection) of(?: ${COUNT})?`,
     raw`(?<=\()(?:[2-9]|1\d|2[0-4])(?=\))|x ?[2-9]|[2-9]x`,
     raw`(?:&|and) (?:${COUNT} )?others?|lot|set|pair|bundle|posters|lobbies`,
+    raw`(?<=(?:sheet|card|insert) )(?:&|and|plus)(?= .*${FORMAT_NAME.source})`,
   ],
   signed: [
     raw`(?:hand[- ]?)?signed(?: x ?\d+)?|autograph(?:s|ed)?|inscribed`,
@@ -105,7 +108,7 @@ export const CONNECTORS = new Set(
   'the a an and of in with by for from w'.split(' '),
 );
 
-/** Sales talk that says nothing about the work or the printing. */
+/** Promotional words that say nothing about the work or the printing. */
 export const FILLER_WORDS = new Set(
   `rare very super vintage vtg old new brand authentic genuine official classic
   cult cool awesome great nice beautiful huge giant large xlg color colour promo

@@ -20,7 +20,7 @@ export interface SaleContext {
   saleYear: number;
 }
 
-export interface WorkEvidence {
+interface WorkEvidence {
   work: CatalogWork;
   hasYearMatch: boolean;
   /** Ranks works of the same name. Zero means that only the name matches. */
