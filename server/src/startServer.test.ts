@@ -91,7 +91,7 @@ test('two servers with workers share the scans and the limit', async () => {
     ),
   );
   await waitUntil(() =>
-    servers.every(server => server.recognizer.heldCount === 2),
+    servers.every(server => server.recognizer.suspendedCount === 2),
   );
   for (const server of servers) server.recognizer.release();
 
@@ -127,11 +127,11 @@ describe('a scan', () => {
     const { recognizer } = await startWorker();
     recognizer.hold();
     const scan = await user.startScan();
-    await waitUntil(() => recognizer.heldCount === 1);
+    await waitUntil(() => recognizer.suspendedCount === 1);
     await queryRows(
       "UPDATE pgboss.job SET state = 'retry' WHERE name = 'identify-scan'",
     );
-    await waitUntil(() => recognizer.heldCount === 2);
+    await waitUntil(() => recognizer.suspendedCount === 2);
     await workers.pop()?.close();
     await expectCountedOnce(scan.id);
   });
@@ -174,7 +174,7 @@ describe('when database connections drop', () => {
     const worker = await startWorker();
     worker.recognizer.hold();
     const scan = await user.startScan();
-    await waitUntil(() => worker.recognizer.heldCount === 1);
+    await waitUntil(() => worker.recognizer.suspendedCount === 1);
 
     await setConnectionsAllowed(false);
     await terminateBackends('true');

@@ -29,7 +29,7 @@ export interface ServerOptions extends ServerDependencies {
   trustedProxies?: string[];
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Lets an entry point call services directly. */
   context: ServiceContext;

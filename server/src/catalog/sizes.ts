@@ -1,4 +1,4 @@
-export interface SizeInches {
+interface SizeInches {
   width: number;
   height: number;
 }

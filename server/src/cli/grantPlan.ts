@@ -1,30 +1,18 @@
-import { emailSchema, isoDateSchema, toUtcDate } from '@foldline/contract';
-import { Command, InvalidArgumentError } from 'commander';
-import type { z } from 'zod';
+import { toUtcDate } from '@foldline/contract';
+import { Command } from 'commander';
 import { User } from '../db/models/User';
 import { grantPremium } from '../services/accounts/entitlements';
 import { findOrCreateUser } from '../services/accounts/users';
+import { parseDateArgument, parseEmailArgument } from './parseArgument';
 import { runCommand } from './runCommand';
-
-function createParser(schema: z.ZodType<string>, message: string) {
-  return (value: string): string => {
-    const result = schema.safeParse(value);
-    if (!result.success) throw new InvalidArgumentError(message);
-    return result.data;
-  };
-}
 
 const command = new Command('plan:grant')
   .description('Give an account Premium. A past date ends an earlier grant.')
-  .argument(
-    '<email>',
-    "the account's e-mail address",
-    createParser(emailSchema, 'Expected an e-mail address.'),
-  )
+  .argument('<email>', "the account's e-mail address", parseEmailArgument)
   .requiredOption(
     '--until <date>',
     'the last day of Premium, in UTC',
-    createParser(isoDateSchema, 'Expected a date as YYYY-MM-DD.'),
+    parseDateArgument,
   )
   .action(async (email: string, { until }: { until: string }) => {
     const now = new Date();

@@ -96,6 +96,6 @@ test('an import killed halfway stores nothing and can be repeated', async () => 
 
   expect(await importSales(filePath)).toMatchObject({
     addedCount: 2_501,
-    heldCount: 0,
+    unchangedCount: 0,
   });
 });

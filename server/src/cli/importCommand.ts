@@ -58,7 +58,7 @@ export function printReport(
   const {
     addedCount,
     updatedCount = 0,
-    heldCount,
+    unchangedCount,
     refusedCount,
     refusals,
   } = report;
@@ -70,12 +70,12 @@ export function printReport(
   }
   const updated = updatedCount > 0 ? `${updatedCount} updated, ` : '';
   lines.push(
-    `${addedCount} added, ${updated}${heldCount} already held, ${refusedCount} refused.`,
+    `${addedCount} added, ${updated}${unchangedCount} already held, ${refusedCount} refused.`,
     ...notes.map(note => `  ${note}`),
   );
   if (dryRun) lines.push('Dry run: nothing was stored.');
   console.log(lines.join('\n'));
-  if (refusedCount > 0 && addedCount + updatedCount + heldCount === 0) {
+  if (refusedCount > 0 && addedCount + updatedCount + unchangedCount === 0) {
     process.exitCode = 1;
   }
 }

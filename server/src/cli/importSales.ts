@@ -1,4 +1,4 @@
-import { formatCount, isoDateSchema } from '@foldline/contract';
+import { formatCount } from '@foldline/contract';
 import { InvalidArgumentError, Option } from 'commander';
 import type { SalesFileOptions } from '../imports/sales/salesFormat';
 import { DATE_ORDERS } from '../imports/values/date';
@@ -13,6 +13,7 @@ import {
   resolveUserPath,
   type ImportFlags,
 } from './importCommand';
+import { parseDateArgument } from './parseArgument';
 import { runCommand } from './runCommand';
 
 interface SalesFlags
@@ -31,11 +32,6 @@ function parsePercent(text: string): number {
   // 0.25 is refused because it could mean 25% or a quarter of a percent.
   if (percent === 0 || (percent >= 1 && percent <= 100)) return percent;
   throw new InvalidArgumentError('Use 0, or a percentage from 1 to 100.');
-}
-
-function parseIsoDate(text: string): string {
-  if (isoDateSchema.safeParse(text).success) return text;
-  throw new InvalidArgumentError('Use YYYY-MM-DD.');
 }
 
 function parseImportId(text: string): number {
@@ -90,7 +86,11 @@ const command = createImportCommand('sales:import')
   .description('Import completed sales, or list or undo earlier imports')
   .argument('[file]', 'a CSV or .xlsx table, or an eBay orders report')
   .option('--source <name>', 'the source of rows that name none')
-  .option('--sold-at <date>', 'the date of rows that have none', parseIsoDate)
+  .option(
+    '--sold-at <date>',
+    'the date of rows that have none',
+    parseDateArgument,
+  )
   .option('--premium <percent>', "the buyer's premium to add", parsePercent)
   .addOption(
     new Option('--date-order <order>', 'how to read 01/02/2026').choices(

@@ -22,7 +22,7 @@ export function listenToChannel({
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
 
-  function connect(): void {
+  function connectClient(): void {
     client = new pg.Client({
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -31,7 +31,8 @@ export function listenToChannel({
     client.on('notification', ({ payload }) => onNotification(payload));
     client.on('error', onError);
     client.once('end', () => {
-      if (!isClosed) reconnectTimer = setTimeout(connect, RECONNECT_DELAY_MS);
+      if (!isClosed)
+        reconnectTimer = setTimeout(connectClient, RECONNECT_DELAY_MS);
     });
     connectAttempt = client
       .connect()
@@ -39,7 +40,7 @@ export function listenToChannel({
       .catch(onError);
   }
 
-  connect();
+  connectClient();
   return {
     async close() {
       isClosed = true;

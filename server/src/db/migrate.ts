@@ -19,16 +19,16 @@ const MIGRATIONS = {
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */
 function createStorage(transaction: Transaction): UmzugStorage {
-  const run = (sql: string, name?: string) =>
+  const runQuery = (sql: string, name?: string) =>
     queryRows<{ name: string }>(sql, { name }, transaction);
   return {
     executed: async () =>
-      (await run('SELECT name FROM migrations')).map(row => row.name),
+      (await runQuery('SELECT name FROM migrations')).map(row => row.name),
     logMigration: async ({ name }) => {
-      await run('INSERT INTO migrations VALUES ($name)', name);
+      await runQuery('INSERT INTO migrations VALUES ($name)', name);
     },
     unlogMigration: async ({ name }) => {
-      await run('DELETE FROM migrations WHERE name = $name', name);
+      await runQuery('DELETE FROM migrations WHERE name = $name', name);
     },
   };
 }

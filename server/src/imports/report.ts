@@ -13,7 +13,7 @@ export class CellError extends RowError {
 
 export interface ImportReport {
   addedCount: number;
-  heldCount: number;
+  unchangedCount: number;
   refusedCount: number;
   refusals: { line: number; reason: string }[];
 }
@@ -25,7 +25,7 @@ export type ProgressListener = (
 ) => void;
 
 export function createReport(): ImportReport {
-  return { addedCount: 0, heldCount: 0, refusedCount: 0, refusals: [] };
+  return { addedCount: 0, unchangedCount: 0, refusedCount: 0, refusals: [] };
 }
 
 /** Records a RowError and rethrows any other error. */

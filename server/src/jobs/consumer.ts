@@ -18,7 +18,7 @@ interface ConsumerOptions<Name extends QueueName> {
 interface Consumer {
   name: QueueName;
   /** Makes idle loops look for a job now. */
-  wake(): void;
+  wakeLoops(): void;
   /** Waits for running jobs, and releases those that exceed `timeoutMs`. */
   stop(timeoutMs: number): Promise<void>;
 }
@@ -37,7 +37,7 @@ export function startConsumer<Name extends QueueName>(
   let nextWake = once(events, 'wake');
   let isStopping = false;
 
-  function wake(): void {
+  function wakeLoops(): void {
     events.emit('wake');
     nextWake = once(events, 'wake');
   }
@@ -77,14 +77,14 @@ export function startConsumer<Name extends QueueName>(
   }
 
   const loops = Promise.all(Array.from({ length: concurrency }, runLoop));
-  const pollTimer = setInterval(wake, POLL_INTERVAL_MS);
+  const pollTimer = setInterval(wakeLoops, POLL_INTERVAL_MS);
   return {
     name,
-    wake,
+    wakeLoops,
     async stop(timeoutMs) {
       isStopping = true;
       clearInterval(pollTimer);
-      wake();
+      wakeLoops();
       await withTimeout(loops, timeoutMs).catch(() =>
         Promise.all([...runningJobIds].map(releaseJob)),
       );

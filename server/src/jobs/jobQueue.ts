@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { secondsInDay } from 'date-fns/constants';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import { QueryTypes, type Transaction } from 'sequelize';
 import { CONNECT_TIMEOUT_MS, getDatabase, queryRows } from '../db/connection';
-import {
-  JOB_CHANNEL,
-  QUEUES,
-  SECONDS_PER_DAY,
-  type JobData,
-  type QueueName,
-} from './queues';
+import { JOB_CHANNEL, QUEUES, type JobData, type QueueName } from './queues';
 
 /** Each change commits or rolls back with `transaction`. */
 export interface JobQueue {
@@ -42,7 +37,7 @@ export async function startBoss(
     // Maintenance is what releases an expired job.
     maintenanceIntervalSeconds: 2,
     // A finished job must stay in place to throttle the rest of its period.
-    archiveCompletedAfterSeconds: 2 * SECONDS_PER_DAY,
+    archiveCompletedAfterSeconds: 2 * secondsInDay,
   });
   boss.on('error', error => logger.warn({ err: error }, 'Job queue error'));
   // Two processes that create the queues at the same time would deadlock.

@@ -1,7 +1,5 @@
+import { secondsInHour } from 'date-fns/constants';
 import type PgBoss from 'pg-boss';
-
-export const SECONDS_PER_HOUR = 60 * 60;
-export const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
 
 /** The NOTIFY channel whose payload is the name of a queue with a new job. */
 export const JOB_CHANNEL = 'foldline_jobs';
@@ -16,7 +14,7 @@ export type QueueName = keyof JobData;
 export type Job<Name extends QueueName> = PgBoss.JobWithMetadata<JobData[Name]>;
 
 const PERIODIC_JOB_OPTIONS = {
-  expireInSeconds: SECONDS_PER_HOUR,
+  expireInSeconds: secondsInHour,
   retryLimit: 10,
   retryDelay: 10,
   retryBackoff: true,

@@ -1,3 +1,4 @@
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import type PgBoss from 'pg-boss';
 import { listenToChannel } from '../db/listen';
 import type { Recognizer } from '../recognition/types';
@@ -6,7 +7,7 @@ import { runNightlyValuation } from '../services/valuation';
 import { removeExpiredData } from './cleanUp';
 import { startConsumer } from './consumer';
 import { identifyScan } from './identifyScan';
-import { JOB_CHANNEL, SECONDS_PER_DAY, SECONDS_PER_HOUR } from './queues';
+import { JOB_CHANNEL } from './queues';
 
 const SCHEDULE_INTERVAL_MS = 60_000;
 
@@ -21,8 +22,8 @@ interface WorkerOptions {
  * Unlike a cron schedule, this also runs a period that began during downtime.
  */
 async function enqueuePeriodicJobs(boss: PgBoss): Promise<void> {
-  await boss.sendThrottled('nightly-valuation', {}, {}, SECONDS_PER_DAY);
-  await boss.sendThrottled('clean-up', {}, {}, SECONDS_PER_HOUR);
+  await boss.sendThrottled('nightly-valuation', {}, {}, secondsInDay);
+  await boss.sendThrottled('clean-up', {}, {}, secondsInHour);
 }
 
 export async function startWorker(
@@ -57,7 +58,7 @@ export async function startWorker(
     databaseUrl,
     channel: JOB_CHANNEL,
     onNotification: name =>
-      consumers.find(consumer => consumer.name === name)?.wake(),
+      consumers.find(consumer => consumer.name === name)?.wakeLoops(),
     onError: logQueueError,
   });
 

@@ -162,7 +162,7 @@ describe('account deletion', () => {
     });
     server.recognizer.hold();
     const scans = [await user.startScan(), await user.startScan()];
-    await waitUntil(() => server.recognizer.heldCount === 1);
+    await waitUntil(() => server.recognizer.suspendedCount === 1);
 
     await user.requestOk('DELETE', '/account');
     for (const scan of scans) {
@@ -189,7 +189,7 @@ describe('account deletion', () => {
       '/images',
       createImageForm(await createJpeg()),
     );
-    await waitUntil(() => server.mediaStore.heldCount > 0);
+    await waitUntil(() => server.mediaStore.suspendedCount > 0);
 
     await user.requestOk('DELETE', '/account');
     await waitForImageCleanUp();

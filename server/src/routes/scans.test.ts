@@ -187,7 +187,7 @@ describe('the monthly count', () => {
   test('excludes a scan that was discarded while it ran', async () => {
     server.recognizer.hold();
     const scan = await user.startScan();
-    await waitUntil(() => server.recognizer.heldCount === 1);
+    await waitUntil(() => server.recognizer.suspendedCount === 1);
     await user.requestOk('DELETE', `/scans/${scan.id}`);
     server.recognizer.release();
     await waitForScanJobs();
@@ -219,7 +219,7 @@ describe('the monthly count', () => {
     await user.setScanCount(4);
     server.recognizer.hold();
     const startedScans = await runInParallel(10, () => user.startScan());
-    await waitUntil(() => server.recognizer.heldCount === 10);
+    await waitUntil(() => server.recognizer.suspendedCount === 10);
     server.recognizer.release();
     const scans = await Promise.all(
       startedScans.map(scan => user.waitForScan(scan.id)),

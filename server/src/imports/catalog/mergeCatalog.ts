@@ -8,7 +8,7 @@ import type { CatalogRow } from './readCatalogFile';
 export interface MergedRow {
   row: CatalogRow;
   work: CatalogWork;
-  outcome: 'added' | 'updated' | 'held';
+  outcome: 'added' | 'updated' | 'unchanged';
 }
 
 /** A work and all its originals take the year of its first dated original. */
@@ -77,7 +77,7 @@ function mergeRow(work: CatalogWork, row: CatalogRow): MergedRow['outcome'] {
   mergeYear(work, row);
   mergePrinting(work, row);
   if (work.printings.length > printingCount) return 'added';
-  return JSON.stringify(work) === snapshot ? 'held' : 'updated';
+  return JSON.stringify(work) === snapshot ? 'unchanged' : 'updated';
 }
 
 function getGroup(

@@ -43,7 +43,7 @@ export interface SalesFormat {
   isPremiumInPercent: boolean;
 }
 
-/** More rows are scanned only while the order of day and month is open. */
+/** More rows are scanned only while the order of day and month is ambiguous. */
 const SCANNED_ROW_COUNT = 5_000;
 
 const CURRENCY_UNIT = /[£€¥]|\b[A-Z]{3}\b|(?<=_)[a-z]{3}$/g;
@@ -53,7 +53,7 @@ const INCLUSIVE_PRICE_HEADER = /sold_price|reali[sz]ed|premium/i;
 /** Maps each kind of date found to its first example. */
 type DateExamples = Map<DateOrder | 'ambiguous', string>;
 
-function isOrderOpen(examples: DateExamples): boolean {
+function isOrderAmbiguous(examples: DateExamples): boolean {
   return examples.has('ambiguous') && examples.size === 1;
 }
 
@@ -72,7 +72,7 @@ async function scanRows(table: Table<SaleField>) {
     }
     const decimalMark = detectDecimalMark(values.sold_price);
     if (decimalMark) decimalMarkCounts[decimalMark] += 1;
-    if (rowCount >= SCANNED_ROW_COUNT && !isOrderOpen(dateExamples)) break;
+    if (rowCount >= SCANNED_ROW_COUNT && !isOrderAmbiguous(dateExamples)) break;
   }
   const decimalMark: DecimalMark =
     decimalMarkCounts.comma > decimalMarkCounts.point ? 'comma' : 'point';
@@ -85,7 +85,7 @@ function inferDateOrder(examples: DateExamples): DateOrder | undefined {
       `sold_at mixes date orders: ${examples.get('mdy')} and ${examples.get('dmy')}. ${DATE_ORDER_ADVICE}`,
     );
   }
-  if (isOrderOpen(examples)) {
+  if (isOrderAmbiguous(examples)) {
     throw new Error(
       `sold_at ${examples.get('ambiguous')} is an ambiguous date. ${DATE_ORDER_ADVICE}`,
     );

@@ -16,7 +16,7 @@ export interface Header<Field extends string> extends FileRecord {
 }
 
 /** "Sold Price", "soldPrice" and "sold_price" share a key. */
-export function normalizeHeader(name: string): string {
+function normalizeHeader(name: string): string {
   return normalizeText(name).replaceAll(' ', '');
 }
 

@@ -43,7 +43,7 @@ export const IDENTITY_ALIASES = {
   ],
 };
 
-export interface IdentityFields {
+interface IdentityFields {
   kind: Kind | null;
   year: number | null;
   edition: string | null;

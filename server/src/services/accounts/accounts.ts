@@ -4,7 +4,6 @@ import { Scan } from '../../db/models/Scan';
 import { SignInCode } from '../../db/models/SignInCode';
 import { User } from '../../db/models/User';
 import type { ServiceContext } from '../context';
-import { lockPosters } from '../posters/lockPosters';
 import type { Caller } from './caller';
 import { getSubscription } from './entitlements';
 import {
@@ -47,7 +46,6 @@ export function deleteAccount(
       transaction,
     );
     await SignInCode.destroy({ where: { email: user.email }, transaction });
-    await lockPosters(where, transaction);
     // Before the cascade, because a collection with posters cannot be deleted.
     await Poster.destroy({ where, transaction });
     await user.destroy({ transaction });

@@ -6,7 +6,7 @@ import { getAccount } from './accounts';
 import type { Caller } from './caller';
 import { withUserLock } from './users';
 
-export interface VerifiedPurchase {
+interface VerifiedPurchase {
   /** The store's id for the subscription. It stays the same across renewals. */
   purchaseId: string;
   productId: string;

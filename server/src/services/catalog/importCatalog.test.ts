@@ -47,7 +47,7 @@ test('a repeat changes nothing, not even the catalog revision', async () => {
   expect(await importCatalog(jawsPath)).toMatchObject({
     addedCount: 0,
     updatedCount: 0,
-    heldCount: 2,
+    unchangedCount: 2,
   });
   expect(await queryRows('SELECT revision FROM catalog_revision')).toEqual([
     { revision: 1 },
@@ -112,6 +112,10 @@ test('a missing or unreadable image refuses only its row', async () => {
 
 test('every row of the starter catalog is a new printing', async () => {
   const report = await importCatalog(STARTER_CATALOG_PATH, { isDryRun: true });
-  expect(report).toMatchObject({ refusals: [], heldCount: 0, updatedCount: 0 });
+  expect(report).toMatchObject({
+    refusals: [],
+    unchangedCount: 0,
+    updatedCount: 0,
+  });
   expect(report.addedWorkCount).toBeGreaterThanOrEqual(1_300);
 });

@@ -21,7 +21,7 @@ import { applySalesChange } from '../valuation';
 import { loadWorks, saveWorks } from './catalogStore';
 import { runImportTransaction } from './importTransaction';
 
-export interface CatalogImportOptions extends CatalogFileOptions {
+interface CatalogImportOptions extends CatalogFileOptions {
   isDryRun?: boolean;
   /** Worker threads for extracting image features. */
   threadCount?: number;
@@ -29,8 +29,8 @@ export interface CatalogImportOptions extends CatalogFileOptions {
   onProgress?: ProgressListener;
 }
 
-export interface CatalogImportReport extends ImportReport {
-  /** Rows that added details to a printing that was already held. */
+interface CatalogImportReport extends ImportReport {
+  /** Rows that added details to a printing that was already stored. */
   updatedCount: number;
   addedWorkCount: number;
   addedImageCount: number;
@@ -44,7 +44,9 @@ async function storeRows(
 ): Promise<MergedRow[]> {
   const storedWorks = new Set(await loadWorks(transaction));
   const mergedRows = mergeCatalog(storedWorks, rows, report);
-  const changedRows = mergedRows.filter(({ outcome }) => outcome !== 'held');
+  const changedRows = mergedRows.filter(
+    ({ outcome }) => outcome !== 'unchanged',
+  );
   const changedWorks = [...new Set(changedRows.map(({ work }) => work))];
   await saveWorks(changedWorks, transaction);
   report.addedWorkCount = changedWorks.filter(
@@ -53,7 +55,7 @@ async function storeRows(
   return mergedRows;
 }
 
-/** Returns the rows whose image was not held before. */
+/** Returns the rows whose image was not stored before. */
 async function storeImages(
   mergedRows: MergedRow[],
   { threadCount = 1, onProgress }: CatalogImportOptions,
@@ -106,13 +108,13 @@ export async function importCatalog(
     for (const { row, outcome } of mergedRows) {
       report[`${rowsWithNewImage.has(row) ? 'added' : outcome}Count`] += 1;
     }
-    if (mergedRows.some(({ outcome }) => outcome !== 'held')) {
+    if (mergedRows.some(({ outcome }) => outcome !== 'unchanged')) {
       report.relinkedSaleCount = await relinkSales(
         transaction,
         options.onProgress,
       );
     }
-    if (report.heldCount < mergedRows.length) {
+    if (report.unchangedCount < mergedRows.length) {
       await queryRows(
         'UPDATE catalog_revision SET revision = revision + 1',
         undefined,

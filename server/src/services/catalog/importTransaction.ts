@@ -10,11 +10,11 @@ export function runImportTransaction<Result>(
   { isDryRun = false }: { isDryRun?: boolean } = {},
 ): Promise<Result> {
   return getDatabase().transaction(async transaction => {
-    const execute = (sql: string) => queryRows(sql, undefined, transaction);
-    await execute("SELECT pg_advisory_xact_lock(hashtext('import'))");
-    if (isDryRun) await execute('SAVEPOINT dry_run');
+    const runQuery = (sql: string) => queryRows(sql, undefined, transaction);
+    await runQuery("SELECT pg_advisory_xact_lock(hashtext('import'))");
+    if (isDryRun) await runQuery('SAVEPOINT dry_run');
     const result = await action(transaction);
-    if (isDryRun) await execute('ROLLBACK TO SAVEPOINT dry_run');
+    if (isDryRun) await runQuery('ROLLBACK TO SAVEPOINT dry_run');
     return result;
   });
 }

@@ -12,7 +12,6 @@ import type { Caller } from '../accounts/caller';
 import { withUserLock } from '../accounts/users';
 import { ApiError, createNotFoundError } from '../ApiError';
 import { findAppliedEdit, recordAppliedEdit } from '../appliedEdits';
-import { lockPosters } from '../posters/lockPosters';
 import { getCollection, getUnsortedId } from './readCollections';
 
 function rethrowAsNameTaken(error: unknown): never {
@@ -98,7 +97,6 @@ export function deleteCollection(
       collectionId,
       transaction,
     );
-    await lockPosters({ collectionId }, transaction);
     await Poster.update(
       { collectionId: await getUnsortedId(caller, transaction) },
       { where: { collectionId }, transaction },

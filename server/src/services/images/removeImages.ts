@@ -15,8 +15,8 @@ export async function removeImageFiles(
   }
 }
 
-/** An image without an owner can no longer be read or scanned. */
-async function disownUnreferencedImages(now: Date): Promise<void> {
+/** Clears `user_id`, after which an image cannot be read or scanned. */
+async function markUnreferencedImages(now: Date): Promise<void> {
   await queryRows(
     `UPDATE images SET user_id = NULL
      WHERE last_used_at <= $cutoff AND NOT EXISTS (
@@ -40,7 +40,7 @@ export async function removeUnusedImages(
   mediaStore: MediaStore,
   now: Date,
 ): Promise<void> {
-  await disownUnreferencedImages(now);
+  await markUnreferencedImages(now);
   const errors: unknown[] = [];
   for (const image of await Image.findAll({ where: { userId: null } })) {
     try {

@@ -52,13 +52,13 @@ async function estimateJaws(year) {
   return (await valueSubject(subject, now)).estimate;
 }
 
-test('reports added, held and refused rows and what it assumed', async () => {
+test('reports added, unchanged and refused rows and what it assumed', async () => {
   await importSales(writeSales('Jaws'), { now });
   expect(
     await importSales(writeSales('Jaws', '', 'Alien'), { now }),
   ).toMatchObject({
     addedCount: 1,
-    heldCount: 1,
+    unchangedCount: 1,
     refusedCount: 1,
     refusals: [{ line: 3, reason: 'title is blank' }],
     noteCounts: { assumedCountry: 2, assumedCurrency: 2 },
@@ -117,7 +117,7 @@ test('a sale is unique on source, item id and date', async () => {
   );
   expect(await importSales(filePath, { now })).toMatchObject({
     addedCount: 3,
-    heldCount: 1,
+    unchangedCount: 1,
   });
 });
 

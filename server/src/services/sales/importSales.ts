@@ -22,14 +22,14 @@ import { countSaleNotes, type SaleNoteCounts } from './saleNotes';
 
 const BATCH_SIZE = 2_000;
 
-export interface SalesImportOptions extends SalesFileOptions {
+interface SalesImportOptions extends SalesFileOptions {
   /** Marks the sales as invented. */
   isSample?: boolean;
   isDryRun?: boolean;
   onProgress?: ProgressListener;
 }
 
-export interface SalesImportReport extends ImportReport {
+interface SalesImportReport extends ImportReport {
   /** Null when nothing was stored. */
   importId: number | null;
   noteCounts: SaleNoteCounts;
@@ -77,10 +77,10 @@ export async function importSales(
     for await (const batch of batches) {
       const addedCount = await insertSales(batch, saleImport, transaction);
       report.addedCount += addedCount;
-      report.heldCount += batch.length - addedCount;
+      report.unchangedCount += batch.length - addedCount;
       countSaleNotes(batch, report.noteCounts);
       const doneCount =
-        report.addedCount + report.heldCount + report.refusedCount;
+        report.addedCount + report.unchangedCount + report.refusedCount;
       options.onProgress?.('Importing sales', doneCount);
     }
     if (report.addedCount === 0) {
@@ -92,7 +92,7 @@ export async function importSales(
   }, options);
 
   // Also after a repeat, which completes a run that stopped while revaluing.
-  if (!isDryRun && report.addedCount + report.heldCount > 0) {
+  if (!isDryRun && report.addedCount + report.unchangedCount > 0) {
     await applySalesChange(now);
   }
   return report;

@@ -6,7 +6,7 @@ import type { SaleRow } from '../../imports/sales/parseSaleRow';
 
 export type InterpretedSale = SaleRow & SaleInterpretation;
 
-// COPY cannot skip rows that are already held, so a batch is one JSON value.
+// COPY cannot skip rows that are already stored, so a batch is one JSON value.
 const INSERT_BATCH = `
   WITH inserted AS (
     INSERT INTO sales (
@@ -25,7 +25,7 @@ const INSERT_BATCH = `
   )
   SELECT count(*) FROM inserted`;
 
-/** Inserts the sales that are not yet held and returns their number. */
+/** Inserts the sales that are not yet stored and returns their number. */
 export async function insertSales(
   sales: InterpretedSale[],
   { id: importId, isSample }: SaleImport,
