@@ -1,4 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../styles/tokens';
 import { AppText } from './AppText';
+import { Skeleton } from './Skeleton';
 
 const MAX_FULL_SIZE_LENGTH = 11;
 
@@ -13,3 +16,16 @@ export function Figure({ children }: { children: string }) {
     </AppText>
   );
 }
+
+/** The loading state of a header's figure and the lines around it. */
+export function FigureSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton width={140} height={14} />
+      <Skeleton width={200} height={38} />
+      <Skeleton width={110} height={14} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: space.sm, opacity: 0.6 } });

@@ -34,6 +34,7 @@ export function Skeleton({
     <View aria-hidden style={[styles.block, { width, height, borderRadius }]}>
       {!isMotionReduced && (
         <Shimmer
+          isInteraction={false}
           width={SHIMMER_TRAVEL}
           shimmerColors={SHIMMER_COLORS}
           style={styles.shimmer}

@@ -7,6 +7,7 @@ import { layout } from '../styles/layout';
 import { colors, radius, shadows, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { TOP_BAR_HEIGHT } from './TopBar';
 
 const TOAST_TYPES = {
   success: { icon: 'circle-check', durationMs: 3000 },
@@ -43,11 +44,11 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  // At the top, where neither the keyboard nor a sheet can cover it.
+  // Below the top bar, where the keyboard cannot cover it.
   return (
     <View
       role="status"
-      style={[layout.row, styles.toast, { top: insets.top + space.sm }]}>
+      style={[layout.row, styles.toast, { top: insets.top + TOP_BAR_HEIGHT }]}>
       <Icon name={TOAST_TYPES[toast.type].icon} color="accentOnInk" />
       <AppText variant="label" color="white" style={layout.fill}>
         {toast.message}

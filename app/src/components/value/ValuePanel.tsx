@@ -2,7 +2,7 @@ import type { Estimate, Grade, Valuation } from '@foldline/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
-import { sizes, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 import { formatValue } from '../../utils/labels';
 import { AppText } from '../AppText';
 import { Figure } from '../Figure';
@@ -37,8 +37,8 @@ export function ValuePanel({
   return (
     <Panel style={styles.panel}>
       <View>
-        <View style={[layout.splitRow, styles.heading]}>
-          <AppText variant="detail" color="secondary">
+        <View style={[layout.row, styles.heading]}>
+          <AppText variant="detail" color="secondary" style={layout.fill}>
             Fair market value
             {isOriginalAssumed && (
               <AppText variant="label" color="caution">
@@ -51,6 +51,7 @@ export function ValuePanel({
               variant="caption"
               label="How to tell"
               onPress={() => setIsPrintingSheetOpen(true)}
+              style={styles.link}
             />
           )}
         </View>
@@ -86,9 +87,6 @@ export function ValuePanel({
 const styles = StyleSheet.create({
   panel: { gap: space.md },
   // The negative margin offsets the height of the link's touch target.
-  heading: {
-    minHeight: sizes.touchTarget,
-    marginVertical: -space.md,
-    zIndex: 1,
-  },
+  link: { marginVertical: -space.md },
+  heading: { zIndex: 1 },
 });

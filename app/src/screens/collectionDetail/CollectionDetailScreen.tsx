@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/IconButton';
-import { MenuRow } from '../../components/MenuRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PinnedBar, useScrollState } from '../../components/PinnedBar';
 import { PullToRefresh } from '../../components/PullToRefresh';
@@ -19,56 +17,14 @@ import type { CollectionView } from '../../services/records/recordsView';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { listTags, sortPosters, type SortOrder } from '../../utils/posterLists';
-import { CollectionMenu } from '../collections/CollectionMenu';
 import { CollectionSummary } from './CollectionSummary';
 import { GridControls } from './GridControls';
+import { MenuButton } from './MenuButton';
 import { PosterTile } from './PosterTile';
 import { SelectionBar } from './SelectionBar';
 import { useSelection } from './useSelection';
 
 const COLUMN_GAP = space.md;
-
-function MenuButton({
-  collection,
-  onStartSelection,
-}: {
-  collection: CollectionView;
-  onStartSelection: () => void;
-}) {
-  const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
-  if (collection.isUnsorted && collection.posterCount === 0) return null;
-
-  function startSelection() {
-    setIsOpen(false);
-    onStartSelection();
-  }
-
-  return (
-    <>
-      <IconButton
-        icon="ellipsis"
-        label="Collection options"
-        surface="gradient"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <CollectionMenu
-          collection={collection}
-          onClose={() => setIsOpen(false)}
-          onDeleted={() => navigation.goBack()}>
-          {collection.posterCount > 0 && (
-            <MenuRow
-              icon="circle-check"
-              label="Select posters to move"
-              onPress={startSelection}
-            />
-          )}
-        </CollectionMenu>
-      )}
-    </>
-  );
-}
 
 function PosterGrid({
   collection,

@@ -7,7 +7,7 @@ import { PosterImage } from '../../components/PosterImage';
 import { Touchable } from '../../components/Touchable';
 import type { PosterView } from '../../services/edits/applyEdits';
 import { layout } from '../../styles/layout';
-import { radius, shadows, space } from '../../styles/tokens';
+import { colors, radius, shadows, space } from '../../styles/tokens';
 import { formatValue, joinDetails } from '../../utils/labels';
 
 interface PosterTileProps {
@@ -52,12 +52,11 @@ export const PosterTile = memo(function PosterTile({
       </View>
       <View style={styles.badges}>
         {isSelecting && (
-          <IconCircle
-            icon="check"
-            size={28}
-            background={isSelected ? 'ink' : 'glass'}
-            color={isSelected ? 'accentOnInk' : 'glass'}
-          />
+          <View style={[layout.centered, styles.checkbox]}>
+            {isSelected && (
+              <IconCircle icon="check" size={26} background="mint" />
+            )}
+          </View>
         )}
         {poster.isPending && (
           <Badge tone="caution" icon="clock" label="Pending" />
@@ -76,6 +75,14 @@ const styles = StyleSheet.create({
     marginBottom: space.sm,
     borderRadius: radius.button,
     boxShadow: shadows.panel,
+  },
+  checkbox: {
+    width: 30,
+    height: 30,
+    borderWidth: 2,
+    borderColor: colors.white,
+    borderRadius: 15,
+    backgroundColor: colors.backdrop,
   },
   badges: {
     position: 'absolute',

@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Disclaimer } from '../../components/Disclaimer';
-import { Figure } from '../../components/Figure';
+import { Figure, FigureSkeleton } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
-import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { layout } from '../../styles/layout';
@@ -63,7 +62,7 @@ export function CollectionsHeader({
           <ScanAllowance />
         </View>
       </View>
-      {isLoading && <Skeleton width={200} height={82} />}
+      {isLoading && <FigureSkeleton />}
       {totals && (
         <>
           <AppText variant="label">Total estimated value</AppText>

@@ -43,13 +43,21 @@ function CollectionList({
         icon="layer-group"
         title="No collections yet"
         message="Photograph a poster to learn what it is worth, then keep it in a collection.">
-        <Button icon="camera" label="Scan a poster" onPress={openScanner} />
-        <Button
-          variant="secondary"
-          icon="plus"
-          label="Create a collection"
-          onPress={onCreate}
-        />
+        <View style={layout.row}>
+          <Button
+            variant="secondary"
+            icon="plus"
+            label="Create"
+            onPress={onCreate}
+            style={layout.fill}
+          />
+          <Button
+            icon="camera"
+            label="Scan"
+            onPress={openScanner}
+            style={layout.fill}
+          />
+        </View>
       </StateMessage>
     );
   }
@@ -109,7 +117,8 @@ export function CollectionsScreen() {
         )}
         <View style={{ height: SCAN_BUTTON_CLEARANCE }} />
       </HeroScreen>
-      <ScanButton />
+      {/* The empty state has its own Scan button. */}
+      {records.data?.collections.length !== 0 && <ScanButton />}
       {isCreating && <CollectionDialog onClose={() => setIsCreating(false)} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { formatCount, type Poster } from '@foldline/contract';
+import type { Poster } from '@foldline/contract';
 import {
   useNavigation,
   usePreventRemove,
@@ -15,7 +15,7 @@ import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { TopBar } from '../../components/TopBar';
 import { useEditPoster, usePoster } from '../../hooks/usePosters';
 import type { ScreenProps } from '../../navigation/types';
-import { parseFormValues, toFormValues } from './formValues';
+import { FIELD_LABELS, parseFormValues, toFormValues } from './formValues';
 import { PosterFields } from './PosterFields';
 
 function EditPosterForm({ original }: { original: Poster }) {
@@ -35,7 +35,9 @@ function EditPosterForm({ original }: { original: Poster }) {
       if (changes) editPoster.mutate({ original, values: changes });
     },
   });
-  const errorCount = form.submitCount > 0 ? Object.keys(form.errors).length : 0;
+  const invalidLabels = Object.entries(FIELD_LABELS)
+    .filter(([name]) => name in form.errors)
+    .map(([, label]) => label);
 
   usePreventRemove(form.dirty && !editPoster.isSuccess, ({ data }) =>
     setBlockedAction(data.action),
@@ -51,9 +53,9 @@ function EditPosterForm({ original }: { original: Poster }) {
       topBar={<TopBar exit="close" title="Edit poster" />}
       footer={
         <>
-          {errorCount > 0 && (
+          {form.submitCount > 0 && !form.isValid && (
             <ErrorBanner
-              message={`Check the ${formatCount(errorCount, 'marked field')}.`}
+              message={`Not saved. Check: ${invalidLabels.join(', ')}`}
             />
           )}
           {editPoster.error && (

@@ -9,7 +9,7 @@ import { TextField } from '../../components/TextField';
 import { GradeSheet } from '../../components/value/GradeSheet';
 import { space } from '../../styles/tokens';
 import { formatGrade } from '../../utils/labels';
-import type { FormValues } from './formValues';
+import { FIELD_LABELS, type FormValues } from './formValues';
 import { PurchaseDateField } from './PurchaseDateField';
 import { TagsField } from './TagsField';
 
@@ -37,6 +37,7 @@ export function PosterFields({
   const { values, errors, touched, setFieldValue } = form;
 
   const bindText = (name: TextFieldName) => ({
+    label: FIELD_LABELS[name],
     value: values[name],
     error: touched[name] ? errors[name] : undefined,
     onChangeText: (text: string) => setFieldValue(name, text),
@@ -49,14 +50,13 @@ export function PosterFields({
 
   return (
     <>
-      <TextField label="Title" autoCapitalize="words" {...bindText('title')} />
+      <TextField autoCapitalize="words" {...bindText('title')} />
       <KindField
         value={values.kind}
         onChange={kind => setFieldValue('kind', kind)}
       />
       <View style={styles.pair}>
         <TextField
-          label="Year"
           inputMode="numeric"
           style={styles.half}
           {...bindText('year')}
@@ -70,13 +70,11 @@ export function PosterFields({
       </View>
       <View style={styles.pair}>
         <TextField
-          label="Edition"
           placeholder="Original"
           style={styles.half}
           {...bindText('edition')}
         />
         <TextField
-          label="Size"
           placeholder="In inches"
           autoCorrect={false}
           style={styles.half}
@@ -86,7 +84,6 @@ export function PosterFields({
       <SectionTitle title="Purchase" />
       <View style={styles.pair}>
         <TextField
-          label="Price"
           placeholder="US dollars"
           inputMode="decimal"
           style={styles.half}
@@ -100,11 +97,7 @@ export function PosterFields({
           style={styles.half}
         />
       </View>
-      <TextField
-        label="Seller"
-        placeholder="Shop, fair or auction"
-        {...bindText('seller')}
-      />
+      <TextField placeholder="Shop, fair or auction" {...bindText('seller')} />
       <TagsField
         tags={values.tags}
         draft={values.tagDraft}
@@ -114,7 +107,6 @@ export function PosterFields({
         }
       />
       <TextField
-        label="Notes"
         note={`${countCharacters(values.notes)} of ${MAX_LENGTH.notes}`}
         multiline
         {...bindText('notes')}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SelectField } from '../../components/SelectField';
 import { TextLink } from '../../components/TextLink';
 import { useServices } from '../../hooks/useServices';
+import { FIELD_LABELS } from './formValues';
 
 interface PurchaseDateFieldProps extends Pick<ViewProps, 'style'> {
   value: IsoDate | null;
@@ -30,7 +31,7 @@ export function PurchaseDateField({
   return (
     <View style={style}>
       <SelectField
-        label="Date"
+        label={FIELD_LABELS.purchaseDate}
         icon="calendar"
         value={value && formatDate(value)}
         error={error}

@@ -9,6 +9,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { layout } from '../../styles/layout';
 import { colors, sizes, space } from '../../styles/tokens';
 import { listTags } from '../../utils/posterLists';
+import { FIELD_LABELS } from './formValues';
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -43,7 +44,7 @@ export function TagsField({ tags, draft, error, onChange }: TagsFieldProps) {
 
   return (
     <Field
-      label="Tags"
+      label={FIELD_LABELS.tags}
       note={`${tags.length} of ${MAX_TAG_COUNT}`}
       error={error}>
       <View

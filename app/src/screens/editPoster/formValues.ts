@@ -8,6 +8,19 @@ import {
 } from '@foldline/contract';
 import { getPriceError, parseYear } from '../../utils/formInput';
 
+/** The fields that can be invalid. */
+export const FIELD_LABELS = {
+  title: 'Title',
+  year: 'Year',
+  edition: 'Edition',
+  sizeLabel: 'Size',
+  purchasePrice: 'Price',
+  purchaseDate: 'Date',
+  seller: 'Seller',
+  tags: 'Tags',
+  notes: 'Notes',
+};
+
 export function toFormValues(poster: Poster) {
   return {
     title: poster.title,

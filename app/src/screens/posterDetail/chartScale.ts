@@ -7,6 +7,8 @@ import {
 
 /** Keeps markers at the extremes inside the canvas. */
 const PADDING = 8;
+/** Gives a flat line a range around it. */
+const PRICE_MARGIN = 0.02;
 const STEP_MULTIPLES = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
 /** Three evenly spaced whole-dollar ticks that enclose the range, in cents. */
@@ -37,7 +39,10 @@ export function createChartScale(
     ...points.flatMap(point => [point.lowCents, point.highCents]),
     ...sales.map(sale => sale.adjustedCents),
   ];
-  const ticks = computeTicks(Math.min(...prices), Math.max(...prices));
+  const ticks = computeTicks(
+    Math.min(...prices) * (1 - PRICE_MARGIN),
+    Math.max(...prices) * (1 + PRICE_MARGIN),
+  );
   const [minCents, , maxCents] = ticks;
 
   const toX = (date: IsoDate) =>

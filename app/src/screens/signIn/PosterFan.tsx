@@ -20,7 +20,7 @@ export function PosterFan() {
   return (
     <View
       aria-hidden
-      style={[layout.centered, { height: window.height * 0.42 }]}>
+      style={[layout.centered, { height: window.height * 0.45 }]}>
       {POSTERS.map(({ source, side, scale }) => (
         <View
           key={side}

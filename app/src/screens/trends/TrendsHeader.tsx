@@ -8,9 +8,8 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChangeBadge } from '../../components/ChangeBadge';
-import { Figure } from '../../components/Figure';
+import { Figure, FigureSkeleton } from '../../components/Figure';
 import { HeroHeader } from '../../components/HeroHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { joinDetails } from '../../utils/labels';
@@ -27,7 +26,7 @@ export function TrendsHeader({ window, total, isLoading }: TrendsHeaderProps) {
       <AppText role="heading" variant="title" style={styles.title}>
         Trends
       </AppText>
-      {isLoading && <Skeleton width={200} height={82} />}
+      {isLoading && <FigureSkeleton />}
       {total && (
         <>
           <AppText variant="label">{`Market change, ${window} days`}</AppText>

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { MenuRow } from '../../components/MenuRow';
+import type { CollectionView } from '../../services/records/recordsView';
+import { CollectionMenu } from '../collections/CollectionMenu';
+
+export function MenuButton({
+  collection,
+  onStartSelection,
+}: {
+  collection: CollectionView;
+  onStartSelection: () => void;
+}) {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  if (collection.isUnsorted && collection.posterCount === 0) return null;
+
+  function startSelection() {
+    setIsOpen(false);
+    onStartSelection();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis"
+        label="Collection options"
+        surface="gradient"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <CollectionMenu
+          collection={collection}
+          onClose={() => setIsOpen(false)}
+          onDeleted={() => navigation.goBack()}>
+          {collection.posterCount > 0 && (
+            <MenuRow
+              icon="circle-check"
+              label="Select posters to move"
+              onPress={startSelection}
+            />
+          )}
+        </CollectionMenu>
+      )}
+    </>
+  );
+}
