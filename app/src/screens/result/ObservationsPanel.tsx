@@ -9,7 +9,8 @@ import { formatGrade } from '../../utils/labels';
 import { getChosenCandidate } from './scanStatus';
 
 const GRADE_NOTES = {
-  suggested: 'No damage shows in the photo. Check the back and edges yourself.',
+  suggested:
+    'A photo can miss stains and fading, so check it yourself, and look at the back.',
   assumed:
     'The photo does not show the condition well enough, so this grade is assumed.',
   user: 'The grade that you chose.',
@@ -24,9 +25,11 @@ export function ObservationsPanel({
   onChangeGrade: () => void;
 }) {
   const evidence = getChosenCandidate(scan)?.evidence;
-  const findings = scan.conditionFindings
-    .map(finding => finding.description)
-    .join('\n');
+  const findings = scan.conditionFindings.map(finding => finding.description);
+  const isClean = findings.length === 0 && scan.gradeSource === 'suggested';
+  const observations = isClean
+    ? ['We found no tears, creases or paper loss.']
+    : findings;
   return (
     <View>
       <SectionTitle
@@ -56,7 +59,9 @@ export function ObservationsPanel({
           icon="magnifying-glass"
           background="mint"
           title={`Condition ${formatGrade(scan.conditionGrade)}`}
-          description={findings || GRADE_NOTES[scan.gradeSource]}
+          description={[...observations, GRADE_NOTES[scan.gradeSource]].join(
+            '\n',
+          )}
         />
       </Panel>
     </View>
