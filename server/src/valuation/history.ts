@@ -3,8 +3,8 @@ import { applyCompsRule } from './compsRule';
 import type { EpochDay } from './days';
 import { estimateValue } from './estimate';
 import {
+  createHistoryState,
   findStalePoints,
-  getSalesChecksum,
   getSubjectDigest,
   type HistoryState,
   type StalePoints,
@@ -94,9 +94,9 @@ function createPoint(
 /**
  * Brings a poster's history from `stored` up to `market.today`.
  *
- * A new poster, a changed identity or grade, or a change to past sales rebuilds
- * the last `HISTORY_DAYS` from comps. The model answers only for today and for
- * days that passed since `stored`, never for days that are being rebuilt.
+ * A new poster, a changed identity or grade, or a removed sale rebuilds the last
+ * `HISTORY_DAYS` from comps, and an added sale rebuilds them from its date. The
+ * model answers only for today and for days that passed since `stored`.
  */
 export function computeHistoryUpdate(
   subject: Subject,
@@ -115,7 +115,13 @@ export function computeHistoryUpdate(
     stored && stalePoints !== 'all'
       ? Math.max(oldestDay, Math.min(stored.lastDay + 1, today))
       : today;
-  const firstDay = stalePoints === 'none' ? firstNewDay : oldestDay;
+  const firstAddedSale = sales.find(
+    sale => stored && sale.id > stored.lastSaleId,
+  );
+  const firstDay =
+    stalePoints === 'none'
+      ? Math.max(oldestDay, firstAddedSale?.soldDay ?? firstNewDay)
+      : oldestDay;
 
   const rebuiltValues = computeCompsValues(
     sales,
@@ -127,11 +133,10 @@ export function computeHistoryUpdate(
   const points = [...rebuiltValues, ...newValues].map(([day, value]) =>
     createPoint(day, value, sales),
   );
-  const salesChecksum = getSalesChecksum(sales);
   return {
     estimate: newValues.get(today) ?? null,
     stalePoints,
     points,
-    state: { lastDay: today, subjectDigest, salesChecksum },
+    state: createHistoryState(today, subjectDigest, sales),
   };
 }

@@ -10,7 +10,9 @@ import type { Item, SaleRecord } from './types';
 export interface HistoryState {
   lastDay: EpochDay;
   subjectDigest: string;
-  /** Covers the printing's sales up to and including `lastDay`. */
+  /** The highest id among the printing's sales. A higher id is a new import. */
+  lastSaleId: number;
+  /** Covers the printing's sales up to `lastDay` and `lastSaleId`. */
   salesChecksum: string;
 }
 
@@ -31,7 +33,7 @@ export function getSubjectDigest(
   );
 }
 
-export function getSalesChecksum(sales: readonly SaleRecord[]): string {
+function getSalesChecksum(sales: readonly SaleRecord[]): string {
   return [
     sales.length,
     getSum(sales.map(sale => sale.id)),
@@ -39,12 +41,30 @@ export function getSalesChecksum(sales: readonly SaleRecord[]): string {
   ].join(':');
 }
 
+/** An added sale removes no point: the points from its date on are overwritten. */
 export function findStalePoints(
   stored: HistoryState | null,
   subjectDigest: string,
   sales: readonly SaleRecord[],
 ): StalePoints {
   if (stored?.subjectDigest !== subjectDigest) return 'all';
-  const checksum = getSalesChecksum(selectSalesUntil(sales, stored.lastDay));
+  const checksum = getSalesChecksum(
+    selectSalesUntil(sales, stored.lastDay).filter(
+      sale => sale.id <= stored.lastSaleId,
+    ),
+  );
   return checksum === stored.salesChecksum ? 'none' : 'comps';
+}
+
+export function createHistoryState(
+  lastDay: EpochDay,
+  subjectDigest: string,
+  sales: readonly SaleRecord[],
+): HistoryState {
+  return {
+    lastDay,
+    subjectDigest,
+    lastSaleId: sales.reduce((id, sale) => Math.max(id, sale.id), 0),
+    salesChecksum: getSalesChecksum(sales),
+  };
 }

@@ -120,3 +120,28 @@ test('a filled-in day with 3 comps equals what the nightly job would have stored
     { numRuns: 25 },
   );
 });
+
+test('updating a history after an import gives the same points as a new save', () => {
+  const subject = createSubject();
+  const getUpdate = (sales, state) =>
+    computeHistoryUpdate(
+      subject,
+      createTestMarket(subject, { sales, models }),
+      state,
+    );
+  const indexByDay = points => new Map(points.map(point => [point.day, point]));
+  fc.assert(
+    fc.property(salesArbitrary, salesArbitrary, (heldSales, addedSales) => {
+      const sales = [...heldSales, ...addedSales];
+      const stored = getUpdate(heldSales, null);
+      const updatedPoints = [
+        ...stored.points,
+        ...getUpdate(sales, stored.state).points,
+      ];
+      expect(indexByDay(updatedPoints)).toEqual(
+        indexByDay(getUpdate(sales, null).points),
+      );
+    }),
+    { numRuns: 50 },
+  );
+});

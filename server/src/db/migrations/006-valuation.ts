@@ -28,6 +28,7 @@ CREATE TABLE price_histories (
   poster_id uuid PRIMARY KEY REFERENCES posters ON DELETE CASCADE,
   last_date date NOT NULL,
   subject_digest text NOT NULL,
+  last_sale_id bigint NOT NULL,
   sales_checksum text NOT NULL
 );
 

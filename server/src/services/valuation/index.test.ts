@@ -177,6 +177,7 @@ describe('an import of older sales', () => {
 describe('a poster that the model valued yesterday', () => {
   beforeEach(async () => {
     await addTrainingSales(200_00);
+    await addSales([{ priceCents: 200_00, daysAgo: 3_000 }]);
     await applySalesChange(NOW);
     poster = await user.createPoster({ kind: 'movie' });
     server.clock.advance({ days: 1 });
@@ -191,7 +192,9 @@ describe('a poster that the model valued yesterday', () => {
   });
 
   test('keeps its model points in a rebuild', async () => {
-    await addSales([{ priceCents: 900_00, daysAgo: 500 }]);
+    await queryRows('DELETE FROM sales WHERE title = $title', {
+      title: poster.title,
+    });
     await user.requestOk('POST', `/posters/${poster.id}/refresh-value`);
     expect(await fetchFairValues()).toEqual([
       poster.currentValueCents,

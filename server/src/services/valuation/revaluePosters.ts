@@ -23,7 +23,8 @@ async function loadHistoryStates(
 ): Promise<Map<string, HistoryState>> {
   const rows = await queryRows<HistoryState & { posterId: string }>(
     `SELECT poster_id AS "posterId", last_date - DATE '${EPOCH_DATE}' AS "lastDay",
-       subject_digest AS "subjectDigest", sales_checksum AS "salesChecksum"
+       subject_digest AS "subjectDigest", last_sale_id AS "lastSaleId",
+       sales_checksum AS "salesChecksum"
      FROM price_histories WHERE poster_id = ANY($posterIds)`,
     { posterIds },
     transaction,

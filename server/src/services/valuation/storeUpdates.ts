@@ -47,12 +47,15 @@ const UPSERT_ESTIMATES_SQL = `
     computed_at = greatest(excluded.computed_at, value_estimates.computed_at)`;
 
 const UPSERT_HISTORIES_SQL = `
-  INSERT INTO price_histories (poster_id, last_date, subject_digest, sales_checksum)
-  SELECT "posterId", DATE '${EPOCH_DATE}' + "lastDay", "subjectDigest", "salesChecksum"
+  INSERT INTO price_histories (poster_id, last_date, subject_digest,
+    last_sale_id, sales_checksum)
+  SELECT "posterId", DATE '${EPOCH_DATE}' + "lastDay", "subjectDigest",
+    "lastSaleId", "salesChecksum"
   FROM json_to_recordset($rows) AS history("posterId" uuid, "lastDay" integer,
-    "subjectDigest" text, "salesChecksum" text)
+    "subjectDigest" text, "lastSaleId" bigint, "salesChecksum" text)
   ON CONFLICT (poster_id) DO UPDATE SET last_date = excluded.last_date,
     subject_digest = excluded.subject_digest,
+    last_sale_id = excluded.last_sale_id,
     sales_checksum = excluded.sales_checksum`;
 
 async function deleteOutdatedRows(
