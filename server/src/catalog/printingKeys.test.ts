@@ -2,11 +2,11 @@ import {
   findEditionYear,
   getEditionLabel,
   getPrintingType,
-  getSizeInches,
   getSizeLabel,
   normalizeEdition,
   normalizeSize,
 } from './printingKeys';
+import { getSizeInches } from './sizes';
 
 const EDITIONS = [
   [null, 'original'],

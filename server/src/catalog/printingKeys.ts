@@ -2,8 +2,6 @@ import type { PrintingType } from '@foldline/contract';
 import { normalizeText } from './normalizeTitle';
 import { findSize } from './sizes';
 
-export { getSizeInches } from './sizes';
-
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 
 const ORDINAL = `${ORDINALS.join('|')}|\\d(?:st|nd|rd|th)`;

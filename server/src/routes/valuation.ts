@@ -21,7 +21,6 @@ export const valuationRoutes = [
     summary: "Get a poster's estimate with its sales and printings",
     params: idParamsSchema,
     response: valuationSchema,
-    errors: ['not_found'],
     handle: ({ caller, params, now }) =>
       getPosterValuation(caller, params.id, now),
   }),
@@ -31,7 +30,7 @@ export const valuationRoutes = [
     summary: "Revalue a poster, within the plan's refresh limit",
     params: idParamsSchema,
     response: posterSchema,
-    errors: ['not_found', 'rate_limited'],
+    errors: ['rate_limited'],
     handle: ({ caller, params, now }) => refreshValue(caller, params.id, now),
   }),
   defineRoute({
@@ -41,7 +40,6 @@ export const valuationRoutes = [
     params: idParamsSchema,
     query: trendQuerySchema,
     response: trendSchema,
-    errors: ['not_found'],
     handle: ({ caller, params, query, now }) =>
       getTrend(caller, params.id, query.window, now),
   }),

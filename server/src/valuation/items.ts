@@ -1,4 +1,5 @@
 import type { Identity, PrintingType } from '@foldline/contract';
+import { areKindsCompatible } from '../catalog/compatibility';
 import { normalizeCredit } from '../catalog/credits';
 import { normalizeTitle } from '../catalog/normalizeTitle';
 import {
@@ -55,21 +56,6 @@ export function isReproduction(item: Pick<Item, 'editionKey'>): boolean {
   return item.editionKey === 'reproduction';
 }
 
-/** True unless both values are stated and differ. */
-export function areCompatible<T>(first: T | null, second: T | null): boolean {
-  return first === null || second === null || first === second;
-}
-
-/** "other" is the default kind of a typed title, so it contradicts no kind. */
-export function areKindsCompatible(
-  first: Item['kind'],
-  second: Item['kind'],
-): boolean {
-  return (
-    first === 'other' || second === 'other' || areCompatible(first, second)
-  );
-}
-
 /** True unless both lists have names and share none. */
 export function areCreditsCompatible(
   firstKeys: readonly string[],
@@ -92,4 +78,11 @@ export function hasOtherArtist(item: Item, sold: Item): boolean {
     item.workId !== null &&
     item.workId === sold.workId;
   return !isSameFilm && !areCreditsCompatible(item.creditKeys, sold.creditKeys);
+}
+
+/** True for a namesake, such as a remake or the tour of a film's album. */
+export function isOtherWork(item: Item, sold: Item): boolean {
+  return item.workId !== null && sold.workId !== null
+    ? item.workId !== sold.workId
+    : !areKindsCompatible(item.kind, sold.kind);
 }

@@ -1,10 +1,12 @@
 import { MIN_YEAR } from '@foldline/contract';
+import { normalizeEdition } from '../catalog/printingKeys';
 import type { CatalogWork } from '../catalog/types';
+import { findCatalogYear } from '../catalog/workYears';
 import { getCalendarYear, type EpochDay } from './days';
 import {
-  areCompatible,
   createSubjectItem,
   hasOtherArtist,
+  isOtherWork,
   isReproduction,
 } from './items';
 import type { ModelPair, PriceModel, PriceModels } from './model/types';
@@ -32,7 +34,7 @@ function shouldUseSamples(
   const hasRealSale = sales.some(
     sale =>
       !sale.isSample &&
-      areCompatible(item.workId, sale.item.workId) &&
+      !isOtherWork(item, sale.item) &&
       !hasOtherArtist(item, sale.item),
   );
   if (hasRealSale) return false;
@@ -78,17 +80,12 @@ export function isYearAllowed(year: number | null, market: Market): boolean {
 }
 
 /**
- * A poster cannot store a year that the form would refuse, so an undated
- * subject takes such a year from its catalog printing.
+ * An undated subject takes its catalog printing's year, as an undated sale
+ * does. It may predate the catalog, or the form may not allow that year.
  */
-export function getMarketItem(subject: Subject, market: Market): Item {
-  const item = createSubjectItem(subject, market.work?.id ?? null);
-  if (item.year !== null) return item;
-  const printing = market.work?.printings.find(
-    ({ year, editionKey, sizeKey }) =>
-      !isYearAllowed(year, market) &&
-      editionKey === item.editionKey &&
-      areCompatible(sizeKey, item.sizeKey),
-  );
-  return { ...item, year: printing?.year ?? null };
+export function getMarketItem(subject: Subject, { work }: Market): Item {
+  const item = createSubjectItem(subject, work?.id ?? null);
+  if (item.year !== null || !work) return item;
+  const editionKey = normalizeEdition(subject.edition);
+  return { ...item, year: findCatalogYear(work, editionKey, item.sizeKey) };
 }

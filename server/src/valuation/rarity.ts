@@ -2,7 +2,7 @@ import type { Grade, Printing, Rarity } from '@foldline/contract';
 import { adjustPrice } from './compsRule';
 import { getCalendarYear } from './days';
 import { isReproduction } from './items';
-import { getMarketItem, type Market } from './market';
+import { getMarketItem, isYearAllowed, type Market } from './market';
 import {
   createOption,
   findOption,
@@ -63,13 +63,14 @@ export type RarityRating = Pick<Printing, 'rarity' | 'isRarityEstimated'>;
 
 /** The catalog's rarity for the subject's printing, else the estimated one. */
 export function rateRarity(subject: Subject, market: Market): RarityRating {
-  const catalogRarity = findOption(
-    getCatalogOptions(market),
-    createOption(subject),
-  )?.rarity;
+  const item = getMarketItem(subject, market);
+  const year = isYearAllowed(item.year, market) ? item.year : null;
+  const catalogRarity = findOption(getCatalogOptions(market), {
+    ...createOption(subject),
+    year,
+  })?.rarity;
   return {
-    rarity:
-      catalogRarity ?? estimateRarity(getMarketItem(subject, market), market),
+    rarity: catalogRarity ?? estimateRarity(item, market),
     isRarityEstimated: !catalogRarity,
   };
 }

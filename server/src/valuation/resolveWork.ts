@@ -1,17 +1,13 @@
+import { areKindsCompatible } from '../catalog/compatibility';
 import { normalizeCredit } from '../catalog/credits';
 import type { CatalogWork } from '../catalog/types';
-import {
-  areCreditsCompatible,
-  areKindsCompatible,
-  getItemType,
-  isReproduction,
-} from './items';
+import { areCreditsCompatible, getItemType, isReproduction } from './items';
 import type { Item } from './types';
 
 /** A teaser or a foreign first release can be this far from the work's year. */
 const RELEASE_SPAN_YEARS = 2;
 
-export function isReleaseYear(
+export function isInReleaseSpan(
   year: number | null,
   workYear: number | null,
 ): boolean {
@@ -29,7 +25,7 @@ export function isYearPlausible(item: Item, workYear: number | null): boolean {
   }
   return getItemType(item) === 'rerelease'
     ? item.year >= workYear
-    : isReleaseYear(item.year, workYear);
+    : isInReleaseSpan(item.year, workYear);
 }
 
 function hasYear(work: CatalogWork, year: number | null): boolean {

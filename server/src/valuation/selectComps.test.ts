@@ -29,6 +29,7 @@ test.each([
   ['other_printing', { edition: 'Teaser' }],
   ['other_printing', { year: 1976 }],
   ['other_printing', { year: null }],
+  ['other_printing', { kind: 'music' }],
   ['other_size', { sizeLabel: 'Insert' }],
   ['other_artist', { credits: ['Ilya Brandt'] }],
   ['unverified_original', { item: { editionKey: null } }],
@@ -120,4 +121,13 @@ test('values from every comp although it lists only 100', () => {
   const { estimate, comps } = getValuation({ sales });
   expect(estimate).toMatchObject({ compCount: 201, fairCents: 30_00 });
   expect(comps).toHaveLength(100);
+});
+
+test('keeps the sales of its catalog work after a change of kind', () => {
+  const work = createWork();
+  const sales = [createSale(100, { workId: work.id })];
+  expect(
+    getValuation({ works: [work], sales }, { kind: 'art', workId: work.id })
+      .compCount,
+  ).toBe(1);
 });

@@ -4,9 +4,10 @@ import {
   type ExclusionReason,
   type Valuation,
 } from '@foldline/contract';
+import { areCompatible } from '../catalog/compatibility';
 import type { EpochDay } from './days';
 import { groupBy } from './groupBy';
-import { areCompatible, hasOtherArtist, isReproduction } from './items';
+import { hasOtherArtist, isOtherWork, isReproduction } from './items';
 import type { Item, SaleRecord } from './types';
 
 function findPrintingMismatch(item: Item, sold: Item): ExclusionReason | null {
@@ -16,9 +17,7 @@ function findPrintingMismatch(item: Item, sold: Item): ExclusionReason | null {
   }
   // Reproductions match on the work, whatever their year.
   const isSameYear = isReproduction(item) || sold.year === item.year;
-  return isSameYear && areCompatible(item.workId, sold.workId)
-    ? null
-    : 'other_printing';
+  return isSameYear && !isOtherWork(item, sold) ? null : 'other_printing';
 }
 
 /** Why `sale` is never a comp for `item`, whatever its date. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { areCompatible } from '../../catalog/compatibility';
 import { findNewCredits } from '../../catalog/credits';
 import type { CatalogWork } from '../../catalog/types';
 import { recordRefusal, type ImportReport } from '../report';
@@ -18,10 +19,6 @@ function mergeYear(work: CatalogWork, row: CatalogRow): void {
   for (const printing of work.printings) {
     if (printing.editionKey === 'original') printing.year ??= work.year;
   }
-}
-
-function areCompatible<Value>(first: Value | null, second: Value | null) {
-  return first === null || second === null || first === second;
 }
 
 /** A blank year or size matches any; stated values fill in what was blank. */

@@ -1,5 +1,6 @@
 import type { ManualEntry } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
+import { areKindsCompatible } from '../../catalog/compatibility';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
 import type { CatalogWork } from '../../catalog/types';
 import { isPrintingYear } from '../../catalog/workYears';
@@ -23,8 +24,7 @@ export async function findMatchingWork(
   if (selectedWork) return selectedWork;
 
   const [match, ...otherMatches] = works
-    // "other" is the default, so it says nothing about the work.
-    .filter(work => !kind || kind === 'other' || work.kind === kind)
+    .filter(work => areKindsCompatible(work.kind, kind ?? null))
     .filter(work => !year || work.year === year || isPrintingYear(work, year));
   return match && otherMatches.length === 0 ? match : null;
 }

@@ -159,6 +159,24 @@ test("rows with just a work's name are comps without a catalog", async () => {
   });
 });
 
+test('an undated poster keeps its comps when a catalog dates them', async () => {
+  await importSales(writeSales('Jaws', 'Jaws', 'Jaws'), { now });
+  await importCatalog(files.writeCsv('title,kind,year', 'Jaws,movie,1975'));
+  expect(await estimateJaws(null)).toMatchObject({ compCount: 3 });
+});
+
+test('a failed refit says that the sales are stored', async () => {
+  await queryRows('ALTER TABLE price_model_fits RENAME TO unavailable_fits');
+  try {
+    await expect(importSales(writeSales('Jaws'), { now })).rejects.toThrow(
+      'The change is stored',
+    );
+    expect(await Sale.count()).toBe(1);
+  } finally {
+    await queryRows('ALTER TABLE unavailable_fits RENAME TO price_model_fits');
+  }
+});
+
 test('an estimate from a sample import is marked', async () => {
   await importSales(writeSales('Jaws', 'Jaws', 'Jaws'), {
     now,

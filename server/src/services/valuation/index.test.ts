@@ -127,6 +127,23 @@ describe('the nightly job', () => {
     expect((await user.getPoster(poster.id)).currentValueCents).toBe(36_99);
   });
 
+  test('holds no poster lock while it waits for one, so it cannot deadlock', async () => {
+    const posters = await insertPosters(user.id, Array(20).fill({}));
+    let nightlyRun;
+    await getDatabase().transaction(async transaction => {
+      await Poster.findByPk(posters[10].id, { transaction, lock: true });
+      nightlyRun = runNightlyJob();
+      await waitForBlockedQuery();
+      const lockedRows = await queryRows(
+        'SELECT id FROM posters WHERE user_id = $userId FOR UPDATE NOWAIT',
+        { userId: user.id },
+        transaction,
+      );
+      expect(lockedRows).toHaveLength(21);
+    });
+    await nightlyRun;
+  });
+
   test('does not rewind an edit that was made after its start time', async () => {
     await addSales([{ priceCents: 400_00, daysAgo: 0 }]);
     const editedPoster = await user.editPoster(poster, {

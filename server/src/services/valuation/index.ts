@@ -25,5 +25,10 @@ export async function runNightlyValuation(now: Date): Promise<void> {
  * checksum shows whether the change affects it, so no list of titles is needed.
  */
 export async function applySalesChange(now: Date): Promise<void> {
-  await runNightlyValuation(now);
+  await runNightlyValuation(now).catch((cause: Error) => {
+    throw new Error(
+      `The change is stored, but revaluing failed and is left to the nightly job: ${cause.message}`,
+      { cause },
+    );
+  });
 }

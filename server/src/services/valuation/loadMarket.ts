@@ -1,6 +1,5 @@
 import type { Transaction } from 'sequelize';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
-import type { CatalogWork } from '../../catalog/types';
 import { queryRows } from '../../db/connection';
 import { toEpochDay } from '../../valuation/days';
 import { groupBy } from '../../valuation/groupBy';
@@ -11,19 +10,9 @@ import {
   type SaleGroupRow,
 } from '../../valuation/saleGroups';
 import type { Subject, TitleRecords } from '../../valuation/types';
+import { loadWorksByTitle } from '../catalog/catalogStore';
 import { loadPriceModels } from './priceModels';
 import { getSaleGroupsSql } from './saleGroupsSql';
-
-const WORKS_SQL = `
-  SELECT id, title, title_key AS "titleKey", kind, year, credits, (
-    SELECT coalesce(json_agg(json_build_object(
-      'id', id, 'year', year, 'edition', edition, 'editionKey', edition_key,
-      'sizeLabel', size_label, 'sizeKey', size_key, 'rarity', rarity,
-      'howToTell', how_to_tell
-    ) ORDER BY id), '[]')
-    FROM printings WHERE work_id = works.id
-  ) AS printings
-  FROM works WHERE title_key = ANY($titleKeys)`;
 
 const SALE_GROUPS_SQL = getSaleGroupsSql(
   'sales WHERE title_key = ANY($titleKeys)',
@@ -34,11 +23,7 @@ export async function loadTitleRecords(
   titleKeys: string[],
   transaction?: Transaction,
 ): Promise<(titleKey: string) => TitleRecords> {
-  const works = await queryRows<CatalogWork>(
-    WORKS_SQL,
-    { titleKeys },
-    transaction,
-  );
+  const works = await loadWorksByTitle(titleKeys, transaction);
   const saleGroups = await queryRows<SaleGroupRow>(
     SALE_GROUPS_SQL,
     { titleKeys },

@@ -60,7 +60,7 @@ async function fitInWorkerThread(saleGroups: string[]): Promise<Buffer> {
   }
 }
 
-/** Fits the models to the sales held now and replaces the stored fit. */
+/** Fits the models to the stored sales and replaces the stored fit. */
 export async function refitPriceModels(now: Date): Promise<void> {
   const database = getDatabase();
   await database.transaction(async transaction => {

@@ -54,7 +54,7 @@ function toSaleReplies(
   });
 }
 
-/** Values `subject` from the sales held now, with its evidence and printings. */
+/** Values `subject` from the stored sales, with its evidence and printings. */
 export async function valueSubject(
   subject: Subject,
   now: Date,

@@ -49,7 +49,7 @@ describe('estimates', () => {
     expectBetween(getFairDollars(sales), 750, 1_050);
   });
 
-  test('with little weight on one freak price', () => {
+  test('with little weight on an outlier', () => {
     const sales = [
       ...MOVIES,
       ...createSales([200, 210, 190, 20_000], { daysAgo: 400 }),

@@ -1,10 +1,6 @@
+import { areKindsCompatible } from '../../catalog/compatibility';
 import { normalizeCredit } from '../../catalog/credits';
-import {
-  areKindsCompatible,
-  getItemType,
-  hasOtherArtist,
-  isReproduction,
-} from '../items';
+import { getItemType, hasOtherArtist, isReproduction } from '../items';
 import type { Market } from '../market';
 import { isYearPlausible } from '../resolveWork';
 import { selectMatchingSales } from '../selectComps';
@@ -61,7 +57,7 @@ export function gatherEvidence(item: Item, market: Market): Evidence {
     sale =>
       !ownSales.has(sale) &&
       isSameWork(item, sale.item) &&
-      // An autograph's price says little about the paper under it.
+      // A signed copy's price is weak evidence for an unsigned one.
       (item.isSigned || !sale.item.isSigned),
   );
   return {

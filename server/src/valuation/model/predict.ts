@@ -15,14 +15,14 @@ export interface Evidence {
   otherPrintings: SoldPrinting[];
 }
 
-export interface Normal {
+interface Normal {
   mean: number;
   variance: number;
 }
 
 export const MAX_OWN_SALE_COUNT = 20;
 
-/** How fast a printing's price wanders from the market index. */
+/** How fast a printing's price drifts from the market index. */
 const DRIFT_VARIANCE_PER_YEAR = 0.01;
 
 const DEGREES_OF_FREEDOM = 6;
@@ -39,7 +39,7 @@ function combineEstimates(estimates: readonly Normal[]): Normal {
   };
 }
 
-/** The regression, moved by how far the work's other printings beat theirs. */
+/** The regression, shifted by the residuals of the work's other printings. */
 function estimatePrior(predictor: Predictor, evidence: Evidence): Normal {
   const { variances, priceIndex } = predictor;
   const workEffect = combineEstimates([
@@ -56,7 +56,7 @@ function estimatePrior(predictor: Predictor, evidence: Evidence): Normal {
   };
 }
 
-/** Treats sales as Student-t distributed, so that one freak price counts less. */
+/** Treats sales as Student-t distributed, so that an outlier counts less. */
 function combineRobustly(
   prior: Normal,
   observations: readonly Normal[],

@@ -17,7 +17,7 @@ export interface TrainingRow extends SoldPrinting {
 }
 
 export interface TrainingSet {
-  /** One row per printing, so that a best seller does not outvote the rest. */
+  /** One row per printing, so that an often sold one does not dominate the fit. */
   rows: TrainingRow[];
   priceIndex: PriceIndex;
   meanLogPrice: number;

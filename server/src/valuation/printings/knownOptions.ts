@@ -1,10 +1,8 @@
+import { areKindsCompatible } from '../../catalog/compatibility';
 import { getEditionLabel, getSizeLabel } from '../../catalog/printingKeys';
+import { findCatalogYear } from '../../catalog/workYears';
 import { groupBy } from '../groupBy';
-import {
-  areCreditsCompatible,
-  areKindsCompatible,
-  isReproduction,
-} from '../items';
+import { areCreditsCompatible, isReproduction } from '../items';
 import { isYearAllowed, type Market } from '../market';
 import { isYearPlausible } from '../resolveWork';
 import type { Item } from '../types';
@@ -21,6 +19,11 @@ const MAX_SOLD_OPTION_COUNT = 8;
 
 function isOfWork(sold: Item, item: Item, { work }: Market): boolean {
   if (work && sold.workId !== null) return sold.workId === work.id;
+  // An undated sale that the import left unlinked may be of a namesake.
+  const hasCatalogYear =
+    work !== null &&
+    findCatalogYear(work, sold.editionKey ?? 'original', sold.sizeKey) !== null;
+  if (sold.year === null && hasCatalogYear) return false;
   return (
     areKindsCompatible(item.kind, sold.kind) &&
     areCreditsCompatible(item.creditKeys, sold.creditKeys) &&

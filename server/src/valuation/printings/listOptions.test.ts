@@ -165,3 +165,22 @@ test('keeps the year on the Reproduction of an unlinked poster, to tell it from 
     year: 1975,
   });
 });
+
+test('takes an undated poster as its catalog printing', () => {
+  const work = createWork({ printings: [{ rarity: 'rare' }] });
+  expect(
+    getValuation({ works: [work] }, { year: null }).printings,
+  ).toMatchObject([
+    { id: work.printings[0].id, rarity: 'rare' },
+    { id: 'reproduction' },
+  ]);
+});
+
+test('adds no printing for undated sales that may be of a remake', () => {
+  const works = [createWork(), createWork({ year: 2005 })];
+  const sales = createSales([10, 20, 30], { year: null });
+  expect(getValuation({ works, sales }).printings).toMatchObject([
+    { year: 1975 },
+    { id: 'reproduction' },
+  ]);
+});

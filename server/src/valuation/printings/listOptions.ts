@@ -18,9 +18,12 @@ interface OptionList {
 
 /** Lists the printings of the subject's work, its own and Reproduction included. */
 export function listOptions(subject: Subject, market: Market): OptionList {
-  const options = getKnownOptions(getMarketItem(subject, market), market);
+  const item = getMarketItem(subject, market);
+  const options = getKnownOptions(item, market);
   const stated = createOption(subject);
-  const known = findOption(options, stated);
+  const known =
+    findOption(options, stated) ??
+    findOption(options, { ...stated, year: item.year });
   if (!known) options.push(stated);
 
   if (stated.type === 'reproduction') {

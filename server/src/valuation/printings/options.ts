@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
 import { printingTypeSchema, type PrintingType } from '@foldline/contract';
+import { areCompatible } from '../../catalog/compatibility';
 import {
   getPrintingType,
   normalizeEdition,
   normalizeSize,
 } from '../../catalog/printingKeys';
 import type { CatalogPrinting } from '../../catalog/types';
-import { areCompatible, isReproduction } from '../items';
+import { isReproduction } from '../items';
 import { isYearAllowed, type Market } from '../market';
 import type { PrintingFields } from '../types';
 

@@ -1,5 +1,5 @@
 import type { PrintingType } from '@foldline/contract';
-import { getSizeInches } from '../../catalog/printingKeys';
+import { getSizeInches } from '../../catalog/sizes';
 import type { PrintingHints } from '../../recognition/types';
 import { isYearAllowed, type Market } from '../market';
 import { createOption, type PrintingOption } from './options';

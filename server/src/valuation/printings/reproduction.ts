@@ -1,6 +1,6 @@
 import { countCharacters, MAX_LENGTH } from '@foldline/contract';
 import type { CatalogWork } from '../../catalog/types';
-import { isReleaseYear } from '../resolveWork';
+import { isInReleaseSpan } from '../resolveWork';
 import { createOption, type PrintingOption } from './options';
 
 const EDITION = 'Reproduction';
@@ -35,7 +35,7 @@ export function getSourceOption(
     EDITION_WITH_SOURCE.exec(reproduction.edition ?? '')?.[1] ?? null;
   // A later year is the reproduction's own, not that of the printing it copies.
   const hasSourceYear =
-    work === null || isReleaseYear(reproduction.year, work.year);
+    work === null || isInReleaseSpan(reproduction.year, work.year);
   return edition !== null || hasSourceYear
     ? createOption({ ...reproduction, edition })
     : null;
