@@ -15,6 +15,9 @@ export class RecognitionPool {
   private readonly piscina: Piscina;
 
   constructor({ threadCount, ocrModelDirectory }: RecognitionPoolOptions) {
+    // Set here because a worker thread's process.env is a copy, which the
+    // native code of onnxruntime never sees.
+    process.env.ORT_DISABLE_TELEMETRY = '1';
     this.piscina = new Piscina({
       filename: require.resolve('./worker'),
       name: 'runRecognition',
@@ -23,6 +26,8 @@ export class RecognitionPool {
       workerData: { ocrModelDirectory },
       // An idle thread must run its event loop to free sharp's buffers.
       atomics: 'disabled',
+      // On a busy machine, HTTP requests get the cores before scans.
+      niceIncrement: 10,
     });
   }
 
