@@ -47,15 +47,22 @@ function chooseKeyBitCount(referenceCount: number): number {
   );
 }
 
+function listKeys(records: Int32Array, keyBitCount: number): Int32Array {
+  const stride = RECORD_WORDS;
+  const keys = new Int32Array(records.length / stride);
+  for (let feature = 0; feature < keys.length; feature++) {
+    keys[feature] = records[feature * stride]! >>> (32 - keyBitCount);
+  }
+  return keys;
+}
+
 function countPostings(
   bucketSizes: Int32Array,
-  keyShift: number,
+  keyBitCount: number,
   { features }: IndexedReference,
 ): void {
-  const records = readRecords(features);
-  for (let offset = 0; offset < records.length; offset += RECORD_WORDS) {
-    bucketSizes[records[offset]! >>> keyShift]!++;
-  }
+  for (const key of listKeys(readRecords(features), keyBitCount))
+    bucketSizes[key]!++;
 }
 
 /** Fills each bucket from its end, which leaves `bucketStarts` at its start. */
@@ -65,13 +72,15 @@ function insertPostings(
 ): void {
   const { keyBitCount, bucketStarts, postings } = index;
   const records = readRecords(features);
-  for (let offset = 0; offset < records.length; offset += RECORD_WORDS) {
-    const key = records[offset]! >>> (32 - keyBitCount);
-    const start = --bucketStarts[key]! * POSTING_WORDS;
-    for (let word = 0; word < RECORD_WORDS; word++) {
-      postings[start + word] = records[offset + word]!;
+  // In a loop of its own, the processor overlaps these cache misses.
+  const slots = listKeys(records, keyBitCount).map(key => --bucketStarts[key]!);
+  let readOffset = 0;
+  for (const slot of slots) {
+    const idOffset = (slot + 1) * POSTING_WORDS - 1;
+    for (let offset = slot * POSTING_WORDS; offset < idOffset; offset++) {
+      postings[offset] = records[readOffset++]!;
     }
-    postings[start + RECORD_WORDS] = id;
+    postings[idOffset] = id;
   }
 }
 
@@ -87,7 +96,7 @@ export async function buildPictureIndex(
   const keyBitCount = chooseKeyBitCount(referenceCount);
   const bucketStarts = createSharedWords(2 ** keyBitCount + 1);
   for await (const reference of readReferences()) {
-    countPostings(bucketStarts, 32 - keyBitCount, reference);
+    countPostings(bucketStarts, keyBitCount, reference);
   }
   for (let key = 1; key < bucketStarts.length; key++) {
     bucketStarts[key]! += bucketStarts[key - 1]!;
