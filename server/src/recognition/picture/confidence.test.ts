@@ -48,7 +48,11 @@ test('rejects many inliers that agree on only a third of the poster', () => {
 
 test('rejects a simple design whose few features fit a busy scene', () => {
   const { poster } = getConfidences(
-    createDetection('poster', { inlierCount: 18, clutterRatio: 1 }),
+    createDetection('poster', {
+      inlierCount: 18,
+      agreeingCellCount: 24,
+      clutterRatio: 1,
+    }),
   );
 
   expect(poster).toBeLessThan(MIN_CONFIDENCE);

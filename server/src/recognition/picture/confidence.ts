@@ -9,6 +9,7 @@ const WHOLE_VIEW_AGREEMENT = 0.5;
 /** Higher, because one word in a common typeface can pass for a close-up. */
 const CLOSE_UP_AGREEMENT = 0.7;
 const AGREEMENT_SLOPE = 18;
+const MAX_CHANCE_AGREEMENT = 0.7;
 /** The inlier count at which a match is as likely right as wrong. */
 const CLEAN_INLIER_COUNT = 10;
 /** Added for a busy scene, where some edges fit a simple design by chance. */
@@ -21,6 +22,8 @@ const SUBJECT_PROMINENCE = 0.2;
 const CLOSE_UP_PROMINENCE = 0.6;
 /** For a whole poster that lies far from the center. */
 const OFF_CENTER_PROBABILITY = 0.6;
+const FIT_EXPONENT = 6;
+const PROMINENCE_EXPONENT = 3;
 
 export type Detection = Placement & Appearance;
 
@@ -44,9 +47,20 @@ function getAgreement({
   return agreeingCellCount / (comparedCellCount + 2);
 }
 
+/** Nearly complete agreement makes up for a design with few features. */
+function getEffectiveInlierCount({
+  inlierCount,
+  agreeingCellCount,
+  comparedCellCount,
+}: Detection): number {
+  const surplusCellCount =
+    agreeingCellCount - MAX_CHANCE_AGREEMENT * comparedCellCount;
+  return inlierCount + Math.max(0, surplusCellCount);
+}
+
 /** The probability that the reference's artwork is somewhere in the photo. */
 function getPresenceProbability(detection: Detection): number {
-  const { visibleShare, inlierCount, clutterRatio } = detection;
+  const { visibleShare, clutterRatio } = detection;
   const breakEvenAgreement =
     visibleShare * WHOLE_VIEW_AGREEMENT +
     (1 - visibleShare) * CLOSE_UP_AGREEMENT;
@@ -55,7 +69,8 @@ function getPresenceProbability(detection: Detection): number {
   );
   const breakEvenInlierCount =
     CLEAN_INLIER_COUNT + CLUTTER_INLIER_COUNT * Math.min(1, clutterRatio) ** 2;
-  const coincidenceOdds = (breakEvenInlierCount / inlierCount) ** 4;
+  const coincidenceOdds =
+    (breakEvenInlierCount / getEffectiveInlierCount(detection)) ** 4;
   return MAX_CONFIDENCE / (1 + otherArtworkOdds) / (1 + coincidenceOdds);
 }
 
@@ -116,8 +131,8 @@ function getRivalOdds(own: ScoredDetection, rival: ScoredDetection): number {
   const getFit = ({ detection }: ScoredDetection) =>
     detection.inlierCount * getAgreement(detection);
   const preference = isSameSheet(own.detection.quad, rival.detection.quad)
-    ? (getFit(rival) / getFit(own)) ** 6
-    : (rival.prominence / own.prominence) ** 3;
+    ? (getFit(rival) / getFit(own)) ** FIT_EXPONENT
+    : (rival.prominence / own.prominence) ** PROMINENCE_EXPONENT;
   return (preference * rival.probability) / own.probability;
 }
 
