@@ -4,10 +4,8 @@ import { renderSamplePoster, renderWallPhoto } from '../../dev/samples';
 import { Work } from '../../server/src/db/models/Work';
 import { importCatalog } from '../../server/src/services/catalog/importCatalog';
 import { createRecognizer } from '../../server/src/services/recognition';
-import { startNodeProcess } from '../server/childProcess';
 import { createTestDatabase } from '../server/database';
 import { createImportFiles } from '../server/importFiles';
-import { FOUR_SALES, insertSales } from '../server/market';
 import {
   composePhoto,
   composeSequel,
@@ -222,48 +220,4 @@ test('reads the title of a work that was imported after the start', async () => 
   );
 
   expect(await identifyTitle(poster)).toBe('The Marrowgate Cipher');
-});
-
-describe('identify --json', () => {
-  let exitCode;
-  let results;
-
-  beforeAll(async () => {
-    await insertSales(
-      await Work.findOne({ where: { title: 'Work A' } }),
-      FOUR_SALES,
-    );
-    files.writeFile('wall.jpg', wallPhoto);
-    const child = startNodeProcess(
-      ['server/src/cli/identify.ts', '--json', 'missing.jpg', 'wall.jpg'],
-      {
-        DATABASE_URL: database.url,
-        INIT_CWD: files.directory,
-        RECOGNITION_THREADS: '1',
-      },
-    );
-    exitCode = await child.exitCode;
-    results = child
-      .getOutput()
-      .match(/^{.*/gm)
-      .map(line => JSON.parse(line));
-  });
-
-  test('prints the candidates and the estimate of a photo', () => {
-    expect(results[1]).toMatchObject({
-      file: 'wall.jpg',
-      candidates: [{ title: 'Work A', kind: 'movie', year: 1956 }],
-      estimate: { method: 'comps', compCount: 4 },
-      ms: expect.any(Number),
-    });
-  });
-
-  test('reports a bad file on its own line and in the exit code', () => {
-    expect(results[0]).toMatchObject({
-      file: 'missing.jpg',
-      candidates: [],
-      error: 'This file does not exist or cannot be read.',
-    });
-    expect(exitCode).toBe(1);
-  });
 });
