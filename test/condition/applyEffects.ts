@@ -1,14 +1,13 @@
 import { inverse, Matrix } from 'ml-matrix';
 import { createProjection } from '../../dev/samples/photo/camera';
 import { createRandom, type Random } from '../../dev/samples/random';
+import type { Color } from '../../server/src/recognition/condition/planes';
 import {
   getProjection,
   getQuadSize,
   projectPoint,
 } from '../../server/src/recognition/sheet/quad';
 import type { Quad, RgbImage } from '../../server/src/recognition/types';
-
-export type Color = [red: number, green: number, blue: number];
 
 /** The sheet in its own plane, where its long edge is 1. */
 export interface Surface {

@@ -1,16 +1,16 @@
+import type { Color } from '../../server/src/recognition/condition/planes';
 import type { Random } from '../../dev/samples/random';
 import type { Point } from '../../server/src/recognition/types';
 import {
   blendColor,
   clampToUnit,
   createNoise,
-  type Color,
   type Effect,
   type Shader,
   type Surface,
 } from './applyEffects';
 
-export const BLACK: Color = [0, 0, 0];
+const BLACK: Color = [0, 0, 0];
 
 interface Stroke {
   start: Point;
@@ -71,7 +71,7 @@ function pickPoint(
 }
 
 /** A slightly bent line along which the ink has cracked unevenly. */
-export const addCrease: Effect = (surface, random) => {
+const addCrease: Effect = (surface, random) => {
   const center = pickPoint(surface, random, 0.2);
   const angle = random.getNumber(0, Math.PI);
   const length = random.getNumber(0.25, 0.8);
@@ -97,7 +97,7 @@ export const addCrease: Effect = (surface, random) => {
 };
 
 /** A ragged line of varying width that starts at an edge. */
-export const addTear: Effect = (surface, random) => {
+const addTear: Effect = (surface, random) => {
   const { start, angle } = pickEdgePoint(surface, random);
   const roughness = random.getNumber(0.006, 0.016);
   const halfWidth = random.getNumber(0.0018, 0.004);
@@ -118,7 +118,7 @@ export const addTear: Effect = (surface, random) => {
 };
 
 /** An irregular tint from yellow to gray-brown, with or without a tide line. */
-export const addStain: Effect = (surface, random) => {
+const addStain: Effect = (surface, random) => {
   const center = pickPoint(surface, random, 0.1);
   const radiusX = random.getNumber(0.05, 0.13);
   const radiusY = random.getNumber(0.05, 0.13);
@@ -147,7 +147,7 @@ export const addStain: Effect = (surface, random) => {
 };
 
 /** Fills a ragged corner with the color of the photo just outside it. */
-export const removeCorner: Effect = (surface, random) => {
+const removeCorner: Effect = (surface, random) => {
   const sideX = random.pickItem([0, 1]);
   const sideY = random.pickItem([0, 1]);
   const cornerX = sideX * surface.width;
@@ -177,7 +177,7 @@ export const removeCorner: Effect = (surface, random) => {
 };
 
 /** Sunlight bleaches yellow and magenta ink much faster than cyan and black. */
-export const addFading: Effect = ({ paperColor, width }, random) => {
+const addFading: Effect = ({ paperColor, width }, random) => {
   const strength = random.getNumber(0.5, 0.9);
   const unevenness = random.getNumber(-0.2, 0.2);
   return (color, x) => {
@@ -189,3 +189,14 @@ export const addFading: Effect = ({ paperColor, width }, random) => {
     blendColor(color, paperColor, loss * 0.25);
   };
 };
+
+/** Keyed by the type of finding that each should give. */
+export const DAMAGE_EFFECTS = {
+  crease: addCrease,
+  tear: addTear,
+  stain: addStain,
+  missing_corner: removeCorner,
+  fading: addFading,
+};
+
+export type DamageType = keyof typeof DAMAGE_EFFECTS;

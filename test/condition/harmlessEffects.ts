@@ -1,8 +1,8 @@
+import type { Color } from '../../server/src/recognition/condition/planes';
 import {
   blendColor,
   clampToUnit,
   createNoise,
-  type Color,
   type Effect,
 } from './applyEffects';
 import { createStrokeShader } from './damage';

@@ -3,14 +3,14 @@ import { getDistance } from '../sheet/quad';
 import type { ConditionAssessment } from '../types';
 import { findMissingCorners } from './corners';
 import type { Defect } from './defects';
-import { findFading } from './fading';
 import { listFindings } from './findings';
 import { computeGrade } from './grade';
 import { inspectLines } from './lines/inspectLines';
-import { getMean } from './planes';
+import { getMean } from './statistics';
 import type { Comparison } from './reference/compareWithReference';
+import { findFading } from './reference/fading';
+import { findStains } from './reference/stains';
 import type { SheetView } from './sheetView';
-import { findStains } from './stains';
 
 /** Pinholes, tape and the back of the sheet decide the grades above. */
 const HIGHEST_GRADE = 'C8';

@@ -2,13 +2,13 @@ import { samplePixel } from '../picture/grayImage';
 import type { Point } from '../types';
 import type { Defect } from './defects';
 import {
-  CELL_SIZE,
+  sampleCells,
   getColorDistance,
-  getQuantile,
   mapChannels,
   type Color,
   type ColorPlanes,
 } from './planes';
+import { getMedian } from './statistics';
 import type { Comparison } from './reference/compareWithReference';
 import { getViewColor, type SheetView } from './sheetView';
 
@@ -29,8 +29,8 @@ const MIN_BACKGROUND_TOLERANCE = 12;
 const MIN_EDGE_CONTRAST = 18;
 /** The torn edge is compared this many pixels before and after its position. */
 const EDGE_RADIUS = 5;
-/** The reference explains an edge when it has this share of the contrast. */
-const PRINTED_EDGE_SHARE = 0.5;
+const MIN_UNEXPLAINED_SHARE = 0.6;
+const NO_STEP: Color = [0, 0, 0];
 /** Artwork may match the background along a few of the inner rays. */
 const MIN_RAY_COUNT_WITH_REFERENCE = 7;
 
@@ -64,13 +64,7 @@ function createCellSampler(
 ): CornerSampler {
   return (x, y) => {
     const point = toSheetPoint(view, corner, x, y);
-    return mapChannels(channel =>
-      samplePixel(
-        cells[channel],
-        point.x / CELL_SIZE - 0.5,
-        point.y / CELL_SIZE - 0.5,
-      ),
-    );
+    return mapChannels(channel => sampleCells(cells[channel], point));
   };
 }
 
@@ -83,17 +77,22 @@ function createBackgroundTest(samplePhoto: CornerSampler) {
     ]),
   );
   const median = mapChannels(channel =>
-    getQuantile(
-      samples.map(color => color[channel]),
-      0.5,
-    ),
+    getMedian(samples.map(color => color[channel])),
   );
-  const spread = getQuantile(
+  const spread = getMedian(
     samples.map(color => getColorDistance(color, median)),
-    0.5,
   );
   return (color: Color) =>
     getColorDistance(color, median) <= MIN_BACKGROUND_TOLERANCE + 1.5 * spread;
+}
+
+function isUnprintedEdge(actualStep: Color, expectedStep: Color): boolean {
+  const contrast = getColorDistance(actualStep, NO_STEP);
+  const unexplainedContrast = getColorDistance(actualStep, expectedStep);
+  return (
+    Math.min(contrast, unexplainedContrast) >= MIN_EDGE_CONTRAST &&
+    unexplainedContrast >= MIN_UNEXPLAINED_SHARE * contrast
+  );
 }
 
 /** For each ray from the corner, the distance to a torn edge, or null. */
@@ -123,17 +122,18 @@ function measureEdgeDepths(
     ) {
       depth += 1;
     }
-    const getContrast = (sample: CornerSampler) =>
-      getColorDistance(
-        sampleRay(sample, depth - EDGE_RADIUS),
-        sampleRay(sample, depth + EDGE_RADIUS),
-      );
-    const printedContrast = sampleExpected ? getContrast(sampleExpected) : 0;
+    const getStep = (sample: CornerSampler) => {
+      const before = sampleRay(sample, depth - EDGE_RADIUS);
+      const after = sampleRay(sample, depth + EDGE_RADIUS);
+      return mapChannels(channel => after[channel] - before[channel]);
+    };
     const isTornEdge =
       depth >= MIN_DEPTH * longEdge &&
       depth < MAX_DEPTH * longEdge &&
-      getContrast(samplePhoto) >=
-        Math.max(MIN_EDGE_CONTRAST, printedContrast / PRINTED_EDGE_SHARE);
+      isUnprintedEdge(
+        getStep(samplePhoto),
+        sampleExpected ? getStep(sampleExpected) : NO_STEP,
+      );
     return isTornEdge ? (depth + RAY_INSET) / longEdge : null;
   });
 }
@@ -162,7 +162,7 @@ export function findMissingCorners(
           {
             type: 'missing_corner',
             position: corner,
-            extent: getQuantile(depths, 0.5),
+            extent: getMedian(depths),
           },
         ]
       : [];

@@ -1,12 +1,13 @@
 import type { PhotoProblem } from '@foldline/contract';
 import { convertToGray } from '../picture/grayImage';
 import type { RgbImage } from '../types';
-import { getQuantile } from './planes';
-import { measureEdgeWidth } from './sharpness';
+import { getQuantile } from './statistics';
+import { measureEdgeWidth, measureOutlineWidth } from './sharpness';
 import type { SheetView } from './sheetView';
 
 /** In pixels of the view. A perfectly sharp edge measures about 2.7. */
 const MAX_EDGE_WIDTH = 4.7;
+const MAX_OUTLINE_WIDTH = 3.5;
 const MAX_DARK_LEVEL = 72;
 const HIGHLIGHT_QUANTILE = 0.995;
 const BACKGROUND_QUANTILE = 0.8;
@@ -34,6 +35,15 @@ function isDark(photo: RgbImage, view: SheetView): boolean {
   );
 }
 
+/** Soft artwork in a sharp photo still has sharp lettering or a sharp outline. */
+function isBlurred(view: SheetView): boolean {
+  const surround = convertToGray(view.surround);
+  return (
+    measureEdgeWidth(surround) > MAX_EDGE_WIDTH &&
+    measureOutlineWidth(surround) > MAX_OUTLINE_WIDTH
+  );
+}
+
 /** Darkness comes first, since it also causes blur and light cures both. */
 export function findPhotoProblem(
   photo: RgbImage,
@@ -41,7 +51,6 @@ export function findPhotoProblem(
   glareShare: number,
 ): PhotoProblem | null {
   if (isDark(photo, view)) return 'dark';
-  if (measureEdgeWidth(convertToGray(view.surround)) > MAX_EDGE_WIDTH)
-    return 'blurred';
+  if (isBlurred(view)) return 'blurred';
   return glareShare >= MIN_GLARE_SHARE ? 'glare' : null;
 }

@@ -1,6 +1,6 @@
 import { samplePixel, type GrayImage } from '../picture/grayImage';
 import type { Size } from '../sheet/quad';
-import type { RgbImage } from '../types';
+import type { Point, RgbImage } from '../types';
 
 export type Color = [red: number, green: number, blue: number];
 export type ColorPlanes = [red: GrayImage, green: GrayImage, blue: GrayImage];
@@ -43,6 +43,11 @@ export function reduceToCells(image: RgbImage): ColorPlanes {
     }
     return { data, width, height };
   });
+}
+
+/** Interpolates a plane of cells at `point`, which is in pixels. */
+export function sampleCells(plane: GrayImage, { x, y }: Point): number {
+  return samplePixel(plane, x / CELL_SIZE - 0.5, y / CELL_SIZE - 0.5);
 }
 
 export function getLuma([red, green, blue]: ColorPlanes): GrayImage {
@@ -91,53 +96,31 @@ export function multiplyPlanes(first: GrayImage, second: GrayImage): GrayImage {
   return { data, width: first.width, height: first.height };
 }
 
+function stretchRowsAndTranspose(
+  { data, width, height }: GrayImage,
+  length: number,
+): GrayImage {
+  const output = new Float32Array(length * height);
+  for (let column = 0; column < length; column++) {
+    const x = Math.max(0, ((column + 0.5) * width) / length - 0.5);
+    const left = Math.floor(x);
+    const right = Math.min(width - 1, left + 1);
+    const weight = x - left;
+    for (let row = 0; row < height; row++) {
+      output[column * height + row] =
+        data[row * width + left]! * (1 - weight) +
+        data[row * width + right]! * weight;
+    }
+  }
+  return { data: output, width: height, height: length };
+}
+
 /** Bilinear interpolation. */
 export function enlargePlane(
   plane: GrayImage,
   { width, height }: Size,
 ): GrayImage {
-  const wide = createPlane({ width, height: plane.height }, index =>
-    samplePixel(
-      plane,
-      (((index % width) + 0.5) * plane.width) / width - 0.5,
-      Math.floor(index / width),
-    ),
-  ).data;
-  const data = new Float32Array(width * height);
-  for (let row = 0; row < height; row++) {
-    const y = Math.max(0, ((row + 0.5) * plane.height) / height - 0.5);
-    const upper = Math.floor(y) * width;
-    const lower = Math.min(plane.height - 1, Math.ceil(y)) * width;
-    const weight = y - Math.floor(y);
-    for (let column = 0; column < width; column++) {
-      data[row * width + column] =
-        wide[upper + column]! * (1 - weight) + wide[lower + column]! * weight;
-    }
-  }
-  return { data, width, height };
-}
-
-/** `share` is from 0 to 1. NaN when `values` is empty. */
-export function getQuantile(values: ArrayLike<number>, share: number): number {
-  return (
-    new Float32Array(values).sort()[Math.round(share * (values.length - 1))] ??
-    NaN
-  );
-}
-
-/** NaN when `values` is empty. */
-export function getMean(values: ArrayLike<number>): number {
-  let sum = 0;
-  for (let index = 0; index < values.length; index++) sum += values[index]!;
-  return sum / values.length;
-}
-
-/** 0 when `items` is empty. */
-export function getShare<Item>(
-  items: Item[],
-  predicate: (item: Item) => boolean,
-): number {
-  return items.filter(predicate).length / Math.max(1, items.length);
+  return stretchRowsAndTranspose(stretchRowsAndTranspose(plane, width), height);
 }
 
 /** The largest difference of a channel. */

@@ -1,6 +1,7 @@
 import type { GrayImage } from '../picture/grayImage';
 import type { Point } from '../types';
-import { getQuantile } from './planes';
+import { SURROUND_WIDTH } from './sheetView';
+import { getMedian, getQuantile } from './statistics';
 
 const TILE_SIZE = 24;
 /** An edge's contrast is measured this many steps to each side of it. */
@@ -9,6 +10,9 @@ const EDGE_RADIUS = 5;
 const MIN_CONTRAST_SHARE = 0.4;
 const MIN_CONTRAST = 10;
 const SHARPEST_TILE_SHARE = 0.15;
+const OUTLINE_SAMPLE_SHARES = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
+/** Across a weaker outline, noise would pass for a sharp edge. */
+const MIN_OUTLINE_CONTRAST = 30;
 const DIRECTIONS: Point[] = [
   { x: 1, y: 0 },
   { x: 0, y: 1 },
@@ -63,17 +67,53 @@ function measureEdgeWidthAlong(image: GrayImage, { x, y }: Point): number {
     .map(({ contrast, slope }) => (Math.hypot(x, y) * contrast) / slope);
   return edgeWidths.length > 0
     ? getQuantile(edgeWidths, SHARPEST_TILE_SHARE)
-    : Infinity;
+    : 0;
 }
 
 /**
  * The width in pixels of the sharpest edges, in the direction where it is
  * largest, since camera shake blurs only one. It does not depend on contrast,
- * and soft artwork still has sharp lettering or a sharp outline. Infinity when
- * the image has no edge.
+ * and is 0 when the image has no edge.
  */
 export function measureEdgeWidth(image: GrayImage): number {
   return Math.max(
     ...DIRECTIONS.map(direction => measureEdgeWidthAlong(image, direction)),
   );
+}
+
+/**
+ * The same width for the sheet's outline in a view's `surround`, taken from the
+ * sharper of each two opposite sides. Infinity when the outline does not show.
+ */
+export function measureOutlineWidth(surround: GrayImage): number {
+  const { data, width, height } = surround;
+  const measureCrossing = (first: number, stride: number) => {
+    const levels = Array.from(
+      { length: 2 * SURROUND_WIDTH },
+      (_, step) => data[first + step * stride]!,
+    );
+    const getLargestStep = (span: number) =>
+      Math.max(
+        ...levels
+          .slice(span)
+          .map((level, step) => Math.abs(level - levels[step]!)),
+      );
+    const contrast = getLargestStep(2 * EDGE_RADIUS);
+    return contrast < MIN_OUTLINE_CONTRAST
+      ? Infinity
+      : contrast / (getLargestStep(2) / 2);
+  };
+  const measureSide = (getFirst: (share: number) => number, stride: number) =>
+    getMedian(
+      OUTLINE_SAMPLE_SHARES.map(share =>
+        measureCrossing(getFirst(share), stride),
+      ),
+    );
+  const leftAndRight = [0, width - 2 * SURROUND_WIDTH].map(column =>
+    measureSide(share => Math.floor(share * height) * width + column, 1),
+  );
+  const topAndBottom = [0, height - 2 * SURROUND_WIDTH].map(row =>
+    measureSide(share => row * width + Math.floor(share * width), width),
+  );
+  return Math.max(Math.min(...leftAndRight), Math.min(...topAndBottom));
 }

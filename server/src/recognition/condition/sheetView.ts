@@ -21,7 +21,7 @@ import { getPoint } from './regions';
 
 /** The size at which reference images are stored. */
 const MAX_VIEW_EDGE = 512;
-const SURROUND_WIDTH = 12;
+export const SURROUND_WIDTH = 12;
 
 /** The straightened sheet in the forms that the detectors share. */
 export interface SheetView {

@@ -7,6 +7,17 @@ import { findFolds, listFoldPixels } from './folds';
 import { buildRidgeMaps, type RidgeMap } from './ridges';
 import { traceLines } from './traceLines';
 
+/** Outside the photo the view repeats the last pixels, which draws streaks. */
+function eraseHiddenPixels(
+  ridgeMaps: RidgeMap[],
+  { visibility, gray }: SheetView,
+): void {
+  if (!visibility.data.includes(0)) return;
+  enlargePlane(visibility, gray).data.forEach((share, index) => {
+    if (share < 0.5) for (const { data } of ridgeMaps) data[index] = 0;
+  });
+}
+
 /** Erases the folds from all `ridgeMaps`, so that they are not traced. */
 function eraseFolds(ridgeMaps: RidgeMap[]): FoldCounts {
   const [horizontal = [], vertical = []] = ridgeMaps
@@ -27,14 +38,13 @@ export function inspectLines(
     view.gray,
     comparison?.expectedDetail ?? null,
   );
+  eraseHiddenPixels(ridgeMaps, view);
   const folds = eraseFolds(ridgeMaps);
   // Without a reference, a single line through the middle may be printed.
   const minFoldCount = comparison ? 1 : 2;
-  const excessLight =
-    comparison && enlargePlane(comparison.excessLight, view.gray);
   return {
     defects: traceLines(ridgeMaps).flatMap(
-      line => classifyLine(line, { view, ridgeMaps, excessLight }) ?? [],
+      line => classifyLine(line, { view, ridgeMaps, comparison }) ?? [],
     ),
     folds: folds.horizontal + folds.vertical >= minFoldCount ? folds : null,
   };

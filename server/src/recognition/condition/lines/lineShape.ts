@@ -1,7 +1,6 @@
-import { samplePixel, type GrayImage } from '../../picture/grayImage';
 import { getDistance, type Size } from '../../sheet/quad';
 import type { Point } from '../../types';
-import { getQuantile } from '../planes';
+import { getMean } from '../statistics';
 
 /** Roughness is measured on chords that span twice this many points. */
 const CHORD_RADIUS = 10;
@@ -12,7 +11,9 @@ export interface LineShape {
   start: Point;
   end: Point;
   length: number;
-  /** The typical distance of the line from its own short chords. */
+  /** From `start` to the outline. */
+  edgeDistance: number;
+  /** The mean distance of the line from its own short chords. */
   roughness: number;
   /** The angle to the nearer axis of the sheet, in radians. */
   axisAngle: number;
@@ -55,24 +56,8 @@ export function measureLineShape(points: Point[], size: Size): LineShape {
     start,
     end,
     length: getDistance(start, end),
-    roughness: getQuantile(deviations, 0.5) || 0,
+    edgeDistance: getEdgeDistance(start, size),
+    roughness: getMean(deviations) || 0,
     axisAngle: Math.min(angle, Math.PI / 2 - angle),
   };
-}
-
-/** The values of `plane` at a signed `distance` beside each of `points`. */
-export function sampleBeside(
-  plane: GrayImage,
-  points: Point[],
-  distance: number,
-): number[] {
-  const [first, last] = [points[0]!, points.at(-1)!];
-  const scale = distance / getDistance(first, last);
-  return points.map(({ x, y }) =>
-    samplePixel(
-      plane,
-      x + (first.y - last.y) * scale,
-      y + (last.x - first.x) * scale,
-    ),
-  );
 }

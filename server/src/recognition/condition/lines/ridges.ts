@@ -10,6 +10,8 @@ const NOISE_LEVEL = 3;
 const OVERSHOOT_SHARE = 0.2;
 /** A printed line may be this much stronger in the photo than in the reference. */
 const PRINTED_LINE_GAIN = 2;
+/** In pixels. Covers the error that remains after alignment. */
+const PRINTED_LINE_SHIFTS = [0, -1, 1, -2, 2];
 const DARK_LINE_WEIGHT = 0.8;
 const TEXTURE_RADIUS = 8;
 const TEXTURE_WEIGHT = 10;
@@ -38,90 +40,94 @@ const ORIENTATIONS: Orientation[] = [
  * and texture raise it, and a line in that direction does not.
  */
 function measureClutter(
-  photo: GrayImage,
-  expected: Float32Array,
+  { data, width, height }: GrayImage,
+  expected: Float32Array | null,
   stride: number,
 ): GrayImage {
-  const { data, width, height } = photo;
+  const cellsPerPixel = 1 / CELL_SIZE;
   const grid = { width: width / CELL_SIZE, height: height / CELL_SIZE };
-  const cellSize = width / grid.width;
   const sums = new Float32Array(grid.width * grid.height);
-  const weight = 2 / cellSize ** 2;
+  // Every other pixel is sampled, in a checkerboard pattern.
+  const weight = 2 * cellsPerPixel ** 2;
   for (let row = 2; row < height - 2; row++) {
-    const firstCell = Math.floor(row / cellSize) * grid.width;
+    const firstCell = Math.floor(row * cellsPerPixel) * grid.width;
     for (let column = 2 + (row % 2); column < width - 2; column += 2) {
       const next = row * width + column + stride;
       const previous = next - 2 * stride;
-      const change = data[next]! - data[previous]!;
-      const unexplained = change - (expected[next]! - expected[previous]!);
-      sums[firstCell + ((column / cellSize) | 0)]! +=
-        weight * Math.abs(unexplained);
+      const printedChange = expected
+        ? expected[next]! - expected[previous]!
+        : 0;
+      sums[firstCell + Math.floor(column * cellsPerPixel)]! +=
+        weight * Math.abs(data[next]! - data[previous]! - printedChange);
     }
   }
   return getLocalMean({ data: sums, ...grid }, 1);
 }
 
-/** The strongest printed ridge of the same `sign` within a pixel or two. */
-function getPrintedRidge(
+/** `ridge` is signed. Returns what no printed ridge within two `step`s explains. */
+function subtractPrintedRidge(
+  ridge: number,
   expected: Float32Array,
   index: number,
   across: number,
   step: number,
-  sign: number,
 ): number {
-  let strongest = 0;
-  for (let shift = -2; shift <= 2; shift++) {
-    const center = index + shift * step;
+  const sign = Math.sign(ridge);
+  let unexplained = sign * ridge;
+  for (
+    let attempt = 0;
+    attempt < PRINTED_LINE_SHIFTS.length && unexplained > 0;
+    attempt++
+  ) {
+    const center = index + PRINTED_LINE_SHIFTS[attempt]! * step;
     const value = expected[center]!;
-    strongest = Math.max(
-      strongest,
-      Math.min(
-        sign * (value - expected[center - across]!),
-        sign * (value - expected[center + across]!),
-      ),
+    const printed = Math.min(
+      sign * (value - expected[center - across]!),
+      sign * (value - expected[center + across]!),
+    );
+    unexplained = Math.min(
+      unexplained,
+      sign * ridge - PRINTED_LINE_GAIN * printed,
     );
   }
-  return strongest;
+  return sign > 0 ? unexplained : DARK_LINE_WEIGHT * unexplained;
 }
 
 /**
- * Finds thin lines that `expectedDetail` lacks. Without it only light lines
- * count: broken paper shows white fibers, and most dark lines are printed.
+ * Finds thin lines that `expected` lacks. Without it only light lines count:
+ * broken paper shows white fibers, and most dark lines are printed.
  */
 function measureRidges(
   photo: GrayImage,
-  expectedDetail: GrayImage | null,
+  expected: Float32Array | null,
   orientation: Orientation,
 ): RidgeMap {
   const { data, width, height } = photo;
-  const expected = expectedDetail?.data ?? new Float32Array(data.length);
-  const darkLineWeight = expectedDetail ? DARK_LINE_WEIGHT : 0;
   const along = orientation.along.y * width + orientation.along.x;
   const across = orientation.across.y * width + orientation.across.x;
   const step = orientation.across.y === 0 ? 1 : width;
   const clutter = measureClutter(photo, expected, along);
-  const cellSize = width / clutter.width;
+  const cellsPerPixel = 1 / CELL_SIZE;
   const ratios = new Float32Array(data.length);
   for (let row = BORDER_WIDTH; row < height - BORDER_WIDTH; row++) {
-    const firstCell = Math.floor(row / cellSize) * clutter.width;
+    const firstCell = Math.floor(row * cellsPerPixel) * clutter.width;
     for (let column = BORDER_WIDTH; column < width - BORDER_WIDTH; column++) {
       const index = row * width + column;
       const rise = data[index]! - data[index - across]!;
       const fall = data[index]! - data[index + across]!;
-      const ridge =
+      const strength =
         Math.abs(rise + fall) / 2 -
         (0.5 + OVERSHOOT_SHARE) * Math.abs(rise - fall);
-      if (ridge < NOISE_LEVEL) continue;
-      const sign = rise > 0 ? 1 : -1;
-      const unexplained =
-        ridge -
-        PRINTED_LINE_GAIN *
-          getPrintedRidge(expected, index, across, step, sign);
-      if (unexplained <= 0) continue;
+      if (strength < NOISE_LEVEL) continue;
+      const ridge = rise > 0 ? strength : -strength;
+      const signal = expected
+        ? subtractPrintedRidge(ridge, expected, index, across, step)
+        : ridge;
+      if (signal <= 0) continue;
       ratios[index] =
-        ((sign > 0 ? 1 : darkLineWeight) * unexplained) /
+        signal /
         (NOISE_LEVEL +
-          clutter.data[firstCell + Math.floor(column / cellSize)]!);
+          clutter.data[firstCell + Math.floor(column * cellsPerPixel)]!);
     }
   }
   return { data: ratios, width, height, along: orientation.along };
@@ -142,9 +148,11 @@ export function buildRidgeMaps(
   expectedDetail: GrayImage | null,
 ): RidgeMap[] {
   const maps = ORIENTATIONS.map(orientation =>
-    measureRidges(photo, expectedDetail, orientation),
+    measureRidges(photo, expectedDetail?.data ?? null, orientation),
   );
   return expectedDetail
     ? maps
-    : maps.map((ridges, index) => suppressTexture(ridges, maps[index ^ 1]!));
+    : maps.map((ridges, index) =>
+        suppressTexture(ridges, maps[index % 2 === 0 ? index + 1 : index - 1]!),
+      );
 }

@@ -4,7 +4,7 @@ import { getPoint } from '../regions';
 import type { RidgeMap } from './ridges';
 
 /** Caps a pixel's evidence, so that a few bright specks do not make a line. */
-const MAX_EVIDENCE = 2;
+export const MAX_EVIDENCE = 2;
 /** What each pixel of length costs. A line must average more than this. */
 const LENGTH_COST = 0.6;
 const TURN_COST = 0.15;

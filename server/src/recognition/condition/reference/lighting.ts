@@ -3,11 +3,11 @@ import type { Size } from '../../sheet/quad';
 import {
   createPlane,
   getLocalMean,
-  getMean,
   mapChannels,
   multiplyPlanes,
   type ColorPlanes,
 } from '../planes';
+import { getMean } from '../statistics';
 import { fitPlane } from './robustFit';
 
 /** In gray levels. Added to both sides of a ratio, it steadies it near black. */

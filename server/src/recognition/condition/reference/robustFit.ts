@@ -1,6 +1,6 @@
 import { Matrix, solve } from 'ml-matrix';
 import type { GrayImage } from '../../picture/grayImage';
-import { getQuantile } from '../planes';
+import { getMedian } from '../statistics';
 
 const SAMPLE_COUNT = 700;
 const ROUND_COUNT = 3;
@@ -10,11 +10,11 @@ const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 function combinePlanes(terms: GrayImage[], coefficients: number[]): GrayImage {
   const { width, height } = terms[0]!;
   const data = new Float32Array(width * height);
-  terms.forEach((term, termIndex) => {
+  for (const [termIndex, { data: values }] of terms.entries()) {
     const coefficient = coefficients[termIndex]!;
     for (let index = 0; index < data.length; index++)
-      data[index]! += coefficient * term.data[index]!;
-  });
+      data[index]! += coefficient * values[index]!;
+  }
   return { data, width, height };
 }
 
@@ -70,7 +70,7 @@ export function fitPlane(terms: GrayImage[], target: GrayImage): GrayImage {
     const errors = combinePlanes(termSamples, coefficients).data.map(
       (value, index) => Math.abs(value - targetSamples.data[index]!),
     );
-    const scale = 2 * getQuantile(errors, 0.5) + 1e-6;
+    const scale = 2 * getMedian(errors) + 1e-6;
     const weights = errors.map(error => 1 / (1 + (error / scale) ** 2));
     coefficients = solveWeighted(termSamples, targetSamples, weights);
   }

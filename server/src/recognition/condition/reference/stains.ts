@@ -1,25 +1,22 @@
-import type { GrayImage } from '../picture/grayImage';
-import type { Defect } from './defects';
+import type { GrayImage } from '../../picture/grayImage';
+import type { Defect } from '../defects';
 import {
   CELL_SIZE,
-  createPlane,
   getColorDistance,
-  getLocalMean,
-  getLuma,
-  getShare,
   mapChannels,
   type ColorPlanes,
-} from './planes';
-import type { Comparison } from './reference/compareWithReference';
-import { RATIO_OFFSET } from './reference/lighting';
+} from '../planes';
 import {
   findRegions,
   getPoint,
   getRegionCenter,
   listOutlineCrossings,
   type OutlineCrossing,
-} from './regions';
-import { getViewColor, type SheetView } from './sheetView';
+} from '../regions';
+import { getViewColor, type SheetView } from '../sheetView';
+import { getMedian, getShare } from '../statistics';
+import type { Comparison } from './compareWithReference';
+import { getLogRatio, measureTint, type Tint } from './tint';
 
 /** Tint is the natural logarithm of a ratio: 0.05 is about 5%. */
 const TINT_THRESHOLDS = [0.05, 0.1];
@@ -28,8 +25,6 @@ const MIN_DARKENING_STEP = 0.07;
 /** A shadow under mixed light yellows by less than this per unit of darkening. */
 const MIN_YELLOWING_SHARE = 0.25;
 const MIN_BLUE_STEP = 0.12;
-/** In cells. Tint that is wider than this is taken for lighting. */
-const LIGHTING_RADIUS = 24;
 const MIN_CELL_COUNT = 70;
 const CROSSING_DISTANCE = 3;
 /** Perimeter over the root of the area. A disk of cells has 4.5. */
@@ -41,47 +36,12 @@ const MAX_PLAIN_CONTRAST = 30;
 const MIN_CENTER_INSET = 0.06;
 const OCCLUSION_DISTANCE = 5;
 const MAX_OCCLUSION_CONTRAST = 16;
-
-interface Tint {
-  /** The loss of blue beyond what a shadow of the same depth would take. */
-  yellowing: Float32Array;
-  darkening: Float32Array;
-}
-
-function getLogRatio(first: number, second: number): number {
-  return Math.log((first + RATIO_OFFSET) / (second + RATIO_OFFSET));
-}
-
-/** Clamping to `limit` keeps a strong stain out of its own background. */
-function removeLighting(plane: GrayImage, limit: number): Float32Array {
-  const clamped = createPlane(plane, index =>
-    Math.max(-limit, Math.min(limit, plane.data[index]!)),
-  );
-  const background = getLocalMean(clamped, LIGHTING_RADIUS).data;
-  return getLocalMean(plane, 1).data.map(
-    (value, index) => value - background[index]!,
-  );
-}
-
-function measureTint(actual: ColorPlanes, expected: ColorPlanes): Tint {
-  const getWarmLevel = ([red, green]: ColorPlanes, index: number) =>
-    red.data[index]! + green.data[index]! / 2 + 4;
-  const yellowing = createPlane(actual[2], index => {
-    const shade = getWarmLevel(actual, index) / getWarmLevel(expected, index);
-    return getLogRatio(
-      shade * expected[2].data[index]!,
-      actual[2].data[index]!,
-    );
-  });
-  const [actualLuma, expectedLuma] = [getLuma(actual), getLuma(expected)];
-  const darkening = createPlane(actualLuma, index =>
-    getLogRatio(expectedLuma.data[index]!, actualLuma.data[index]!),
-  );
-  return {
-    yellowing: removeLighting(yellowing, 0.1),
-    darkening: removeLighting(darkening, 0.25),
-  };
-}
+const MIN_OCCLUDED_EDGE_SHARE = 0.6;
+const MIN_TRANSMITTED_CONTRAST = 0.45;
+const MIN_DETAIL_CONTRAST = 8;
+const MIN_DETAIL_COUNT = 12;
+const MIN_GLARE_EXCESS = 25;
+const MAX_GLARING_OUTLINE_SHARE = 0.3;
 
 /**
  * An error in the predicted color ends where a printed shape ends. The outline
@@ -134,14 +94,51 @@ function isOcclusion(region: Set<number>, view: SheetView): boolean {
     return getColorDistance(getColorAt(0), getColorAt(OCCLUSION_DISTANCE));
   });
   return (
-    getShare(contrasts, contrast => contrast < MAX_OCCLUSION_CONTRAST) > 0.6
+    getShare(contrasts, contrast => contrast < MAX_OCCLUSION_CONTRAST) >
+    MIN_OCCLUDED_EDGE_SHARE
+  );
+}
+
+/** The artwork shows through a stain, but not through a finger or a label. */
+function isOpaque(
+  region: Set<number>,
+  [actual]: ColorPlanes,
+  [expected]: ColorPlanes,
+): boolean {
+  const gains = [...region].flatMap(index =>
+    [index + 2, index + 2 * actual.width].flatMap(other => {
+      if (!region.has(other)) return [];
+      const detail = expected.data[other]! - expected.data[index]!;
+      return Math.abs(detail) < MIN_DETAIL_CONTRAST
+        ? []
+        : (actual.data[other]! - actual.data[index]!) / detail;
+    }),
+  );
+  return (
+    gains.length >= MIN_DETAIL_COUNT &&
+    getMedian(gains) < MIN_TRANSMITTED_CONTRAST
+  );
+}
+
+/** Clean paper looks dark and yellow beside a bluish reflection. */
+function bordersGlare(region: Set<number>, excessLight: GrayImage): boolean {
+  const crossings = listOutlineCrossings(
+    region,
+    excessLight,
+    CROSSING_DISTANCE,
+  );
+  return (
+    getShare(
+      crossings,
+      ({ outer }) => excessLight.data[outer]! > MIN_GLARE_EXCESS,
+    ) > MAX_GLARING_OUTLINE_SHARE
   );
 }
 
 /** Compact areas that are both darker and yellower than the reference. */
 export function findStains(
   view: SheetView,
-  { expectedCells, referenceCells }: Comparison,
+  { expectedCells, referenceCells, excessLight }: Comparison,
 ): Defect[] {
   const { cells, visibility } = view;
   const tint = measureTint(cells, expectedCells);
@@ -157,7 +154,9 @@ export function findStains(
       region =>
         region.size >= MIN_CELL_COUNT &&
         hasStainOutline(region, tint, cells[2], referenceCells) &&
-        !isOcclusion(region, view),
+        !isOcclusion(region, view) &&
+        !isOpaque(region, cells, expectedCells) &&
+        !bordersGlare(region, excessLight),
     )
     // A region of a higher threshold lies within one of a lower threshold.
     .filter(

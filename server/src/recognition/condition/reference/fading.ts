@@ -1,10 +1,6 @@
-import type { Defect } from './defects';
-import {
-  getLocalMean,
-  getQuantile,
-  mapChannels,
-  type ColorPlanes,
-} from './planes';
+import type { Defect } from '../defects';
+import { getLocalMean, mapChannels, type ColorPlanes } from '../planes';
+import { getQuantile } from '../statistics';
 
 /** Colors are compared between cells this far apart. */
 const PAIR_DISTANCE = 7;
