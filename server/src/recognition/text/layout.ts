@@ -43,11 +43,11 @@ export function scoreTranscript({ distributions }: Transcript): number {
   );
 }
 
-/** The legible lines, with only the best of several readings of one region. */
+/** Keeps only the best of several readings of one region. */
 export function selectDistinctLines(lines: TextLine[]): TextLine[] {
-  const ranked = lines
-    .filter(isLegible)
-    .sort((a, b) => scoreTranscript(b) - scoreTranscript(a));
+  const ranked = lines.toSorted(
+    (a, b) => scoreTranscript(b) - scoreTranscript(a),
+  );
   const distinct: TextLine[] = [];
   for (const line of ranked) {
     const isRepeat = distinct.some(

@@ -1,5 +1,11 @@
-import { titleSchema, type Kind, type Prefill } from '@foldline/contract';
-import { getLetterSize, getReadingGap, selectDistinctLines } from './layout';
+import { titleSchema, type Prefill } from '@foldline/contract';
+import { findKind } from './kind';
+import {
+  getLetterSize,
+  getReadingGap,
+  isLegible,
+  selectDistinctLines,
+} from './layout';
 import { isMinorWord } from './lookup/terms';
 import type { TextLine } from './types';
 import { findYears } from './years';
@@ -7,33 +13,6 @@ import { findYears } from './years';
 const MAX_HEADLINE_LINE_COUNT = 6;
 const MAX_HEADLINE_GAP = 0.7;
 const MIN_HEADLINE_SIZE_RATIO = 0.6;
-
-/** Spaces are optional throughout, because OCR drops many of them. */
-const DATE =
-  /(mon|tues|wednes|thurs|fri|satur|sun)day|(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sept?(ember)?|oct(ober)?|nov(ember)?|dec(ember)?)\.? ?\d|\d ?p\.?m\b/;
-const VENUE =
-  /ballroom|auditorium|hall\b|arena|coliseum|amphitheat|theat(er|re)\b|club|lounge|pavilion|stadium|tickets|doors/;
-/** The first kind whose patterns all match wins. */
-const KIND_RULES: [Kind, ...RegExp[]][] = [
-  [
-    'movie',
-    /directed ?by|screen ?play|a ?film ?by|technicolor|panavision|cinemascope|in ?(theaters|theatres|cinemas)|motion ?picture|pictures ?(present|release)/,
-  ],
-  [
-    'sports',
-    /\bvs\b|vs\.|versus|champion|(heavy|middle|welter|light)weight|grand ?prix|olympi[cq]|world ?(cup|series)|\d ?rounds/,
-  ],
-  [
-    'art',
-    /museum|mus[eé]e|galler(y|ia)|galerie|exhibition|exposition|ausstellung|kunst|retrospective/,
-  ],
-  [
-    'music',
-    /concert|orchestra|quartet|quintet|\bjazz|(music|folk|rock|pop|blues) ?festival|\btour\b|\balbum/,
-  ],
-  ['music', VENUE, DATE],
-  ['movie', /starring|produced ?by|coming ?soon/],
-];
 
 function isHeadlinePart(line: TextLine, largest: TextLine): boolean {
   const words = line.text.toLowerCase().match(/\p{L}+/gu) ?? [];
@@ -91,20 +70,12 @@ function formatHeadline(headline: TextLine[]): string {
     .replace(/[,:;-]+$/, '');
 }
 
-function findKind(lines: TextLine[]): Kind | null {
-  const text = lines.map(line => line.text.toLowerCase()).join('\n');
-  const rule = KIND_RULES.find(([, ...patterns]) =>
-    patterns.every(pattern => pattern.test(text)),
-  );
-  return rule?.[0] ?? null;
-}
-
 /** Initial values for manual entry, or null when nothing useful was read. */
 export function getPrefill(
   lines: TextLine[],
   currentYear: number,
 ): Prefill | null {
-  const legibleLines = selectDistinctLines(lines).sort(
+  const legibleLines = selectDistinctLines(lines.filter(isLegible)).sort(
     (a, b) => getLetterSize(b) - getLetterSize(a),
   );
   const prefill = {

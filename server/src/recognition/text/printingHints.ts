@@ -5,14 +5,14 @@ import type { TextLine } from './types';
 /** In long edges of the sheet. Anything taller belongs to the design. */
 export const MAX_SMALL_PRINT_HEIGHT = 0.035;
 
-/** OCR drops many spaces, so these patterns do not rely on word boundaries. */
-const REPRODUCTION_MARK = /re-?print|reproduction|facsimile/i;
+/** OCR drops some spaces, so these patterns do not rely on word boundaries. */
+const REPRODUCTION_MARK = /(?<!we)re-?print|reproduction|facsimile/i;
 const LEGAL_WARNING =
   /prohibit|forbid|unauthori|permission|not\s*(to\s*)?be|not\s*for|interdit|rights/i;
 const RERELEASE_MARK = /re-release|\brerelease|\bre-?issue/i;
 /** National Screen Service numbers: "R72/210", and from 1977 "R820106". */
 const RERELEASE_NUMBER =
-  /(?<![a-z])R[ -]?(?:([4-9]\d) ?[/-] ?\d{1,3}|([7-9]\d)0\d{3})(?![\d/-])/;
+  /(?<![A-Za-z])R[ -]?(?:([4-9]\d) ?[/-] ?\d{1,3}|([7-9]\d)0\d{3})(?![\d/-])/;
 /** The recognizer has no © and reads it as C, @ or nothing. */
 const COPYRIGHT_YEAR =
   /(?:copyright\s*\(?[c©@o0]?\)?|(?<![a-z])\(?[c©@]\)?)\s*((?:19|20)\d\d)(?!\d)/gi;

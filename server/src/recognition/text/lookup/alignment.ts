@@ -6,7 +6,7 @@ const UNREAD_SYMBOL_COST = 1.8;
 const EXTRA_GLYPH_COST = 2.6;
 const LINE_BREAK_COST = 0.4;
 const WORD_EDGE_COST = 1;
-/** Low, because OCR drops many of the spaces between words. */
+/** Low, because OCR drops some of the spaces between words. */
 const MID_WORD_EDGE_COST = 2;
 
 export interface Alignment {

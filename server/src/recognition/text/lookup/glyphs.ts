@@ -98,3 +98,7 @@ export function createGlyphs(lines: TextLine[]): Glyph[] {
   lines.forEach(appendLine);
   return glyphs;
 }
+
+export function getLines(glyphs: Glyph[]): TextLine[] {
+  return [...new Set(glyphs.map(({ line }) => line))];
+}

@@ -7,11 +7,13 @@ import { getMajorWords, getTitleSpellings } from './terms';
 
 /** What a word must score to count without its neighbors, which is its cost. */
 const SCATTERED_WORD_COST = 4.5;
-const MIN_WORD_SIMILARITY = 0.6;
+const MIN_SIMILARITY = 0.6;
 
 export interface TitleMatch extends Alignment {
   /** The score as a share of that of a flawless reading, from 0 to 1. */
   similarity: number;
+  /** The same for the title's words, wherever on the poster they stand. */
+  wordSimilarity: number;
 }
 
 function getSimilarity(score: number, symbolCount: number): number {
@@ -19,12 +21,11 @@ function getSimilarity(score: number, symbolCount: number): number {
 }
 
 /** Suits titles that describe a poster, such as a band and a venue. */
-function matchScatteredWords(title: string, align: Aligner): TitleMatch {
+function matchScatteredWords(title: string, align: Aligner) {
   const words = [...new Set(getMajorWords(title))];
   const alignments = words
     .filter(
-      word =>
-        getSimilarity(align(word).score, word.length) >= MIN_WORD_SIMILARITY,
+      word => getSimilarity(align(word).score, word.length) >= MIN_SIMILARITY,
     )
     .map(align)
     .filter(({ score }) => score > SCATTERED_WORD_COST);
@@ -44,8 +45,11 @@ export function matchTitle(title: string, align: Aligner): TitleMatch {
       similarity: getSimilarity(alignment.score, key.length),
     };
   });
-  return matches.reduce(
-    (best, match) => (match.score > best.score ? match : best),
-    matchScatteredWords(title, align),
-  );
+  const scattered = matchScatteredWords(title, align);
+  const best = matches.reduce((a, b) => (b.score > a.score ? b : a), scattered);
+  return { ...best, wordSimilarity: scattered.similarity };
+}
+
+export function isTitleRead({ similarity }: TitleMatch): boolean {
+  return similarity >= MIN_SIMILARITY;
 }

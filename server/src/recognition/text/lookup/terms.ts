@@ -24,8 +24,11 @@ function swapNumeral(word: string): string {
     : (ROMAN_NUMERALS[Number(word) - 2] ?? word);
 }
 
-export function isSequelNumber(word: string): boolean {
-  return swapNumeral(word) !== word;
+/** The Arabic and Roman forms of the number from 2 to 9 that ends `title`. */
+export function getSequelNumerals(title: string): string[] {
+  const lastWord = splitWords(title).at(-1) ?? '';
+  const otherForm = swapNumeral(lastWord);
+  return otherForm === lastWord ? [] : [lastWord, otherForm];
 }
 
 export function isMinorWord(word: string): boolean {

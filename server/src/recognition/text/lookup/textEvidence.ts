@@ -1,84 +1,104 @@
-import type { WorkSummary } from '@foldline/contract';
+import type { Kind, WorkSummary } from '@foldline/contract';
 import { isOverlapping } from '../boxes';
-import { isLegible, selectDistinctLines } from '../layout';
+import { findKind } from '../kind';
+import { selectDistinctLines } from '../layout';
 import type { TextLine } from '../types';
-import { findYears } from '../years';
+import { findYears, isOtherEra } from '../years';
 import { createAligner, type Aligner } from './alignment';
 import { findCandidates } from './findCandidates';
-import { createGlyphs, type Glyph } from './glyphs';
-import { matchCredits } from './matchCredits';
-import { matchTitle } from './matchTitle';
+import { createGlyphs, getLines, type Glyph } from './glyphs';
+import { matchCredits, type CreditMatch } from './matchCredits';
+import { matchTitle, type TitleMatch } from './matchTitle';
 import type { TextIndex } from './textIndex';
-import { getBlockShare, hasSequelSuffix, isCitedTitle } from './titleContext';
+import { describeTitle, type TitleEvidence } from './titleEvidence';
 
+/** The alignment score from which a name is taken to be on the poster. */
 const CERTAIN_NAME_SCORE = 18;
+const MEAN_NAME_LENGTH = 12;
 
 interface PosterText {
   lines: TextLine[];
+  /** Without repeated readings of one region. */
   distinctLines: TextLine[];
   glyphs: Glyph[];
   align: Aligner;
-  /** Glyphs that spell a name credited anywhere in the catalog. */
+  /** The glyphs that spell a name credited anywhere in the catalog. */
   nameGlyphs: Set<Glyph>;
   years: number[];
+  kind: Kind | null;
+  isComprehensiveCatalog: boolean;
 }
 
-export type TextEvidence = ReturnType<typeof getTextEvidence>;
-
-function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
+export interface TextEvidence {
+  work: WorkSummary;
+  title: TitleEvidence;
+  credits: CreditMatch[];
+  /** The sum of the weights of `credits`. */
+  creditCount: number;
+  /** About how many names were read that only other works credit. */
+  otherNameCount: number;
+  hasSameYear: boolean;
+  hasOnlyOtherYears: boolean;
+  isOtherEra: boolean;
+  isOtherKind: boolean;
+  isComprehensiveCatalog: boolean;
 }
 
-function getTextEvidence(work: WorkSummary, poster: PosterText) {
-  const title = matchTitle(work.title, poster.align);
-  const credits = matchCredits(work.credits, title.glyphs, poster.align);
+/** The glyphs that neither the title nor the credits account for. */
+function findOtherGlyphs(
+  poster: PosterText,
+  title: TitleMatch,
+  credits: CreditMatch[],
+): Glyph[] {
   const matchedGlyphs = new Set(
     [title, ...credits].flatMap(({ glyphs }) => glyphs),
   );
-  const titleLines = [...new Set(title.glyphs.map(({ line }) => line))];
-  const otherLines = new Set([
-    ...titleLines,
-    ...poster.distinctLines.filter(
-      line => !titleLines.some(({ box }) => isOverlapping(box, line.box)),
-    ),
-  ]);
-  const otherGlyphs = poster.glyphs.filter(
-    glyph => otherLines.has(glyph.line) && !matchedGlyphs.has(glyph),
+  const titleLines = getLines(title.glyphs);
+  const otherLines = poster.distinctLines.filter(
+    line => !titleLines.some(({ box }) => isOverlapping(box, line.box)),
   );
-  const area = (glyphs: Glyph[]) =>
-    sumBy(glyphs, glyph => glyph.prominence ** 2);
-  const unknown = otherGlyphs.filter(glyph => !poster.nameGlyphs.has(glyph));
-  const isName =
-    title.glyphs.length > 0 &&
-    title.glyphs.every(glyph => poster.nameGlyphs.has(glyph));
+  const lines = new Set([...titleLines, ...otherLines]);
+  return poster.glyphs.filter(
+    glyph => lines.has(glyph.line) && !matchedGlyphs.has(glyph),
+  );
+}
+
+function compareYears(
+  { title, kind, year }: WorkSummary,
+  { lines, years }: PosterText,
+) {
+  if (year === null)
+    return { hasSameYear: false, hasOnlyOtherYears: false, isOtherEra: false };
+  // A film's copyright may date from the year before its release.
+  const tolerance = kind === 'movie' ? 1 : 0;
+  const isOtherYear = (printedYear: number) =>
+    Math.abs(printedYear - year) > tolerance &&
+    !title.includes(String(printedYear));
+  return {
+    hasSameYear: years.includes(year),
+    hasOnlyOtherYears: years.length > 0 && years.every(isOtherYear),
+    isOtherEra: isOtherEra(lines, year),
+  };
+}
+
+function getTextEvidence(work: WorkSummary, poster: PosterText): TextEvidence {
+  const { lines, align, nameGlyphs, kind } = poster;
+  const title = matchTitle(work.title, align);
+  const credits = matchCredits(work.credits, title.glyphs, align);
+  const otherGlyphs = findOtherGlyphs(poster, title, credits);
+  const unnamedGlyphs = otherGlyphs.filter(glyph => !nameGlyphs.has(glyph));
+  // A name says nothing against a work whose credits are unknown.
+  const otherNameLength =
+    work.credits.length > 0 ? otherGlyphs.length - unnamedGlyphs.length : 0;
   return {
     work,
-    titleScore: Math.max(0, title.score),
-    titleSimilarity: title.similarity,
-    titleProminence:
-      sumBy(title.glyphs, glyph => glyph.prominence) /
-      Math.max(1, title.glyphs.length),
-    titleBlockShare: getBlockShare(
-      title.glyphs,
-      isName ? otherGlyphs : unknown,
-    ),
-    areaShare:
-      area(title.glyphs) /
-      (0.01 +
-        area(title.glyphs) +
-        area(unknown.filter(glyph => isLegible(glyph.line)))),
-    isName,
-    isCited: isCitedTitle(title.glyphs, poster.lines),
-    hasSequelSuffix: hasSequelSuffix(title.glyphs, poster.lines),
+    title: describeTitle(work.title, title, unnamedGlyphs, lines),
     credits,
-    creditCount: sumBy(credits, ({ weight }) => weight),
-    otherNameCount:
-      otherGlyphs.filter(glyph => poster.nameGlyphs.has(glyph)).length / 12,
-    hasYear: poster.years.some(year => year === work.year),
-    hasOtherYear:
-      work.year !== null &&
-      poster.years.length > 0 &&
-      poster.years.every(year => Math.abs(year - work.year!) > 1),
+    creditCount: credits.reduce((sum, { weight }) => sum + weight, 0),
+    otherNameCount: otherNameLength / MEAN_NAME_LENGTH,
+    ...compareYears(work, poster),
+    isOtherKind: kind !== null && kind !== work.kind,
+    isComprehensiveCatalog: poster.isComprehensiveCatalog,
   };
 }
 
@@ -91,18 +111,16 @@ export function findTextEvidence(
   const glyphs = createGlyphs(lines);
   const align = createAligner(glyphs);
   const { works, names } = findCandidates(index, glyphs, align);
-  const nameGlyphs = new Set(
-    names
-      .filter(({ score }) => score >= CERTAIN_NAME_SCORE)
-      .flatMap(name => name.glyphs),
-  );
+  const certainNames = names.filter(({ score }) => score >= CERTAIN_NAME_SCORE);
   const poster = {
     lines,
     distinctLines: selectDistinctLines(lines),
     glyphs,
     align,
-    nameGlyphs,
+    nameGlyphs: new Set(certainNames.flatMap(name => name.glyphs)),
     years: findYears(lines),
+    kind: findKind(lines),
+    isComprehensiveCatalog: index.isComprehensive,
   };
   const worksById = new Map(
     [...works, ...extraWorks].map(work => [work.id, work]),

@@ -10,6 +10,8 @@ import {
 import { getNameKey, getSurnameKey, getTitleTerms } from './terms';
 
 const STAR_COUNT = 5;
+/** A catalog of this many films lists most of those that have a US poster. */
+export const COMPREHENSIVE_FILM_COUNT = 20_000;
 
 /** An inverted file from trigrams to terms, and from terms to works. */
 export interface TermIndex {
@@ -21,6 +23,7 @@ export interface TermIndex {
 export interface TextIndex {
   /** Each work as JSON, sorted by id. */
   works: SharedLists<Uint8Array>;
+  isComprehensive: boolean;
   titles: TermIndex;
   names: TermIndex;
   /** Posters often bill their stars by surname alone. */
@@ -66,6 +69,9 @@ export function buildTextIndex(works: WorkSummary[]): TextIndex {
   const sorted = works.toSorted((a, b) => (a.id < b.id ? -1 : 1));
   return {
     works: shareStrings(sorted.map(work => JSON.stringify(work))),
+    isComprehensive:
+      works.filter(work => work.kind === 'movie').length >=
+      COMPREHENSIVE_FILM_COUNT,
     titles: buildTermIndex(sorted.map(work => getTitleTerms(work.title))),
     names: buildTermIndex(sorted.map(work => work.credits.map(getNameKey))),
     surnames: buildTermIndex(
