@@ -35,7 +35,7 @@ export interface HistoryPoint extends PointValue {
 
 export interface HistoryUpdate {
   estimate: DayEstimate | null;
-  /** To be deleted before `points` are written. */
+  /** To be dropped before `points` are added. */
   stalePoints: StalePoints;
   points: HistoryPoint[];
   state: HistoryState;

@@ -11,25 +11,16 @@ CREATE TABLE value_estimates (
   computed_at timestamptz NOT NULL
 );
 
-CREATE TABLE price_points (
-  poster_id uuid NOT NULL REFERENCES posters ON DELETE CASCADE,
-  date date NOT NULL,
-  -- The printing's sales of any age, up to and including this date.
-  cumulative_sale_count integer NOT NULL,
-  low_cents bigint NOT NULL,
-  fair_cents bigint NOT NULL,
-  high_cents bigint NOT NULL,
-  method text NOT NULL,
-  PRIMARY KEY (poster_id, date) INCLUDE (fair_cents, method)
-);
-
--- What a poster's points were computed from. A mismatch triggers a rebuild.
+-- A poster's daily price points and what they were computed from. A mismatch
+-- triggers a rebuild.
 CREATE TABLE price_histories (
   poster_id uuid PRIMARY KEY REFERENCES posters ON DELETE CASCADE,
   last_date date NOT NULL,
   subject_digest text NOT NULL,
   last_sale_id bigint NOT NULL,
-  sales_checksum text NOT NULL
+  sales_checksum text NOT NULL,
+  -- An array of PointRun, oldest first.
+  point_runs jsonb NOT NULL
 );
 
 -- At most one row. A refit replaces it, and each process sees the new id.

@@ -15,15 +15,25 @@ import {
 } from '../../../../test/valuation/setUpValuationServer';
 import { getDatabase, queryRows } from '../../db/connection';
 import { Poster } from '../../db/models/Poster';
+import { toIsoDate } from '../../valuation/days';
 import { importSales } from '../sales/importSales';
 import { undoSaleImport } from '../sales/saleImports';
 import { applySalesChange, revaluePoster, runNightlyValuation } from '.';
+import { loadPoints } from './loadPoints';
 
 const { server, addSales, addTrainingSales, signInPremium } =
   setUpValuationServer();
 
 let user;
 let poster;
+
+async function loadPointDates(posters) {
+  const pointsByPoster = await loadPoints(
+    posters.map(({ id }) => id),
+    -Infinity,
+  );
+  return [...pointsByPoster.values()].flat().map(({ day }) => toIsoDate(day));
+}
 
 beforeEach(async () => {
   user = await signInPremium();
@@ -84,16 +94,13 @@ describe('the nightly job', () => {
       Array(3).fill({ priceCents: 50_00, daysAgo: 0 }),
       'Sold Today',
     );
-    await insertPosters(user.id, [
+    const newPosters = await insertPosters(user.id, [
       { title: 'Unsold' },
       ...Array(450).fill({ title: 'Sold Today' }),
     ]);
     await runInParallel(2, runNightlyJob);
-    const counts = await queryRows(
-      'SELECT count(*) FROM price_points WHERE date = $date',
-      { date: getDate(1) },
-    );
-    expect(counts).toEqual([{ count: 451 }]);
+    const dates = await loadPointDates([poster, ...newPosters]);
+    expect(dates.filter(date => date === getDate(1))).toHaveLength(451);
   });
 
   test('fills in the nights that it missed', async () => {
@@ -109,9 +116,8 @@ describe('the nightly job', () => {
 
   test('removes points that are older than the longest window', async () => {
     await runNightlyJob();
-    expect(await queryRows('SELECT min(date) FROM price_points')).toEqual([
-      { min: getDate(-89) },
-    ]);
+    const [oldestDate] = await loadPointDates([poster]);
+    expect(oldestDate).toBe(getDate(-89));
   });
 
   test('keeps the result of a concurrent edit', async () => {

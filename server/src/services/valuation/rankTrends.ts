@@ -1,6 +1,6 @@
 import type { TrendRanking, TrendRow, TrendWindow } from '@foldline/contract';
 import { queryRows } from '../../db/connection';
-import { toEpochDay, toIsoDate } from '../../valuation/days';
+import { EPOCH_DATE, toEpochDay } from '../../valuation/days';
 import type { HistoryPoint } from '../../valuation/history';
 import {
   computePriceChange,
@@ -35,13 +35,16 @@ const RANKING_SQL = `
       display_image_key AS "displayImageKey", estimate.fair_cents AS "fairCents",
       estimate.is_sample AS "isSample",
       CASE WHEN estimate.method = 'comps' THEN (
-        SELECT fair_cents FROM price_points
-        WHERE poster_id = posters.id AND method = 'comps' AND date >= $firstDate
-          AND date < (estimate.computed_at AT TIME ZONE 'UTC')::date
-        ORDER BY date LIMIT 1
+        SELECT (run -> 'fairCents')::bigint
+        FROM jsonb_array_elements(point_runs) WITH ORDINALITY AS runs(run, position)
+        WHERE (run -> 'lastDay')::integer >= $firstDay AND run ->> 'method' = 'comps'
+          AND greatest((run -> 'firstDay')::integer, $firstDay)
+            < (estimate.computed_at AT TIME ZONE 'UTC')::date - DATE '${EPOCH_DATE}'
+        ORDER BY position LIMIT 1
       ) END AS "startCents"
     FROM posters
     LEFT JOIN value_estimates AS estimate ON estimate.poster_id = posters.id
+    LEFT JOIN price_histories AS history ON history.poster_id = posters.id
     WHERE user_id = $userId
   )
   SELECT
@@ -82,7 +85,7 @@ export async function rankTrends(
   const firstDay = toEpochDay(now) - window;
   const [ranking] = await queryRows<RankingRow>(RANKING_SQL, {
     userId: caller.id,
-    firstDate: toIsoDate(firstDay),
+    firstDay,
     offset,
   });
   if (!ranking) throw new Error('RANKING_SQL returned no aggregate row');

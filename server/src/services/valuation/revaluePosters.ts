@@ -5,40 +5,47 @@ import { queryRows } from '../../db/connection';
 import { EPOCH_DATE, toEpochDay } from '../../valuation/days';
 import { groupBy } from '../../valuation/groupBy';
 import { computeHistoryUpdate } from '../../valuation/history';
-import type { HistoryState } from '../../valuation/historyState';
 import { createMarket } from '../../valuation/market';
+import { mergeHistory } from '../../valuation/mergeHistory';
 import { rateRarity, type RarityRating } from '../../valuation/rarity';
 import type { Subject } from '../../valuation/types';
 import { loadTitleRecords } from './loadMarket';
 import { loadPriceModels } from './priceModels';
-import { storeUpdates, type PosterUpdate } from './storeUpdates';
+import {
+  storeUpdates,
+  type PosterUpdate,
+  type StoredHistory,
+} from './storeUpdates';
 
 export interface PosterSubject extends Subject {
   id: string;
 }
 
-async function loadHistoryStates(
+async function loadHistories(
   posterIds: string[],
   transaction: Transaction,
-): Promise<Map<string, HistoryState>> {
-  const rows = await queryRows<HistoryState & { posterId: string }>(
+): Promise<Map<string, StoredHistory>> {
+  const rows = await queryRows<StoredHistory & { posterId: string }>(
     `SELECT poster_id AS "posterId", last_date - DATE '${EPOCH_DATE}' AS "lastDay",
        subject_digest AS "subjectDigest", last_sale_id AS "lastSaleId",
-       sales_checksum AS "salesChecksum"
+       sales_checksum AS "salesChecksum", point_runs AS "pointRuns"
      FROM price_histories WHERE poster_id = ANY($posterIds)`,
     { posterIds },
     transaction,
   );
-  return new Map(rows.map(({ posterId, ...state }) => [posterId, state]));
+  return new Map(rows.map(({ posterId, ...history }) => [posterId, history]));
 }
 
 /** Posters of one title that share this key get the same update. */
-function getInputKey(poster: Subject, state: HistoryState | undefined): string {
+function getInputKey(
+  poster: Subject,
+  stored: StoredHistory | undefined,
+): string {
   const { workId, kind, year, edition, sizeLabel, credits } = poster;
   return JSON.stringify([
     [workId, kind, year, edition, sizeLabel, credits],
     poster.conditionGrade,
-    state,
+    stored,
   ]);
 }
 
@@ -54,7 +61,7 @@ export async function revaluePosters(
     transaction,
   );
   const models = await loadPriceModels(transaction);
-  const states = await loadHistoryStates(
+  const histories = await loadHistories(
     posters.map(({ id }) => id),
     transaction,
   );
@@ -64,16 +71,19 @@ export async function revaluePosters(
   for (const [titleKey, postersOfTitle] of postersByTitle) {
     const records = getRecords(titleKey);
     const groups = groupBy(postersOfTitle, poster =>
-      getInputKey(poster, states.get(poster.id)),
+      getInputKey(poster, histories.get(poster.id)),
     );
     for (const group of groups.values()) {
       const [subject] = group;
-      const state = states.get(subject.id) ?? null;
+      const stored = histories.get(subject.id) ?? null;
       // A job that started before midnight must not rewind a later edit.
-      const today = Math.max(currentDay, state?.lastDay ?? currentDay);
+      const today = Math.max(currentDay, stored?.lastDay ?? currentDay);
       const market = createMarket(subject, records, models, today);
+      const historyUpdate = computeHistoryUpdate(subject, market, stored);
+      const pointRuns = mergeHistory(stored?.pointRuns ?? [], historyUpdate);
       const update = {
-        ...computeHistoryUpdate(subject, market, state),
+        estimate: historyUpdate.estimate,
+        history: { ...historyUpdate.state, pointRuns },
         ...rateRarity(subject, market),
       };
       updates.push(...group.map(({ id }) => ({ ...update, posterId: id })));

@@ -1,37 +1,19 @@
 import type { Transaction } from 'sequelize';
 import { getDatabase } from '../../db/connection';
-import { EPOCH_DATE, toEpochDay, toIsoDate } from '../../valuation/days';
-import { HISTORY_DAYS, type HistoryUpdate } from '../../valuation/history';
+import { EPOCH_DATE } from '../../valuation/days';
+import type { HistoryState } from '../../valuation/historyState';
+import type { PointRun } from '../../valuation/pointRuns';
+import type { DayEstimate } from '../../valuation/types';
 
-export interface PosterUpdate extends HistoryUpdate {
-  posterId: string;
+export interface StoredHistory extends HistoryState {
+  pointRuns: PointRun[];
 }
 
-const DELETE_STALE_POINTS_SQL = `
-  DELETE FROM price_points
-  WHERE poster_id = ANY($posterIds) AND method = ANY($methods)`;
-
-const DELETE_EXPIRED_POINTS_SQL = `
-  DELETE FROM price_points WHERE poster_id = ANY($posterIds) AND date < $oldestDate`;
-
-const DELETE_VALUES_SQL = `
-  WITH deleted_points AS (
-    DELETE FROM price_points WHERE poster_id = ANY($posterIds) AND date >= $today
-  )
-  DELETE FROM value_estimates WHERE poster_id = ANY($posterIds)`;
-
-const UPSERT_POINTS_SQL = `
-  INSERT INTO price_points (poster_id, date, cumulative_sale_count, low_cents,
-    fair_cents, high_cents, method)
-  SELECT "posterId", DATE '${EPOCH_DATE}' + day, "cumulativeSaleCount", "lowCents",
-    "fairCents", "highCents", method
-  FROM json_to_recordset($rows) AS point("posterId" uuid, day integer,
-    "cumulativeSaleCount" integer, "lowCents" bigint, "fairCents" bigint,
-    "highCents" bigint, method text)
-  ON CONFLICT (poster_id, date) DO UPDATE SET
-    cumulative_sale_count = excluded.cumulative_sale_count,
-    low_cents = excluded.low_cents, fair_cents = excluded.fair_cents,
-    high_cents = excluded.high_cents, method = excluded.method`;
+export interface PosterUpdate {
+  posterId: string;
+  estimate: DayEstimate | null;
+  history: StoredHistory;
+}
 
 const UPSERT_ESTIMATES_SQL = `
   INSERT INTO value_estimates (poster_id, low_cents, fair_cents, high_cents,
@@ -48,52 +30,26 @@ const UPSERT_ESTIMATES_SQL = `
 
 const UPSERT_HISTORIES_SQL = `
   INSERT INTO price_histories (poster_id, last_date, subject_digest,
-    last_sale_id, sales_checksum)
+    last_sale_id, sales_checksum, point_runs)
   SELECT "posterId", DATE '${EPOCH_DATE}' + "lastDay", "subjectDigest",
-    "lastSaleId", "salesChecksum"
-  FROM json_to_recordset($rows) AS history("posterId" uuid, "lastDay" integer,
-    "subjectDigest" text, "lastSaleId" bigint, "salesChecksum" text)
+    "lastSaleId", "salesChecksum", "pointRuns"
+  FROM jsonb_to_recordset($rows) AS history("posterId" uuid, "lastDay" integer,
+    "subjectDigest" text, "lastSaleId" bigint, "salesChecksum" text,
+    "pointRuns" jsonb)
   ON CONFLICT (poster_id) DO UPDATE SET last_date = excluded.last_date,
     subject_digest = excluded.subject_digest,
     last_sale_id = excluded.last_sale_id,
-    sales_checksum = excluded.sales_checksum`;
+    sales_checksum = excluded.sales_checksum, point_runs = excluded.point_runs`;
 
-async function deleteOutdatedRows(
-  updates: readonly PosterUpdate[],
-  now: Date,
+async function deleteEstimates(
+  posterIds: string[],
   transaction: Transaction,
 ): Promise<void> {
-  const deleteRows = async (
-    sql: string,
-    isAffected: (update: PosterUpdate) => boolean,
-    bind: object,
-  ) => {
-    const posterIds = updates.filter(isAffected).map(update => update.posterId);
-    if (posterIds.length === 0) return;
-    await getDatabase().query(sql, {
-      bind: { ...bind, posterIds },
-      transaction,
-    });
-  };
-  const today = toEpochDay(now);
-  await deleteRows(
-    DELETE_STALE_POINTS_SQL,
-    update => update.stalePoints === 'all',
-    { methods: ['comps', 'model'] },
+  if (posterIds.length === 0) return;
+  await getDatabase().query(
+    'DELETE FROM value_estimates WHERE poster_id = ANY($posterIds)',
+    { bind: { posterIds }, transaction },
   );
-  await deleteRows(
-    DELETE_STALE_POINTS_SQL,
-    update => update.stalePoints === 'comps',
-    { methods: ['comps'] },
-  );
-  await deleteRows(
-    DELETE_EXPIRED_POINTS_SQL,
-    update => update.stalePoints !== 'all',
-    { oldestDate: toIsoDate(today - HISTORY_DAYS) },
-  );
-  await deleteRows(DELETE_VALUES_SQL, update => update.estimate === null, {
-    today: toIsoDate(today),
-  });
 }
 
 async function upsertRows(
@@ -115,18 +71,17 @@ export async function storeUpdates(
   transaction: Transaction,
 ): Promise<void> {
   const computedAt = now.toISOString();
-  const pointRows = updates.flatMap(({ posterId, points }) =>
-    points.map(point => ({ posterId, ...point })),
-  );
+  const unvaluedIds = updates
+    .filter(({ estimate }) => estimate === null)
+    .map(({ posterId }) => posterId);
   const estimateRows = updates.flatMap(({ posterId, estimate }) =>
     estimate ? { posterId, computedAt, ...estimate } : [],
   );
-  const historyRows = updates.map(({ posterId, state }) => ({
+  const historyRows = updates.map(({ posterId, history }) => ({
     posterId,
-    ...state,
+    ...history,
   }));
-  await deleteOutdatedRows(updates, now, transaction);
-  await upsertRows(UPSERT_POINTS_SQL, pointRows, transaction);
+  await deleteEstimates(unvaluedIds, transaction);
   await upsertRows(UPSERT_ESTIMATES_SQL, estimateRows, transaction);
   await upsertRows(UPSERT_HISTORIES_SQL, historyRows, transaction);
 }
