@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { CapturingMailer } from '../../test/server/CapturingMailer';
@@ -24,6 +24,7 @@ const inbox = new CapturingMailer();
 let database: TestDatabase;
 let smtpServer: Awaited<ReturnType<typeof startSmtpServer>>;
 let mediaDirectory: string;
+let homeDirectory: string;
 let serverProcess: ReturnType<typeof startNodeProcess>;
 let user: TestUser;
 
@@ -31,6 +32,7 @@ beforeAll(async () => {
   database = await createTestDatabase();
   smtpServer = await startSmtpServer(inbox);
   mediaDirectory = await mkdtemp(path.join(tmpdir(), 'foldline-media-'));
+  homeDirectory = await mkdtemp(path.join(tmpdir(), 'foldline-home-'));
   serverProcess = startNodeProcess(
     ['--require', './test/server/printConnections.ts', 'server/src/main.ts'],
     {
@@ -42,6 +44,7 @@ beforeAll(async () => {
       APP_SECRET: 'a secret for tests only',
       RECOGNITION_THREADS: '1',
       TZ: 'Pacific/Honolulu',
+      HOME: homeDirectory,
     },
   );
   const [, url] = await waitUntil(
@@ -57,6 +60,7 @@ afterAll(async () => {
   await smtpServer.close();
   await database.drop();
   await rm(mediaDirectory, { recursive: true });
+  await rm(homeDirectory, { recursive: true });
 });
 
 test('reports a mail server that is down, and recovers', async () => {
@@ -111,6 +115,12 @@ test('connects only to its database and mail server', async () => {
   expect([...targets].filter(target => !isDatabase(target))).toEqual([
     `127.0.0.1:${smtpServer.port}`,
   ]);
+});
+
+// Native code bypasses printConnections, but the telemetry also stores a device
+// id and an event queue under HOME.
+test('starts onnxruntime without its telemetry', async () => {
+  expect(await readdir(homeDirectory)).toEqual([]);
 });
 
 test('answers every accepted write and strands no scan on SIGTERM', async () => {
