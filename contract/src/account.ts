@@ -24,7 +24,7 @@ export const createSessionSchema = z.object({
     ),
 });
 
-export const planSchema = z.enum(['free', 'premium']);
+const planSchema = z.enum(['free', 'premium']);
 export type Plan = z.infer<typeof planSchema>;
 
 export const entitlementSchema = z.object({

@@ -52,7 +52,7 @@ export type Identity = z.infer<typeof identitySchema>;
 
 export const workQuerySchema = z.object({ query: titleSchema });
 
-export const workSummarySchema = identitySchema
+const workSummarySchema = identitySchema
   .pick({ title: true, kind: true, year: true, credits: true })
   .extend({ id: z.uuid() });
 export type WorkSummary = z.infer<typeof workSummarySchema>;

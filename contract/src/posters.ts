@@ -59,7 +59,7 @@ export const savePosterSchema = z.object({
 });
 export type SavePosterInput = z.infer<typeof savePosterSchema>;
 
-export const tagsSchema = z
+const tagsSchema = z
   .array(
     z
       .string()

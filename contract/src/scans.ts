@@ -19,7 +19,7 @@ export const imageQuerySchema = z.object({
 });
 export type ImageSize = z.infer<typeof imageQuerySchema>['size'];
 
-export const scanStatusSchema = z.enum([
+const scanStatusSchema = z.enum([
   'pending_upload',
   'uploading',
   'identifying',
@@ -30,10 +30,10 @@ export const scanStatusSchema = z.enum([
 ]);
 export type ScanStatus = z.infer<typeof scanStatusSchema>;
 
-export const photoProblemSchema = z.enum(['blurred', 'dark', 'glare']);
+const photoProblemSchema = z.enum(['blurred', 'dark', 'glare']);
 export type PhotoProblem = z.infer<typeof photoProblemSchema>;
 
-export const scanErrorCodeSchema = z.enum([
+const scanErrorCodeSchema = z.enum([
   'blurred',
   'dark',
   'scan_limit',
@@ -41,7 +41,7 @@ export const scanErrorCodeSchema = z.enum([
 ]);
 export type ScanErrorCode = z.infer<typeof scanErrorCodeSchema>;
 
-export const conditionFindingSchema = z.object({
+const conditionFindingSchema = z.object({
   type: z.enum([
     'crease',
     'tear',
@@ -55,7 +55,7 @@ export const conditionFindingSchema = z.object({
 });
 export type ConditionFinding = z.infer<typeof conditionFindingSchema>;
 
-export const matchEvidenceSchema = z.object({
+const matchEvidenceSchema = z.object({
   isArtworkMatch: z.boolean(),
   /** The title and credited names that were read on the poster. */
   matchedText: z.array(z.string()),
@@ -72,7 +72,7 @@ export const candidateSchema = identitySchema.extend({
 export type Candidate = z.infer<typeof candidateSchema>;
 
 /** What was read on the poster, as initial values for manual entry. */
-export const prefillSchema = z.object({
+const prefillSchema = z.object({
   title: z.string().nullable(),
   year: z.int().nullable(),
   kind: kindSchema.nullable(),

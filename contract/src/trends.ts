@@ -9,7 +9,7 @@ export const trendQuerySchema = z.object({
   window: z.coerce.number().pipe(z.literal(TREND_WINDOWS)).default(30),
 });
 
-export const pricePointSchema = estimateSchema
+const pricePointSchema = estimateSchema
   .pick({ lowCents: true, fairCents: true, highCents: true, method: true })
   .extend({ date: isoDateSchema });
 export type PricePoint = z.infer<typeof pricePointSchema>;
@@ -37,7 +37,7 @@ export const trendRankingQuerySchema = trendQuerySchema.extend({
   offset: z.coerce.number().int().min(0).default(0),
 });
 
-export const trendRowSchema = priceChangeSchema.extend({
+const trendRowSchema = priceChangeSchema.extend({
   posterId: z.uuid(),
   title: z.string(),
   displayImageKey: z.string(),

@@ -54,7 +54,7 @@ export type PrintingType = z.infer<typeof printingTypeSchema>;
 /** Opaque: a catalog id, or a fixed id for a printing that the catalog lacks. */
 export const printingIdSchema = z.string().min(1).max(64);
 
-export const printingSchema = z.object({
+const printingSchema = z.object({
   id: printingIdSchema,
   type: printingTypeSchema,
   /** Short, and distinct within one work: "Original", "1979 re-release". */

@@ -28,7 +28,7 @@ export interface StoreAccount {
   purchaseOutcome: PurchaseResult['status'];
 }
 
-export interface LocalBilling extends Billing {
+interface LocalBilling extends Billing {
   readStoreAccount(): Promise<StoreAccount>;
   updateStoreAccount(changes: Partial<StoreAccount>): Promise<StoreAccount>;
 }

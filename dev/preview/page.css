@@ -4,11 +4,6 @@
 }
 
 @font-face {
-  font-family: 'Commissioner-Medium';
-  src: url('../../app/assets/fonts/Commissioner-Medium.ttf');
-}
-
-@font-face {
   font-family: 'Commissioner-SemiBold';
   src: url('../../app/assets/fonts/Commissioner-SemiBold.ttf');
 }

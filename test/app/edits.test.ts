@@ -129,7 +129,7 @@ describe('queued edits', () => {
       seller: 'Two',
       tags: ['three'],
     });
-    expect(phone.setAsideEdits).toEqual([]);
+    expect(phone.rejectedEdits).toEqual([]);
   });
 
   test('with full storage an edit is rejected and not shown', async () => {
@@ -218,7 +218,7 @@ describe('a response lost after the server committed', () => {
       await phone.app.serverData.refetchAll();
 
       expect(phone.proxy.countRequests(request)).toBe(2);
-      expect(phone.setAsideEdits).toEqual([]);
+      expect(phone.rejectedEdits).toEqual([]);
       expect(summarizeRecords(phone.records)).toEqual(expected);
     },
   );
@@ -283,7 +283,7 @@ describe('collections', () => {
 
     await phone.syncEdits();
 
-    expect(phone.setAsideEdits).toMatchObject([
+    expect(phone.rejectedEdits).toMatchObject([
       { targetName: 'Noir', canApplyAgain: false },
     ]);
     expect(phone.records.collections).toMatchObject([{ id }]);

@@ -122,7 +122,7 @@ describe('a 401 with unsent work', () => {
 
     expect(phone.records.posters).toEqual([]);
     expect(phone.scansToReview).toEqual([]);
-    expect(phone.setAsideEdits).toEqual([]);
+    expect(phone.rejectedEdits).toEqual([]);
     expect(phone.device.uploader.attemptedUris).toEqual([]);
   });
 

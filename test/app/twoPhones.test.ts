@@ -135,7 +135,7 @@ async function runScenario(steps, faults) {
   phones.forEach(phone => expectEqualToServer(phone, serverState));
   const allEdits = [...editsById.values()];
   const reportedIds = phones
-    .flatMap(phone => phone.setAsideEdits)
+    .flatMap(phone => phone.rejectedEdits)
     .map(({ id }) => id);
   for (const edit of allEdits.filter(({ id }) => !reportedIds.includes(id))) {
     expect({

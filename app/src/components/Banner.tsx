@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layout } from '../styles/layout';
 import { colors, radius, space, tones, type Tone } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
-import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { layout } from '../styles/layout';
 import { colors, radius, sizes, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -48,7 +49,7 @@ export function Button({
         variant="strong"
         color={text}
         align="center"
-        style={styles.label}>
+        style={layout.shrink}>
         {label}
       </AppText>
     </Touchable>
@@ -66,5 +67,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
 });

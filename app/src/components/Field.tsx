@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
   colors,
   fonts,
@@ -8,7 +9,6 @@ import {
   space,
   typography,
 } from '../styles/tokens';
-import { useAnnouncement } from './useAnnouncement';
 import { AppText } from './AppText';
 
 export interface FieldProps extends Pick<ViewProps, 'style'> {

@@ -6,7 +6,6 @@ import { Touchable } from './Touchable';
 
 interface SelectFieldProps extends FieldProps {
   value: string | null;
-  placeholder?: string;
   icon?: IconName;
   onPress: () => void;
 }
@@ -14,15 +13,15 @@ interface SelectFieldProps extends FieldProps {
 /** A field whose value is chosen in a sheet or a system picker. */
 export function SelectField({
   value,
-  placeholder = 'Choose',
   icon = 'chevron-down',
   onPress,
   ...fieldProps
 }: SelectFieldProps) {
+  const text = value ?? 'Choose';
   return (
     <Field {...fieldProps}>
       <Touchable
-        aria-label={`${fieldProps.label}: ${value ?? placeholder}`}
+        aria-label={`${fieldProps.label}: ${text}`}
         onPress={onPress}
         style={[
           fieldStyles.box,
@@ -33,7 +32,7 @@ export function SelectField({
           color={value === null ? 'secondary' : 'ink'}
           numberOfLines={1}
           style={layout.fill}>
-          {value ?? placeholder}
+          {text}
         </AppText>
         <Icon name={icon} size={14} />
       </Touchable>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useImageUri } from '../hooks/useImages';
 import { layout } from '../styles/layout';
 import { space } from '../styles/tokens';
 import { AppText } from './AppText';
@@ -36,6 +37,16 @@ export function ThumbnailRow({
       </View>
       {children ?? <Icon name="chevron-right" size={12} color="secondary" />}
     </Touchable>
+  );
+}
+
+/** A row with the thumbnail of one of the user's photos. */
+export function PosterRow({
+  imageKey,
+  ...rowProps
+}: Omit<ThumbnailRowProps, 'uri'> & { imageKey: string }) {
+  return (
+    <ThumbnailRow uri={useImageUri(imageKey, 'thumbnail')} {...rowProps} />
   );
 }
 

@@ -12,6 +12,5 @@ export function useAccount() {
     isPremium: account.plan === 'premium',
     /** Null means unlimited. `account.scansResetAt` is the reset time. */
     scansLeft: getScansLeft(account),
-    refetch: serverData.account.refetchData,
   };
 }

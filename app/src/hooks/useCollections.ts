@@ -4,11 +4,6 @@ import { findCollection } from '../services/records/recordsView';
 import { useUserServices } from './contexts';
 import { useRecordsSelector } from './useRecords';
 
-/** Newest first, each with its posters and totals. Hides an empty Unsorted. */
-export function useCollections() {
-  return useRecordsSelector(records => records.collections);
-}
-
 /** `data` is null when the collection no longer exists. */
 export function useCollection(id: string) {
   return useRecordsSelector(records => findCollection(records, id) ?? null);

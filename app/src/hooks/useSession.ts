@@ -30,6 +30,5 @@ export function useUnsentWork() {
     purchases.outboxStore,
     state => state.items.length,
   );
-  const totalCount = editCount + scanCount + purchaseCount;
-  return { editCount, scanCount, purchaseCount, totalCount };
+  return { editCount, scanCount, purchaseCount };
 }

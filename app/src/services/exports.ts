@@ -1,4 +1,4 @@
-import { format as formatDate } from 'date-fns/format';
+import { toLocalDate } from '../utils/localDate';
 import type { EditQueue } from './edits/editQueue';
 import { createError } from './errors';
 import type { UserContext } from './session/userContext';
@@ -30,7 +30,7 @@ export async function shareExport(
 
   const { path, name, mimeType } = EXPORTS[format];
   const query = collectionId ? `?collectionId=${collectionId}` : '';
-  const today = formatDate(new Date(), 'yyyy-MM-dd');
+  const today = toLocalDate(new Date());
   const fileName = `foldline-${name}-${today}.${format}`;
   await http.sendWithTransport(path + query, request =>
     services.sharing.shareDownload({ ...request, fileName, mimeType }),

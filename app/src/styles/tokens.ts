@@ -43,7 +43,6 @@ export const space = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
   page: 24,
 } as const;
 
@@ -67,7 +66,6 @@ export const shadows = {
 // fonts in the assets directory.
 export const fonts = {
   regular: 'Commissioner-Regular',
-  medium: 'Commissioner-Medium',
   semiBold: 'Commissioner-SemiBold',
   bold: 'Commissioner-Bold',
 } as const;

@@ -7,7 +7,7 @@ export interface PriceVerdict {
 }
 
 /** Compares whole dollars, because that is how the range is displayed. */
-export function judgeAskingPrice(
+export function classifyAskingPrice(
   askingCents: number,
   {
     lowCents,

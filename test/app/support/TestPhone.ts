@@ -1,6 +1,6 @@
 import type { PosterChanges } from '@foldline/contract';
 import { TIMING, type Timing } from '../../../app/src/config/timing';
-import { listSetAsideEdits } from '../../../app/src/services/edits/setAsideEdits';
+import { listRejectedEdits } from '../../../app/src/services/edits/rejectedEdits';
 import type { ScanStage } from '../../../app/src/services/scans/scanProgress';
 import {
   createSession,
@@ -54,8 +54,8 @@ export class TestPhone {
     return records;
   }
 
-  get setAsideEdits() {
-    return listSetAsideEdits(
+  get rejectedEdits() {
+    return listRejectedEdits(
       this.app.editQueue.store.getState().items,
       this.records,
     );
@@ -90,7 +90,7 @@ export class TestPhone {
     await waitUntil(this.session.connectivity.isOnline);
   }
 
-  /** Reconnects, and waits until every edit is confirmed or set aside. */
+  /** Reconnects, and waits until every edit is confirmed or rejected. */
   async syncEdits() {
     await this.goOnline();
     await waitUntil(() => this.app.editQueue.getQueuedEdits().length === 0);

@@ -7,7 +7,7 @@ import {
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
-export type Fault =
+type Fault =
   | { type: 'dropRequest' | 'dropResponse' | 'noResponse' }
   | { type: 'delayResponse'; wait(): Promise<void> }
   | { type: 'respond'; status: number; body?: string };

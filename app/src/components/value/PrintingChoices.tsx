@@ -11,7 +11,7 @@ interface PrintingChoiceProps {
   onSelect: (printingId: string) => void;
 }
 
-function formatValue({ estimate }: Printing): string {
+function formatPrintingValue({ estimate }: Printing): string {
   if (!estimate) return 'No value';
   const amount = formatDollars(estimate.fairCents);
   return estimate.method === 'model' ? `≈ ${amount}` : amount;
@@ -33,7 +33,7 @@ export function PrintingSwitch({
   const segments = printings.map(printing => ({
     value: printing.id,
     label: formatSize(printing.label),
-    detail: formatValue(printing),
+    detail: formatPrintingValue(printing),
   }));
   return (
     <SegmentedControl
@@ -61,7 +61,7 @@ export function PrintingList({
             !printing.label.includes(`${printing.year}`) && printing.year,
           )}
           description={formatSize(printing.howToTell)}
-          value={formatValue(printing)}
+          value={formatPrintingValue(printing)}
           valueNote={describeEvidence(printing)}
           isSelected={printing.id === selectedId}
           onPress={() => onSelect(printing.id)}

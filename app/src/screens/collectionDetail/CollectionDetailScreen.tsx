@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PinnedBar, useScrollState } from '../../components/PinnedBar';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
-import { SCAN_BUTTON_CLEARANCE, ScanButton } from '../../components/ScanButton';
+import {
+  SCAN_BUTTON_CLEARANCE,
+  ScanButton,
+} from '../../components/scan/ScanButton';
 import { StateMessage } from '../../components/StateMessage';
 import { TopBar } from '../../components/TopBar';
 import { useCollection } from '../../hooks/useCollections';
@@ -16,12 +19,12 @@ import type { ScreenProps } from '../../navigation/types';
 import type { CollectionView } from '../../services/records/recordsView';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
-import { listTags, sortPosters, type SortOrder } from '../../utils/posterLists';
 import { CollectionSummary } from './CollectionSummary';
 import { GridControls } from './GridControls';
 import { MenuButton } from './MenuButton';
 import { PosterTile } from './PosterTile';
 import { SelectionBar } from './SelectionBar';
+import { usePosterFilter } from './usePosterFilter';
 import { useSelection } from './useSelection';
 
 const COLUMN_GAP = space.md;
@@ -40,25 +43,7 @@ function PosterGrid({
     (useWindowDimensions().width - 2 * space.page - COLUMN_GAP) / 2;
   const { isScrolled, scrollProps } = useScrollState();
   const { selectedIds, toggleId, selectIds, endSelection } = useSelection();
-  const [order, setOrder] = useState<SortOrder>('dateAdded');
-  const [requestedTag, setRequestedTag] = useState<string | null>(null);
-
-  const tags = useMemo(
-    () => listTags(collection.posters),
-    [collection.posters],
-  );
-  // The last poster with the requested tag may have been edited or moved.
-  const selectedTag = tags.find(tag => tag === requestedTag) ?? null;
-  const posters = useMemo(
-    () =>
-      sortPosters(
-        collection.posters.filter(
-          poster => selectedTag === null || poster.tags.includes(selectedTag),
-        ),
-        order,
-      ),
-    [collection.posters, selectedTag, order],
-  );
+  const { posters, controlProps } = usePosterFilter(collection.posters);
   const openPoster = useCallback(
     (posterId: string) => navigation.navigate('PosterDetail', { posterId }),
     [navigation],
@@ -107,15 +92,7 @@ function PosterGrid({
                 <OfflineBanner />
               </View>
             )}
-            {collection.posterCount > 0 && (
-              <GridControls
-                order={order}
-                tags={tags}
-                selectedTag={selectedTag}
-                onSort={setOrder}
-                onFilter={setRequestedTag}
-              />
-            )}
+            {collection.posterCount > 0 && <GridControls {...controlProps} />}
           </>
         }
         ListEmptyComponent={

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { CollectionMenu } from '../../components/collection/CollectionMenu';
 import { IconButton } from '../../components/IconButton';
 import { MenuRow } from '../../components/MenuRow';
 import type { CollectionView } from '../../services/records/recordsView';
-import { CollectionMenu } from '../collections/CollectionMenu';
 
 export function MenuButton({
   collection,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { MovePostersSheet } from '../../components/MovePostersSheet';
+import { MovePostersSheet } from '../../components/collection/MovePostersSheet';
 import { useBackButton } from '../../navigation/useBackButton';
 import { layout } from '../../styles/layout';
 

@@ -1,12 +1,12 @@
 import { formatCount, formatDollars, type Totals } from '@foldline/contract';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { getDirection } from '../../components/ChangeBadge';
 import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { Panel } from '../../components/Panel';
 import { layout } from '../../styles/layout';
 import { space, type ColorName } from '../../styles/tokens';
+import { getDirection } from '../../utils/priceDirection';
 import { describeGain } from '../../utils/totalsText';
 
 interface AmountTileProps {

@@ -1,8 +1,7 @@
 import { formatCount } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner';
-import { DividedList } from '../../components/Divider';
-import { Panel } from '../../components/Panel';
+import { ListPanel } from '../../components/Panel';
 import { SectionTitle } from '../../components/SectionTitle';
 import { ThumbnailRow } from '../../components/ThumbnailRow';
 import { useImageUri } from '../../hooks/useImages';
@@ -53,13 +52,11 @@ export function ScansToReview() {
         />
       )}
       <SectionTitle title="Scans to review" />
-      <Panel isList>
-        <DividedList>
-          {scans.map(scan => (
-            <ScanRow key={scan.id} scan={scan} />
-          ))}
-        </DividedList>
-      </Panel>
+      <ListPanel>
+        {scans.map(scan => (
+          <ScanRow key={scan.id} scan={scan} />
+        ))}
+      </ListPanel>
     </>
   );
 }

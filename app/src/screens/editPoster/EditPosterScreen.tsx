@@ -4,7 +4,6 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { ErrorBanner } from '../../components/Banner';
@@ -15,6 +14,7 @@ import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { TopBar } from '../../components/TopBar';
 import { useEditPoster, usePoster } from '../../hooks/usePosters';
 import type { ScreenProps } from '../../navigation/types';
+import { toLocalDate } from '../../utils/localDate';
 import { FIELD_LABELS, parseFormValues, toFormValues } from './formValues';
 import { PosterFields } from './PosterFields';
 
@@ -25,7 +25,7 @@ function EditPosterForm({ original }: { original: Poster }) {
     null,
   );
   const [focusedField, setFocusedField] = useState<string | null>(null);
-  const today = format(new Date(), 'yyyy-MM-dd');
+  const today = toLocalDate(new Date());
 
   const form = useFormik({
     initialValues: toFormValues(original),

@@ -1,8 +1,7 @@
 import type { WorkSummary } from '@foldline/contract';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { DividedList } from '../../components/Divider';
-import { Panel } from '../../components/Panel';
+import { ListPanel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import { useCatalogSuggestions } from '../../hooks/useCatalogSuggestions';
 import { space } from '../../styles/tokens';
@@ -20,23 +19,21 @@ export function TitleSuggestions({
   const works = useCatalogSuggestions(text).slice(0, MAX_SUGGESTION_COUNT);
   if (works.length === 0) return null;
   return (
-    <Panel isList>
-      <DividedList>
-        {works.map(work => (
-          <Touchable
-            key={work.id}
-            onPress={() => onSelect(work)}
-            style={styles.row}>
-            <AppText variant="strong" numberOfLines={2}>
-              {work.title}
-            </AppText>
-            <AppText variant="caption" color="secondary" numberOfLines={1}>
-              {describeWork(work)}
-            </AppText>
-          </Touchable>
-        ))}
-      </DividedList>
-    </Panel>
+    <ListPanel>
+      {works.map(work => (
+        <Touchable
+          key={work.id}
+          onPress={() => onSelect(work)}
+          style={styles.row}>
+          <AppText variant="strong" numberOfLines={2}>
+            {work.title}
+          </AppText>
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {describeWork(work)}
+          </AppText>
+        </Touchable>
+      ))}
+    </ListPanel>
   );
 }
 

@@ -5,7 +5,7 @@ import { layout } from '../../styles/layout';
 
 interface PlanListProps {
   plans: BillingPlan[];
-  selectedId?: string;
+  selectedId: string;
   onSelect: (planId: string) => void;
 }
 

@@ -9,13 +9,13 @@ import { LightStatusBar } from '../../components/LightStatusBar';
 import { Pill } from '../../components/Pill';
 import { PinnedBar, useScrollState } from '../../components/PinnedBar';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
+import { RejectedEdits } from '../../components/RejectedEdits';
 import { TopBar } from '../../components/TopBar';
 import { usePoster } from '../../hooks/usePosters';
 import { usePosterValuation } from '../../hooks/useValuation';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../styles/layout';
 import { describeIdentity, joinDetails } from '../../utils/labels';
-import { SetAsideEdits } from '../collections/SetAsideEdits';
 import { CurrentValuePanel } from './CurrentValuePanel';
 import { PosterHero } from './PosterHero';
 import { PosterMenu } from './PosterMenu';
@@ -81,7 +81,7 @@ export function PosterDetailScreen({
               message="Your changes are saved on this phone and will be sent by themselves."
             />
           )}
-          <SetAsideEdits targetId={posterId} />
+          <RejectedEdits targetId={posterId} />
           <CurrentValuePanel poster={poster} valuation={valuation.data} />
           <TrendSection posterId={posterId} initialWindow={window} />
           <Disclaimer />

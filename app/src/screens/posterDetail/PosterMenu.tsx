@@ -1,10 +1,10 @@
 import type { Poster } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { MovePostersSheet } from '../../components/collection/MovePostersSheet';
 import { ConfirmDialog } from '../../components/Dialog';
 import { DividedList } from '../../components/Divider';
 import { MenuRow } from '../../components/MenuRow';
-import { MovePostersSheet } from '../../components/MovePostersSheet';
 import { Sheet } from '../../components/Sheet';
 import { showErrorToast } from '../../components/Toast';
 import { useDeletePoster } from '../../hooks/usePosters';

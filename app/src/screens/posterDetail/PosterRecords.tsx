@@ -9,14 +9,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { getDirection } from '../../components/ChangeBadge';
 import { DetailRow } from '../../components/DetailRow';
-import { DividedList } from '../../components/Divider';
-import { Panel } from '../../components/Panel';
+import { ListPanel, Panel } from '../../components/Panel';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useCollection } from '../../hooks/useCollections';
 import { layout } from '../../styles/layout';
 import { formatGrade, formatRarity, formatSize } from '../../utils/labels';
+import { getDirection } from '../../utils/priceDirection';
 import { describeGain } from '../../utils/totalsText';
 
 const MISSING = 'Not recorded';
@@ -31,9 +30,7 @@ function RecordSection({
   return (
     <View style={layout.stack}>
       <SectionTitle title={title} />
-      <Panel isList>
-        <DividedList>{children}</DividedList>
-      </Panel>
+      <ListPanel>{children}</ListPanel>
     </View>
   );
 }

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { ChangeBadge } from '../../components/ChangeBadge';
 import { Panel } from '../../components/Panel';
 import { Skeleton } from '../../components/Skeleton';
-import { WindowToggle } from '../../components/WindowToggle';
+import { ChangeBadge } from '../../components/trend/ChangeBadge';
+import { LockedPreview } from '../../components/trend/LockedPreview';
+import { WindowToggle } from '../../components/trend/WindowToggle';
 import { useAccount } from '../../hooks/useAccount';
 import { usePosterTrend } from '../../hooks/useTrends';
 import { layout } from '../../styles/layout';
-import { LockedPreview } from '../trends/LockedPreview';
 import { InlineLoadError } from './InlineLoadError';
 import { TrendChart } from './TrendChart';
 

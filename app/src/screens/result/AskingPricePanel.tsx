@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Panel } from '../../components/Panel';
 import { TextField } from '../../components/TextField';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../styles/layout';
 import { fonts } from '../../styles/tokens';
-import { judgeAskingPrice, type PriceVerdict } from '../../utils/askingPrice';
+import {
+  classifyAskingPrice,
+  type PriceVerdict,
+} from '../../utils/askingPrice';
 import { getPriceError } from '../../utils/formInput';
 
 const VERDICTS = {
@@ -44,7 +47,9 @@ export function AskingPricePanel({
   const [isEditing, setIsEditing] = useState(false);
   const price = parseMoney(text);
   const verdict =
-    price.status === 'valid' ? judgeAskingPrice(price.cents, estimate) : null;
+    price.status === 'valid'
+      ? classifyAskingPrice(price.cents, estimate)
+      : null;
   const badge = getVerdictBadge(verdict, isOriginalAssumed);
   useAnnouncement(verdict ? badge.label : undefined);
   return (

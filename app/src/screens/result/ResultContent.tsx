@@ -24,14 +24,14 @@ interface ResultContentProps {
 }
 
 function NoMatchMessage({ headline }: { headline?: string | null }) {
-  const lead = headline
+  const summary = headline
     ? `We read “${headline}” on it, but found nothing like it in our catalog.`
     : 'We found nothing like it in our catalog.';
   return (
     <StateMessage
       icon="pen"
       title="Tell us what it is"
-      message={`${lead} Enter its title and year, and we will look for sales. This uses no further scan.`}
+      message={`${summary} Enter its title and year, and we will look for sales. This uses no further scan.`}
     />
   );
 }

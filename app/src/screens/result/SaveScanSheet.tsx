@@ -1,6 +1,6 @@
 import type { Poster, Scan, Valuation } from '@foldline/contract';
 import { useState } from 'react';
-import { CollectionPickerSheet } from '../../components/CollectionPickerSheet';
+import { CollectionPickerSheet } from '../../components/collection/CollectionPickerSheet';
 import { Disclaimer } from '../../components/Disclaimer';
 import { Field } from '../../components/Field';
 import { PrintingList } from '../../components/value/PrintingChoices';

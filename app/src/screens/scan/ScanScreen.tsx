@@ -17,7 +17,8 @@ import { colors, sizes, space } from '../../styles/tokens';
 import { CameraUnavailable } from './CameraUnavailable';
 import { FramingGuide } from './FramingGuide';
 import { ShutterButton } from './ShutterButton';
-import { useCameraPermission, useIsAppActive } from './useCameraPermission';
+import { useCameraPermission } from './useCameraPermission';
+import { useIsAppActive } from './useIsAppActive';
 
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { camera, photoPicker } = useServices();

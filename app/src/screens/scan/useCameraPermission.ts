@@ -1,18 +1,6 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
-
-function subscribeToAppState(onChange: () => void) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-export function useIsAppActive(): boolean {
-  return useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'active',
-  );
-}
+import { subscribeToAppState } from './useIsAppActive';
 
 /** Asks once, and notices a permission granted later in system settings. */
 export function useCameraPermission() {

@@ -9,9 +9,8 @@ import { Divider } from '../../components/Divider';
 import { KeyboardSafeView } from '../../components/KeyboardSafeView';
 import { StateMessage } from '../../components/StateMessage';
 import { TextField } from '../../components/TextField';
-import { ThumbnailRow } from '../../components/ThumbnailRow';
+import { PosterRow } from '../../components/ThumbnailRow';
 import { TopBar } from '../../components/TopBar';
-import { useImageUri } from '../../hooks/useImages';
 import { useRecords } from '../../hooks/useRecords';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
@@ -20,10 +19,9 @@ import { createPosterSearch, sortPosters } from '../../utils/posterLists';
 
 function ResultRow({ poster }: { poster: Poster }) {
   const navigation = useNavigation();
-  const uri = useImageUri(poster.displayImageKey, 'thumbnail');
   return (
-    <ThumbnailRow
-      uri={uri}
+    <PosterRow
+      imageKey={poster.displayImageKey}
       title={poster.title}
       subtitle={joinDetails(
         poster.year,
@@ -34,7 +32,7 @@ function ResultRow({ poster }: { poster: Poster }) {
         navigation.navigate('PosterDetail', { posterId: poster.id })
       }>
       <AppText variant="label">{formatValue(poster.currentValueCents)}</AppText>
-    </ThumbnailRow>
+    </PosterRow>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { DividedList } from '../../components/Divider';
-import { Panel } from '../../components/Panel';
+import { ListPanel } from '../../components/Panel';
 import { layout } from '../../styles/layout';
 
 export function SettingsGroup({
@@ -17,9 +16,7 @@ export function SettingsGroup({
       <AppText role="heading" variant="label">
         {title}
       </AppText>
-      <Panel isList>
-        <DividedList>{children}</DividedList>
-      </Panel>
+      <ListPanel>{children}</ListPanel>
     </View>
   );
 }

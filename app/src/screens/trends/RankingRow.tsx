@@ -6,12 +6,12 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ChangeBadge, getDirection } from '../../components/ChangeBadge';
-import { ThumbnailRow } from '../../components/ThumbnailRow';
-import { useImageUri } from '../../hooks/useImages';
+import { PosterRow } from '../../components/ThumbnailRow';
+import { ChangeBadge } from '../../components/trend/ChangeBadge';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { formatValue } from '../../utils/labels';
+import { getDirection } from '../../utils/priceDirection';
 import { Sparkline } from './Sparkline';
 
 /** Below this width, in unscaled text, the sparkline goes above the value. */
@@ -37,11 +37,10 @@ export function RankingRow({
 }) {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const uri = useImageUri(row.displayImageKey, 'thumbnail');
   const { posterId, percentChange } = row;
   return (
-    <ThumbnailRow
-      uri={uri}
+    <PosterRow
+      imageKey={row.displayImageKey}
       title={row.title}
       subtitle={describeSales(row, window)}
       onPress={() => navigation.navigate('PosterDetail', { posterId, window })}>
@@ -62,7 +61,7 @@ export function RankingRow({
           {percentChange !== null && <ChangeBadge percent={percentChange} />}
         </View>
       </View>
-    </ThumbnailRow>
+    </PosterRow>
   );
 }
 

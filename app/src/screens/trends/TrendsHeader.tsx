@@ -7,9 +7,9 @@ import {
 } from '@foldline/contract';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ChangeBadge } from '../../components/ChangeBadge';
 import { Figure, FigureSkeleton } from '../../components/Figure';
 import { HeroHeader } from '../../components/HeroHeader';
+import { ChangeBadge } from '../../components/trend/ChangeBadge';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { joinDetails } from '../../utils/labels';

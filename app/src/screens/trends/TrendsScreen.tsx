@@ -10,7 +10,7 @@ import { PinnedBar, useScrollState } from '../../components/PinnedBar';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { RowSkeletons } from '../../components/RowSkeletons';
 import { StateMessage } from '../../components/StateMessage';
-import { WindowToggle } from '../../components/WindowToggle';
+import { WindowToggle } from '../../components/trend/WindowToggle';
 import { useTrendRanking } from '../../hooks/useTrends';
 import { useOpenScanner } from '../../navigation/useOpenScanner';
 import { layout } from '../../styles/layout';

@@ -13,7 +13,7 @@ import { createEditSender } from './editSender';
 import { createPosterVersions } from './posterVersions';
 import { isPosterEdit, isQueued, type Edit, type EditRequest } from './types';
 
-/** After this many 5xx responses, an edit is set aside to unblock the queue. */
+/** After this many 5xx responses, an edit is rejected to unblock the queue. */
 const MAX_SERVER_ERROR_COUNT = 6;
 
 /** Stores edits, then sends them one at a time and in order. */
@@ -38,13 +38,13 @@ export async function loadEditQueue(
     }
   }
 
-  async function setEditAside(edit: Edit, error: unknown) {
+  async function rejectEdit(edit: Edit, error: unknown) {
     // Loads the version that won first, because applying again is based on it.
     if (hasErrorCode(error, 'edit_conflict', 'not_found', 'name_taken')) {
       if (isPosterEdit(edit)) await serverData.reloadPoster(edit.targetId);
       else await serverData.collections.refetchData();
     }
-    await edits.updateItem(edit.id, { refusal: toFailure(error) });
+    await edits.updateItem(edit.id, { rejection: toFailure(error) });
   }
 
   async function shouldRetry(error: unknown): Promise<boolean> {
@@ -64,7 +64,7 @@ export async function loadEditQueue(
       await edits.removeItem(edit.id);
     } catch (error) {
       if (await shouldRetry(error)) throw error;
-      await setEditAside(edit, error);
+      await rejectEdit(edit, error);
     }
     serverErrorCount = 0;
   }
@@ -83,7 +83,7 @@ export async function loadEditQueue(
       requests.map(request => ({
         ...request,
         id: context.services.createId(),
-        refusal: null,
+        rejection: null,
       })),
     );
     await persistBaseVersions();
@@ -101,7 +101,7 @@ export async function loadEditQueue(
         );
     if (findCreation()) await sendEdits();
     const creation = findCreation();
-    if (creation?.refusal) throw new AppError(creation.refusal);
+    if (creation?.rejection) throw new AppError(creation.rejection);
     if (creation) throw createError('offline');
   }
 

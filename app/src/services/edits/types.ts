@@ -18,12 +18,12 @@ export type EditRequest = {
 export type Edit = EditRequest & {
   /** The idempotency key. */
   id: string;
-  /** Null while queued. Set when the edit is set aside. */
-  refusal: Failure | null;
+  /** Null while queued. Set when the edit is rejected. */
+  rejection: Failure | null;
 };
 
 export function isQueued(edit: Edit): boolean {
-  return edit.refusal === null;
+  return edit.rejection === null;
 }
 
 export function isPosterEdit(edit: Edit) {

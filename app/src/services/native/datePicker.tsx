@@ -2,21 +2,17 @@ import type { IsoDate } from '@foldline/contract';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Dialog, DialogActions } from '../../components/Dialog';
 import { colors } from '../../styles/tokens';
+import { toLocalDate } from '../../utils/localDate';
 import type { DatePicker, DatePickerProps } from '../device';
 
 /** At noon, a daylight saving change cannot move the instant to another day. */
 function toLocalNoon(date: IsoDate): Date {
   return parseISO(`${date}T12:00`);
-}
-
-function toLocalDate(instant: Date): IsoDate {
-  return formatISO(instant, { representation: 'date' });
 }
 
 /** The library's component would reset the selection on every render. */

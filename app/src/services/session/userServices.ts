@@ -5,7 +5,7 @@ import { loadPurchases } from '../billing/purchases';
 import { createCollectionActions } from '../edits/collectionActions';
 import { loadEditQueue } from '../edits/editQueue';
 import { createPosterActions } from '../edits/posterActions';
-import { createSetAsideActions } from '../edits/setAsideEdits';
+import { createRejectedEditActions } from '../edits/rejectedEdits';
 import { shareExport, type ExportRequest } from '../exports';
 import { loadImageCache } from '../images';
 import { createMarketService } from '../market';
@@ -79,7 +79,7 @@ export async function loadUserServices(
     purchases,
     collections: createCollectionActions(context, recordsView, editQueue),
     posters: createPosterActions(recordsView, editQueue),
-    setAside: createSetAsideActions(recordsView, editQueue),
+    rejectedEdits: createRejectedEditActions(recordsView, editQueue),
     results: createResultActions(context, serverData, scans, editQueue),
     market: createMarketService(context, serverData),
     shareExport: (request: ExportRequest) =>

@@ -1,13 +1,13 @@
 import { formatCount, UNSORTED_NAME } from '@foldline/contract';
 import { useState, type ReactNode } from 'react';
-import { ConfirmDialog } from '../../components/Dialog';
-import { DividedList } from '../../components/Divider';
-import { ExportRows } from '../../components/ExportRows';
-import { MenuRow } from '../../components/MenuRow';
-import { Sheet } from '../../components/Sheet';
-import { showErrorToast } from '../../components/Toast';
 import { useDeleteCollection } from '../../hooks/useCollections';
 import type { CollectionView } from '../../services/records/recordsView';
+import { ConfirmDialog } from '../Dialog';
+import { DividedList } from '../Divider';
+import { ExportRows } from '../ExportRows';
+import { MenuRow } from '../MenuRow';
+import { Sheet } from '../Sheet';
+import { showErrorToast } from '../Toast';
 import { CollectionDialog } from './CollectionDialog';
 
 interface CollectionMenuProps {

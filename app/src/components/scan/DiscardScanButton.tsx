@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/Dialog';
-import { showErrorToast } from '../../components/Toast';
 import { useDiscardScan } from '../../hooks/useScans';
+import { Button } from '../Button';
+import { ConfirmDialog } from '../Dialog';
+import { showErrorToast } from '../Toast';
 
 export function DiscardScanButton({ scanId }: { scanId: string }) {
   const navigation = useNavigation();

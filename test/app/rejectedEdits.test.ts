@@ -25,7 +25,7 @@ test('the text that lost is still shown after a restart', async () => {
 
   await phone.restartApp();
 
-  expect(phone.setAsideEdits).toMatchObject([
+  expect(phone.rejectedEdits).toMatchObject([
     {
       targetName: 'Harbor of Glass',
       reason: expect.stringContaining('another device'),
@@ -41,20 +41,20 @@ test('the text that lost is still shown after a restart', async () => {
 test('applying again overwrites the version that won', async () => {
   const { phone, user, id } = await setUpConflict();
 
-  await phone.app.setAside.applyEditAgain(phone.setAsideEdits[0].id);
+  await phone.app.rejectedEdits.applyEditAgain(phone.rejectedEdits[0].id);
   await phone.syncEdits();
 
   expect((await user.getPoster(id)).notes).toBe('Mine');
-  expect(phone.setAsideEdits).toEqual([]);
+  expect(phone.rejectedEdits).toEqual([]);
 });
 
 test('a dismissed edit does not return', async () => {
   const { phone } = await setUpConflict();
 
-  await phone.app.setAside.dismissEdit(phone.setAsideEdits[0].id);
+  await phone.app.rejectedEdits.dismissEdit(phone.rejectedEdits[0].id);
   await phone.restartApp();
 
-  expect(phone.setAsideEdits).toEqual([]);
+  expect(phone.rejectedEdits).toEqual([]);
 });
 
 test('a change that arrived while the form was open is not overwritten', async () => {
@@ -95,7 +95,7 @@ test('a change between a lost response and its retry is not overwritten', async 
   await phone.syncEdits();
 
   expect((await user.getPoster(id)).notes).toBe('Theirs');
-  expect(phone.setAsideEdits).toMatchObject([{ changes: [{ text: 'Mine' }] }]);
+  expect(phone.rejectedEdits).toMatchObject([{ changes: [{ text: 'Mine' }] }]);
 });
 
 test('an edit of a deleted poster does not block the queue', async () => {
@@ -108,7 +108,7 @@ test('an edit of a deleted poster does not block the queue', async () => {
 
   await phone.syncEdits();
 
-  expect(phone.setAsideEdits).toMatchObject([
+  expect(phone.rejectedEdits).toMatchObject([
     { targetId: id, canApplyAgain: false },
   ]);
   expect(phone.records.posters).toEqual([
@@ -128,7 +128,7 @@ test('an edit that always gets a 500 does not block the queue', async () => {
   await phone.editPoster(otherId, { notes: 'Applied' });
   await phone.syncEdits();
 
-  expect(phone.setAsideEdits).toMatchObject([
+  expect(phone.rejectedEdits).toMatchObject([
     { targetId: id, canApplyAgain: true },
   ]);
   expect((await user.getPoster(otherId)).notes).toBe('Applied');

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { IconCircle } from '../../components/IconCircle';
-import { Panel } from '../../components/Panel';
 import { layout } from '../../styles/layout';
 import { colors, space } from '../../styles/tokens';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { IconCircle } from '../IconCircle';
+import { Panel } from '../Panel';
 
 // An illustration: the server sends a free user no history.
 const CURVE =

@@ -1,7 +1,7 @@
 import { formatCount } from '@foldline/contract';
-import { useMovePosters } from '../hooks/usePosters';
+import { useMovePosters } from '../../hooks/usePosters';
+import { showToast } from '../Toast';
 import { CollectionPickerSheet } from './CollectionPickerSheet';
-import { showToast } from './Toast';
 
 interface MovePostersSheetProps {
   posterIds: string[];

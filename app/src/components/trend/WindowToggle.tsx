@@ -1,5 +1,5 @@
 import { TREND_WINDOWS, type TrendWindow } from '@foldline/contract';
-import { SegmentedControl } from './SegmentedControl';
+import { SegmentedControl } from '../SegmentedControl';
 
 interface WindowToggleProps {
   value: TrendWindow;

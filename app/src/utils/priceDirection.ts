@@ -1,7 +1,3 @@
-import type { Tone } from '../styles/tokens';
-import { formatPercentChange } from '../utils/labels';
-import { Badge } from './Badge';
-
 const DIRECTIONS = {
   up: { icon: 'arrow-trend-up', tone: 'up', color: 'up' },
   down: { icon: 'arrow-trend-down', tone: 'down', color: 'down' },
@@ -12,21 +8,4 @@ const DIRECTIONS = {
 export function getDirection(change: number) {
   if (Math.abs(change) < 0.05) return DIRECTIONS.flat;
   return change > 0 ? DIRECTIONS.up : DIRECTIONS.down;
-}
-
-export function ChangeBadge({
-  percent,
-  tone,
-}: {
-  percent: number;
-  tone?: Tone;
-}) {
-  const direction = getDirection(percent);
-  return (
-    <Badge
-      icon={direction.icon}
-      tone={tone ?? direction.tone}
-      label={formatPercentChange(percent)}
-    />
-  );
 }

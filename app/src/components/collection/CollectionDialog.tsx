@@ -1,12 +1,12 @@
 import type { CollectionFields } from '@foldline/contract';
 import { useState } from 'react';
-import { ErrorBanner } from '../../components/Banner';
-import { Dialog, DialogActions } from '../../components/Dialog';
-import { TextField } from '../../components/TextField';
 import {
   useCreateCollection,
   useRenameCollection,
 } from '../../hooks/useCollections';
+import { ErrorBanner } from '../Banner';
+import { Dialog, DialogActions } from '../Dialog';
+import { TextField } from '../TextField';
 
 interface CollectionDialogProps {
   /** The collection to rename. Without one, the dialog creates a new one. */
@@ -34,7 +34,6 @@ function CollectionForm({ collection, onClose }: CollectionDialogProps) {
     <>
       <TextField
         label="Name"
-
         autoFocus
         autoCapitalize="words"
         value={name}

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useOpenScanner } from '../navigation/useOpenScanner';
-import { shadows, space } from '../styles/tokens';
-import { AppText } from './AppText';
-import { Gradient } from './Gradient';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { useOpenScanner } from '../../navigation/useOpenScanner';
+import { shadows, space } from '../../styles/tokens';
+import { AppText } from '../AppText';
+import { Gradient } from '../Gradient';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 
 const HEIGHT = 54;
 

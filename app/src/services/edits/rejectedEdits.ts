@@ -7,7 +7,7 @@ import type { EditQueue } from './editQueue';
 import { isPosterEdit, type Edit } from './types';
 
 /** An edit that lost a conflict or that the server refused. */
-export interface SetAsideEdit {
+export interface RejectedEdit {
   id: string;
   /** The id of the poster or collection. */
   targetId: string;
@@ -19,7 +19,7 @@ export interface SetAsideEdit {
   canApplyAgain: boolean;
 }
 
-function describeRefusal(edit: Edit, { code, message }: Failure): string {
+function describeRejection(edit: Edit, { code, message }: Failure): string {
   const target = isPosterEdit(edit) ? 'poster' : 'collection';
   if (code === 'edit_conflict') {
     return 'This poster was changed on another device first, so that version was kept.';
@@ -43,25 +43,25 @@ function canApplyAgain(edit: Edit, { code }: Failure, records: Records) {
   return code !== 'not_found' && code !== 'invalid_input';
 }
 
-export function listSetAsideEdits(
+export function listRejectedEdits(
   edits: Edit[],
   records: Records,
-): SetAsideEdit[] {
+): RejectedEdit[] {
   return edits.flatMap(edit => {
-    const { id, targetId, targetName, refusal } = edit;
-    if (!refusal) return [];
+    const { id, targetId, targetName, rejection } = edit;
+    if (!rejection) return [];
     return {
       id,
       targetId,
       targetName,
-      reason: describeRefusal(edit, refusal),
+      reason: describeRejection(edit, rejection),
       changes: describeChanges(edit, records),
-      canApplyAgain: canApplyAgain(edit, refusal, records),
+      canApplyAgain: canApplyAgain(edit, rejection, records),
     };
   });
 }
 
-export function createSetAsideActions(view: RecordsView, queue: EditQueue) {
+export function createRejectedEditActions(view: RecordsView, queue: EditQueue) {
   // Keeps a double tap from queuing the same edit twice.
   const runExclusive = createMutex();
 

@@ -1,19 +1,19 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { FeatureRow } from '../../components/FeatureRow';
-import { Panel } from '../../components/Panel';
-import { Pill } from '../../components/Pill';
-import { showErrorToast } from '../../components/Toast';
 import {
   useApplyEditAgain,
   useDismissEdit,
-  useSetAsideEdits,
-} from '../../hooks/useSetAsideEdits';
-import { layout } from '../../styles/layout';
+  useRejectedEdits,
+} from '../hooks/useRejectedEdits';
+import { layout } from '../styles/layout';
+import { AppText } from './AppText';
+import { FeatureRow } from './FeatureRow';
+import { Panel } from './Panel';
+import { Pill } from './Pill';
+import { showErrorToast } from './Toast';
 
 /** Edits that the server did not take, with the text that would be lost. */
-export function SetAsideEdits({ targetId }: { targetId?: string }) {
-  const edits = useSetAsideEdits().filter(
+export function RejectedEdits({ targetId }: { targetId?: string }) {
+  const edits = useRejectedEdits().filter(
     edit => targetId === undefined || edit.targetId === targetId,
   );
   const applyAgain = useApplyEditAgain();

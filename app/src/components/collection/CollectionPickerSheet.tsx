@@ -1,17 +1,17 @@
 import { formatCount } from '@foldline/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCreateCollection } from '../hooks/useCollections';
-import { useRecords } from '../hooks/useRecords';
-import type { AppError } from '../services/errors';
-import { layout } from '../styles/layout';
-import { ErrorBanner } from './Banner';
-import { Button } from './Button';
-import { Field } from './Field';
-import { LoadError } from './LoadError';
-import { RadioOption } from './RadioOption';
-import { Sheet } from './Sheet';
-import { TextField } from './TextField';
+import { useCreateCollection } from '../../hooks/useCollections';
+import { useRecords } from '../../hooks/useRecords';
+import type { AppError } from '../../services/errors';
+import { layout } from '../../styles/layout';
+import { ErrorBanner } from '../Banner';
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { LoadError } from '../LoadError';
+import { RadioOption } from '../RadioOption';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
 
 const NEW_COLLECTION_ID = 'new';
 
