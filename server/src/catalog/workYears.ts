@@ -1,4 +1,5 @@
-import type { CatalogWork } from './types';
+import { getPrintingType } from './printingKeys';
+import type { CatalogPrinting, CatalogWork } from './types';
 
 /** Posters are often printed in the year before or after a release. */
 export const YEAR_TOLERANCE = 1;
@@ -11,6 +12,20 @@ export function isPrintingYear(work: CatalogWork, year: number): boolean {
   return work.printings.some(printing => printing.year === year);
 }
 
+/** A work may list its original only as a variant, such as "Style A". */
+function selectPrintings(
+  { printings }: CatalogWork,
+  editionKey: string,
+): CatalogPrinting[] {
+  const ofEdition = printings.filter(
+    printing => printing.editionKey === editionKey,
+  );
+  if (ofEdition.length > 0 || editionKey !== 'original') return ofEdition;
+  return printings.filter(
+    printing => getPrintingType(printing.editionKey) === 'original',
+  );
+}
+
 /**
  * The year of the catalog printings that fit, if they share one. Undated sales
  * and undated posters both take it, so that they keep matching each other.
@@ -20,9 +35,7 @@ export function findCatalogYear(
   editionKey: string,
   sizeKey: string | null,
 ): number | null {
-  const printings = work.printings.filter(
-    printing => printing.editionKey === editionKey,
-  );
+  const printings = selectPrintings(work, editionKey);
   const sameSize = printings.filter(
     printing => sizeKey !== null && printing.sizeKey === sizeKey,
   );

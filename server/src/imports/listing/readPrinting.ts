@@ -3,7 +3,6 @@ import {
   normalizeEdition,
   normalizeSize,
 } from '../../catalog/printingKeys';
-import type { CatalogWork } from '../../catalog/types';
 import {
   findCatalogYear,
   isPrintingYear,
