@@ -1,3 +1,6 @@
+// Inside a test, process.env is a copy that onnxruntime's native code cannot see.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 module.exports = {
   testTimeout: 30_000,
   projects: [
