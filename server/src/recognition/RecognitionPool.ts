@@ -26,8 +26,6 @@ export class RecognitionPool {
       workerData: { ocrModelDirectory },
       // An idle thread must run its event loop to free sharp's buffers.
       atomics: 'disabled',
-      // On a busy machine, HTTP requests get the cores before scans.
-      niceIncrement: 10,
     });
   }
 
