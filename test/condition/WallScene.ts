@@ -37,7 +37,7 @@ export class WallScene {
   private constructor(
     readonly photo: RgbImage,
     readonly sheet: Quad,
-    private readonly referenceJpeg: Uint8Array,
+    readonly referenceJpeg: Uint8Array,
   ) {}
 
   static async create(): Promise<WallScene> {
