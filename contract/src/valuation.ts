@@ -72,6 +72,8 @@ export type Printing = z.infer<typeof printingSchema>;
 /** An estimate with the evidence for it. */
 export const valuationSchema = z.object({
   estimate: estimateSchema.nullable(),
+  /** The grade that the estimates and adjusted prices are for. */
+  conditionGrade: gradeSchema,
   /** Also given when `estimate` is null. */
   compCount: z.int(),
   /** For a model estimate, one sentence on what the model used. */

@@ -41,6 +41,7 @@ export function computeValuation(
     printings.find(({ id }) => id === option.id)?.estimate ?? null;
   return {
     estimate,
+    conditionGrade: subject.conditionGrade,
     compCount: comps.length,
     basis:
       estimate?.method === 'model'
