@@ -275,6 +275,18 @@ describe('collections', () => {
     });
   });
 
+  test('two simultaneous creations with one name make one collection', async () => {
+    const { phone } = await fixture.createSignedInPhone();
+    phone.goOffline();
+
+    await Promise.allSettled([
+      phone.app.collections.createCollection({ name: 'Noir' }),
+      phone.app.collections.createCollection({ name: 'Noir' }),
+    ]);
+
+    expect(phone.records.collections).toHaveLength(1);
+  });
+
   test('a name that another device took first is reported', async () => {
     const { phone, user } = await fixture.createSignedInPhone();
     phone.goOffline();

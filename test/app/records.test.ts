@@ -175,6 +175,32 @@ describe('values', () => {
   );
 });
 
+describe('a premium plan that lapsed after it was cached', () => {
+  async function setUpLapsedPlan() {
+    const { phone, user, id } = await fixture.createPhoneWithTwoPosters();
+    await user.setEntitlement();
+    await phone.app.serverData.refetchAll();
+    await user.setEntitlement({ status: 'expired' });
+    return { phone, id };
+  }
+
+  test("is noticed by loading a poster's trend", async () => {
+    const { phone, id } = await setUpLapsedPlan();
+
+    await phone.app.market.loadTrend(id, 30);
+
+    expect(phone.app.serverData.getAccount().plan).toBe('free');
+  });
+
+  test('is noticed by loading the ranking', async () => {
+    const { phone } = await setUpLapsedPlan();
+
+    await expect(phone.app.market.loadRanking(30, 0)).rejects.toThrow();
+
+    expect(phone.app.serverData.getAccount().plan).toBe('free');
+  });
+});
+
 describe('exports', () => {
   test('an export includes an edit that was still queued', async () => {
     const {

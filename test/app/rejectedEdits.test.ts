@@ -20,6 +20,21 @@ test('the server wins a conflict', async () => {
   });
 });
 
+test('a rejection is reported once', async () => {
+  const { phone, user, id, otherId } =
+    await fixture.createPhoneWithTwoPosters();
+  const listener = jest.fn();
+  phone.app.rejectedEdits.onRejection(listener);
+  phone.goOffline();
+  await phone.editPoster(id, { notes: 'Mine' });
+  await phone.editPoster(otherId, { notes: 'Accepted' });
+  await user.editPoster(await user.getPoster(id), { notes: 'Theirs' });
+
+  await phone.syncEdits();
+
+  expect(listener.mock.calls).toEqual([['Harbor of Glass']]);
+});
+
 test('the text that lost is still shown after a restart', async () => {
   const { phone } = await setUpConflict();
 

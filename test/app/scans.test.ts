@@ -1,3 +1,4 @@
+import { waitUntil } from '../server/waitUntil';
 import { setUpFixture } from './support/fixture';
 
 const fixture = setUpFixture();
@@ -188,6 +189,26 @@ describe('the result', () => {
       { name: 'Vintage Movie', posters: [{ title: 'Night Ferry' }] },
     ]);
     expect(phone.scansToReview).toEqual([]);
+  });
+
+  test('opening a scan that another device discarded removes it from the review list', async () => {
+    const { phone, user, scanId } = await setUpResult();
+    await user.requestOk('DELETE', `/scans/${scanId}`);
+
+    await phone.app.results.loadScan(scanId);
+
+    expect(phone.scansToReview).toEqual([]);
+  });
+
+  test('opening a scan that another device saved loads its poster', async () => {
+    const { phone, user, scanId } = await setUpResult();
+    const { id } = await user.saveScan(scanId);
+
+    await phone.app.results.loadScan(scanId);
+
+    expect(
+      await waitUntil(() => phone.records.postersById.get(id)),
+    ).toMatchObject({ title: 'Night Ferry' });
   });
 
   test('saving offline says that it needs a connection', async () => {

@@ -112,6 +112,30 @@ test('a blurred photo gets a retake tip and uses no scan', async ({
   await app.expectText('5 of 5 free scans left');
 });
 
+test('a slow retake does not replace the screen that the user went back to', async ({
+  app,
+  page,
+  server,
+}) => {
+  server.recognizer.defaultResult = {
+    isUnreadable: true,
+    photoProblem: 'dark',
+  };
+  await app.takePhoto();
+  await app.expectText(/too dark/);
+  await page.route('**/api/scans/*', async route => {
+    if (route.request().method() === 'DELETE') await app.tap('Close');
+    await route.continue();
+  });
+
+  await app.tap('Take another photo');
+
+  await app.expectText('No collections yet');
+  await expect(app.getText('Scans to review')).toHaveCount(0);
+  await app.tap('Settings', 'tab');
+  await app.expectText('0 of 5 used');
+});
+
 test('a scan that finishes after the user left waits for review', async ({
   app,
   page,

@@ -1,5 +1,10 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
-import { colors, typography, type ColorName } from '../styles/tokens';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+} from '../styles/tokens';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -18,7 +23,7 @@ export function AppText({
     typography[variant].fontSize >= typography.title.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={isDisplaySize ? 1.2 : 2}
+      maxFontSizeMultiplier={isDisplaySize ? 1.2 : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

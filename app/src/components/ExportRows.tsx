@@ -22,6 +22,8 @@ export function ExportRows({ collectionId }: { collectionId?: string }) {
           isBusy={
             shareExport.isPending && shareExport.variables.format === format
           }
+          // A second export would delete the first one's file.
+          disabled={shareExport.isPending}
           onPress={() =>
             shareExport
               .mutateAsync({ format, collectionId })

@@ -2,6 +2,7 @@ import { Linking, View } from 'react-native';
 import { useServices } from '../hooks/useServices';
 import { layout } from '../styles/layout';
 import { TextLink } from './TextLink';
+import { showErrorToast } from './Toast';
 
 export function LegalLinks() {
   const { termsUrl, privacyUrl } = useServices().config;
@@ -11,13 +12,13 @@ export function LegalLinks() {
         role="link"
         variant="caption"
         label="Terms"
-        onPress={() => void Linking.openURL(termsUrl)}
+        onPress={() => Linking.openURL(termsUrl).catch(showErrorToast)}
       />
       <TextLink
         role="link"
         variant="caption"
         label="Privacy"
-        onPress={() => void Linking.openURL(privacyUrl)}
+        onPress={() => Linking.openURL(privacyUrl).catch(showErrorToast)}
       />
     </View>
   );

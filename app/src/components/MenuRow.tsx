@@ -11,6 +11,7 @@ interface MenuRowProps {
   value?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -20,13 +21,14 @@ export function MenuRow({
   value,
   isDestructive,
   isBusy,
+  disabled,
   onPress,
 }: MenuRowProps) {
   return (
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={disabled || isBusy}
       onPress={() => onPress()}
       style={[layout.row, styles.row]}>
       <View style={styles.icon}>

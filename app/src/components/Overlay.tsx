@@ -1,4 +1,5 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -31,11 +32,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/**
- * A modal layer. It is not a native `Modal`, because iOS cannot present one of
- * those, or the share sheet, while another is being dismissed.
- */
-export function Overlay({ label, onDismiss, children }: OverlayProps) {
+function OverlayPortal({ label, onDismiss, children }: OverlayProps) {
   useBackButton(onDismiss);
 
   useEffect(() => {
@@ -58,4 +55,13 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
       </Animated.View>
     </Portal>
   );
+}
+
+/**
+ * A modal layer, shown while its screen has the focus. It is not a native
+ * `Modal`, because iOS cannot present one of those, or the share sheet, while
+ * another is being dismissed.
+ */
+export function Overlay(props: OverlayProps) {
+  return useIsFocused() ? <OverlayPortal {...props} /> : null;
 }

@@ -1,5 +1,6 @@
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
-import { useImageUri } from '../hooks/useImages';
+import { useThumbnailUri } from '../hooks/useImages';
+import { useLandscapeRatio } from '../hooks/useLandscapeRatio';
 import { layout } from '../styles/layout';
 import { colors, radius } from '../styles/tokens';
 import { Icon } from './Icon';
@@ -10,22 +11,30 @@ interface PosterFrameProps extends Pick<ViewProps, 'style'> {
   /** Null shows a placeholder. */
   uri: string | null;
   width: number;
+  aspectRatio?: number;
 }
 
-/** A decorative image cropped to the shape of a poster. */
-export function PosterFrame({ uri, width, style }: PosterFrameProps) {
+/** A decorative image. A portrait one fills the frame; a landscape one fits it. */
+export function PosterFrame({
+  uri,
+  width,
+  aspectRatio = POSTER_ASPECT_RATIO,
+  style,
+}: PosterFrameProps) {
+  const isLandscape = useLandscapeRatio(uri) !== undefined;
   return (
     <View
       aria-hidden
       style={[
         layout.centered,
         styles.frame,
-        { width, height: width / POSTER_ASPECT_RATIO },
+        { width, height: width / aspectRatio },
         style,
       ]}>
       {uri ? (
         <Image
           source={{ uri }}
+          resizeMode={isLandscape ? 'contain' : 'cover'}
           accessibilityIgnoresInvertColors
           style={StyleSheet.absoluteFill}
         />
@@ -41,9 +50,7 @@ export function PosterImage({
   imageKey,
   ...frameProps
 }: Omit<PosterFrameProps, 'uri'> & { imageKey: string }) {
-  return (
-    <PosterFrame uri={useImageUri(imageKey, 'thumbnail')} {...frameProps} />
-  );
+  return <PosterFrame uri={useThumbnailUri(imageKey)} {...frameProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -30,7 +30,6 @@ export function SelectField({
         ]}>
         <AppText
           color={value === null ? 'secondary' : 'ink'}
-          numberOfLines={1}
           style={layout.fill}>
           {text}
         </AppText>

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors } from '../styles/tokens';
+import { colors, MAX_FONT_SCALE } from '../styles/tokens';
 import { Field, fieldStyles, type FieldProps } from './Field';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -21,7 +21,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           fieldStyles.box,
           fieldStyles.input,
@@ -36,5 +36,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  // Longer text scrolls inside the field, which keeps the caret above the keyboard.
+  multiline: { minHeight: 112, maxHeight: 160, textAlignVertical: 'top' },
 });

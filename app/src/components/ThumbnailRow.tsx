@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useImageUri } from '../hooks/useImages';
+import { useThumbnailUri } from '../hooks/useImages';
 import { layout } from '../styles/layout';
 import { space } from '../styles/tokens';
 import { AppText } from './AppText';
@@ -45,9 +45,7 @@ export function PosterRow({
   imageKey,
   ...rowProps
 }: Omit<ThumbnailRowProps, 'uri'> & { imageKey: string }) {
-  return (
-    <ThumbnailRow uri={useImageUri(imageKey, 'thumbnail')} {...rowProps} />
-  );
+  return <ThumbnailRow uri={useThumbnailUri(imageKey)} {...rowProps} />;
 }
 
 const styles = StyleSheet.create({ row: { paddingVertical: space.md } });

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '../navigation/useGoBack';
 import { layout } from '../styles/layout';
 import { sizes, space } from '../styles/tokens';
 import { AppText } from './AppText';
@@ -32,14 +32,14 @@ export function TopBar({
   surface,
   action,
 }: TopBarProps) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: insets.top + space.sm }]}>
       <IconButton
         {...EXITS[exit]}
         surface={surface}
-        onPress={onExit ?? (() => navigation.goBack())}
+        onPress={onExit ?? goBack}
       />
       <View style={[layout.fill, layout.centered]}>
         {typeof title === 'string' ? (

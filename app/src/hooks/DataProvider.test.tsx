@@ -6,7 +6,7 @@ import {
 import { getPhotoSource } from '../services/images';
 import { DataProvider } from './DataProvider';
 import { useAccount } from './useAccount';
-import { useImageUri } from './useImages';
+import { useFullPhoto, useThumbnailUri } from './useImages';
 import { useEditPoster, usePoster } from './usePosters';
 import { useRecords } from './useRecords';
 import { useScansToReview, useStartScan } from './useScans';
@@ -81,6 +81,24 @@ test('an edit replaces only the edited poster', async () => {
   expect(getResult().other).toBe(other);
 });
 
+test.each([
+  [{ conditionGrade: 'C3' }, true],
+  [{ notes: 'Framed' }, undefined],
+])(
+  'with the edit %j queued, isValueOutdated is %s',
+  async (values, expected) => {
+    const original = createPoster();
+    const getResult = await renderSignedInHook(
+      () => ({ edit: useEditPoster(), poster: usePoster(original.id).data }),
+      await createCachedDevice({ posters: [original] }),
+    );
+
+    await runMutation(getResult().edit, { original, values });
+
+    expect(getResult().poster.isValueOutdated).toBe(expected);
+  },
+);
+
 test('an offline scan is listed and counts as unsent work', async () => {
   const getResult = await renderSignedInHook(
     () => ({
@@ -138,9 +156,16 @@ test.each([
   },
 );
 
-test.each(['thumbnail', 'full'])(
+function useFullPhotoUri(imageKey) {
+  return useFullPhoto(imageKey).data;
+}
+
+test.each([
+  ['thumbnail', useThumbnailUri],
+  ['full', useFullPhotoUri],
+])(
   'the first render of a %s image shows the cached thumbnail',
-  async size => {
+  async (_size, useUri) => {
     const poster = createPoster();
     const device = await createCachedDevice({ posters: [poster] });
     const { fileName } = getPhotoSource(poster.displayImageKey, 'thumbnail');
@@ -151,7 +176,7 @@ test.each(['thumbnail', 'full'])(
     const renderedUris = [];
 
     await renderSignedInHook(
-      () => renderedUris.push(useImageUri(poster.displayImageKey, size)),
+      () => renderedUris.push(useUri(poster.displayImageKey)),
       device,
     );
 

@@ -1,4 +1,3 @@
-import type { ImageSize } from '@foldline/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import {
   getCatalogSource,
@@ -6,33 +5,40 @@ import {
   type ImageSource,
 } from '../services/images';
 import { useUserServices } from './contexts';
+import { useResource, type Resource } from './useResource';
 
-function useCachedImage(source: ImageSource | null): string | null {
+function useCachedImage(source: ImageSource | null) {
   const { images } = useUserServices();
   const cachedUri = source ? images.getCachedUri(source) : undefined;
-  const { data } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['image', source?.fileName],
     queryFn: source && !cachedUri ? () => images.loadImage(source) : skipToken,
   });
-  return cachedUri ?? data ?? null;
+  return { uri: cachedUri ?? data ?? null, error, refetch };
 }
 
 /**
  * A local URI for `<Image>`, on the first render when the image is cached. Null
- * while it loads or is unavailable. The cached thumbnail substitutes for a full
- * image until that has loaded.
+ * while it loads or is unavailable.
  */
-export function useImageUri(
-  imageKey: string | null | undefined,
-  size: ImageSize,
-): string | null {
+export function useThumbnailUri(imageKey: string | null): string | null {
+  return useCachedImage(imageKey ? getPhotoSource(imageKey, 'thumbnail') : null)
+    .uri;
+}
+
+/** The URI of the full photo, or of its cached thumbnail until that has loaded. */
+export function useFullPhoto(imageKey?: string | null): Resource<string> {
   const { images } = useUserServices();
-  const uri = useCachedImage(imageKey ? getPhotoSource(imageKey, size) : null);
-  if (uri || !imageKey) return uri;
-  return images.getCachedUri(getPhotoSource(imageKey, 'thumbnail')) ?? null;
+  const { uri, error, refetch } = useCachedImage(
+    imageKey ? getPhotoSource(imageKey, 'full') : null,
+  );
+  const thumbnailUri = imageKey
+    ? images.getCachedUri(getPhotoSource(imageKey, 'thumbnail'))
+    : undefined;
+  return useResource({ data: uri ?? thumbnailUri, error, refetch });
 }
 
 /** Pass null for a candidate whose `hasThumbnail` is false. */
 export function useCatalogThumbnailUri(workId: string | null): string | null {
-  return useCachedImage(workId ? getCatalogSource(workId) : null);
+  return useCachedImage(workId ? getCatalogSource(workId) : null).uri;
 }

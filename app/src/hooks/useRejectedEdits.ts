@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import {
   listRejectedEdits,
@@ -15,6 +15,15 @@ export function useRejectedEdits(): RejectedEdit[] {
   return useMemo(
     () => (records ? listRejectedEdits(edits, records) : []),
     [edits, records],
+  );
+}
+
+/** Calls `listener` with the poster's title or collection's name. */
+export function useRejectionListener(listener: (targetName: string) => void) {
+  const { rejectedEdits } = useUserServices();
+  useEffect(
+    () => rejectedEdits.onRejection(listener),
+    [rejectedEdits, listener],
   );
 }
 

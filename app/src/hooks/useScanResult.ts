@@ -6,10 +6,10 @@ import { useResource } from './useResource';
 
 /** An identified scan. Its data is already cached when Processing finishes. */
 export function useScanResult(id: string) {
-  const { api } = useUserServices();
+  const { results } = useUserServices();
   const query = useQuery({
     queryKey: getScanQueryKey(id),
-    queryFn: () => api.getScan(id),
+    queryFn: () => results.loadScan(id),
   });
   return useResource(query);
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { ScanProgress } from '../services/scans/scanProgress';
 import { useUserServices } from './contexts';
-import { useImageUri } from './useImages';
+import { useFullPhoto } from './useImages';
 
 /**
  * Returns an async check to run before opening the camera: false means Paywall.
@@ -39,10 +39,9 @@ export function useScanProgress(id: string) {
   const fraction = useStore(scans.uploadStore, upload =>
     upload.scanId === id ? upload.fraction : 0,
   );
-  const serverUri = useImageUri(
+  const serverUri = useFullPhoto(
     progress?.photoUri ? null : progress?.imageKey,
-    'full',
-  );
+  ).data;
 
   // Stays on screen between the file's deletion and the image's download.
   const [initialUri] = useState(progress?.photoUri ?? null);
@@ -69,6 +68,6 @@ export function useRetryScan() {
 
 /** Takes the scan's id. Works in every stage, and cancels a running upload. */
 export function useDiscardScan() {
-  const { scans } = useUserServices();
-  return useMutation({ mutationFn: scans.discardScan });
+  const { results } = useUserServices();
+  return useMutation({ mutationFn: results.discardScan });
 }

@@ -1,24 +1,21 @@
 import type { TrendRanking, TrendWindow } from '@foldline/contract';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
 } from '@tanstack/react-query';
 import { MARKET_QUERY_KEY } from '../services/queryClient';
 import { useUserServices } from './contexts';
-import { useAccount } from './useAccount';
 import { useResource } from './useResource';
 
-/** While another window loads, `data` is kept and `isPreviousWindow` is true. */
+/** Needs the premium plan. */
 export function usePosterTrend(posterId: string, window: TrendWindow) {
-  const { api } = useUserServices();
+  const { market } = useUserServices();
   const query = useQuery({
     queryKey: [...MARKET_QUERY_KEY, 'trend', posterId, window],
-    queryFn: () => api.getTrend(posterId, window),
-    placeholderData: keepPreviousData,
+    queryFn: () => market.loadTrend(posterId, window),
   });
-  return { ...useResource(query), isPreviousWindow: query.isPlaceholderData };
+  return useResource(query);
 }
 
 function mergePages({ pages }: InfiniteData<TrendRanking>) {
@@ -29,29 +26,22 @@ function mergePages({ pages }: InfiniteData<TrendRanking>) {
   return pages[0] && { total: pages[0].total, rows: [...rows.values()] };
 }
 
-/**
- * Posters ranked by change. Pass `loadMore` to `onEndReached`. For a free user
- * `isLocked` is true and nothing loads, so check it before `isLoading`.
- */
+/** Posters ranked by change, one page at a time. Needs the premium plan. */
 export function useTrendRanking(window: TrendWindow) {
-  const { api } = useUserServices();
-  const { isPremium } = useAccount();
+  const { market } = useUserServices();
   const query = useInfiniteQuery({
     queryKey: [...MARKET_QUERY_KEY, 'ranking', window],
-    queryFn: ({ pageParam }) => api.getTrendRanking(window, pageParam),
+    queryFn: ({ pageParam }) => market.loadRanking(window, pageParam),
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,
     select: mergePages,
-    enabled: isPremium,
-    placeholderData: keepPreviousData,
   });
   const canLoadMore = query.hasNextPage && !query.isFetching;
 
   return {
     ...useResource(query),
-    isLocked: !isPremium || query.error?.code === 'premium_required',
-    isPreviousWindow: query.isPlaceholderData,
     isLoadingMore: query.isFetchingNextPage,
+    hasLoadMoreFailed: query.isFetchNextPageError,
     loadMore() {
       if (canLoadMore) void query.fetchNextPage();
     },

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
+import { showToast } from '../components/Toast';
+import { useRejectionListener } from '../hooks/useRejectedEdits';
 import { CollectionsScreen } from '../screens/collections/CollectionsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TrendsScreen } from '../screens/trends/TrendsScreen';
@@ -16,7 +18,16 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'gear',
 };
 
+function showRejectionToast(targetName: string) {
+  showToast(
+    `Your change to “${targetName}” was not saved. Review it on Collections.`,
+    'notice',
+  );
+}
+
 export function TabNavigator() {
+  // Here, because the tabs stay mounted beneath every signed-in screen.
+  useRejectionListener(showRejectionToast);
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -24,6 +35,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.ink,
         tabBarInactiveTintColor: colors.secondary,
+        // As on iOS by default: scaled labels would not fit the bar's height.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.badge,
         tabBarStyle: {

@@ -6,7 +6,9 @@ export function useOpenScanner(collectionId?: string) {
   const navigation = useNavigation();
   const canStartScan = useCanStartScan();
   return async function openScanner() {
-    if (await canStartScan()) navigation.navigate('Scan', { collectionId });
+    const isAllowed = await canStartScan();
+    if (!navigation.isFocused()) return;
+    if (isAllowed) navigation.navigate('Scan', { collectionId });
     else
       navigation.navigate('Paywall', {
         reason: 'scan_limit',

@@ -1,17 +1,13 @@
-import type { Poster } from '@foldline/contract';
-import { ignoreError } from './errors';
+import type { Poster, TrendWindow } from '@foldline/contract';
+import { VALUATION_INPUTS } from './edits/applyEdits';
+import { hasErrorCode, ignoreError } from './errors';
 import { MARKET_QUERY_KEY } from './queryClient';
 import { indexById } from './records/lists';
 import type { ServerData } from './records/serverData';
 import type { UserContext } from './session/userContext';
 
 const VALUATION_FIELDS = [
-  'title',
-  'kind',
-  'year',
-  'edition',
-  'sizeLabel',
-  'conditionGrade',
+  ...VALUATION_INPUTS,
   'currentValueCents',
   'valueUpdatedAt',
 ] as const;
@@ -50,6 +46,25 @@ export function createMarketService(
     loadValuation(posterId: string) {
       serverData.reloadPoster(posterId).catch(ignoreError);
       return api.getValuation(posterId);
+    },
+
+    // A locked response means that the cached plan has lapsed. Reloading the
+    // account switches the screens to their locked state.
+
+    async loadTrend(posterId: string, window: TrendWindow) {
+      const trend = await api.getTrend(posterId, window);
+      if (trend.isLocked) await serverData.reloadAccount();
+      return trend;
+    },
+
+    async loadRanking(window: TrendWindow, offset: number) {
+      try {
+        return await api.getTrendRanking(window, offset);
+      } catch (error) {
+        if (hasErrorCode(error, 'premium_required'))
+          await serverData.reloadAccount();
+        throw error;
+      }
     },
 
     async refreshValue(posterId: string): Promise<Poster> {

@@ -70,6 +70,9 @@ export const fonts = {
   bold: 'Commissioner-Bold',
 } as const;
 
+/** The limit on the system's text size setting. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   figure: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },

@@ -22,6 +22,7 @@ function CollectionForm({ collection, onClose }: CollectionDialogProps) {
   const { error, isPending } = collection ? renameCollection : createCollection;
 
   function submitForm() {
+    if (isPending) return;
     if (collection)
       renameCollection.mutate(
         { id: collection.id, name, theme },

@@ -15,7 +15,7 @@ import { TextField } from '../TextField';
 
 const NEW_COLLECTION_ID = 'new';
 
-interface CollectionPickerSheetProps {
+export interface CollectionPickerSheetProps {
   title: string;
   /** The button reads "Save to Art Nouveau" for the verb "Save". */
   verb: string;
@@ -59,7 +59,11 @@ export function CollectionPickerSheet({
   const nameError =
     createCollection.error?.fields.name ?? createCollection.error?.message;
 
+  const isBusy = action.isPending || createCollection.isPending;
+
   function confirmCollection() {
+    // Unlike the button, the keyboard's return key is never disabled.
+    if (isBusy) return;
     if (selected) return onConfirm(selected);
     const name = newNameRef.current.trim();
     createCollection.mutate(
@@ -91,7 +95,7 @@ export function CollectionPickerSheet({
       {action.error && <ErrorBanner message={action.error.message} />}
       <Button
         label={`${verb} to ${selected?.name ?? 'new collection'}`}
-        isBusy={action.isPending || createCollection.isPending}
+        isBusy={isBusy}
         disabled={!records.data}
         onPress={confirmCollection}
       />

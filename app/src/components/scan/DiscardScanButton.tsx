@@ -1,20 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDiscardScan } from '../../hooks/useScans';
+import { useGoBack } from '../../navigation/useGoBack';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../Dialog';
 import { showErrorToast } from '../Toast';
 
 export function DiscardScanButton({ scanId }: { scanId: string }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const discardScan = useDiscardScan();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDiscard() {
     setIsConfirming(false);
-    discardScan
-      .mutateAsync(scanId)
-      .then(() => navigation.goBack(), showErrorToast);
+    discardScan.mutateAsync(scanId).then(goBack, showErrorToast);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { formatCount, type Grade, type Valuation } from '@foldline/contract';
+import { formatCount, type Valuation } from '@foldline/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
@@ -9,13 +9,7 @@ import { Touchable } from '../Touchable';
 import { EvidenceSheet } from './EvidenceSheet';
 
 /** The last row of a value panel: the comp count, which opens the evidence. */
-export function EvidenceLink({
-  valuation,
-  grade,
-}: {
-  valuation: Valuation;
-  grade: Grade;
-}) {
+export function EvidenceLink({ valuation }: { valuation: Valuation }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -33,7 +27,6 @@ export function EvidenceLink({
       {isSheetOpen && (
         <EvidenceSheet
           valuation={valuation}
-          grade={grade}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -4,7 +4,6 @@ import {
   formatDollars,
   MIN_COMP_COUNT,
   type ExclusionReason,
-  type Grade,
   type Valuation,
 } from '@foldline/contract';
 import type { ReactNode } from 'react';
@@ -33,14 +32,15 @@ const EXCLUSION_LABELS: Record<ExclusionReason, string> = {
   unverified_original: 'No sign of being an original',
 };
 
-function describeMethod(
-  { estimate, compCount }: Valuation,
-  grade: Grade,
-): string {
+function describeMethod({
+  estimate,
+  compCount,
+  conditionGrade,
+}: Valuation): string {
   const sales = `${formatCount(compCount, 'US sale')} of this printing in the last ${COMP_WINDOW_DAYS} days`;
   if (estimate?.method !== 'comps')
     return `We found ${sales}. A value from sales alone needs at least ${MIN_COMP_COUNT}.`;
-  return `We took ${sales} and adjusted each to grade ${grade}. Fair value is the middle price. Low to high is the middle half of those sales, not a limit.`;
+  return `We took ${sales} and adjusted each to grade ${conditionGrade}. Fair value is the middle price. Low to high is the middle half of those sales, not a limit.`;
 }
 
 function EvidenceSection({
@@ -62,22 +62,18 @@ function EvidenceSection({
 
 interface EvidenceSheetProps {
   valuation: Valuation;
-  grade: Grade;
   onClose: () => void;
 }
 
-export function EvidenceSheet({
-  valuation,
-  grade,
-  onClose,
-}: EvidenceSheetProps) {
+export function EvidenceSheet({ valuation, onClose }: EvidenceSheetProps) {
   const { estimate, comps, compCount, olderSales, exclusions, gradeValues } =
     valuation;
+  const grade = valuation.conditionGrade;
   const excludedCount = exclusions.reduce((sum, { count }) => sum + count, 0);
   return (
     <Sheet
       title="How we got this"
-      description={describeMethod(valuation, grade)}
+      description={describeMethod(valuation)}
       onClose={onClose}
       footer={<Disclaimer />}>
       {estimate && (

@@ -8,16 +8,18 @@ import { PrintingList } from './PrintingChoices';
 
 interface PrintingSheetProps {
   valuation: Valuation;
+  initialId: string;
   onSelect: (printingId: string) => void;
   onClose: () => void;
 }
 
 export function PrintingSheet({
   valuation,
+  initialId,
   onSelect,
   onClose,
 }: PrintingSheetProps) {
-  const [selectedId, setSelectedId] = useState(valuation.printingId);
+  const [selectedId, setSelectedId] = useState(initialId);
 
   function confirmPrinting() {
     onSelect(selectedId);

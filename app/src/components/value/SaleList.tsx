@@ -12,6 +12,7 @@ import { joinDetails } from '../../utils/labels';
 import { AppText } from '../AppText';
 import { DividedList } from '../Divider';
 import { Icon } from '../Icon';
+import { showErrorToast } from '../Toast';
 import { Touchable } from '../Touchable';
 
 function describeCondition({ conditionText, grade }: Sale): string {
@@ -55,7 +56,7 @@ function SaleRow({ sale, grade }: { sale: Sale; grade: Grade }) {
     <Touchable
       role="link"
       accessibilityHint="Opens the sale in your browser"
-      onPress={() => void Linking.openURL(url)}>
+      onPress={() => Linking.openURL(url).catch(showErrorToast)}>
       {row}
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import type { Estimate, Grade, Valuation } from '@foldline/contract';
+import type { Estimate, Valuation } from '@foldline/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
@@ -18,7 +18,8 @@ interface ValuePanelProps {
   estimate: Estimate | null;
   /** The evidence. Undefined while it loads, and offline. */
   valuation?: Valuation;
-  grade: Grade;
+  /** Defaults to the printing of `valuation`. */
+  selectedPrintingId?: string;
   isOriginalAssumed?: boolean;
   onSelectPrinting: (printingId: string) => void;
   /** Shown below the printings. */
@@ -28,7 +29,7 @@ interface ValuePanelProps {
 export function ValuePanel({
   estimate,
   valuation,
-  grade,
+  selectedPrintingId,
   isOriginalAssumed,
   onSelectPrinting,
   children,
@@ -67,15 +68,16 @@ export function ValuePanel({
       {valuation && (
         <PrintingSwitch
           printings={valuation.printings}
-          selectedId={valuation.printingId}
+          selectedId={selectedPrintingId ?? valuation.printingId}
           onSelect={onSelectPrinting}
         />
       )}
       {children}
-      {valuation && <EvidenceLink valuation={valuation} grade={grade} />}
+      {valuation && <EvidenceLink valuation={valuation} />}
       {valuation && isPrintingSheetOpen && (
         <PrintingSheet
           valuation={valuation}
+          initialId={selectedPrintingId ?? valuation.printingId}
           onSelect={onSelectPrinting}
           onClose={() => setIsPrintingSheetOpen(false)}
         />

@@ -42,7 +42,9 @@ function PosterGrid({
   const tileWidth =
     (useWindowDimensions().width - 2 * space.page - COLUMN_GAP) / 2;
   const { isScrolled, scrollProps } = useScrollState();
-  const { selectedIds, toggleId, selectIds, endSelection } = useSelection();
+  const { selectedIds, toggleId, selectIds, endSelection } = useSelection(
+    collection.posters,
+  );
   const { posters, controlProps } = usePosterFilter(collection.posters);
   const openPoster = useCallback(
     (posterId: string) => navigation.navigate('PosterDetail', { posterId }),

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { CollectionMenu } from '../../components/collection/CollectionMenu';
 import { IconButton } from '../../components/IconButton';
 import { MenuRow } from '../../components/MenuRow';
+import { useGoBack } from '../../navigation/useGoBack';
 import type { CollectionView } from '../../services/records/recordsView';
 
 export function MenuButton({
@@ -12,7 +12,7 @@ export function MenuButton({
   collection: CollectionView;
   onStartSelection: () => void;
 }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const [isOpen, setIsOpen] = useState(false);
   if (collection.isUnsorted && collection.posterCount === 0) return null;
 
@@ -33,7 +33,7 @@ export function MenuButton({
         <CollectionMenu
           collection={collection}
           onClose={() => setIsOpen(false)}
-          onDeleted={() => navigation.goBack()}>
+          onDeleted={goBack}>
           {collection.posterCount > 0 && (
             <MenuRow
               icon="circle-check"

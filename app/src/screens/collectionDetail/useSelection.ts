@@ -1,12 +1,18 @@
 import { useCallback, useState } from 'react';
 
-/** `selectedIds` is null outside selection mode. */
-export function useSelection() {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
+/**
+ * `selectedIds` is null outside selection mode. It omits the ids that have left
+ * `items` since they were selected.
+ */
+export function useSelection(items: { id: string }[]) {
+  const [requestedIds, setRequestedIds] = useState<ReadonlySet<string> | null>(
     null,
   );
+  const selectedIds =
+    requestedIds &&
+    new Set(items.map(({ id }) => id).filter(id => requestedIds.has(id)));
   const toggleId = useCallback((id: string) => {
-    setSelectedIds(previousIds => {
+    setRequestedIds(previousIds => {
       const ids = new Set(previousIds);
       if (!ids.delete(id)) ids.add(id);
       return ids;
@@ -15,7 +21,7 @@ export function useSelection() {
   return {
     selectedIds,
     toggleId,
-    selectIds: (ids: string[]) => setSelectedIds(new Set(ids)),
-    endSelection: () => setSelectedIds(null),
+    selectIds: (ids: string[]) => setRequestedIds(new Set(ids)),
+    endSelection: () => setRequestedIds(null),
   };
 }

@@ -1,15 +1,20 @@
 import { formatCount } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { ListPanel } from '../../components/Panel';
+import { Pill } from '../../components/Pill';
 import { SectionTitle } from '../../components/SectionTitle';
 import { ThumbnailRow } from '../../components/ThumbnailRow';
-import { useImageUri } from '../../hooks/useImages';
+import { useThumbnailUri } from '../../hooks/useImages';
 import { useScansToReview } from '../../hooks/useScans';
 import type {
   ScanProgress,
   ScanStage,
 } from '../../services/scans/scanProgress';
+
+/** A longer list would push the collections off the screen. */
+const COLLAPSED_ROW_COUNT = 3;
 
 const STAGE_LABELS: Record<ScanStage, string> = {
   offline: 'Waiting for a connection',
@@ -22,7 +27,7 @@ const STAGE_LABELS: Record<ScanStage, string> = {
 
 function ScanRow({ scan }: { scan: ScanProgress }) {
   const navigation = useNavigation();
-  const serverUri = useImageUri(scan.imageKey, 'thumbnail');
+  const serverUri = useThumbnailUri(scan.imageKey);
   const isIdentified = scan.stage === 'identified';
   return (
     <ThumbnailRow
@@ -40,7 +45,9 @@ function ScanRow({ scan }: { scan: ScanProgress }) {
 
 export function ScansToReview() {
   const scans = useScansToReview();
+  const [isExpanded, setIsExpanded] = useState(false);
   if (scans.length === 0) return null;
+  const visibleScans = isExpanded ? scans : scans.slice(0, COLLAPSED_ROW_COUNT);
   const offlineCount = scans.filter(scan => scan.stage === 'offline').length;
   return (
     <>
@@ -51,9 +58,19 @@ export function ScansToReview() {
           message={`${formatCount(offlineCount, 'photo is', 'photos are')} safe on this phone.`}
         />
       )}
-      <SectionTitle title="Scans to review" />
+      <SectionTitle
+        title="Scans to review"
+        action={
+          scans.length > COLLAPSED_ROW_COUNT && (
+            <Pill
+              label={isExpanded ? 'Show fewer' : `Show all ${scans.length}`}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )
+        }
+      />
       <ListPanel>
-        {scans.map(scan => (
+        {visibleScans.map(scan => (
           <ScanRow key={scan.id} scan={scan} />
         ))}
       </ListPanel>

@@ -1,14 +1,9 @@
 import type { Poster } from '@foldline/contract';
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/Dialog';
+import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormScreen } from '../../components/FormScreen';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { TopBar } from '../../components/TopBar';
@@ -19,11 +14,7 @@ import { FIELD_LABELS, parseFormValues, toFormValues } from './formValues';
 import { PosterFields } from './PosterFields';
 
 function EditPosterForm({ original }: { original: Poster }) {
-  const navigation = useNavigation();
   const editPoster = useEditPoster();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
   const [focusedField, setFocusedField] = useState<string | null>(null);
   const today = toLocalDate(new Date());
 
@@ -38,14 +29,6 @@ function EditPosterForm({ original }: { original: Poster }) {
   const invalidLabels = Object.entries(FIELD_LABELS)
     .filter(([name]) => name in form.errors)
     .map(([, label]) => label);
-
-  usePreventRemove(form.dirty && !editPoster.isSuccess, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-  // In an effect, so that the guard above has been lifted first.
-  useEffect(() => {
-    if (editPoster.isSuccess) navigation.goBack();
-  }, [editPoster.isSuccess, navigation]);
 
   return (
     <FormScreen
@@ -69,19 +52,7 @@ function EditPosterForm({ original }: { original: Poster }) {
         </>
       }>
       <PosterFields form={form} today={today} onFocusChange={setFocusedField} />
-      {blockedAction && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="They have not been saved."
-          confirm={{
-            label: 'Discard changes',
-            variant: 'destructive',
-            onPress: () => navigation.dispatch(blockedAction),
-          }}
-          cancelLabel="Keep editing"
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <FormExitGuard isDirty={form.dirty} isSaved={editPoster.isSuccess} />
     </FormScreen>
   );
 }

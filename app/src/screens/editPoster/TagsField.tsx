@@ -7,7 +7,7 @@ import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { useRecords } from '../../hooks/useRecords';
 import { layout } from '../../styles/layout';
-import { colors, sizes, space } from '../../styles/tokens';
+import { colors, MAX_FONT_SCALE, sizes, space } from '../../styles/tokens';
 import { listTags } from '../../utils/posterLists';
 import { FIELD_LABELS } from './formValues';
 
@@ -71,6 +71,7 @@ export function TagsField({ tags, draft, error, onChange }: TagsFieldProps) {
           aria-label="Add a tag"
           placeholder="Add a tag"
           placeholderTextColor={colors.secondary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           autoCapitalize="none"
           submitBehavior="submit"
           value={draft}

@@ -9,6 +9,7 @@ import { useFormik } from 'formik';
 import { AppText } from '../../components/AppText';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormScreen } from '../../components/FormScreen';
 import { KindField } from '../../components/KindField';
 import { TextField } from '../../components/TextField';
@@ -41,10 +42,7 @@ function toFormValues(source?: Prefill | null) {
   };
 }
 
-export function ManualEntryScreen({
-  navigation,
-  route,
-}: ScreenProps<'ManualEntry'>) {
+export function ManualEntryScreen({ route }: ScreenProps<'ManualEntry'>) {
   const { scanId } = route.params;
   const scan = useScanResult(scanId).data;
   const updateScan = useUpdateScan(scanId);
@@ -61,10 +59,7 @@ export function ManualEntryScreen({
       return error && getFieldErrors(error);
     },
     onSubmit(values) {
-      updateScan.mutate(
-        { manual: parseValues(values).data },
-        { onSuccess: () => navigation.goBack() },
-      );
+      updateScan.mutate({ manual: parseValues(values).data });
     },
   });
   const { values } = form;
@@ -127,6 +122,7 @@ export function ManualEntryScreen({
       <AppText variant="caption" color="secondary">
         This uses no further scan.
       </AppText>
+      <FormExitGuard isDirty={form.dirty} isSaved={updateScan.isSuccess} />
     </FormScreen>
   );
 }

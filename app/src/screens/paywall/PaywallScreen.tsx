@@ -1,5 +1,5 @@
 import { FREE_SCANS_PER_MONTH } from '@foldline/contract';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -18,9 +18,11 @@ import {
   useRestorePurchases,
   useSubscribe,
 } from '../../hooks/useBilling';
+import { useUnsentWork } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import {
   createOutcome,
+  getAccountOutcome,
   type BillingOutcome,
 } from '../../services/billing/outcomes';
 import { layout } from '../../styles/layout';
@@ -30,46 +32,53 @@ import { PlanList } from './PlanList';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { reason, nextScan } = route.params;
-  const { entitlement } = useAccount().account;
+  const { account, isPremium } = useAccount();
+  const { purchaseCount } = useUnsentWork();
   const plans = usePlans();
   const subscribe = useSubscribe();
   const restore = useRestorePurchases();
   const [requestedPlanId, setRequestedPlanId] = useState<string>();
   const [notice, setNotice] = useState<{ message: string } | null>(
-    entitlement.status === 'expired' ? createOutcome('expired') : null,
+    account.entitlement.status === 'expired' ? createOutcome('expired') : null,
   );
   const plan =
     plans.data?.find(({ id }) => id === requestedPlanId) ?? plans.data?.[0];
   const isBusy = subscribe.isPending || restore.isPending;
 
-  function handleOutcome(outcome: BillingOutcome) {
-    if (outcome.status !== 'subscribed' && outcome.status !== 'grace')
-      return setNotice(outcome);
-    showToast(
-      outcome.message,
-      outcome.status === 'grace' ? 'notice' : 'success',
-    );
-    if (nextScan) navigation.replace('Scan', nextScan);
-    else navigation.goBack();
-  }
+  // The store has been paid, so subscribing again must not be offered.
+  const isProofUndelivered = purchaseCount > 0 && !isBusy;
+  const visibleNotice = isProofUndelivered
+    ? createOutcome('undelivered')
+    : notice;
   const callbacks = {
-    onSuccess: handleOutcome,
+    onSuccess: (outcome: BillingOutcome) => setNotice(outcome),
     onError: (error: Error) => setNotice(error),
   };
 
+  const leavePaywall = useEffectEvent(() => {
+    const { status, message } = getAccountOutcome(account);
+    showToast(message, status === 'grace' ? 'notice' : 'success');
+    if (nextScan) navigation.replace('Scan', nextScan);
+    else navigation.goBack();
+  });
+  // Follows the plan, because a proof may be delivered long after the purchase.
+  useEffect(() => {
+    if (isPremium) leavePaywall();
+  }, [isPremium]);
+
   const footer = plans.isAvailable && (
     <>
-      {notice && (
+      {visibleNotice && (
         <Banner
           tone="caution"
           icon="circle-exclamation"
-          message={notice.message}
+          message={visibleNotice.message}
         />
       )}
       <Button
         label="Subscribe"
         isBusy={isBusy}
-        disabled={!plan}
+        disabled={!plan || isProofUndelivered}
         onPress={() => plan && subscribe.mutate(plan.id, callbacks)}
       />
       <View>

@@ -55,6 +55,17 @@ function RefreshRow({ poster }: { poster: Poster }) {
   );
 }
 
+/** While an edit is queued, `valuation` is still that of the previous printing. */
+function getSelectedPrintingId(poster: Poster, valuation: Valuation): string {
+  const printing = valuation.printings.find(
+    ({ year, edition, sizeLabel }) =>
+      year === poster.year &&
+      edition === poster.edition &&
+      sizeLabel === poster.sizeLabel,
+  );
+  return printing?.id ?? valuation.printingId;
+}
+
 export function CurrentValuePanel({
   poster,
   valuation,
@@ -64,10 +75,11 @@ export function CurrentValuePanel({
 }) {
   const { plan } = useAccount().account;
   const editPoster = useEditPoster();
+  const selectedId = valuation && getSelectedPrintingId(poster, valuation);
 
   function selectPrinting(printingId: string) {
     const printing = valuation?.printings.find(({ id }) => id === printingId);
-    if (!printing || printingId === valuation?.printingId) return;
+    if (!printing || printingId === selectedId) return;
     const { label, year, edition, sizeLabel } = printing;
     editPoster.mutate(
       { original: poster, values: { year, edition, sizeLabel } },
@@ -82,7 +94,7 @@ export function CurrentValuePanel({
     <ValuePanel
       estimate={poster.estimate}
       valuation={valuation}
-      grade={poster.conditionGrade}
+      selectedPrintingId={selectedId}
       onSelectPrinting={selectPrinting}>
       {/* The key clears the wait of the previous plan. */}
       <RefreshRow key={plan} poster={poster} />

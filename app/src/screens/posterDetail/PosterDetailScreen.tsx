@@ -78,14 +78,18 @@ export function PosterDetailScreen({
               tone="caution"
               icon="clock"
               title="Pending"
-              message="Your changes are saved on this phone and will be sent by themselves."
+              message={
+                poster.isValueOutdated
+                  ? 'The value below is from before your changes. It is updated once they have been sent.'
+                  : 'Your changes are saved on this phone and will be sent by themselves.'
+              }
             />
           )}
           <RejectedEdits targetId={posterId} />
           <CurrentValuePanel poster={poster} valuation={valuation.data} />
           <TrendSection posterId={posterId} initialWindow={window} />
           <Disclaimer />
-          <RecentSales resource={valuation} grade={poster.conditionGrade} />
+          <RecentSales resource={valuation} />
           <PosterRecords poster={poster} />
         </View>
       </ScrollView>

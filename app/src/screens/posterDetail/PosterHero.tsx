@@ -5,7 +5,8 @@ import { HeroHeader } from '../../components/HeroHeader';
 import { IconCircle } from '../../components/IconCircle';
 import { PosterFrame } from '../../components/PosterImage';
 import { Touchable } from '../../components/Touchable';
-import { useImageUri } from '../../hooks/useImages';
+import { useThumbnailUri } from '../../hooks/useImages';
+import { useLandscapeRatio } from '../../hooks/useLandscapeRatio';
 import { layout } from '../../styles/layout';
 import { colors, shadows, sizes } from '../../styles/tokens';
 
@@ -16,7 +17,8 @@ export function PosterHero({
 }) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const uri = useImageUri(displayImageKey, 'thumbnail');
+  const uri = useThumbnailUri(displayImageKey);
+  const landscapeRatio = useLandscapeRatio(uri);
   const background = (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
       {uri && (
@@ -38,7 +40,8 @@ export function PosterHero({
         style={layout.centered}>
         <PosterFrame
           uri={uri}
-          width={Math.round(width * 0.38)}
+          width={Math.round(width * (landscapeRatio ? 0.58 : 0.38))}
+          aspectRatio={landscapeRatio}
           style={styles.poster}
         />
         <View style={styles.expandIcon}>

@@ -1,5 +1,4 @@
 import type { Poster } from '@foldline/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { MovePostersSheet } from '../../components/collection/MovePostersSheet';
 import { ConfirmDialog } from '../../components/Dialog';
@@ -8,6 +7,7 @@ import { MenuRow } from '../../components/MenuRow';
 import { Sheet } from '../../components/Sheet';
 import { showErrorToast } from '../../components/Toast';
 import { useDeletePoster } from '../../hooks/usePosters';
+import { useGoBack } from '../../navigation/useGoBack';
 
 export function PosterMenu({
   poster,
@@ -16,15 +16,13 @@ export function PosterMenu({
   poster: Poster;
   onClose: () => void;
 }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const deletePoster = useDeletePoster();
   const [action, setAction] = useState<'move' | 'delete' | null>(null);
 
   function confirmDelete() {
     onClose();
-    deletePoster
-      .mutateAsync(poster.id)
-      .then(() => navigation.goBack(), showErrorToast);
+    deletePoster.mutateAsync(poster.id).then(goBack, showErrorToast);
   }
 
   if (action === 'move')

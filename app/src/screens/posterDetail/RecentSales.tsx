@@ -1,4 +1,4 @@
-import type { Grade, Valuation } from '@foldline/contract';
+import type { Valuation } from '@foldline/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -12,13 +12,7 @@ import { InlineLoadError } from './InlineLoadError';
 
 const SHOWN_SALE_COUNT = 3;
 
-export function RecentSales({
-  resource,
-  grade,
-}: {
-  resource: Resource<Valuation>;
-  grade: Grade;
-}) {
+export function RecentSales({ resource }: { resource: Resource<Valuation> }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const valuation = resource.data;
   if (resource.error)
@@ -44,11 +38,10 @@ export function RecentSales({
           We hold no US sales of this printing.
         </AppText>
       )}
-      <SaleList sales={sales} grade={grade} />
+      <SaleList sales={sales} grade={valuation.conditionGrade} />
       {isSheetOpen && (
         <EvidenceSheet
           valuation={valuation}
-          grade={grade}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

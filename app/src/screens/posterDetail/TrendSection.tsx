@@ -14,12 +14,15 @@ import { layout } from '../../styles/layout';
 import { InlineLoadError } from './InlineLoadError';
 import { TrendChart } from './TrendChart';
 
+interface TrendSectionProps {
+  posterId: string;
+  initialWindow: TrendWindow;
+}
+
 function TrendPanel({ posterId, initialWindow }: TrendSectionProps) {
   const [window, setWindow] = useState(initialWindow);
   const resource = usePosterTrend(posterId, window);
   const trend = resource.data;
-  if (resource.error)
-    return <InlineLoadError subject="price trend" resource={resource} />;
 
   return (
     <Panel style={layout.stack}>
@@ -34,7 +37,8 @@ function TrendPanel({ posterId, initialWindow }: TrendSectionProps) {
         </View>
         <WindowToggle unit="d" value={window} onChange={setWindow} />
       </View>
-      {!trend && <Skeleton height={204} />}
+      {resource.isLoading && <Skeleton height={204} />}
+      <InlineLoadError subject="price trend" resource={resource} />
       {trend?.percentChange === null && (
         <Banner
           tone="neutral"
@@ -57,11 +61,6 @@ function TrendPanel({ posterId, initialWindow }: TrendSectionProps) {
       )}
     </Panel>
   );
-}
-
-interface TrendSectionProps {
-  posterId: string;
-  initialWindow: TrendWindow;
 }
 
 export function TrendSection(props: TrendSectionProps) {

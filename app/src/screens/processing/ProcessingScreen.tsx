@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { DiscardScanButton } from '../../components/scan/DiscardScanButton';
+import { ScanUnavailable } from '../../components/scan/ScanUnavailable';
 import { StateMessage } from '../../components/StateMessage';
 import { TopBar } from '../../components/TopBar';
 import { useScanProgress } from '../../hooks/useScans';
@@ -46,7 +47,6 @@ export function ProcessingScreen({
   const stage = progress?.stage;
   const [initialStage] = useState(stage);
   const hasLostConnection = stage === 'offline' && initialStage !== 'offline';
-  const interruption = progress && describeInterruption(progress);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -54,34 +54,36 @@ export function ProcessingScreen({
     if (hasLostConnection) navigation.popTo('Tabs', { screen: 'Collections' });
   }, [isFocused, stage, hasLostConnection, navigation, route.params]);
 
+  function retakePhoto() {
+    // `replace` acts on the top screen, and the user may have left this one.
+    if (navigation.isFocused()) navigation.replace('Scan', { collectionId });
+  }
+
+  if (!progress) return <ScanUnavailable />;
+  const interruption = describeInterruption(progress);
   return (
     <View style={layout.screen}>
       <TopBar exit="close" title="Identifying" />
-      {progress && (
-        <ScrollView contentContainerStyle={layout.content}>
-          <ScanningPhoto uri={progress.photoUri} isScanning={!interruption} />
-          {interruption ? (
-            <StateMessage iconBackground="cautionTint" {...interruption} />
-          ) : (
-            <>
-              <ProgressSteps
-                isUploaded={stage !== 'uploading'}
-                uploadFraction={progress.uploadFraction}
-              />
-              <AppText variant="caption" color="secondary" align="center">
-                You can leave. The result will wait on Collections.
-              </AppText>
-            </>
-          )}
-        </ScrollView>
-      )}
+      <ScrollView contentContainerStyle={layout.content}>
+        <ScanningPhoto uri={progress.photoUri} isScanning={!interruption} />
+        {interruption ? (
+          <StateMessage iconBackground="cautionTint" {...interruption} />
+        ) : (
+          <>
+            <ProgressSteps
+              isUploaded={stage !== 'uploading'}
+              uploadFraction={progress.uploadFraction}
+            />
+            <AppText variant="caption" color="secondary" align="center">
+              You can leave. The result will wait on Collections.
+            </AppText>
+          </>
+        )}
+      </ScrollView>
       {interruption && (
         <BottomBar>
           {progress.error && (
-            <RecoveryButton
-              scan={progress}
-              onRetake={() => navigation.replace('Scan', { collectionId })}
-            />
+            <RecoveryButton scan={progress} onRetake={retakePhoto} />
           )}
           <DiscardScanButton scanId={scanId} />
         </BottomBar>

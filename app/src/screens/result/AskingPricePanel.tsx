@@ -20,8 +20,10 @@ const VERDICTS = {
 } as const;
 
 interface AskingPriceProps {
+  text: string;
   estimate: Estimate;
   isOriginalAssumed: boolean;
+  onChangeText: (text: string) => void;
 }
 
 function getVerdictBadge(
@@ -40,10 +42,11 @@ function getVerdictBadge(
 }
 
 export function AskingPricePanel({
+  text,
   estimate,
   isOriginalAssumed,
+  onChangeText,
 }: AskingPriceProps) {
-  const [text, setText] = useState('');
   const [isEditing, setIsEditing] = useState(false);
   const price = parseMoney(text);
   const verdict =
@@ -67,7 +70,7 @@ export function AskingPricePanel({
         value={text}
         // "1,2" is on its way to "1,200", so errors wait for the blur.
         error={isEditing ? undefined : getPriceError(price)}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         onFocus={() => setIsEditing(true)}
         onBlur={() => setIsEditing(false)}
         inputStyle={text !== '' && styles.amount}

@@ -1,4 +1,8 @@
-import type { Candidate, Scan } from '@foldline/contract';
+import {
+  MAX_ALTERNATIVE_COUNT,
+  type Candidate,
+  type Scan,
+} from '@foldline/contract';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -41,9 +45,9 @@ export function OtherMatches({
   onChoose,
   onEnterManually,
 }: OtherMatchesProps) {
-  const alternatives = [...scan.candidates.entries()].filter(
-    ([index]) => index !== scan.chosenIndex,
-  );
+  const alternatives = [...scan.candidates.entries()]
+    .filter(([index]) => index !== scan.chosenIndex)
+    .slice(0, MAX_ALTERNATIVE_COUNT);
   return (
     <View>
       <SectionTitle

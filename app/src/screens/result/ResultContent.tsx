@@ -18,7 +18,9 @@ const RETAKE_TIPS: Record<PhotoProblem, string> = {
 
 interface ResultContentProps {
   scan: Scan;
+  askingPrice: string;
   onChange: (changes: ScanChanges) => void;
+  onChangeAskingPrice: (text: string) => void;
   onChangeGrade: () => void;
   onEnterManually: () => void;
 }
@@ -38,7 +40,9 @@ function NoMatchMessage({ headline }: { headline?: string | null }) {
 
 export function ResultContent({
   scan,
+  askingPrice,
   onChange,
+  onChangeAskingPrice,
   onChangeGrade,
   onEnterManually,
 }: ResultContentProps) {
@@ -58,7 +62,6 @@ export function ResultContent({
         <>
           <ValuePanel
             estimate={estimate}
-            grade={scan.conditionGrade}
             isOriginalAssumed={isOriginalAssumed(scan)}
             valuation={valuation}
             onSelectPrinting={printingId => onChange({ printingId })}>
@@ -70,8 +73,10 @@ export function ResultContent({
           </ValuePanel>
           {estimate && (
             <AskingPricePanel
+              text={askingPrice}
               estimate={estimate}
               isOriginalAssumed={isOriginalAssumed(scan)}
+              onChangeText={onChangeAskingPrice}
             />
           )}
           <OtherMatches

@@ -11,15 +11,14 @@ import { showErrorToast, showToast } from '../../components/Toast';
 import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
+import { useGoBack } from '../../navigation/useGoBack';
 import { toAppError, type AppError } from '../../services/errors';
 import { layout } from '../../styles/layout';
 import { fonts } from '../../styles/tokens';
 
-export function SignInCodeScreen({
-  navigation,
-  route,
-}: ScreenProps<'SignInCode'>) {
+export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const { email } = route.params;
+  const goBack = useGoBack();
   const { requestCode, verifyCode } = useSession();
   const [code, setCode] = useState('');
   const [isBusy, setIsBusy] = useState(false);
@@ -90,7 +89,7 @@ export function SignInCodeScreen({
           disabled={isBusy}
           onPress={resendCode}
         />
-        <TextLink label="Change address" onPress={() => navigation.goBack()} />
+        <TextLink label="Change address" onPress={goBack} />
       </View>
     </FormScreen>
   );

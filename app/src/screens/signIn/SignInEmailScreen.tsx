@@ -28,7 +28,8 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
       Keyboard.dismiss();
       try {
         await requestCode(email);
-        navigation.navigate('SignInCode', { email });
+        if (navigation.isFocused())
+          navigation.navigate('SignInCode', { email });
       } catch (error) {
         setRequestError(toAppError(error));
       }

@@ -11,6 +11,7 @@ import { PullToRefresh } from '../../components/PullToRefresh';
 import { RowSkeletons } from '../../components/RowSkeletons';
 import { StateMessage } from '../../components/StateMessage';
 import { WindowToggle } from '../../components/trend/WindowToggle';
+import { useAccount } from '../../hooks/useAccount';
 import { useTrendRanking } from '../../hooks/useTrends';
 import { useOpenScanner } from '../../navigation/useOpenScanner';
 import { layout } from '../../styles/layout';
@@ -19,12 +20,11 @@ import { LockedTrends } from './LockedTrends';
 import { RankingRow } from './RankingRow';
 import { TrendsHeader } from './TrendsHeader';
 
-export function TrendsScreen() {
+function Ranking() {
   const [window, setWindow] = useState<TrendWindow>(30);
   const ranking = useTrendRanking(window);
   const openScanner = useOpenScanner();
   const { isScrolled, scrollProps } = useScrollState();
-  if (ranking.isLocked) return <LockedTrends />;
 
   const header = (
     <>
@@ -64,17 +64,31 @@ export function TrendsScreen() {
         ListHeaderComponent={header}
         ListFooterComponent={
           <View style={layout.content}>
-            {ranking.isLoadingMore && <RowSkeletons count={1} />}
+            {ranking.hasLoadMoreFailed ? (
+              <Button
+                variant="secondary"
+                label="Load more"
+                isBusy={ranking.isLoadingMore}
+                onPress={ranking.loadMore}
+              />
+            ) : (
+              ranking.isLoadingMore && <RowSkeletons count={1} />
+            )}
             {ranking.data && <Disclaimer />}
           </View>
         }
         windowSize={5}
-        onEndReached={ranking.loadMore}
+        // The footer's resizing would otherwise repeat a failing request.
+        onEndReached={ranking.hasLoadMoreFailed ? undefined : ranking.loadMore}
         refreshControl={<PullToRefresh resource={ranking} />}
         {...scrollProps}
       />
     </View>
   );
+}
+
+export function TrendsScreen() {
+  return useAccount().isPremium ? <Ranking /> : <LockedTrends />;
 }
 
 const styles = StyleSheet.create({

@@ -2,12 +2,26 @@ import type { Collection, Poster } from '@foldline/contract';
 import { indexById } from '../records/lists';
 import type { Edit } from './types';
 
+/** A change to any of these makes the server value the poster again. */
+export const VALUATION_INPUTS = [
+  'title',
+  'kind',
+  'year',
+  'edition',
+  'sizeLabel',
+  'conditionGrade',
+] as const;
+
 interface PendingFlag {
   /** True while an edit of this record awaits the server's confirmation. */
   isPending?: boolean;
 }
 
-export type PosterView = Poster & PendingFlag;
+export interface PosterView extends Poster, PendingFlag {
+  /** True while a queued edit changes one of the `VALUATION_INPUTS`. */
+  isValueOutdated?: boolean;
+}
+
 export type EditedCollection = Omit<Collection, 'posterCount' | 'totalCents'> &
   PendingFlag;
 
@@ -53,6 +67,9 @@ export function applyEdits(
         mergeChanges(posters, edit.targetId, {
           ...edit.changes,
           updatedAt: edit.baseUpdatedAt,
+          ...(VALUATION_INPUTS.some(field => field in edit.changes) && {
+            isValueOutdated: true,
+          }),
         });
         break;
       case 'deletePoster':

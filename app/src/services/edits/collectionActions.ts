@@ -8,6 +8,7 @@ import {
 import { AppError } from '../errors';
 import type { RecordsView } from '../records/recordsView';
 import type { UserContext } from '../session/userContext';
+import { createMutex } from '../tasks/scheduling';
 import type { EditQueue } from './editQueue';
 
 export function createCollectionActions(
@@ -40,22 +41,28 @@ export function createCollectionActions(
     return result.data;
   }
 
+  async function createCollection(input: CollectionFields): Promise<string> {
+    const targetId = services.createId();
+    const fields = validateFields(targetId, input);
+    await enqueueEdits([
+      {
+        type: 'createCollection',
+        targetId,
+        targetName: fields.name,
+        fields,
+        createdAt: new Date().toISOString(),
+      },
+    ]);
+    return targetId;
+  }
+
+  // The name check sees a new collection only once its edit is stored.
+  const runExclusive = createMutex();
+
   return {
     /** Resolves with the id of the new collection. */
-    async createCollection(input: CollectionFields): Promise<string> {
-      const targetId = services.createId();
-      const fields = validateFields(targetId, input);
-      await enqueueEdits([
-        {
-          type: 'createCollection',
-          targetId,
-          targetName: fields.name,
-          fields,
-          createdAt: new Date().toISOString(),
-        },
-      ]);
-      return targetId;
-    },
+    createCollection: (input: CollectionFields) =>
+      runExclusive(() => createCollection(input)),
 
     async renameCollection(targetId: string, input: CollectionFields) {
       const fields = validateFields(targetId, input);

@@ -74,6 +74,16 @@ export function createRejectedEditActions(view: RecordsView, queue: EditQueue) {
 
   return {
     dismissEdit: queue.dismissEdit,
+
+    /** Returns the function that unsubscribes. */
+    onRejection: (listener: (targetName: string) => void) =>
+      queue.store.subscribe(({ items }, previous) => {
+        const edit = items.find(
+          item => item.rejection && !previous.items.includes(item),
+        );
+        if (edit) listener(edit.targetName);
+      }),
+
     /** Queues the edit under a new id, based on the current version. */
     applyEditAgain: (id: string) =>
       runExclusive(async () => {
