@@ -25,7 +25,7 @@ const KIND_RULES: [Kind, ...RegExp[]][] = [
     /concert|orchestra|quartet|quintet|\bjazz|(music|folk|rock|pop|blues) ?festival|\btour\b|\balbum/,
   ],
   ['music', VENUE, DATE],
-  ['movie', /starring|produced ?by|coming ?soon/],
+  ['movie', /starring|produced ?by|coming ?soon|photoplay|\ban? \w+ picture/],
 ];
 
 export function findKind(lines: TextLine[]): Kind | null {

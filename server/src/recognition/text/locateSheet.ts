@@ -16,7 +16,7 @@ import { findTextAngle } from './ocr/textAngle';
 import { createView, getPhotoQuad, type View } from './ocr/view';
 import type { TextBox } from './types';
 
-const SURVEY_SCALE = { longEdge: 576 };
+const SURVEY_SCALE = { longEdge: 512 };
 const BANDS_ABOVE_AND_BELOW = [
   { left: 0.1, right: 0.9, top: -0.35, bottom: 0 },
   { left: 0.1, right: 0.9, top: 1, bottom: 1.35 },

@@ -12,7 +12,7 @@ import { findYears } from './years';
 
 const MAX_HEADLINE_LINE_COUNT = 6;
 const MAX_HEADLINE_GAP = 0.7;
-const MIN_HEADLINE_SIZE_RATIO = 0.6;
+const MIN_HEADLINE_SIZE_RATIO = 0.5;
 
 function isHeadlinePart(line: TextLine, largest: TextLine): boolean {
   const words = line.text.toLowerCase().match(/\p{L}+/gu) ?? [];

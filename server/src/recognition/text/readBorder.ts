@@ -1,7 +1,7 @@
 import { cropQuad } from '../sheet/quad';
 import { warpQuad } from '../sheet/warp';
 import type { Quad, RgbImage } from '../types';
-import { detectBoxes } from './ocr/detectBoxes';
+import { detectBoxes, getDetectionSize } from './ocr/detectBoxes';
 import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
 import { readBoxes } from './ocr/readBoxes';
@@ -58,7 +58,12 @@ export async function readBorder(
     width,
     height: height * (BORDER_STRIP.bottom - BORDER_STRIP.top),
   };
-  const boxes = (await detectBoxes(models, photo, view, DETECTION_SCALE))
+  const image = await warpQuad(
+    photo,
+    strip,
+    getDetectionSize(view, DETECTION_SCALE),
+  );
+  const boxes = (await detectBoxes(models, image, view, DETECTION_SCALE))
     .filter(box => box.height <= MAX_SMALL_PRINT_HEIGHT)
     .sort((a, b) => a.width - b.width);
   return readBoxes(

@@ -1,7 +1,8 @@
 import { cropQuad, getImageQuad } from '../sheet/quad';
+import { warpQuad } from '../sheet/warp';
 import type { RgbImage } from '../types';
 import { locateSheet, type SheetLocation } from './locateSheet';
-import { detectBoxes } from './ocr/detectBoxes';
+import { detectBoxes, getDetectionSize } from './ocr/detectBoxes';
 import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
 import { readBoxes } from './ocr/readBoxes';
@@ -9,14 +10,14 @@ import { joinSpacedLetters } from './ocr/regroupBoxes';
 import { createView, type View } from './ocr/view';
 import type { TextBox, TextLine } from './types';
 
-const MAIN_SCALE = { longEdge: 896 };
+const MAIN_SCALE = { longEdge: 864 };
 const MIN_SPACED_HEIGHT = 0.022;
 /** These find the spaced and the very large lettering that the main pass misses. */
 const HEADLINE_SCALES = [
-  { longEdge: 768, widthFactor: 0.5, minHeight: MIN_SPACED_HEIGHT },
+  { longEdge: 640, widthFactor: 0.5, minHeight: MIN_SPACED_HEIGHT },
   { longEdge: 224, minHeight: 0.06 },
 ];
-const COLUMN_BUDGET = 8000;
+const COLUMN_BUDGET = 7500;
 /** Border text lies outside the outline when paper and wall look alike. */
 const SHEET_MARGIN = { left: -0.03, top: -0.03, right: 1.03, bottom: 1.05 };
 
@@ -38,13 +39,18 @@ async function detectAllBoxes(
   photo: RgbImage,
   view: View,
 ): Promise<TextBox[]> {
-  const mainBoxes = await detectBoxes(models, photo, view, MAIN_SCALE);
+  const image = await warpQuad(
+    photo,
+    view.quad,
+    getDetectionSize(view, MAIN_SCALE),
+  );
+  const mainBoxes = await detectBoxes(models, image, view, MAIN_SCALE);
   mainBoxes.sort((a, b) => getPriority(b) - getPriority(a));
   const headlines = joinSpacedLetters(mainBoxes).filter(
     box => box.height >= MIN_SPACED_HEIGHT,
   );
   for (const scale of HEADLINE_SCALES) {
-    const boxes = await detectBoxes(models, photo, view, scale);
+    const boxes = await detectBoxes(models, image, view, scale);
     headlines.push(...boxes.filter(box => box.height >= scale.minHeight));
   }
   return [

@@ -6,7 +6,7 @@ const TRAILING_NOTE = /(?<=\S)\s*\([^()]*\)\s*$/;
 const SEGMENT_SEPARATOR = /[:,;()]|\s[-–—]\s/;
 /** Posters set these words so small that OCR often misses them. */
 const MINOR_WORDS = new Set(
-  'a an and at for from in of on or part the to vs with'.split(' '),
+  'a an and at de for from in of on or part the to und vs with'.split(' '),
 );
 const ROMAN_NUMERALS = ['ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
 

@@ -11,7 +11,7 @@ const WEIGHTS = {
   titleProminence: 4,
   titleBlockShare: 3.4,
   titleAreaShare: 3,
-  titleNarrowness: -8,
+  titleNarrowness: -10,
   creditCount: 2.5,
   creditCountWithoutTitle: 1.7,
   otherNameCount: -2,

@@ -1,17 +1,16 @@
+import { openPixels, readPixels } from '../../image';
 import {
-  cropQuad,
   getQuadAngle,
   getQuadCenter,
   getQuadSize,
   mapQuad,
+  type Size,
 } from '../../sheet/quad';
-import { warpQuad } from '../../sheet/warp';
 import type { RgbImage } from '../../types';
 import { getBoxQuad } from '../boxes';
 import type { TextBox } from '../types';
 import { extractBoxes } from './extractBoxes';
 import type { OcrModels } from './models';
-import type { View } from './view';
 
 /** Both sides of the detector's input must be multiples of this. */
 const DETECTOR_STRIDE = 32;
@@ -23,28 +22,34 @@ interface DetectionScale {
   widthFactor?: number;
 }
 
-/** The boxes of what may be text, in the coordinates of `view`. */
+export function getDetectionSize(
+  view: Size,
+  { longEdge, widthFactor = 1 }: DetectionScale,
+): Size {
+  const roundSide = (side: number) =>
+    Math.max(1, Math.round((longEdge * side) / DETECTOR_STRIDE)) *
+    DETECTOR_STRIDE;
+  return {
+    width: roundSide(view.width * widthFactor),
+    height: roundSide(view.height),
+  };
+}
+
+/** The boxes of what may be text in `image`, which shows `view` at any size. */
 export async function detectBoxes(
   models: OcrModels,
-  photo: RgbImage,
-  view: View,
-  { longEdge, widthFactor = 1 }: DetectionScale,
+  image: RgbImage,
+  view: Size,
+  scale: DetectionScale,
 ): Promise<TextBox[]> {
-  const viewWidth = longEdge * view.width * widthFactor;
-  const viewHeight = longEdge * view.height;
-  const width = Math.ceil(viewWidth / DETECTOR_STRIDE) * DETECTOR_STRIDE;
-  const height = Math.ceil(viewHeight / DETECTOR_STRIDE) * DETECTOR_STRIDE;
-  const paddedQuad = cropQuad(view.quad, {
-    right: width / viewWidth,
-    bottom: height / viewHeight,
-  });
-  const map = await models.detect(
-    await warpQuad(photo, paddedQuad, { width, height }),
+  const { width, height } = getDetectionSize(view, scale);
+  const input = await readPixels(
+    openPixels(image).resize(width, height, { fit: 'fill' }),
   );
-  return extractBoxes(map, width).map(box => {
+  return extractBoxes(await models.detect(input), width).map(box => {
     const quad = mapQuad(getBoxQuad(box), ({ x, y }) => ({
-      x: x / longEdge / widthFactor,
-      y: y / longEdge,
+      x: (x / width) * view.width,
+      y: (y / height) * view.height,
     }));
     return {
       ...getQuadSize(quad),

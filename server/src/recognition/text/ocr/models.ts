@@ -44,6 +44,7 @@ async function loadNetwork(
   normalization: Normalization,
 ): Promise<Network> {
   // onnxruntime reads this variable when it loads, hence the dynamic import.
+  // Native code sees only the main thread's value, which RecognitionPool sets.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
   const session = await InferenceSession.create(file, {

@@ -12,6 +12,9 @@ const MIN_ELONGATION = 1.5;
 const MAX_VOTE = 6;
 /** Most photos are upright, so that direction starts ahead. */
 const UPRIGHT_VOTE = { angle: 0, weight: 2.5 };
+/** Upside-down text rarely reads this well, so the second reading is saved. */
+const UNMISTAKABLE_CONFIDENCE = 0.96;
+const MIN_UNMISTAKABLE_SCORE = 4.5;
 const DECISIVE_SUPPORT = 12;
 
 interface Vote {
@@ -27,7 +30,14 @@ async function probeBox(
   const probe = cropQuad(getPhotoQuad(view, box), {
     right: Math.min(1, (MAX_PROBE_LENGTH * box.height) / box.width),
   });
-  const forwardScore = scoreTranscript(await recognizer.readQuad(probe));
+  const forward = await recognizer.readQuad(probe);
+  const forwardScore = scoreTranscript(forward);
+  if (
+    forward.confidence >= UNMISTAKABLE_CONFIDENCE &&
+    forwardScore >= MIN_UNMISTAKABLE_SCORE
+  ) {
+    return { angle: box.angle, weight: Math.min(MAX_VOTE, forwardScore) };
+  }
   const backwardScore = scoreTranscript(
     await recognizer.readQuad(rotateQuad(probe, 2)),
   );
