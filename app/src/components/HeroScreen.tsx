@@ -27,7 +27,9 @@ export function HeroScreen({
     <KeyboardSafeView style={layout.screen}>
       <PinnedBar isScrolled={isScrolled}>{topBar}</PinnedBar>
       <ScrollView
-        keyboardShouldPersistTaps="handled"
+        // A tap closes the keyboard first: on Android, a screen that mounts
+        // under an open keyboard gets no padding for it.
+        keyboardShouldPersistTaps="never"
         refreshControl={refreshControl}
         {...scrollProps}>
         <HeroHeader hasTopBar={topBar !== undefined}>{header}</HeroHeader>

@@ -61,7 +61,7 @@ export function CollectionList({
             <CollectionRow
               key={collection.id}
               collection={collection}
-              onOpenMenu={() => setMenuCollectionId(collection.id)}
+              onOpenMenu={setMenuCollectionId}
             />
           ))}
         </ListPanel>

@@ -1,6 +1,6 @@
 import { formatCount, formatDollars } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -48,12 +48,12 @@ function Covers({ posters }: Pick<CollectionView, 'posters'>) {
   );
 }
 
-export function CollectionRow({
+export const CollectionRow = memo(function CollectionRow({
   collection,
   onOpenMenu,
 }: {
   collection: CollectionView;
-  onOpenMenu: () => void;
+  onOpenMenu: (collectionId: string) => void;
 }) {
   const navigation = useNavigation();
   const { id, name, theme, posters, totals, isPending } = collection;
@@ -63,7 +63,7 @@ export function CollectionRow({
         onPress={() =>
           navigation.navigate('CollectionDetail', { collectionId: id })
         }
-        onLongPress={onOpenMenu}
+        onLongPress={() => onOpenMenu(id)}
         style={[layout.fill, layout.row, styles.summary]}>
         <Covers posters={posters} />
         <View style={layout.fill}>
@@ -87,13 +87,13 @@ export function CollectionRow({
       </Touchable>
       <Touchable
         aria-label={`Options for ${name}`}
-        onPress={onOpenMenu}
+        onPress={() => onOpenMenu(id)}
         style={layout.centered}>
         <Icon name="ellipsis-vertical" color="secondary" />
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginRight: -space.lg },

@@ -12,6 +12,7 @@ import { useRefreshValue } from '../../hooks/useValuation';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { formatLocalDate } from '../../utils/labels';
+import { getSelectedPrintingId } from './selectedPrinting';
 
 function RefreshRow({ poster }: { poster: Poster }) {
   const navigation = useNavigation();
@@ -53,17 +54,6 @@ function RefreshRow({ poster }: { poster: Poster }) {
       )}
     </>
   );
-}
-
-/** While an edit is queued, `valuation` is still that of the previous printing. */
-function getSelectedPrintingId(poster: Poster, valuation: Valuation): string {
-  const printing = valuation.printings.find(
-    ({ year, edition, sizeLabel }) =>
-      year === poster.year &&
-      edition === poster.edition &&
-      sizeLabel === poster.sizeLabel,
-  );
-  return printing?.id ?? valuation.printingId;
 }
 
 export function CurrentValuePanel({

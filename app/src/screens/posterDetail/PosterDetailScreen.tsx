@@ -34,7 +34,14 @@ export function PosterDetailScreen({
   const { isScrolled, scrollProps } = useScrollState();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const poster = resource.data;
-  if (!poster) return <RecordUnavailable noun="poster" resource={resource} />;
+  // A poster that another device added is fetched along with its valuation.
+  if (!poster)
+    return (
+      <RecordUnavailable
+        noun="poster"
+        resource={valuation.isLoading ? valuation : resource}
+      />
+    );
   const surface = isScrolled ? 'page' : 'photo';
 
   return (
@@ -87,7 +94,7 @@ export function PosterDetailScreen({
           )}
           <RejectedEdits targetId={posterId} />
           <CurrentValuePanel poster={poster} valuation={valuation.data} />
-          <TrendSection posterId={posterId} initialWindow={window} />
+          <TrendSection poster={poster} initialWindow={window} />
           <Disclaimer />
           <RecentSales resource={valuation} />
           <PosterRecords poster={poster} />

@@ -1,4 +1,9 @@
-import { formatCount, type TrendWindow } from '@foldline/contract';
+import {
+  formatCount,
+  formatDollars,
+  type Poster,
+  type TrendWindow,
+} from '@foldline/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -15,13 +20,13 @@ import { InlineLoadError } from './InlineLoadError';
 import { TrendChart } from './TrendChart';
 
 interface TrendSectionProps {
-  posterId: string;
+  poster: Poster;
   initialWindow: TrendWindow;
 }
 
-function TrendPanel({ posterId, initialWindow }: TrendSectionProps) {
+function TrendPanel({ poster, initialWindow }: TrendSectionProps) {
   const [window, setWindow] = useState(initialWindow);
-  const resource = usePosterTrend(posterId, window);
+  const resource = usePosterTrend(poster.id, window);
   const trend = resource.data;
 
   return (
@@ -66,7 +71,12 @@ function TrendPanel({ posterId, initialWindow }: TrendSectionProps) {
 export function TrendSection(props: TrendSectionProps) {
   const { isPremium } = useAccount();
   if (isPremium) return <TrendPanel {...props} />;
+  const { currentValueCents } = props.poster;
+  const latestValue =
+    currentValueCents === null ? '' : `, ${formatDollars(currentValueCents)}`;
   return (
-    <LockedPreview message="The free plan shows only the latest value. Premium charts it over 30 and 90 days." />
+    <LockedPreview
+      message={`The free plan shows only the latest value${latestValue}. Premium charts it over 30 and 90 days.`}
+    />
   );
 }
