@@ -30,9 +30,11 @@ function isContradicted(
   const { work, title, creditCount, hasOnlyOtherYears } = evidence;
   // A film's re-release has a later year, but the same stars.
   const mayBeRerelease = work.kind === 'movie' && creditCount > 1.5;
+  const isSeriesListed =
+    work.kind === 'movie' && evidence.isComprehensiveCatalog;
   return (
     title.hasSequelSuffix ||
-    title.hasUnreadNumber ||
+    (title.hasUnreadNumber && !isSeriesListed) ||
     (hasOnlyOtherYears && !mayBeRerelease) ||
     isPartOfLongerTitle(evidence, rivals) ||
     rivals.some(rival => isUnresolvedRelative(evidence, rival))
@@ -66,15 +68,13 @@ function isUniqueFilm({
   work,
   title,
   creditCount,
-  otherNameCount,
   isOtherKind,
 }: TextEvidence): boolean {
   const isDistinctiveTitle =
     title.score >= DISTINCTIVE_TITLE_SCORE &&
     title.similarity >= FULLY_READ_SIMILARITY &&
     !title.isCited &&
-    !isOtherKind &&
-    otherNameCount < 2;
+    !isOtherKind;
   const minCreditCount = title.similarity >= HALF_READ_SIMILARITY ? 2 : 3;
   return (
     work.kind === 'movie' &&
