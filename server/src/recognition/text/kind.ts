@@ -28,10 +28,30 @@ const KIND_RULES: [Kind, ...RegExp[]][] = [
   ['movie', /starring|produced ?by|coming ?soon|photoplay|\ban? \w+ picture/],
 ];
 
+const MIN_BILLING_ELONGATION = 15;
+const MAX_BILLING_LINE_HEIGHT = 0.035;
+const MIN_BILLING_LINE_COUNT = 2;
+const BILLING_BLOCK_TOP = 0.7;
+
+/** Goes by shape, since this type is often too small to read. */
+function hasBillingBlock(lines: TextLine[]): boolean {
+  const billingLines = lines.filter(
+    ({ box }) =>
+      box.center.y > BILLING_BLOCK_TOP &&
+      box.height <= MAX_BILLING_LINE_HEIGHT &&
+      box.width >= MIN_BILLING_ELONGATION * box.height,
+  );
+  return billingLines.length >= MIN_BILLING_LINE_COUNT;
+}
+
 export function findKind(lines: TextLine[]): Kind | null {
   const text = lines.map(line => line.text.toLowerCase()).join('\n');
   const rule = KIND_RULES.find(([, ...patterns]) =>
     patterns.every(pattern => pattern.test(text)),
   );
-  return rule?.[0] ?? null;
+  return rule?.[0] ?? (hasBillingBlock(lines) ? 'movie' : null);
+}
+
+export function hasEventDate({ text }: TextLine): boolean {
+  return /\d/.test(text) && DATE.test(text.toLowerCase());
 }

@@ -78,6 +78,13 @@ describe('kind', () => {
   });
 });
 
+test('recognizes a billing block that is too small to read', () => {
+  const billingLine = ['ANMATWAUYATCTWNSCRENGEMSTAWSKALMS', SMALL];
+  expect(readPrefill(['VESPER', 0.7], billingLine, billingLine).kind).toBe(
+    'movie',
+  );
+});
+
 test('gives null when no text was read', () => {
   expect(readPrefill()).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { titleSchema, type Prefill } from '@foldline/contract';
-import { findKind } from './kind';
+import { findKind, hasEventDate } from './kind';
 import {
   getLetterSize,
   getReadingGap,
@@ -11,13 +11,20 @@ import type { TextLine } from './types';
 import { findYears } from './years';
 
 const MAX_HEADLINE_LINE_COUNT = 6;
-const MAX_HEADLINE_GAP = 0.7;
-const MIN_HEADLINE_SIZE_RATIO = 0.5;
+const MAX_HEADLINE_GAP = 0.4;
+const MIN_HEADLINE_SIZE_RATIO = 0.6;
+const MIN_JUSTIFIED_SIZE_RATIO = 0.48;
 
 function isHeadlinePart(line: TextLine, largest: TextLine): boolean {
+  if (hasEventDate(line)) return false;
   const words = line.text.toLowerCase().match(/\p{L}+/gu) ?? [];
+  // Designers set the lines of one title to one width, whatever their sizes.
+  const isJustified = Math.abs(line.box.width / largest.box.width - 1) < 0.1;
+  const minRatio = isJustified
+    ? MIN_JUSTIFIED_SIZE_RATIO
+    : MIN_HEADLINE_SIZE_RATIO;
   return (
-    getLetterSize(line) >= MIN_HEADLINE_SIZE_RATIO * getLetterSize(largest) ||
+    getLetterSize(line) >= minRatio * getLetterSize(largest) ||
     (words.length > 0 && words.every(isMinorWord))
   );
 }

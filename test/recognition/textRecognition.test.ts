@@ -1,0 +1,162 @@
+import { MATCH_CONFIDENCE } from '@foldline/contract';
+import sharp from 'sharp';
+import {
+  renderSamplePoster,
+  renderWallPhoto,
+  SAMPLE_POSTERS,
+} from '../../dev/samples';
+import { buildPictureIndex } from '../../server/src/recognition/picture';
+import { RecognitionPool } from '../../server/src/recognition/RecognitionPool';
+import { renderTextPoster } from './textPoster';
+
+const CIPHER_TEXT = {
+  title: 'MARROWGATE CIPHER',
+  credit: 'INES CALVERA',
+  border: 'R72/210',
+};
+
+jest.setTimeout(120_000);
+
+let pool;
+let textIndex;
+let artwork;
+
+beforeAll(async () => {
+  pool = new RecognitionPool({ threadCount: 1 });
+  textIndex = await pool.buildTextIndex(
+    SAMPLE_POSTERS.filter(({ slug }) => slug !== 'pale-antenna').map(
+      ({ slug, title, kind, year, credits }) => ({
+        id: slug,
+        title,
+        kind,
+        year,
+        credits,
+      }),
+    ),
+  );
+  artwork = await sharp(
+    await renderSamplePoster('mount-tamarel-national-park', 1500),
+  )
+    .extract({ left: 80, top: 200, width: 840, height: 900 })
+    .toBuffer();
+});
+
+afterAll(() => pool.close());
+
+async function recognizePhoto(photo, references = []) {
+  const pictureIndex = await buildPictureIndex(
+    references.length,
+    () => references,
+  );
+  return pool.recognizePhoto(
+    photo,
+    { pictureIndex, textIndex },
+    async () => references,
+  );
+}
+
+async function photographSample(slug) {
+  return (await renderWallPhoto(await renderSamplePoster(slug, 1200), slug))
+    .jpeg;
+}
+
+function getFirmWorkId({ matches }) {
+  return matches.find(match => match.confidence >= MATCH_CONFIDENCE)?.workId;
+}
+
+test.each([
+  [90, 'odell-varnum-quintet'],
+  [180, 'dunleavy-vs-okoro'],
+  [270, 'jardins-de-papier'],
+])(
+  'names and straightens a wall photo turned by %i degrees',
+  async (degrees, slug) => {
+    const photo = await sharp(await photographSample(slug))
+      .rotate(degrees)
+      .toBuffer();
+
+    const recognition = await recognizePhoto(photo);
+
+    expect(getFirmWorkId(recognition)).toBe(slug);
+    expect(recognition.printingHints.aspectRatio).toBeCloseTo(2 / 3, 1);
+  },
+);
+
+test('prefills manual entry for a poster that the catalog lacks', async () => {
+  const recognition = await recognizePhoto(
+    await renderSamplePoster('pale-antenna', 1200),
+  );
+
+  expect(recognition).toMatchObject({
+    matches: [],
+    prefill: { title: 'Pale Antenna', year: 2011, kind: 'music' },
+  });
+});
+
+test('does not crop to a picture panel when the poster fills the photo', async () => {
+  const photo = await sharp(await renderTextPoster(artwork, CIPHER_TEXT))
+    .rotate(3, { background: '#f3ecdc' })
+    .toBuffer();
+
+  const recognition = await recognizePhoto(photo);
+
+  expect(getFirmWorkId(recognition)).toBe('the-marrowgate-cipher');
+  expect(recognition.straightenedJpeg).toBeNull();
+});
+
+describe('a re-release number in the border', () => {
+  const expected = { type: 'rerelease', year: 1972, borderText: 'R72/210' };
+  let photo;
+
+  beforeAll(async () => {
+    photo = (
+      await renderWallPhoto(await renderTextPoster(artwork, CIPHER_TEXT), 1)
+    ).jpeg;
+  });
+
+  test('is read on a poster named by its text', async () => {
+    expect((await recognizePhoto(photo)).printingHints).toMatchObject(expected);
+  });
+
+  test('is read on a poster matched by its artwork', async () => {
+    const original = await renderTextPoster(artwork, {
+      ...CIPHER_TEXT,
+      border: '62/118',
+    });
+    const reference = {
+      id: 1,
+      workId: 'the-marrowgate-cipher',
+      ...(await pool.extractReference(original)),
+    };
+
+    expect(await recognizePhoto(photo, [reference])).toMatchObject({
+      matches: [{ evidence: { isArtworkMatch: true, matchedText: [] } }],
+      printingHints: expected,
+    });
+  });
+});
+
+test.each([
+  [1, 1],
+  [2000, 2],
+])('finds nothing in an image of %i x %i pixels', async (width, height) => {
+  const photo = await sharp(artwork).resize(width, height).png().toBuffer();
+
+  expect(await recognizePhoto(photo)).toMatchObject({
+    matches: [],
+    prefill: null,
+  });
+});
+
+test('names the missing file when ocrModelDirectory has no models', async () => {
+  const otherPool = new RecognitionPool({
+    threadCount: 1,
+    ocrModelDirectory: __dirname,
+  });
+
+  const warmUp = otherPool.warmUpThreads().finally(() => otherPool.close());
+
+  await expect(warmUp).rejects.toMatchObject({
+    message: expect.stringContaining(__dirname),
+  });
+});
