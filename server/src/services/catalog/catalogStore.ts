@@ -24,7 +24,7 @@ const UPSERT_PRINTINGS = `
     size_key = excluded.size_key, rarity = excluded.rarity,
     how_to_tell = excluded.how_to_tell`;
 
-const SELECT_WORKS_BY_TITLE = `
+export const SELECT_WORKS_BY_TITLE = `
   SELECT id, title, title_key AS "titleKey", kind, year, credits, (
     SELECT coalesce(json_agg(json_build_object(
       'id', id, 'year', year, 'edition', edition, 'editionKey', edition_key,

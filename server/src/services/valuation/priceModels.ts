@@ -29,19 +29,20 @@ const TRAINING_SALES_SQL = `
 
 let cachedFit: { id: string; models: PriceModels } | undefined;
 
-/** The latest fit by any process. Its bytes are read only when its id is new. */
+/** `fitId` is the stored fit's id. Its bytes are read only when it is new. */
 export async function loadPriceModels(
+  fitId: string | null,
   transaction?: Transaction,
 ): Promise<PriceModels> {
-  const knownFit = cachedFit;
+  if (fitId === null) return NO_MODELS;
+  if (fitId === cachedFit?.id) return cachedFit.models;
+  // Not by id, because a refit may have replaced the row in the meantime.
   const [fit] = await queryRows<{ id: string; bytes: Buffer }>(
-    `SELECT id, CASE WHEN id = $knownId THEN '' ELSE serialized_models END AS bytes
-     FROM price_model_fits`,
-    { knownId: knownFit?.id ?? null },
+    'SELECT id, serialized_models AS bytes FROM price_model_fits',
+    undefined,
     transaction,
   );
   if (!fit) return NO_MODELS;
-  if (fit.id === knownFit?.id) return knownFit.models;
   cachedFit = { id: fit.id, models: deserialize(fit.bytes) };
   return cachedFit.models;
 }

@@ -9,8 +9,7 @@ import { createMarket } from '../../valuation/market';
 import { mergeHistory } from '../../valuation/mergeHistory';
 import { rateRarity, type RarityRating } from '../../valuation/rarity';
 import type { Subject } from '../../valuation/types';
-import { loadTitleRecords } from './loadMarket';
-import { loadPriceModels } from './priceModels';
+import { loadMarketData } from './loadMarket';
 import {
   storeUpdates,
   type PosterUpdate,
@@ -56,11 +55,10 @@ export async function revaluePosters(
   transaction: Transaction,
 ): Promise<(PosterUpdate & RarityRating)[]> {
   const postersByTitle = groupBy(posters, ({ title }) => normalizeTitle(title));
-  const getRecords = await loadTitleRecords(
+  const { getRecords, models } = await loadMarketData(
     [...postersByTitle.keys()],
     transaction,
   );
-  const models = await loadPriceModels(transaction);
   const histories = await loadHistories(
     posters.map(({ id }) => id),
     transaction,
