@@ -7,6 +7,9 @@ import type { PictureIndex } from './pictureIndex';
 
 const MIN_GROUP_SIZE = 3;
 const MAX_CANDIDATE_COUNT = 8;
+/** Smaller groups often arise by chance, from letters in a common typeface. */
+const STRONG_GROUP_SIZE = 10;
+const MIN_SHARE_OF_LARGEST_GROUP = 0.15;
 
 export interface Candidate {
   referenceId: number;
@@ -39,12 +42,24 @@ function collectCorrespondences(
   return byReference;
 }
 
+/** A weak candidate is worth verifying only when none is much stronger. */
+function dropWeakCandidates(candidates: Candidate[]): Candidate[] {
+  const largestSize = candidates[0]?.correspondences.length ?? 0;
+  const minSize = Math.min(
+    STRONG_GROUP_SIZE,
+    MIN_SHARE_OF_LARGEST_GROUP * largestSize,
+  );
+  return candidates.filter(
+    ({ correspondences }) => correspondences.length >= minSize,
+  );
+}
+
 /** The references worth verifying, most promising first. */
 export function searchIndex(
   index: PictureIndex,
   features: ExtractedFeatures,
 ): Candidate[] {
-  return [...collectCorrespondences(index, features)]
+  const candidates = [...collectCorrespondences(index, features)]
     .filter(([, correspondences]) => correspondences.length >= MIN_GROUP_SIZE)
     .map(([referenceId, correspondences]) => ({
       referenceId,
@@ -56,4 +71,5 @@ export function searchIndex(
         second.correspondences.length - first.correspondences.length,
     )
     .slice(0, MAX_CANDIDATE_COUNT);
+  return dropWeakCandidates(candidates);
 }
