@@ -36,7 +36,9 @@ const RANKING_SQL = `
       estimate.is_sample AS "isSample",
       CASE WHEN estimate.method = 'comps' THEN (
         SELECT (run -> 'fairCents')::bigint
-        FROM jsonb_array_elements(point_runs) WITH ORDINALITY AS runs(run, position)
+        FROM jsonb_array_elements(
+          (SELECT point_runs FROM price_histories WHERE poster_id = posters.id)
+        ) WITH ORDINALITY AS runs(run, position)
         WHERE (run -> 'lastDay')::integer >= $firstDay AND run ->> 'method' = 'comps'
           AND greatest((run -> 'firstDay')::integer, $firstDay)
             < (estimate.computed_at AT TIME ZONE 'UTC')::date - DATE '${EPOCH_DATE}'
@@ -44,7 +46,6 @@ const RANKING_SQL = `
       ) END AS "startCents"
     FROM posters
     LEFT JOIN value_estimates AS estimate ON estimate.poster_id = posters.id
-    LEFT JOIN price_histories AS history ON history.poster_id = posters.id
     WHERE user_id = $userId
   )
   SELECT
