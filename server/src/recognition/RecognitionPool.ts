@@ -6,15 +6,11 @@ import type { buildTextIndex, TextIndex } from './text';
 import type { Recognition } from './types';
 import type { CatalogIndexes, RecognitionTask, WorkerSettings } from './worker';
 
-export interface RecognitionPoolOptions extends WorkerSettings {
-  threadCount: number;
-}
-
 /** The typed interface to the tasks of worker.ts. */
 export class RecognitionPool {
   private readonly piscina: Piscina;
 
-  constructor({ threadCount, ocrModelDirectory }: RecognitionPoolOptions) {
+  constructor({ threadCount, ocrModelDirectory }: WorkerSettings) {
     // Set here because a worker thread's process.env is a copy, which the
     // native code of onnxruntime never sees.
     process.env.ORT_DISABLE_TELEMETRY = '1';
@@ -23,7 +19,7 @@ export class RecognitionPool {
       name: 'runRecognition',
       minThreads: threadCount,
       maxThreads: threadCount,
-      workerData: { ocrModelDirectory },
+      workerData: { threadCount, ocrModelDirectory },
       // An idle thread must run its event loop to free sharp's buffers.
       atomics: 'disabled',
     });

@@ -10,7 +10,12 @@ import { warmUpMatching } from './warmUp';
 
 export { buildTextIndex } from './text';
 
+/** Every worker starts this many threads for each network. */
+const MAX_OCR_THREAD_COUNT = 4;
+
 export interface WorkerSettings {
+  /** The pool's size. One scan's OCR may use as many cores. */
+  threadCount: number;
   /** Defaults to the weights that are installed with the server. */
   ocrModelDirectory?: string;
 }
@@ -35,7 +40,10 @@ let ocrModels: Promise<OcrModels> | undefined;
 /** Loads on first use, since a catalog import's threads never read text. */
 function getOcrModels(): Promise<OcrModels> {
   const settings: WorkerSettings = Piscina.workerData;
-  ocrModels ??= loadOcrModels(settings.ocrModelDirectory);
+  ocrModels ??= loadOcrModels(
+    Math.min(settings.threadCount, MAX_OCR_THREAD_COUNT),
+    settings.ocrModelDirectory,
+  );
   return ocrModels;
 }
 

@@ -1,10 +1,7 @@
 import { Work } from '../../db/models/Work';
-import {
-  RecognitionPool,
-  type RecognitionPoolOptions,
-} from '../../recognition/RecognitionPool';
+import { RecognitionPool } from '../../recognition/RecognitionPool';
 import type { Recognizer } from '../../recognition/types';
-import type { CatalogIndexes } from '../../recognition/worker';
+import type { CatalogIndexes, WorkerSettings } from '../../recognition/worker';
 import { createCatalogCache } from './catalogCache';
 import { loadPictureIndex, loadReferences } from './references';
 
@@ -26,7 +23,7 @@ async function loadIndexes(pool: RecognitionPool): Promise<CatalogIndexes> {
  * `recognize` rejects with an ImageError when the photo cannot be decoded.
  */
 export async function createRecognizer(
-  options: RecognitionPoolOptions,
+  options: WorkerSettings,
 ): Promise<Recognizer> {
   const pool = new RecognitionPool(options);
   try {

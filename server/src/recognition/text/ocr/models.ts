@@ -42,16 +42,19 @@ function toPlanarBgr(
 async function loadNetwork(
   file: string,
   normalization: Normalization,
+  threadCount: number,
 ): Promise<Network> {
   // onnxruntime reads this variable when it loads, hence the dynamic import.
   // Native code sees only the main thread's value, which RecognitionPool sets.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
   const session = await InferenceSession.create(file, {
-    intraOpNumThreads: 1,
+    intraOpNumThreads: threadCount,
     interOpNumThreads: 1,
     // Memory patterns are cached per input shape, and shapes rarely repeat.
     enableMemPattern: false,
+    // Busy-waiting threads would take cores from other scans and from requests.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
   return async image => {
     const shape = [1, 3, image.height, image.width];
@@ -70,7 +73,10 @@ async function getPackagedPaths(): Promise<
 }
 
 /** `directory` holds files with the same names as the packaged ones. */
-export async function loadOcrModels(directory?: string): Promise<OcrModels> {
+export async function loadOcrModels(
+  threadCount: number,
+  directory?: string,
+): Promise<OcrModels> {
   const packaged = await getPackagedPaths();
   const resolveFile = (file: string) =>
     directory ? path.join(directory, path.basename(file)) : file;
@@ -82,10 +88,12 @@ export async function loadOcrModels(directory?: string): Promise<OcrModels> {
     detect: await loadNetwork(
       resolveFile(packaged.detectionPath),
       DETECTOR_INPUT,
+      threadCount,
     ),
     recognize: await loadNetwork(
       resolveFile(packaged.recognitionPath),
       RECOGNIZER_INPUT,
+      threadCount,
     ),
     alphabet: createAlphabet(dictionary),
   };
