@@ -4,10 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { toAppError } from '../services/errors';
 import { layout } from '../styles/layout';
-import { colors, radius, shadows, space } from '../styles/tokens';
+import { colors, radius, shadows, sizes, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { TOP_BAR_HEIGHT } from './TopBar';
 
 const TOAST_TYPES = {
   success: { icon: 'circle-check', durationMs: 3000 },
@@ -44,11 +43,11 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  // Below the top bar, where the keyboard cannot cover it.
+  // Between the top bar's buttons, where the keyboard cannot cover it.
   return (
     <View
       role="status"
-      style={[layout.row, styles.toast, { top: insets.top + TOP_BAR_HEIGHT }]}>
+      style={[layout.row, styles.toast, { top: insets.top + space.sm }]}>
       <Icon name={TOAST_TYPES[toast.type].icon} color="accentOnInk" />
       <AppText variant="label" color="white" style={layout.fill}>
         {toast.message}
@@ -60,9 +59,9 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    padding: space.lg,
+    left: space.xl + sizes.touchTarget,
+    right: space.xl + sizes.touchTarget,
+    padding: space.md,
     borderRadius: radius.button,
     backgroundColor: colors.ink,
     boxShadow: shadows.raised,
