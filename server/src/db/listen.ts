@@ -19,7 +19,7 @@ export function listenToChannel({
 }: ListenOptions): { close(): Promise<void> } {
   let client: pg.Client;
   let connectAttempt: Promise<unknown>;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
   function connectClient(): void {

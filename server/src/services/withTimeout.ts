@@ -3,7 +3,7 @@ export async function withTimeout<Result>(
   promise: Promise<Result>,
   timeoutMs: number,
 ): Promise<Result> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
       () => reject(new Error(`Timed out after ${timeoutMs} ms`)),
