@@ -2,6 +2,8 @@
 process.env.ORT_DISABLE_TELEMETRY = '1';
 
 module.exports = {
+  // Each worker runs a server with its own threads and database connections.
+  maxWorkers: 2,
   testTimeout: 30_000,
   projects: [
     {
