@@ -7,6 +7,7 @@ import { layout } from '../styles/layout';
 import { colors, radius, shadows, sizes, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { TOP_BAR_HEIGHT } from './TopBar';
 
 const TOAST_TYPES = {
   success: { icon: 'circle-check', durationMs: 3000 },
@@ -43,11 +44,16 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  // Between the top bar's buttons, where the keyboard cannot cover it.
+  // Near the top, where the keyboard cannot cover it.
   return (
     <View
       role="status"
-      style={[layout.row, styles.toast, { top: insets.top + space.sm }]}>
+      style={[
+        layout.row,
+        styles.toast,
+        styles[toast.type],
+        { marginTop: insets.top },
+      ]}>
       <Icon name={TOAST_TYPES[toast.type].icon} color="accentOnInk" />
       <AppText variant="label" color="white" style={layout.fill}>
         {toast.message}
@@ -59,12 +65,15 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: space.xl + sizes.touchTarget,
-    right: space.xl + sizes.touchTarget,
+    left: space.lg,
+    right: space.lg,
     padding: space.md,
     borderRadius: radius.button,
     backgroundColor: colors.ink,
     boxShadow: shadows.raised,
     pointerEvents: 'none',
   },
+  // A short confirmation fits between the top bar's buttons.
+  success: { top: space.sm, marginHorizontal: sizes.touchTarget + space.sm },
+  notice: { top: TOP_BAR_HEIGHT },
 });
