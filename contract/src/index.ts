@@ -1,6 +1,7 @@
 export * from './account';
 export * from './catalog';
 export * from './collections';
+export * from './confidence';
 export * from './dates';
 export * from './errors';
 export * from './grades';

@@ -40,12 +40,6 @@ export function formatGrade(grade: Grade): string {
   return `${grade} ${GRADE_DESCRIPTIONS[grade].name}`;
 }
 
-/** Rounds down, so that 0.499 never reads as the 50% of a firm match. */
-export function formatConfidence(confidence: number): string {
-  if (confidence < 0.01) return '<1%';
-  return `${Math.floor(Number((confidence * 100).toPrecision(12)))}%`;
-}
-
 /** "Jan 31, 4:00 PM" in the phone's time zone. */
 export function formatResetTime(timestamp: string): string {
   return format(timestamp, 'MMM d, h:mm a');

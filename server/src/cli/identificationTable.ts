@@ -1,4 +1,5 @@
 import {
+  formatConfidence,
   formatCount,
   formatDollars,
   MATCH_CONFIDENCE,
@@ -12,8 +13,8 @@ const HEADER = ['File', 'Title', 'Year', 'Confidence', 'Fair value', 'Time'];
 
 export type IdentificationRow = FileIdentification & { file: string };
 
-function formatConfidence(confidence: number): string {
-  const percent = `${Math.floor(confidence * 100)}%`;
+function describeConfidence(confidence: number): string {
+  const percent = formatConfidence(confidence);
   return confidence < MATCH_CONFIDENCE ? `${percent} (uncertain)` : percent;
 }
 
@@ -46,7 +47,7 @@ function formatCells(row: IdentificationRow): string[] {
     row.file,
     formatTitle(row),
     String(best?.year ?? '-'),
-    best ? formatConfidence(best.confidence) : '-',
+    best ? describeConfidence(best.confidence) : '-',
     row.estimate ? formatEstimate(row.estimate) : '-',
     `${row.ms} ms`,
   ];

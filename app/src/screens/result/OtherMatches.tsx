@@ -1,4 +1,5 @@
 import {
+  formatConfidence,
   MAX_ALTERNATIVE_COUNT,
   type Candidate,
   type Scan,
@@ -11,7 +12,7 @@ import { Pill } from '../../components/Pill';
 import { SectionTitle } from '../../components/SectionTitle';
 import { ThumbnailRow } from '../../components/ThumbnailRow';
 import { useCatalogThumbnailUri } from '../../hooks/useImages';
-import { describeWork, formatConfidence } from '../../utils/labels';
+import { describeWork } from '../../utils/labels';
 
 function CandidateRow({
   candidate,

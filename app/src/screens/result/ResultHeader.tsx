@@ -1,4 +1,4 @@
-import type { Scan } from '@foldline/contract';
+import { formatConfidence, type Scan } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,11 +7,7 @@ import { PosterImage } from '../../components/PosterImage';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../styles/layout';
 import { colors, shadows, space } from '../../styles/tokens';
-import {
-  describeIdentity,
-  formatConfidence,
-  formatRarity,
-} from '../../utils/labels';
+import { describeIdentity, formatRarity } from '../../utils/labels';
 import { getChosenCandidate, isUncertainMatch } from './scanStatus';
 
 function MatchBadge({ scan }: { scan: Scan }) {
