@@ -12,7 +12,7 @@ export const COMP_WINDOW_DAYS = 365;
 export const REFRESH_INTERVAL_HOURS = { free: 24, premium: 1 } as const;
 
 export const MAX_IMAGE_BYTES = 12 * 1024 * 1024;
-export const MAX_IMAGE_PIXELS = 50_000_000;
+export const MAX_IMAGE_PIXELS = 64_000_000;
 export const MAX_IMAGE_EDGE = 2048;
 
 export const SIGN_IN_CODE_LENGTH = 6;

@@ -111,10 +111,10 @@ describe('an upload', () => {
       '12 MB',
     ],
     [
-      'over 50 megapixels',
+      'over 64 megapixels',
       () => createJpegWithDeclaredSize(30_000, 30_000),
       'too_large',
-      '50 megapixels',
+      '64 megapixels',
     ],
   ] as const)(
     'that is %s is refused with the cause',

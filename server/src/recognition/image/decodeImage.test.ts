@@ -47,6 +47,16 @@ test('shrinks a large photo to a long edge of 2048 px', async () => {
   expect(image).toMatchObject({ width: 2048, height: 32 });
 });
 
+test('accepts the 6144 x 8160 px of a 50 megapixel phone camera', async () => {
+  const image = await decodeImage(
+    await createImage('red', 6144, 8160)
+      .jpeg({ optimiseCoding: false })
+      .toBuffer(),
+  );
+
+  expect(image).toMatchObject({ width: 1542, height: 2048 });
+});
+
 test('draws transparent pixels as white', async () => {
   const image = await decodeImage(
     await createImage('transparent').png().toBuffer(),
@@ -116,14 +126,14 @@ test('rejects a file over 12 MB', async () => {
   );
 });
 
-test('rejects over 50 megapixels from the header alone', async () => {
+test('rejects over 64 megapixels from the header alone', async () => {
   const png = await createImage('red').png().toBuffer();
   // The IHDR chunk's width, height and checksum.
   png.writeUInt32BE(10_000, 16);
-  png.writeUInt32BE(5_001, 20);
+  png.writeUInt32BE(6_401, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
 
   await expect(decodeImage(png)).rejects.toThrow(
-    'This photo has more than 50 megapixels.',
+    'This photo has more than 64 megapixels.',
   );
 });
