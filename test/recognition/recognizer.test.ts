@@ -123,6 +123,25 @@ describe('file formats', () => {
   });
 });
 
+describe('cancellation', () => {
+  test('rejects with the reason of the signal', async () => {
+    const controller = new AbortController();
+    const recognition = recognizer.recognize(wallPhoto, controller.signal);
+
+    controller.abort(new Error('Job expired'));
+
+    await expect(recognition).rejects.toThrow('Job expired');
+  });
+
+  test('identifies the next photo after an abort in mid-scan', async () => {
+    await recognizer
+      .recognize(wallPhoto, AbortSignal.timeout(30))
+      .catch(() => null);
+
+    expect(await identifyTitle(wallPhoto)).toBe('Work A');
+  });
+});
+
 describe('framing', () => {
   test('identifies an upside-down poster', async () => {
     expect(

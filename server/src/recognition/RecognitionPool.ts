@@ -1,4 +1,5 @@
 import Piscina from 'piscina';
+import { runAbortable } from './abortFlag';
 import { unwrapOutcome } from './image';
 import type { ExtractedReference, ReferenceLoader } from './picture';
 import { openReferenceChannel } from './referenceChannel';
@@ -46,27 +47,32 @@ export class RecognitionPool {
     );
   }
 
-  async recognizePhoto(
+  recognizePhoto(
     photo: Uint8Array,
     indexes: CatalogIndexes,
     loadReferences: ReferenceLoader,
+    signal?: AbortSignal,
   ): Promise<Recognition> {
-    const { workerPort, close } = openReferenceChannel(loadReferences);
-    const task: RecognitionTask = {
-      ...indexes,
-      photo,
-      referencePort: workerPort,
-    };
-    try {
-      return unwrapOutcome(
-        await this.piscina.run(task, {
-          name: 'runRecognition',
-          transferList: [workerPort],
-        }),
-      );
-    } finally {
-      close();
-    }
+    return runAbortable(async abortFlag => {
+      // The channel outlives an abort, since the thread may be awaiting a reply.
+      const { workerPort, close } = openReferenceChannel(loadReferences);
+      const task: RecognitionTask = {
+        ...indexes,
+        photo,
+        referencePort: workerPort,
+        abortFlag,
+      };
+      try {
+        return unwrapOutcome(
+          await this.piscina.run(task, {
+            name: 'runRecognition',
+            transferList: [workerPort],
+          }),
+        );
+      } finally {
+        close();
+      }
+    }, signal);
   }
 
   /** Waits for running tasks. */

@@ -60,7 +60,10 @@ export interface Recognition {
 }
 
 export interface Recognizer {
-  /** `photo` holds the bytes of an encoded image. */
-  recognize(photo: Uint8Array): Promise<Recognition>;
+  /**
+   * `photo` holds the bytes of an encoded image. When `signal` aborts, the call
+   * rejects with its reason and the work stops.
+   */
+  recognize(photo: Uint8Array, signal?: AbortSignal): Promise<Recognition>;
   close(): Promise<void>;
 }

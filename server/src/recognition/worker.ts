@@ -1,6 +1,7 @@
 import { Console } from 'node:console';
 import type { MessagePort } from 'node:worker_threads';
 import Piscina from 'piscina';
+import { withAbortCheck, type AbortFlag } from './abortFlag';
 import { catchImageError } from './image';
 import { extractReference } from './picture';
 import { recognizePhoto, type RecognitionContext } from './recognizePhoto';
@@ -29,6 +30,7 @@ export type CatalogIndexes = Pick<
 export interface RecognitionTask extends CatalogIndexes {
   photo: Uint8Array;
   referencePort: MessagePort;
+  abortFlag: AbortFlag;
 }
 
 // libheif reports a damaged file with console.log. Standard output is kept for
@@ -56,16 +58,26 @@ export function runExtraction(bytes: Uint8Array) {
   return catchImageError(extractReference(bytes));
 }
 
+/** An abort takes effect at the next network call or request for references. */
 export async function runRecognition({
   photo,
   referencePort,
+  abortFlag,
   ...indexes
 }: RecognitionTask) {
+  const models = await getOcrModels();
   return catchImageError(
-    recognizePhoto(photo, {
+    withAbortCheck(recognizePhoto, abortFlag)(photo, {
       ...indexes,
-      loadReferences: createReferenceLoader(referencePort),
-      ocrModels: await getOcrModels(),
+      loadReferences: withAbortCheck(
+        createReferenceLoader(referencePort),
+        abortFlag,
+      ),
+      ocrModels: {
+        ...models,
+        detect: withAbortCheck(models.detect, abortFlag),
+        recognize: withAbortCheck(models.recognize, abortFlag),
+      },
     }),
   );
 }

@@ -32,11 +32,12 @@ export async function createRecognizer(
       pool.warmUpThreads(),
     ]);
     return {
-      recognize: async photo =>
+      recognize: async (photo, signal) =>
         pool.recognizePhoto(
           photo,
           await indexCache.getCurrent(),
           loadReferences,
+          signal,
         ),
       close: () => pool.close(),
     };
