@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { RgbImage } from '../../types';
 import { createAlphabet, type Alphabet } from './alphabet';
+import { fuseLayers } from './fuseLayers';
 
 /** Runs a network on one image and gives its flattened output. */
 type Network = (image: RgbImage) => Promise<Float32Array>;
@@ -48,7 +49,8 @@ async function loadNetwork(
   // Native code sees only the main thread's value, which RecognitionPool sets.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
-  const session = await InferenceSession.create(file, {
+  const model = fuseLayers(await readFile(file));
+  const session = await InferenceSession.create(model, {
     intraOpNumThreads: threadCount,
     interOpNumThreads: 1,
     // Memory patterns are cached per input shape, and shapes rarely repeat.
