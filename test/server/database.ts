@@ -47,10 +47,11 @@ export async function createDatabase(name: string): Promise<void> {
 
 /**
  * Creates a migrated database and binds this process's models to it, so a
- * process or Jest file uses one at a time.
+ * process or Jest file uses one at a time. `restore` fills it before migrating.
  */
 export async function createTestDatabase(
   label = 'test',
+  restore?: (url: string) => Promise<void>,
 ): Promise<TestDatabase> {
   const name = `foldline_${label}_${randomBytes(6).toString('hex')}`;
   await createDatabase(name);
@@ -61,6 +62,7 @@ export async function createTestDatabase(
     await runMaintenanceQuery(`DROP DATABASE "${name}" WITH (FORCE)`);
   };
   try {
+    await restore?.(url);
     await migrateDatabase();
   } catch (error) {
     await drop();
