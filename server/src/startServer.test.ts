@@ -7,7 +7,7 @@ import {
 } from '../../test/server/database';
 import { expectError } from '../../test/server/expectError';
 import {
-  expireScanJobs,
+  ageRunningJobs,
   getJobStates,
   waitForScanJobs,
 } from '../../test/server/jobs';
@@ -77,6 +77,7 @@ test('a night that passed during downtime runs once, on one of two workers', asy
 test('two servers with workers share the scans and the limit', async () => {
   const servers = await runInParallel(2, () => startWorker());
   for (const server of servers) server.recognizer.hold();
+  await user.setEntitlement();
   const imageKey = await user.uploadImage();
   const scanIds = Array.from({ length: 8 }, () => randomUUID());
   // Every scan is sent to both servers, as after a lost reply.
@@ -93,6 +94,7 @@ test('two servers with workers share the scans and the limit', async () => {
   await waitUntil(() =>
     servers.every(server => server.recognizer.suspendedCount === 2),
   );
+  await user.setEntitlement({ status: 'expired' });
   for (const server of servers) server.recognizer.release();
 
   const scans = await Promise.all(scanIds.map(id => user.waitForScan(id)));
@@ -116,7 +118,7 @@ describe('a scan', () => {
       await workerProcess.exitCode;
 
       await startWorker();
-      await expireScanJobs();
+      await ageRunningJobs('identify-scan');
       await expectCountedOnce(scan.id);
     } finally {
       workerProcess.kill('SIGKILL');
@@ -189,7 +191,7 @@ describe('when database connections drop', () => {
     await setConnectionsAllowed(true);
 
     expectError(reply, 'unavailable');
-    await expireScanJobs();
+    await ageRunningJobs('identify-scan');
     await expectCountedOnce(scan.id);
     await waitForBackend("query LIKE 'LISTEN%'");
   });

@@ -39,11 +39,17 @@ export class ScriptedRecognizer extends Gate implements Recognizer {
   readonly queuedResults: ScriptedResult[] = [];
   defaultResult: ScriptedResult = {};
   callCount = 0;
+  lastSignal: AbortSignal | undefined;
 
-  async recognize(): Promise<Recognition> {
+  async recognize(
+    _photo: Uint8Array,
+    signal?: AbortSignal,
+  ): Promise<Recognition> {
     this.callCount += 1;
+    this.lastSignal = signal;
     const result = this.queuedResults.shift() ?? this.defaultResult;
     await this.waitForRelease();
+    signal?.throwIfAborted();
     if (result instanceof Error) throw result;
     return { ...NO_MATCH, ...result };
   }

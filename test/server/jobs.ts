@@ -16,10 +16,11 @@ export async function waitForScanJobs(): Promise<void> {
   );
 }
 
-/** Ages the running scan jobs, so that a test need not wait for their expiry. */
-export async function expireScanJobs(): Promise<void> {
+/** Ages the running jobs by 20 s, so that a test need not wait for their expiry. */
+export async function ageRunningJobs(name: QueueName): Promise<void> {
   await queryRows(
-    `UPDATE pgboss.job SET started_on = started_on - expire_in
-     WHERE name = 'identify-scan' AND state = 'active'`,
+    `UPDATE pgboss.job SET started_on = started_on - interval '20 seconds'
+     WHERE name = $name AND state = 'active'`,
+    { name },
   );
 }

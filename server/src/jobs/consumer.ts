@@ -1,18 +1,21 @@
 import { EventEmitter, once } from 'node:events';
+import { withTimeout } from 'es-toolkit';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import { withTimeout } from '../services/withTimeout';
+import { renewLease } from './jobTable';
 import type { Job, JobData, QueueName } from './queues';
 
 /** Finds retried jobs, and jobs whose notification was lost. */
 const POLL_INTERVAL_MS = 2_000;
+const HEARTBEAT_INTERVAL_MS = 2_000;
 
 interface ConsumerOptions<Name extends QueueName> {
   name: Name;
   concurrency?: number;
   /** Deletes a finished job instead of keeping it as completed. */
   deleteOnSuccess?: boolean;
-  handle(job: Job<Name>): Promise<unknown>;
+  /** `signal` aborts when the job ends, is removed or passes to another worker. */
+  handle(job: Job<Name>, signal: AbortSignal): Promise<unknown>;
 }
 
 interface Consumer {
@@ -33,7 +36,7 @@ export function startConsumer<Name extends QueueName>(
   { name, concurrency = 1, deleteOnSuccess, handle }: ConsumerOptions<Name>,
 ): Consumer {
   const events = new EventEmitter();
-  const runningJobIds = new Set<string>();
+  const runningJobs = new Map<Job<Name>, AbortController>();
   let nextWake = once(events, 'wake');
   let isStopping = false;
 
@@ -42,8 +45,9 @@ export function startConsumer<Name extends QueueName>(
     nextWake = once(events, 'wake');
   }
 
-  async function releaseJob(jobId: string): Promise<void> {
-    await boss.fail(name, jobId).catch((error: unknown) => {
+  async function releaseJob(job: Job<Name>): Promise<void> {
+    runningJobs.get(job)?.abort();
+    await boss.fail(name, job.id).catch((error: unknown) => {
       logger.warn(
         { err: error, queue: name },
         'Job stays active until it expires',
@@ -51,17 +55,35 @@ export function startConsumer<Name extends QueueName>(
     });
   }
 
-  async function runJob(job: Job<Name>): Promise<void> {
-    runningJobIds.add(job.id);
+  async function sendHeartbeat(job: Job<Name>): Promise<void> {
     try {
-      await handle(job);
+      if (!(await renewLease(job))) runningJobs.get(job)?.abort();
+    } catch (error) {
+      logger.warn({ err: error, queue: name }, 'Job heartbeat failed');
+    }
+  }
+
+  async function runJob(job: Job<Name>): Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const heartbeatTimer = setInterval(
+      () => sendHeartbeat(job),
+      HEARTBEAT_INTERVAL_MS,
+    );
+    signal.addEventListener('abort', () => clearInterval(heartbeatTimer));
+    runningJobs.set(job, controller);
+    try {
+      await handle(job, signal);
       if (deleteOnSuccess) await boss.deleteJob(name, job.id);
       else await boss.complete(name, job.id);
     } catch (error) {
+      // Releasing an aborted job would take it from its new worker.
+      if (signal.aborted) return;
       logger.error({ err: error, queue: name }, 'Job failed');
-      await releaseJob(job.id);
+      await releaseJob(job);
     } finally {
-      runningJobIds.delete(job.id);
+      controller.abort();
+      runningJobs.delete(job);
     }
   }
 
@@ -85,8 +107,8 @@ export function startConsumer<Name extends QueueName>(
       isStopping = true;
       clearInterval(pollTimer);
       wakeLoops();
-      await withTimeout(loops, timeoutMs).catch(() =>
-        Promise.all([...runningJobIds].map(releaseJob)),
+      await withTimeout(() => loops, timeoutMs).catch(() =>
+        Promise.all([...runningJobs.keys()].map(releaseJob)),
       );
     },
   };

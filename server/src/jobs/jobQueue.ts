@@ -4,11 +4,12 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import { QueryTypes, type Transaction } from 'sequelize';
 import { CONNECT_TIMEOUT_MS, getDatabase, queryRows } from '../db/connection';
+import { getRoundRobinPriority } from './jobTable';
 import { JOB_CHANNEL, QUEUES, type JobData, type QueueName } from './queues';
 
 /** Each change commits or rolls back with `transaction`. */
 export interface JobQueue {
-  /** Returns the job's id. */
+  /** Returns the job's id. Jobs with a `userId` are served round-robin by user. */
   enqueue<Name extends QueueName>(
     name: Name,
     data: JobData[Name],
@@ -48,7 +49,11 @@ export async function startBoss(
       transaction,
     );
     await boss.start();
-    for (const queue of QUEUES) await boss.createQueue(queue.name, queue);
+    for (const queue of QUEUES) {
+      await boss.createQueue(queue.name, queue);
+      // createQueue keeps the options that an earlier release stored.
+      await boss.updateQueue(queue.name, queue);
+    }
   });
   return boss;
 }
@@ -70,8 +75,12 @@ export function createJobQueue(boss: PgBoss): JobQueue {
   return {
     async enqueue(name, data, transaction) {
       const id = randomUUID();
+      const { userId }: { userId?: string } = data;
       await boss.send(name, data, {
         id,
+        priority: userId
+          ? await getRoundRobinPriority(name, userId, transaction)
+          : 0,
         db: createTransactionAdapter(transaction),
       });
       await queryRows(

@@ -1,11 +1,10 @@
-import { secondsInHour } from 'date-fns/constants';
 import type PgBoss from 'pg-boss';
 
 /** The NOTIFY channel whose payload is the name of a queue with a new job. */
 export const JOB_CHANNEL = 'foldline_jobs';
 
 export interface JobData {
-  'identify-scan': { scanId: string };
+  'identify-scan': { scanId: string; userId: string };
   'nightly-valuation': object;
   'clean-up': object;
 }
@@ -13,10 +12,13 @@ export interface JobData {
 export type QueueName = keyof JobData;
 export type Job<Name extends QueueName> = PgBoss.JobWithMetadata<JobData[Name]>;
 
+/** A job is delivered again this long after its worker's last heartbeat. */
+const LEASE_SECONDS = 20;
+
 const PERIODIC_JOB_OPTIONS = {
-  expireInSeconds: secondsInHour,
-  retryLimit: 10,
-  retryDelay: 10,
+  expireInSeconds: LEASE_SECONDS,
+  retryLimit: 13,
+  retryDelay: 2,
   retryBackoff: true,
 };
 
@@ -25,7 +27,7 @@ export const QUEUES: (PgBoss.Queue & { name: QueueName })[] = [
   // The handler ends the redeliveries, because it must also fail the scan.
   {
     name: 'identify-scan',
-    expireInSeconds: 20,
+    expireInSeconds: LEASE_SECONDS,
     retryLimit: 1_000,
     retryDelay: 1,
   },

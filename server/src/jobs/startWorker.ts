@@ -2,11 +2,11 @@ import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import type PgBoss from 'pg-boss';
 import { listenToChannel } from '../db/listen';
 import type { Recognizer } from '../recognition/types';
+import { removeExpiredData } from '../services/cleanUp';
 import type { ServiceContext } from '../services/context';
+import { identifyScan } from '../services/scans/identifyScan';
 import { runNightlyValuation } from '../services/valuation';
-import { removeExpiredData } from './cleanUp';
 import { startConsumer } from './consumer';
-import { identifyScan } from './identifyScan';
 import { JOB_CHANNEL } from './queues';
 
 const SCHEDULE_INTERVAL_MS = 60_000;
@@ -43,7 +43,13 @@ export async function startWorker(
       name: 'identify-scan',
       concurrency: scanConcurrency,
       deleteOnSuccess: true,
-      handle: job => identifyScan(context, recognizer, job),
+      handle: (job, signal) =>
+        identifyScan(context, recognizer, {
+          scanId: job.data.scanId,
+          jobId: job.id,
+          redeliveryCount: job.retryCount,
+          signal,
+        }),
     }),
     startConsumer(boss, logger, {
       name: 'nightly-valuation',

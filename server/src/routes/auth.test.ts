@@ -12,7 +12,7 @@ import { findTablesContaining } from '../../../test/server/database';
 import { SignInCode } from '../db/models/SignInCode';
 import { queryRows } from '../db/connection';
 import { Session } from '../db/models/Session';
-import { removeExpiredData } from '../jobs/cleanUp';
+import { removeExpiredData } from '../services/cleanUp';
 
 const rateLimits = {
   ...RELAXED_RATE_LIMITS,

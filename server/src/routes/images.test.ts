@@ -13,7 +13,7 @@ import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { RELAXED_RATE_LIMITS } from '../../../test/server/testServer';
 import type { TestUser } from '../../../test/server/TestUser';
 import { Image } from '../db/models/Image';
-import { removeExpiredData } from '../jobs/cleanUp';
+import { removeExpiredData } from '../services/cleanUp';
 
 const server = setUpTestServer({
   rateLimits: {

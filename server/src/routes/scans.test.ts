@@ -215,11 +215,13 @@ describe('the monthly count', () => {
     expect(await getScanCount()).toBe(1);
   });
 
-  test('lets one of ten parallel scans through at 4 of 5', async () => {
+  test('lets one of ten parallel scans through at 4 of 5, when Premium ends meanwhile', async () => {
+    await user.setEntitlement();
     await user.setScanCount(4);
     server.recognizer.hold();
     const startedScans = await runInParallel(10, () => user.startScan());
     await waitUntil(() => server.recognizer.suspendedCount === 10);
+    await user.setEntitlement({ status: 'expired' });
     server.recognizer.release();
     const scans = await Promise.all(
       startedScans.map(scan => user.waitForScan(scan.id)),

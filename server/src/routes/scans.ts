@@ -55,7 +55,7 @@ export const scanRoutes = [
     summary: 'Identify a failed scan again',
     params: idParamsSchema,
     response: scanSchema,
-    errors: ['scan_limit', 'invalid_state'],
+    errors: ['scan_limit', 'invalid_state', 'rate_limited'],
     handle: ({ context, caller, params }) =>
       retryScan(context, caller, params.id),
   }),
@@ -65,6 +65,7 @@ export const scanRoutes = [
     summary: 'Discard a scan',
     params: idParamsSchema,
     errors: ['invalid_state'],
-    handle: ({ caller, params }) => discardScan(caller, params.id),
+    handle: ({ context, caller, params }) =>
+      discardScan(context, caller, params.id),
   }),
 ];

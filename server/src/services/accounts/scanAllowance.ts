@@ -16,15 +16,23 @@ export function countScansThisMonth(user: User, now: Date): number {
   return user.scanMonth === toUtcMonth(now) ? user.scansThisMonth : 0;
 }
 
+/** Infinity for a subscriber. */
+export async function countScansLeft(
+  user: User,
+  now: Date,
+  transaction: Transaction,
+): Promise<number> {
+  const { plan } = await getSubscription(user.id, now, transaction);
+  if (plan === 'premium') return Infinity;
+  return Math.max(0, FREE_SCANS_PER_MONTH - countScansThisMonth(user, now));
+}
+
 export async function hasScanAllowance(
   user: User,
   now: Date,
   transaction: Transaction,
 ): Promise<boolean> {
-  return (
-    countScansThisMonth(user, now) < FREE_SCANS_PER_MONTH ||
-    (await getSubscription(user.id, now, transaction)).plan === 'premium'
-  );
+  return (await countScansLeft(user, now, transaction)) > 0;
 }
 
 /** `transaction` must hold the user's lock. */

@@ -1,36 +1,17 @@
 import {
   ASSUMED_GRADE,
-  FREE_SCANS_PER_MONTH,
   MAX_RETRY_COUNT,
   type Scan as ScanReply,
 } from '@foldline/contract';
-import type { Transaction } from 'sequelize';
 import { Scan } from '../../db/models/Scan';
-import type { User } from '../../db/models/User';
 import type { Caller } from '../accounts/caller';
-import { hasScanAllowance } from '../accounts/scanAllowance';
 import { withUserLock } from '../accounts/users';
 import { ApiError } from '../ApiError';
 import type { ServiceContext } from '../context';
 import { markImageUsed } from '../images/images';
+import { enqueueScan } from './enqueueScan';
 import { createScanStatusError, findOwnScan } from './findOwnScan';
 import { toScanReply } from './readScans';
-
-/** Queues an attempt within the plan's limit, and returns the job's id. */
-async function enqueueAttempt(
-  { jobQueue, clock }: ServiceContext,
-  user: User,
-  scanId: string,
-  transaction: Transaction,
-): Promise<string> {
-  if (!(await hasScanAllowance(user, clock.now(), transaction))) {
-    throw new ApiError(
-      'scan_limit',
-      `You've used your ${FREE_SCANS_PER_MONTH} free scans this month.`,
-    );
-  }
-  return jobQueue.enqueue('identify-scan', { scanId }, transaction);
-}
 
 /** A repeated `id` returns the scan that it started. */
 export async function startScan(
@@ -53,13 +34,18 @@ export async function startScan(
         imageKey,
         displayImageKey: imageKey,
         status: 'identifying',
-        jobId: await enqueueAttempt(context, user, id, transaction),
+        jobId: await enqueueScan(context, user, id, transaction),
         conditionGrade: ASSUMED_GRADE,
         gradeSource: 'assumed',
         createdAt: now,
       },
       { transaction },
     );
+  }).catch(async (error: unknown) => {
+    if (error instanceof ApiError) {
+      await context.rateLimiter.refund('LIMIT_SCANS_PER_USER', caller.id);
+    }
+    throw error;
   });
   return toScanReply(scan, now);
 }
@@ -84,7 +70,7 @@ export async function retryScan(
           "We couldn't identify this photo. Take a new one.",
         );
       }
-      const jobId = await enqueueAttempt(context, user, scanId, transaction);
+      const jobId = await enqueueScan(context, user, scanId, transaction);
       return scan.update(
         {
           status: 'identifying',
@@ -100,10 +86,15 @@ export async function retryScan(
   return toScanReply(retriedScan, context.clock.now());
 }
 
-export function discardScan(caller: Caller, scanId: string): Promise<void> {
+export function discardScan(
+  { jobQueue }: ServiceContext,
+  caller: Caller,
+  scanId: string,
+): Promise<void> {
   return withUserLock(caller.id, async transaction => {
     const scan = await findOwnScan(caller, scanId, transaction);
     if (scan.status === 'saved') throw createScanStatusError(scan);
     await scan.update({ status: 'discarded' }, { transaction });
+    await jobQueue.remove('identify-scan', [scan.jobId], transaction);
   });
 }

@@ -1,26 +1,30 @@
 import { ASSUMED_GRADE, type ScanErrorCode } from '@foldline/contract';
-import { isTransientError } from '../db/isTransientError';
-import { Scan } from '../db/models/Scan';
-import type { Recognition, Recognizer } from '../recognition/types';
+import { withTimeout } from 'es-toolkit';
+import { isTransientError } from '../../db/isTransientError';
+import { Scan } from '../../db/models/Scan';
+import type { Recognition, Recognizer } from '../../recognition/types';
 import {
   hasScanAllowance,
   incrementScanCount,
-} from '../services/accounts/scanAllowance';
-import { withUserLock } from '../services/accounts/users';
-import type { ServiceContext } from '../services/context';
-import { storeImage } from '../services/images/images';
-import { getMediaName } from '../services/images/variants';
-import {
-  describeRecognition,
-  toAcceptedYear,
-} from '../services/scans/describeRecognition';
-import { chooseCandidate } from '../services/scans/editScan';
-import { withTimeout } from '../services/withTimeout';
-import type { Job } from './queues';
+} from '../accounts/scanAllowance';
+import { withUserLock } from '../accounts/users';
+import type { ServiceContext } from '../context';
+import { storeImage } from '../images/images';
+import { getMediaName } from '../images/variants';
+import { describeRecognition, toAcceptedYear } from './describeRecognition';
+import { chooseCandidate } from './editScan';
 
-const RECOGNITION_TIMEOUT_MS = 50_000;
+export const RECOGNITION_TIMEOUT_MS = 50_000;
 /** Stops a photo that crashes its worker from being run forever. */
 const MAX_REDELIVERY_COUNT = 3;
+
+interface ScanAttempt {
+  scanId: string;
+  jobId: string;
+  redeliveryCount: number;
+  /** Cancels the recognition. The caller aborts it when the attempt ends. */
+  signal: AbortSignal;
+}
 
 /**
  * Matches a scan only while it waits for this job. A job can be delivered more
@@ -41,12 +45,13 @@ async function recognizePhoto(
   { mediaStore }: ServiceContext,
   recognizer: Recognizer,
   scan: Scan,
+  signal: AbortSignal,
 ): Promise<Recognition> {
   const photo = await mediaStore.read(getMediaName(scan.imageKey, 'full'));
   if (!photo) {
     throw new Error(`Image ${scan.imageKey} is not in the media store`);
   }
-  return recognizer.recognize(photo);
+  return recognizer.recognize(photo, signal);
 }
 
 /** Falls back to the photo, so that a full disk does not cost the result. */
@@ -103,25 +108,21 @@ async function completeScan(
   });
 }
 
-/** Rejects only when the queue should deliver `job` again. */
+/** Rejects only when the queue should deliver the job again. */
 export async function identifyScan(
   context: ServiceContext,
   recognizer: Recognizer,
-  job: Job<'identify-scan'>,
+  { scanId, jobId, redeliveryCount, signal }: ScanAttempt,
 ): Promise<void> {
-  const where: PendingScanFilter = {
-    id: job.data.scanId,
-    jobId: job.id,
-    status: 'identifying',
-  };
+  const where: PendingScanFilter = { id: scanId, jobId, status: 'identifying' };
   const scan = await Scan.findOne({ where });
   if (!scan) return;
   try {
-    if (job.retryCount > MAX_REDELIVERY_COUNT) {
-      throw new Error(`The job was interrupted ${job.retryCount} times`);
+    if (redeliveryCount > MAX_REDELIVERY_COUNT) {
+      throw new Error(`The job was interrupted ${redeliveryCount} times`);
     }
     const recognition = await withTimeout(
-      recognizePhoto(context, recognizer, scan),
+      () => recognizePhoto(context, recognizer, scan, signal),
       RECOGNITION_TIMEOUT_MS,
     );
     if (recognition.isUnreadable) {
@@ -133,7 +134,7 @@ export async function identifyScan(
       await completeScan(context, scan, where, recognition);
     }
   } catch (error) {
-    if (isTransientError(error)) throw error;
+    if (signal.aborted || isTransientError(error)) throw error;
     if (!(await Scan.findOne({ where }))) return;
     context.logger.error({ err: error, scanId: scan.id }, 'Recognition failed');
     await failScan(where, 'recognition_failed');

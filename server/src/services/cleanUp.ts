@@ -4,9 +4,9 @@ import { queryRows } from '../db/connection';
 import { AppliedEdit } from '../db/models/AppliedEdit';
 import { Session } from '../db/models/Session';
 import { SignInCode } from '../db/models/SignInCode';
-import { getSessionCutoff } from '../services/auth/sessions';
-import type { ServerDependencies } from '../services/context';
-import { removeUnusedImages } from '../services/images/removeImages';
+import { getSessionCutoff } from './auth/sessions';
+import type { ServerDependencies } from './context';
+import { removeUnusedImages } from './images/removeImages';
 
 /** A poster edit that is repeated later than this is reported as a conflict. */
 const EDIT_RETENTION_DAYS = 180;
