@@ -6,6 +6,8 @@ export const ERROR_STATUS = {
   invalid_code: 400,
   invalid_image: 400,
   unauthorized: 401,
+  // The phone erases that user's data.
+  account_deleted: 401,
   scan_limit: 402,
   premium_required: 402,
   not_found: 404,
@@ -13,6 +15,7 @@ export const ERROR_STATUS = {
   name_taken: 409,
   invalid_state: 409,
   purchase_in_use: 409,
+  quota_exceeded: 409,
   too_large: 413,
   purchase_refused: 422,
   rate_limited: 429,

@@ -10,6 +10,7 @@ export * from './money';
 export * from './notices';
 export * from './posters';
 export * from './scans';
+export * from './sync';
 export * from './text';
 export * from './totals';
 export * from './trends';

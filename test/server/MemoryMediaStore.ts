@@ -20,6 +20,10 @@ export class MemoryMediaStore extends Gate implements MediaStore {
     return this.files.get(name) ?? null;
   }
 
+  async getSize(name: string): Promise<number> {
+    return this.files.get(name)?.length ?? 0;
+  }
+
   async remove(name: string): Promise<void> {
     if (this.failure) throw this.failure;
     this.files.delete(name);

@@ -5,10 +5,14 @@ import pg from 'pg';
 import { createDiskMediaStore } from '../../server/src/services/images/mediaStore';
 import { createTestDatabase } from '../server/database';
 
-/** The queue uses the database's clock, which a test cannot set. */
+/**
+ * The queue uses the database's clock, which a test cannot set. This keeps the
+ * waiting job from expiring, and makes the periodic jobs due.
+ */
 const RENEW_QUEUED_JOBS = `
   UPDATE pgboss.job SET start_after = now(), keep_until = now() + interval '1 day'
-  WHERE state = 'created'`;
+  WHERE state = 'created';
+  DELETE FROM pgboss.job WHERE state = 'completed'`;
 
 async function restoreDump(databaseUrl: string, file: string): Promise<void> {
   // A connection of its own, because a dump clears the session's search_path.

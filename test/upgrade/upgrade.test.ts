@@ -9,6 +9,7 @@ import {
   type Trend,
 } from '@foldline/contract';
 import { omit, pick } from 'es-toolkit';
+import { Image } from '../../server/src/db/models/Image';
 import { getMediaPath } from '../../server/src/services/images/mediaStore';
 import { createRecognizer } from '../../server/src/services/recognition';
 import { runNightlyValuation } from '../../server/src/services/valuation';
@@ -299,5 +300,13 @@ describe('after a worker starts', () => {
     );
 
     await expectStoredImages();
+  });
+
+  test('the clean-up job measures the photos for the storage quota', async () => {
+    await waitUntil(
+      async () => (await Image.count({ where: { byteCount: null } })) === 0,
+    );
+
+    expect(await Image.min('byteCount')).toBeGreaterThan(0);
   });
 });

@@ -7,6 +7,7 @@ import { createReferenceTables } from './migrations/003-references';
 import { createSalesTables } from './migrations/004-sales';
 import { createRecordTables } from './migrations/005-records';
 import { createValuationTables } from './migrations/006-valuation';
+import { createSyncTables } from './migrations/008-sync';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   '004-sales': createSalesTables,
   '005-records': createRecordTables,
   '006-valuation': createValuationTables,
+  '008-sync': createSyncTables,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

@@ -29,7 +29,7 @@ export const collectionRoutes = [
     summary: 'Create a collection',
     body: newCollectionSchema,
     response: collectionSchema,
-    errors: ['name_taken', 'not_found'],
+    errors: ['name_taken', 'not_found', 'quota_exceeded'],
     handle: ({ caller, body, now }) => createCollection(caller, body, now),
   }),
   defineRoute({

@@ -11,7 +11,7 @@ export const imageRoutes = [
     fileField: 'image',
     body: z.instanceof(Buffer),
     response: imageUploadSchema,
-    errors: ['invalid_image', 'rate_limited', 'unavailable'],
+    errors: ['invalid_image', 'quota_exceeded', 'rate_limited', 'unavailable'],
     handle: ({ context, caller, body }) => uploadImage(context, caller, body),
   }),
   defineRoute({

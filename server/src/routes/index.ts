@@ -8,6 +8,7 @@ import { healthRoutes } from './health';
 import { imageRoutes } from './images';
 import { posterRoutes } from './posters';
 import { scanRoutes } from './scans';
+import { syncRoutes } from './sync';
 import { valuationRoutes } from './valuation';
 
 export const routes: Route[] = [
@@ -19,6 +20,7 @@ export const routes: Route[] = [
   ...catalogRoutes,
   ...collectionRoutes,
   ...posterRoutes,
+  ...syncRoutes,
   ...valuationRoutes,
   ...exportRoutes,
 ];

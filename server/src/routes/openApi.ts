@@ -14,6 +14,7 @@ const COMPONENTS = {
   Kind: contract.kindSchema,
   Poster: contract.posterSchema,
   PosterPage: contract.posterPageSchema,
+  PosterSyncPage: contract.posterSyncPageSchema,
   Rarity: contract.raritySchema,
   Sale: contract.saleSchema,
   Scan: contract.scanSchema,
@@ -103,7 +104,7 @@ function describeErrors(route: Route) {
   if (route.body || route.query) codes.add('invalid_input');
   if (route.body) codes.add('too_large');
   if (route.params) codes.add('not_found');
-  if (!route.isPublic) codes.add('unauthorized');
+  if (!route.isPublic) codes.add('unauthorized').add('account_deleted');
   return Object.fromEntries(
     [...codes].map(code => {
       const status = contract.ERROR_STATUS[code];

@@ -18,7 +18,7 @@ export const posterRoutes = [
     summary: 'Save an identified scan to a collection',
     body: savePosterSchema,
     response: posterSchema,
-    errors: ['invalid_state', 'not_found'],
+    errors: ['invalid_state', 'not_found', 'quota_exceeded'],
     handle: ({ caller, body, now }) => savePoster(caller, body, now),
   }),
   defineRoute({

@@ -4,9 +4,12 @@ import { queryRows } from '../db/connection';
 import { AppliedEdit } from '../db/models/AppliedEdit';
 import { Session } from '../db/models/Session';
 import { SignInCode } from '../db/models/SignInCode';
+import { removeOldDeletedAccountTokens } from './auth/deletedAccountTokens';
 import { getSessionCutoff } from './auth/sessions';
 import type { ServerDependencies } from './context';
+import { measureUnsizedImages } from './images/measureImages';
 import { removeUnusedImages } from './images/removeImages';
+import { removeOldPosterChanges } from './sync/syncPosters';
 
 /** A poster edit that is repeated later than this is reported as a conflict. */
 const EDIT_RETENTION_DAYS = 180;
@@ -27,5 +30,8 @@ export async function removeExpiredData({
   await queryRows('DELETE FROM rate_limits WHERE expire <= $nowMs', {
     nowMs: Date.now(),
   });
+  await removeOldDeletedAccountTokens(now);
+  await removeOldPosterChanges();
   await removeUnusedImages(mediaStore, now);
+  await measureUnsizedImages(mediaStore);
 }

@@ -13,6 +13,8 @@ export class Image extends Model<
 > {
   declare key: CreationOptional<string>;
   declare userId: string | null;
+  /** Null until the clean-up job has measured an image of release 1.0. */
+  declare byteCount: number | null;
   declare lastUsedAt: Date;
 }
 
@@ -25,6 +27,7 @@ export function initImage(sequelize: Sequelize): void {
         defaultValue: DataTypes.UUIDV4,
       },
       userId: DataTypes.UUID,
+      byteCount: DataTypes.INTEGER,
       lastUsedAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'images' },

@@ -3,6 +3,7 @@ import { Poster } from '../../db/models/Poster';
 import { Scan } from '../../db/models/Scan';
 import { SignInCode } from '../../db/models/SignInCode';
 import { User } from '../../db/models/User';
+import { storeDeletedAccountTokens } from '../auth/deletedAccountTokens';
 import type { ServiceContext } from '../context';
 import type { Caller } from './caller';
 import { getSubscription } from './entitlements';
@@ -30,7 +31,7 @@ export async function getAccount(userId: string, now: Date): Promise<Account> {
 
 /** Deletes the rows at once, and queues the job that removes the images. */
 export function deleteAccount(
-  { jobQueue }: ServiceContext,
+  { jobQueue, clock }: ServiceContext,
   caller: Caller,
 ): Promise<void> {
   return withUserLock(caller.id, async (transaction, user) => {
@@ -46,6 +47,7 @@ export function deleteAccount(
       transaction,
     );
     await SignInCode.destroy({ where: { email: user.email }, transaction });
+    await storeDeletedAccountTokens(user.id, clock.now(), transaction);
     // Before the cascade, because a collection with posters cannot be deleted.
     await Poster.destroy({ where, transaction });
     await user.destroy({ transaction });

@@ -9,6 +9,7 @@ import { UniqueConstraintError, type Transaction } from 'sequelize';
 import { Collection } from '../../db/models/Collection';
 import { Poster } from '../../db/models/Poster';
 import type { Caller } from '../accounts/caller';
+import { assertCollectionQuota } from '../accounts/quotas';
 import { withUserLock } from '../accounts/users';
 import { ApiError, createNotFoundError } from '../ApiError';
 import { findAppliedEdit, recordAppliedEdit } from '../appliedEdits';
@@ -48,6 +49,7 @@ export function createCollection(
 ): Promise<CollectionReply> {
   return withUserLock(caller.id, async transaction => {
     if (!(await Collection.findByPk(id, { transaction }))) {
+      await assertCollectionQuota(caller.id, transaction);
       const nameKey = getCollectionNameKey(name);
       await Collection.create(
         { id, userId: caller.id, name, nameKey, theme, createdAt: now },

@@ -1,8 +1,10 @@
 import type { ImageSize } from '@foldline/contract';
+import { sumBy } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
 import { Image } from '../../db/models/Image';
 import { ImageError, unwrapOutcome } from '../../recognition/image';
 import type { Caller } from '../accounts/caller';
+import { assertStorageQuota } from '../accounts/quotas';
 import { createUnauthorizedError, withUserLock } from '../accounts/users';
 import { ApiError, createNotFoundError } from '../ApiError';
 import type { ServiceContext } from '../context';
@@ -38,10 +40,16 @@ export async function storeImage(
 ): Promise<string> {
   const { mediaStore, clock } = context;
   const variants = await processImage(context, bytes);
+  const byteCount = sumBy(IMAGE_VARIANTS, variant => variants[variant].length);
+  const now = clock.now();
   // The row comes first, so the clean-up job finds the files of a failed write.
-  const { key } = await withUserLock(userId, transaction =>
-    Image.create({ userId, lastUsedAt: clock.now() }, { transaction }),
-  );
+  const { key } = await withUserLock(userId, async transaction => {
+    await assertStorageQuota(userId, byteCount, now, transaction);
+    return Image.create(
+      { userId, byteCount, lastUsedAt: now },
+      { transaction },
+    );
+  });
   try {
     await Promise.all(
       IMAGE_VARIANTS.map(variant =>

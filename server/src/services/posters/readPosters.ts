@@ -65,6 +65,17 @@ export async function getPoster(
   return poster;
 }
 
+/** Leaves out the ids that are not the caller's posters. */
+export function getPostersByIds(
+  caller: Caller,
+  posterIds: string[],
+): Promise<Poster[]> {
+  return queryPosters(`${SELECT_OWN_POSTERS} AND p.id = ANY($posterIds)`, {
+    userId: caller.id,
+    posterIds,
+  });
+}
+
 /** Pages by id, so that a write between two pages never skips a poster. */
 export async function getPosterPage(
   caller: Caller,

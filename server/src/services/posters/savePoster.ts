@@ -5,6 +5,7 @@ import type {
 import { normalizeTitle } from '../../catalog/normalizeTitle';
 import { Poster } from '../../db/models/Poster';
 import type { Caller } from '../accounts/caller';
+import { assertPosterQuota } from '../accounts/quotas';
 import { withUserLock } from '../accounts/users';
 import { resolveTargetCollectionId } from '../collections/readCollections';
 import { assertIdentified, findOwnScan } from '../scans/findOwnScan';
@@ -31,6 +32,7 @@ export function savePoster(
     });
     if (savedPoster) return getPoster(caller, savedPoster.id, transaction);
 
+    await assertPosterQuota(caller.id, 1, transaction);
     assertIdentified(scan);
     const { identity, printing } = await selectPrinting(
       scan,
