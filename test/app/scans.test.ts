@@ -1,3 +1,4 @@
+import { loadScan, saveScan } from '../../app/src/hooks/useScanResult';
 import { waitUntil } from '../server/waitUntil';
 import { setUpFixture } from './support/fixture';
 
@@ -170,7 +171,7 @@ describe('the result', () => {
       await phone.startScan(),
       'identified',
     );
-    await phone.app.results.updateScan(scanId, {
+    await user.editScan(scanId, {
       manual: { title: 'Night Ferry' },
     });
     return { phone, user, scanId };
@@ -183,7 +184,7 @@ describe('the result', () => {
       name: 'Vintage Movie',
     });
 
-    await phone.app.results.saveScan({ scanId, collectionId });
+    await saveScan(phone.app, { scanId, collectionId });
 
     expect(phone.records.collections).toMatchObject([
       { name: 'Vintage Movie', posters: [{ title: 'Night Ferry' }] },
@@ -195,7 +196,7 @@ describe('the result', () => {
     const { phone, user, scanId } = await setUpResult();
     await user.requestOk('DELETE', `/scans/${scanId}`);
 
-    await phone.app.results.loadScan(scanId);
+    await loadScan(phone.app, scanId);
 
     expect(phone.scansToReview).toEqual([]);
   });
@@ -204,7 +205,7 @@ describe('the result', () => {
     const { phone, user, scanId } = await setUpResult();
     const { id } = await user.saveScan(scanId);
 
-    await phone.app.results.loadScan(scanId);
+    await loadScan(phone.app, scanId);
 
     expect(
       await waitUntil(() => phone.records.postersById.get(id)),
@@ -215,7 +216,7 @@ describe('the result', () => {
     const { phone, scanId } = await setUpResult();
     phone.goOffline();
 
-    const save = phone.app.results.saveScan({
+    const save = saveScan(phone.app, {
       scanId,
       collectionId: phone.records.unsorted.id,
     });
@@ -227,9 +228,9 @@ describe('the result', () => {
     const { phone, scanId } = await setUpResult();
     const input = { scanId, collectionId: phone.records.unsorted.id };
     phone.proxy.injectFault('POST /posters', { type: 'dropResponse' }, 1);
-    await expect(phone.app.results.saveScan(input)).rejects.toThrow();
+    await expect(saveScan(phone.app, input)).rejects.toThrow();
 
-    await phone.app.results.saveScan(input);
+    await saveScan(phone.app, input);
     await phone.app.serverData.refetchAll();
 
     expect(phone.records.posters).toHaveLength(1);

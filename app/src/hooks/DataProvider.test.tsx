@@ -1,8 +1,6 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import {
-  createCachedDevice,
-  createPoster,
-} from '../../../test/app/support/cachedDevice';
+import { createPoster } from '../../../test/app/support/builders';
+import { createCachedDevice } from '../../../test/app/support/cachedDevice';
 import { getPhotoSource } from '../services/images';
 import { DataProvider } from './DataProvider';
 import { useAccount } from './useAccount';

@@ -1,12 +1,14 @@
-import { useStore } from 'zustand';
+import { useQuery } from '@tanstack/react-query';
 import { applyMonthRollover, getScansLeft } from '../services/scans/allowance';
 import { useUserServices } from './contexts';
 
 /** The signed-in account. Always available, also offline. */
 export function useAccount() {
   const { serverData } = useUserServices();
-  const cached = useStore(serverData.account.store, serverData.getAccount);
-  const account = applyMonthRollover(cached, new Date());
+  const { data = serverData.getAccount() } = useQuery(
+    serverData.account.options,
+  );
+  const account = applyMonthRollover(data, new Date());
   return {
     account,
     isPremium: account.plan === 'premium',

@@ -1,23 +1,14 @@
 import type { WorkSummary } from '@foldline/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { TIMING } from '../config/timing';
 import { useUserServices } from './contexts';
+import { useDebouncedValue } from './useDebouncedValue';
 
 /** Catalog titles for `text`, debounced. Empty when blank, offline or failed. */
 export function useCatalogSuggestions(text: string): WorkSummary[] {
   const { api } = useUserServices();
   const trimmedText = text.trim();
-  const [query, setQuery] = useState(trimmedText);
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setQuery(trimmedText),
-      TIMING.suggestionDelayMs,
-    );
-    return () => clearTimeout(timer);
-  }, [trimmedText]);
-
+  const query = useDebouncedValue(trimmedText, TIMING.suggestionDelayMs);
   const { data } = useQuery({
     queryKey: ['catalog', query],
     queryFn: () => api.searchWorks(query),

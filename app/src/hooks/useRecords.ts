@@ -1,21 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Records } from '../services/records/recordsView';
 import { useUserServices } from './contexts';
 import { useResource, type Resource } from './useResource';
 
-/** Re-renders only when the selected part changes. `select` must not allocate. */
+/** A part of the records. It keeps its reference while it is unchanged. */
 export function useRecordsSelector<T>(
   select: (records: Records) => T,
 ): Resource<T> {
-  const { recordsView, serverData } = useUserServices();
-  const data = useStore(
-    recordsView,
-    ({ records }) => records && select(records),
-  );
-  const error = useStore(recordsView, state =>
-    state.records ? null : state.error,
-  );
-  return useResource({ data, error, refetch: serverData.refetchAll });
+  const { editQueue, recordsView, serverData } = useUserServices();
+  const collections = useQuery(serverData.collections.options);
+  const posters = useQuery(serverData.posters.options);
+  // Re-renders when an edit is queued or confirmed.
+  useStore(editQueue.store);
+  const records = collections.data && posters.data && recordsView.getRecords();
+  return useResource({
+    data: records && select(records),
+    error: collections.error ?? posters.error,
+    refetch: serverData.refetchAll,
+  });
 }
 
 /** All collections and posters with the grand totals, queued edits applied. */

@@ -6,12 +6,13 @@ import {
   type RejectedEdit,
 } from '../services/edits/rejectedEdits';
 import { useUserServices } from './contexts';
+import { useRecords } from './useRecords';
 
 /** Edits that lost a conflict or were refused, oldest first. */
 export function useRejectedEdits(): RejectedEdit[] {
-  const { editQueue, recordsView } = useUserServices();
+  const { editQueue } = useUserServices();
   const edits = useStore(editQueue.store, state => state.items);
-  const records = useStore(recordsView, state => state.records);
+  const records = useRecords().data;
   return useMemo(
     () => (records ? listRejectedEdits(edits, records) : []),
     [edits, records],

@@ -1,9 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import type { ScanProgress } from '../services/scans/scanProgress';
+import {
+  listScanProgress,
+  type ScanProgress,
+} from '../services/scans/scanProgress';
 import { useUserServices } from './contexts';
 import { useFullPhoto } from './useImages';
+import { useIsOnline } from './useIsOnline';
 
 /**
  * Returns an async check to run before opening the camera: false means Paywall.
@@ -24,7 +28,22 @@ export function useStartScan() {
 
 /** Every scan that is neither saved nor discarded, newest first. */
 export function useScansToReview(): ScanProgress[] {
-  return useStore(useUserServices().scans.store, state => state.scans);
+  const { scans, serverData } = useUserServices();
+  const serverScans = useQuery(serverData.scans.options).data;
+  const pendingScans = useStore(scans.pendingStore).items;
+  const pollFailures = useStore(scans.failureStore);
+  const isOnline = useIsOnline();
+  return useMemo(
+    () =>
+      listScanProgress({
+        pendingScans,
+        serverScans: serverScans ?? [],
+        pollFailures,
+        isOnline,
+        getPhotoUri: scans.getPhotoUri,
+      }),
+    [pendingScans, serverScans, pollFailures, isOnline, scans],
+  );
 }
 
 /**
@@ -33,9 +52,7 @@ export function useScansToReview(): ScanProgress[] {
  */
 export function useScanProgress(id: string) {
   const { scans } = useUserServices();
-  const progress = useStore(scans.store, state =>
-    state.scans.find(scan => scan.id === id),
-  );
+  const progress = useScansToReview().find(scan => scan.id === id);
   const fraction = useStore(scans.uploadStore, upload =>
     upload.scanId === id ? upload.fraction : 0,
   );
@@ -64,10 +81,4 @@ export function useScanProgress(id: string) {
 export function useRetryScan() {
   const { scans } = useUserServices();
   return useMutation({ mutationFn: scans.retryScan });
-}
-
-/** Takes the scan's id. Works in every stage, and cancels a running upload. */
-export function useDiscardScan() {
-  const { results } = useUserServices();
-  return useMutation({ mutationFn: results.discardScan });
 }

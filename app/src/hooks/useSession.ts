@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { isQueued } from '../services/edits/types';
 import { useDataContext, useUserServices } from './contexts';
+import { useScansToReview } from './useScans';
 
 /**
  * Usable while signed out. The actions reject with AppError. `endReason` tells
@@ -17,15 +18,12 @@ export function useSession() {
  * is sent when the same user signs in again.
  */
 export function useUnsentWork() {
-  const { editQueue, scans, purchases } = useUserServices();
+  const { editQueue, purchases } = useUserServices();
   const editCount = useStore(
     editQueue.store,
     state => state.items.filter(isQueued).length,
   );
-  const scanCount = useStore(
-    scans.store,
-    state => state.scans.filter(scan => scan.imageKey === null).length,
-  );
+  const scanCount = useScansToReview().filter(scan => !scan.imageKey).length;
   const purchaseCount = useStore(
     purchases.outboxStore,
     state => state.items.length,

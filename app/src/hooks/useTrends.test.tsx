@@ -11,9 +11,9 @@ function loadWindow(window) {
   return window === 30 ? Promise.resolve({ rows: [] }) : new Promise(() => {});
 }
 
-const market = {
-  loadRanking: loadWindow,
-  loadTrend: (_posterId, window) => loadWindow(window),
+const api = {
+  getTrendRanking: loadWindow,
+  getTrend: (_posterId, window) => loadWindow(window),
 };
 
 function useTrend(window) {
@@ -30,7 +30,7 @@ test.each([
     const { result, rerender } = renderHook(useHook, {
       initialProps: 30,
       wrapper: ({ children }) => (
-        <DataContext value={{ user: { market } }}>
+        <DataContext value={{ user: { api } }}>
           <QueryClientProvider client={client}>{children}</QueryClientProvider>
         </DataContext>
       ),

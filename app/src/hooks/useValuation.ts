@@ -1,16 +1,43 @@
+import type { Poster } from '@foldline/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { ignoreError } from '../services/errors';
 import { MARKET_QUERY_KEY } from '../services/queryClient';
+import type { UserServices } from '../services/session/userServices';
 import { useUserServices } from './contexts';
 import { useResource } from './useResource';
 
 /** The sales and printings behind a poster's value. Needs a connection. */
 export function usePosterValuation(posterId: string) {
-  const { market } = useUserServices();
+  const { api, serverData } = useUserServices();
   const query = useQuery({
     queryKey: [...MARKET_QUERY_KEY, 'valuation', posterId],
-    queryFn: () => market.loadValuation(posterId),
+    queryFn() {
+      // Keeps the poster's value in step with the evidence.
+      serverData.reloadPoster(posterId).catch(ignoreError);
+      return api.getValuation(posterId);
+    },
   });
   return useResource(query);
+}
+
+export async function refreshValue(
+  { api, queryClient, serverData }: UserServices,
+  posterId: string,
+): Promise<Poster> {
+  try {
+    const poster = await api.refreshValue(posterId);
+    await serverData.storePoster(poster);
+    // New sales can change the evidence of a poster that stays unvalued.
+    void queryClient.invalidateQueries(
+      { queryKey: MARKET_QUERY_KEY },
+      { cancelRefetch: false },
+    );
+    return poster;
+  } catch (error) {
+    // If only the response was lost, a second refresh would be refused.
+    serverData.reloadPoster(posterId).catch(ignoreError);
+    throw error;
+  }
 }
 
 /**
@@ -18,6 +45,6 @@ export function usePosterValuation(posterId: string) {
  * gives the wait in words, and `retryAfterSeconds`.
  */
 export function useRefreshValue(posterId: string) {
-  const { market } = useUserServices();
-  return useMutation({ mutationFn: () => market.refreshValue(posterId) });
+  const user = useUserServices();
+  return useMutation({ mutationFn: () => refreshValue(user, posterId) });
 }

@@ -1,5 +1,4 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSession } from '../hooks/useSession';
 import { CollectionDetailScreen } from '../screens/collectionDetail/CollectionDetailScreen';
 import { EditPosterScreen } from '../screens/editPoster/EditPosterScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
@@ -27,39 +26,37 @@ const MODAL_OPTIONS = {
   gestureEnabled: false,
 } as const;
 
-export function RootNavigator() {
-  const { status } = useSession();
-  if (status === 'restoring') return null;
+export function SignInNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      {status === 'signedOut' ? (
-        <>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
-          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
-        </>
-      ) : (
-        <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen
-            name="CollectionDetail"
-            component={CollectionDetailScreen}
-          />
-          <Stack.Screen name="PosterDetail" component={PosterDetailScreen} />
-          <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Group screenOptions={{ animation: 'fade' }}>
-            <Stack.Screen name="Processing" component={ProcessingScreen} />
-            <Stack.Screen name="Result" component={ResultScreen} />
-            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-          </Stack.Group>
-          <Stack.Group screenOptions={MODAL_OPTIONS}>
-            <Stack.Screen name="Scan" component={ScanScreen} />
-            <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
-            <Stack.Screen name="EditPoster" component={EditPosterScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
-          </Stack.Group>
-        </>
-      )}
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+      <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="CollectionDetail"
+        component={CollectionDetailScreen}
+      />
+      <Stack.Screen name="PosterDetail" component={PosterDetailScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Group screenOptions={{ animation: 'fade' }}>
+        <Stack.Screen name="Processing" component={ProcessingScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      </Stack.Group>
+      <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
+        <Stack.Screen name="EditPoster" component={EditPosterScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,5 @@
 import { toLocalDate } from '../utils/localDate';
 import type { EditQueue } from './edits/editQueue';
-import { createError } from './errors';
 import type { UserContext } from './session/userContext';
 
 const EXPORTS = {
@@ -25,8 +24,7 @@ export async function shareExport(
   { format, collectionId }: ExportRequest,
 ): Promise<void> {
   // The server writes the file, so it must have every edit that the user sees.
-  await editQueue.sendEdits();
-  if (editQueue.getQueuedEdits().length > 0) throw createError('offline');
+  await editQueue.flushEdits();
 
   const { path, name, mimeType } = EXPORTS[format];
   const query = collectionId ? `?collectionId=${collectionId}` : '';

@@ -66,7 +66,7 @@ export async function loadImageCache(
   }
 
   const getImageOwners = () => [
-    ...(serverData.posters.getData() ?? []),
+    ...(serverData.getPosters() ?? []),
     ...(serverData.scans.getData() ?? []),
   ];
 
@@ -102,9 +102,9 @@ export async function loadImageCache(
   }
 
   // Runs only at startup, when no screen is showing one of these files.
-  if (serverData.posters.getData()) deleteUnreferencedImages();
-  serverData.posters.store.subscribe(prefetchThumbnails);
-  serverData.scans.store.subscribe(prefetchThumbnails);
+  if (serverData.getPosters()) deleteUnreferencedImages();
+  serverData.posters.onChange(prefetchThumbnails);
+  serverData.scans.onChange(prefetchThumbnails);
   context.lifecycle.addCleanup(
     context.connectivity.onReconnect(() => failedPrefetches.clear()),
   );

@@ -1,4 +1,4 @@
-import { createPoster } from '../../../test/app/support/cachedDevice';
+import { createPoster } from '../../../test/app/support/builders';
 import { createPosterSearch, listTags, sortPosters } from './posterLists';
 
 const blank = createPoster({

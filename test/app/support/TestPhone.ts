@@ -1,7 +1,10 @@
 import type { PosterChanges } from '@foldline/contract';
 import { TIMING, type Timing } from '../../../app/src/config/timing';
 import { listRejectedEdits } from '../../../app/src/services/edits/rejectedEdits';
-import type { ScanStage } from '../../../app/src/services/scans/scanProgress';
+import {
+  listScanProgress,
+  type ScanStage,
+} from '../../../app/src/services/scans/scanProgress';
 import {
   createSession,
   type Session,
@@ -49,7 +52,7 @@ export class TestPhone {
   }
 
   get records() {
-    const { records } = this.app.recordsView.getState();
+    const records = this.app.recordsView.getRecords();
     if (!records) throw new Error('Records are not loaded');
     return records;
   }
@@ -62,7 +65,14 @@ export class TestPhone {
   }
 
   get scansToReview() {
-    return this.app.scans.store.getState().scans;
+    const { scans, serverData } = this.app;
+    return listScanProgress({
+      pendingScans: scans.pendingStore.getState().items,
+      serverScans: serverData.scans.getData(),
+      pollFailures: scans.failureStore.getState(),
+      isOnline: this.session.connectivity.isOnline(),
+      getPhotoUri: scans.getPhotoUri,
+    });
   }
 
   async signIn(email: string) {

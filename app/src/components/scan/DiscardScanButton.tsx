@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDiscardScan } from '../../hooks/useScans';
+import { useDiscardScan } from '../../hooks/useScanResult';
 import { useGoBack } from '../../navigation/useGoBack';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../Dialog';

@@ -1,4 +1,4 @@
-import { createPoster } from '../../../../test/app/support/cachedDevice';
+import { createPoster } from '../../../../test/app/support/builders';
 import { parseFormValues, toFormValues } from './formValues';
 
 function parsePrice(purchasePrice: string) {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { showErrorToast } from '../../components/Toast';
-import { useDiscardScan, useRetryScan } from '../../hooks/useScans';
+import { useDiscardScan } from '../../hooks/useScanResult';
+import { useRetryScan } from '../../hooks/useScans';
 import type { ScanProgress } from '../../services/scans/scanProgress';
 
 /** The one action that gets a stopped scan moving again. */

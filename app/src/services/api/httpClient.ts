@@ -1,4 +1,5 @@
 import axios, { AxiosError, isAxiosError, type Method } from 'axios';
+import { TimeoutError } from 'es-toolkit';
 import type { AuthorizedRequest } from '../device';
 import { AppError, createError, hasErrorCode } from '../errors';
 import type { AppContext } from '../session/userContext';
@@ -16,7 +17,9 @@ interface RequestOptions {
 
 function toTransportError(error: unknown): AppError {
   if (error instanceof AppError) return error;
-  const isTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+  const isTimeout =
+    error instanceof TimeoutError ||
+    (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT);
   // No `cause`: an axios error holds the Authorization header.
   return createError(isTimeout ? 'timeout' : 'offline');
 }

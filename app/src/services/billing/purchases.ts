@@ -83,8 +83,8 @@ export async function loadPurchases(
   }
 
   // The server's entitlement ends with the paid period, even after a renewal.
-  serverData.account.store.subscribe(({ data }, previous) => {
-    if (previous.data?.plan === 'premium' && data?.plan === 'free')
+  serverData.account.onChange((account, previous) => {
+    if (previous?.plan === 'premium' && account.plan === 'free')
       void sendProofs();
   });
 

@@ -16,7 +16,7 @@ export function createCollectionActions(
   view: RecordsView,
   { enqueueEdits }: EditQueue,
 ) {
-  const getCollections = () => view.getState().records?.collections ?? [];
+  const getCollections = () => view.getRecords()?.collections ?? [];
   const getName = (id: string) =>
     getCollections().find(collection => collection.id === id)?.name;
 

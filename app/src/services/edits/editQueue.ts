@@ -3,6 +3,7 @@ import {
   createError,
   hasErrorCode,
   isTransientError,
+  toAppError,
   toFailure,
 } from '../errors';
 import type { ServerData } from '../records/serverData';
@@ -26,6 +27,7 @@ export async function loadEditQueue(
   const sendEdit = createEditSender(context.api, serverData, versions);
   const getQueuedEdits = () => edits.getItems().filter(isQueued);
   let serverErrorCount = 0;
+  let lastTransientError: unknown;
 
   /** `versions` is lost on a restart, so queued edits store their new base. */
   async function persistBaseVersions() {
@@ -63,7 +65,10 @@ export async function loadEditQueue(
       await persistBaseVersions();
       await edits.removeItem(edit.id);
     } catch (error) {
-      if (await shouldRetry(error)) throw error;
+      if (await shouldRetry(error)) {
+        lastTransientError = error;
+        throw error;
+      }
       await rejectEdit(edit, error);
     }
     serverErrorCount = 0;
@@ -90,6 +95,16 @@ export async function loadEditQueue(
     void sendEdits();
   }
 
+  /** Rejects with the cause unless `isSent` holds after one try and one retry. */
+  async function flushEdits(isSent = () => getQueuedEdits().length === 0) {
+    if (!isSent()) await sendEdits();
+    if (!isSent()) await sendEdits();
+    if (isSent()) return;
+    throw canSync(context)
+      ? toAppError(lastTransientError)
+      : createError('offline');
+  }
+
   /** Rejects unless the server has the collection that this phone created. */
   async function waitForCollection(collectionId: string) {
     const findCreation = () =>
@@ -99,10 +114,9 @@ export async function loadEditQueue(
           edit =>
             edit.type === 'createCollection' && edit.targetId === collectionId,
         );
-    if (findCreation()) await sendEdits();
-    const creation = findCreation();
-    if (creation?.rejection) throw new AppError(creation.rejection);
-    if (creation) throw createError('offline');
+    await flushEdits(() => findCreation()?.rejection !== null);
+    const rejection = findCreation()?.rejection;
+    if (rejection) throw new AppError(rejection);
   }
 
   return {
@@ -112,6 +126,7 @@ export async function loadEditQueue(
     getQueuedEdits,
     enqueueEdits,
     sendEdits,
+    flushEdits,
     waitForCollection,
   };
 }

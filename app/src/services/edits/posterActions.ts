@@ -1,5 +1,5 @@
 import type { Poster, PosterChanges } from '@foldline/contract';
-import { shallow } from 'zustand/vanilla/shallow';
+import { isEqual } from 'es-toolkit';
 import type { RecordsView } from '../records/recordsView';
 import type { EditQueue } from './editQueue';
 
@@ -11,7 +11,7 @@ function getChangedFields(
     Object.entries(values).filter(
       ([field, value]) =>
         value !== undefined &&
-        !shallow(value, poster[field as keyof PosterChanges]),
+        !isEqual(value, poster[field as keyof PosterChanges]),
     ),
   );
 }
@@ -24,8 +24,7 @@ export function createPosterActions(
   view: RecordsView,
   { enqueueEdits }: EditQueue,
 ) {
-  const findPoster = (id: string) =>
-    view.getState().records?.postersById.get(id);
+  const findPoster = (id: string) => view.getRecords()?.postersById.get(id);
 
   return {
     /** Queues the `values` that differ from `original`, based on its version. */

@@ -66,7 +66,7 @@ export function createRejectedEditActions(view: RecordsView, queue: EditQueue) {
   const runExclusive = createMutex();
 
   function rebaseEdit(edit: Edit): Edit {
-    const poster = view.getState().records?.postersById.get(edit.targetId);
+    const poster = view.getRecords()?.postersById.get(edit.targetId);
     return poster && isPosterEdit(edit)
       ? { ...edit, baseUpdatedAt: poster.updatedAt }
       : edit;

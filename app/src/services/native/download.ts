@@ -1,3 +1,4 @@
+import { TimeoutError, withTimeout } from 'es-toolkit';
 import BlobUtil from 'react-native-blob-util';
 import type { AuthorizedRequest, HttpResponse } from '../device';
 import { createId } from './createId';
@@ -14,12 +15,12 @@ interface DownloadRequest extends AuthorizedRequest {
 
 async function fetchToFile({ url, headers, path, timeoutMs }: DownloadRequest) {
   const task = BlobUtil.config({ path }).fetch('GET', url, headers);
-  // On Android the library's `timeout` covers only connecting for a download.
-  const timer = setTimeout(() => task.cancel(), timeoutMs);
   try {
-    return (await task).info();
-  } finally {
-    clearTimeout(timer);
+    // On Android the library's `timeout` covers only connecting for a download.
+    return (await withTimeout(() => task, timeoutMs)).info();
+  } catch (error) {
+    if (error instanceof TimeoutError) task.cancel();
+    throw error;
   }
 }
 

@@ -1,23 +1,21 @@
-import { QueryObserver, replaceEqualDeep } from '@tanstack/react-query';
-import { createStore } from 'zustand/vanilla';
-import { ignoreError, type AppError } from '../errors';
+import {
+  QueryObserver,
+  queryOptions,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
+import { ignoreError } from '../errors';
 import type { UserContext } from '../session/userContext';
 import type { Cache } from '../storage/caches';
 import { coalesceCalls } from '../tasks/scheduling';
 
-interface CachedQueryOptions<T> {
+interface CachedQueryDefinition<T> {
   name: string;
   cache: Cache<T>;
-  fetchData(): Promise<T>;
-  /** The data until the first response. Defaults to the cached data. */
-  getInitialData?(cached: T | undefined): T;
+  fetchData(current: T | undefined): Promise<T>;
+  /** The data until the first response. Defaults to the stored data. */
+  getInitialData?(stored: T | undefined): T;
   shareData?(previous: T | undefined, next: T): T;
   getPollIntervalMs?(data: T | undefined): number | false;
-}
-
-interface QueryState<T> {
-  data: T | undefined;
-  error: AppError | null;
 }
 
 type Update<T> = (data: T) => T;
@@ -25,29 +23,51 @@ type Update<T> = (data: T) => T;
 /** A query that is active for the whole session and persisted without expiry. */
 export async function loadCachedQuery<T extends object>(
   { queryClient, lifecycle }: UserContext,
-  options: CachedQueryOptions<T>,
+  definition: CachedQueryDefinition<T>,
 ) {
-  const { cache, fetchData, shareData = replaceEqualDeep } = options;
-  const queryKey = [options.name];
+  const { cache, fetchData, shareData = replaceEqualDeep } = definition;
   const updateLogs = new Set<Update<T>[]>();
   let storedData: T | undefined = await cache.readData().catch(() => undefined);
-  const initialData = options.getInitialData?.(storedData) ?? storedData;
-  const store = createStore<QueryState<T>>(() => ({
-    data: initialData,
-    error: null,
-  }));
-  const getData = () => store.getState().data;
 
   /** A response may predate writes that were confirmed while it was in flight. */
   async function fetchAndReplayUpdates(): Promise<T> {
     const updates: Update<T>[] = [];
     updateLogs.add(updates);
     try {
-      const fetched: T = await fetchData();
+      const fetched: T = await fetchData(getData());
       return updates.reduce((data, update) => update(data), fetched);
     } finally {
       updateLogs.delete(updates);
     }
+  }
+
+  const options = queryOptions<T>({
+    queryKey: [definition.name],
+    queryFn: fetchAndReplayUpdates,
+    gcTime: Infinity,
+    structuralSharing: (previous, next) =>
+      shareData(previous as T | undefined, next as T),
+  });
+  const observer = new QueryObserver<T>(queryClient, {
+    ...options,
+    initialData: definition.getInitialData?.(storedData) ?? storedData,
+    initialDataUpdatedAt: 0,
+    refetchInterval: ({ state }) => definition.getPollIntervalMs?.(state.data),
+  });
+  const query = observer.getCurrentQuery();
+  const getData = (): T | undefined => query.state.data;
+
+  /** Calls `listener` after each change of the data, until the session ends. */
+  function onChange(listener: (data: T, previous: T | undefined) => unknown) {
+    let notifiedData = getData();
+    const unsubscribe = queryClient.getQueryCache().subscribe(() => {
+      const previous = notifiedData;
+      notifiedData = getData();
+      if (notifiedData && notifiedData !== previous) {
+        listener(notifiedData, previous);
+      }
+    });
+    lifecycle.addCleanup(unsubscribe);
   }
 
   const persistData = coalesceCalls(async () => {
@@ -57,32 +77,20 @@ export async function loadCachedQuery<T extends object>(
     storedData = data;
   });
 
-  const observer = new QueryObserver<T>(queryClient, {
-    queryKey,
-    queryFn: fetchAndReplayUpdates,
-    initialData,
-    initialDataUpdatedAt: 0,
-    gcTime: Infinity,
-    refetchInterval: query => options.getPollIntervalMs?.(query.state.data),
-    notifyOnChangeProps: ['data', 'error'],
-    structuralSharing: (previous, next) =>
-      shareData(previous as T | undefined, next as T),
-  });
-
   return {
-    store,
+    /** For `useQuery`. Mounting a screen does not refetch. */
+    options: { ...options, refetchOnMount: false, retryOnMount: false },
     getData,
+    onChange,
 
     startFetching() {
-      const unsubscribe = observer.subscribe(({ data, error }) => {
-        store.setState({ data, error });
-        persistData().catch(ignoreError);
-      });
-      lifecycle.addCleanup(unsubscribe);
+      lifecycle.addCleanup(
+        observer.subscribe(() => persistData().catch(ignoreError)),
+      );
       persistData().catch(ignoreError);
     },
 
-    /** Never rejects: a failure is published in `store`. */
+    /** Never rejects: a failure becomes the query's error. */
     async refetchData() {
       if (!lifecycle.isStopped()) await observer.refetch();
     },
@@ -92,12 +100,10 @@ export async function loadCachedQuery<T extends object>(
       if (lifecycle.isStopped()) return;
       updateLogs.forEach(updates => updates.push(update));
       queryClient.setQueryData<T>(
-        queryKey,
+        query.queryKey,
         (data?: T) => data && update(data),
-        {
-          // One changed item does not make the others fresh.
-          updatedAt: observer.getCurrentResult().dataUpdatedAt,
-        },
+        // One changed item does not make the others fresh.
+        { updatedAt: query.state.dataUpdatedAt },
       );
       await persistData().catch(ignoreError);
     },

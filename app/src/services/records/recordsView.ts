@@ -4,7 +4,6 @@ import {
   type Totals,
 } from '@foldline/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import {
   applyEdits,
@@ -12,7 +11,6 @@ import {
   type PosterView,
 } from '../edits/applyEdits';
 import type { EditQueue } from '../edits/editQueue';
-import type { AppError } from '../errors';
 import { compareNewestFirst, indexById, shareById } from './lists';
 import type { ServerData } from './serverData';
 
@@ -102,37 +100,33 @@ function buildRecords(
   };
 }
 
-interface RecordsState {
-  /** Undefined until both collections and posters are known. */
-  records?: Records;
-  error: AppError | null;
-}
-
-/** Derives Records once for each change, however many screens read them. */
 export function createRecordsView(
   serverData: ServerData,
   editQueue: EditQueue,
 ) {
-  const store = createStore<RecordsState>(() => ({ error: null }));
+  let previousInputs: unknown[] = [];
+  let records: Records | undefined;
 
-  function updateView() {
-    const collections = serverData.collections.store.getState();
-    const posters = serverData.posters.store.getState();
-    const edited =
-      collections.data &&
-      posters.data &&
-      applyEdits(collections.data, posters.data, editQueue.getQueuedEdits());
-    store.setState({
-      records: edited && buildRecords(edited, store.getState().records),
-      error: collections.error ?? posters.error,
-    });
-  }
-
-  serverData.collections.store.subscribe(updateView);
-  serverData.posters.store.subscribe(updateView);
-  editQueue.store.subscribe(updateView);
-  updateView();
-  return store;
+  return {
+    /**
+     * Undefined until both collections and posters are known. Computed once for
+     * each change, however many screens read it.
+     */
+    getRecords(): Records | undefined {
+      const collections = serverData.collections.getData();
+      const posters = serverData.getPosters();
+      const inputs = [collections, posters, editQueue.store.getState()];
+      if (collections && posters && !shallow(inputs, previousInputs)) {
+        const edits = editQueue.getQueuedEdits();
+        records = buildRecords(
+          applyEdits(collections, posters, edits),
+          records,
+        );
+        previousInputs = inputs;
+      }
+      return records;
+    },
+  };
 }
 
 export type RecordsView = ReturnType<typeof createRecordsView>;

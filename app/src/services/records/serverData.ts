@@ -80,6 +80,7 @@ export async function loadServerData(
     storePoster,
     removePoster,
     getAccount: () => account.getData() ?? knownAccount,
+    getPosters: posters.getData,
     startFetching: () => queries.forEach(query => query.startFetching()),
 
     async refetchAll() {

@@ -1,4 +1,5 @@
 import { scanSummarySchema, type Scan } from '@foldline/contract';
+import { delay } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import {
   createError,
@@ -10,7 +11,6 @@ import { getScanQueryKey } from '../queryClient';
 import { removeById, upsertById } from '../records/lists';
 import type { ServerData } from '../records/serverData';
 import type { UserContext } from '../session/userContext';
-import { waitMs } from '../tasks/scheduling';
 import { canSync } from '../tasks/syncTask';
 
 /** Follows scans that the server is identifying. */
@@ -52,7 +52,7 @@ export function createIdentification(
       }
       const elapsedMs = Date.now() - startedAt;
       if (elapsedMs >= timing.pollTimeoutMs) throw createError('timeout');
-      await waitMs(
+      await delay(
         elapsedMs < timing.fastPollDurationMs
           ? timing.fastPollIntervalMs
           : timing.slowPollIntervalMs,

@@ -1,8 +1,8 @@
 import { imageUploadSchema } from '@foldline/contract';
+import { withTimeout } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { parseBody } from '../api/responses';
 import type { AuthorizedRequest } from '../device';
-import { createError } from '../errors';
 import type { UserContext } from '../session/userContext';
 
 interface UploadState {
@@ -24,19 +24,19 @@ export function createPhotoUpload({
 
   async function sendFile(request: AuthorizedRequest, fileUri: string) {
     controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timing.uploadTimeoutMs);
-    try {
-      return await services.uploader.uploadFile({
+    const uploadFile = () =>
+      services.uploader.uploadFile({
         ...request,
         fieldName: 'image',
         fileUri,
         signal: controller.signal,
         onProgress: fraction => store.setState({ fraction }),
       });
+    try {
+      return await withTimeout(uploadFile, timing.uploadTimeoutMs);
     } catch (error) {
-      throw controller.signal.aborted ? createError('timeout') : error;
-    } finally {
-      clearTimeout(timer);
+      controller.abort();
+      throw error;
     }
   }
 

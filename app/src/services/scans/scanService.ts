@@ -1,13 +1,11 @@
-import { createStore } from 'zustand/vanilla';
 import { ignoreError, ignoreNotFound } from '../errors';
-import { removeById, shareById } from '../records/lists';
+import { removeById } from '../records/lists';
 import type { ServerData } from '../records/serverData';
 import type { UserContext } from '../session/userContext';
 import { createSyncTask } from '../tasks/syncTask';
 import { applyMonthRollover, hasScansLeft } from './allowance';
 import { createIdentification } from './identification';
 import { loadPendingScans } from './pendingScans';
-import { listScanProgress, type ScanProgress } from './scanProgress';
 import { createScanQueue } from './scanQueue';
 
 /** "queued": stored while offline. "limit": nothing was stored or uploaded. */
@@ -27,21 +25,9 @@ export async function loadScanService(
     pendingScans,
     identification,
   );
-  const store = createStore<{ scans: ScanProgress[] }>(() => ({ scans: [] }));
   const getServerScans = () => serverData.scans.getData() ?? [];
   const isOnServer = (id: string) =>
     getServerScans().some(scan => scan.id === id);
-
-  function updateProgress() {
-    const scans = listScanProgress({
-      pendingScans: pendingScans.getScans(),
-      serverScans: getServerScans(),
-      pollFailures: identification.failureStore.getState(),
-      isOnline: connectivity.isOnline(),
-      getPhotoUri: pendingScans.getPhotoUri,
-    });
-    store.setState({ scans: shareById(store.getState().scans, scans) });
-  }
 
   const resumeLimitedScans = createSyncTask(context, async () => {
     if (!hasScansLeft(serverData.getAccount())) return;
@@ -66,16 +52,13 @@ export async function loadScanService(
     return hasScansLeft(await serverData.reloadAccount().catch(() => cached));
   }
 
-  pendingScans.store.subscribe(updateProgress);
-  serverData.scans.store.subscribe(updateProgress);
-  identification.failureStore.subscribe(updateProgress);
-  context.lifecycle.addCleanup(connectivity.store.subscribe(updateProgress));
-  serverData.account.store.subscribe(resumeLimitedScans);
-  updateProgress();
+  serverData.account.onChange(resumeLimitedScans);
 
   return {
-    store,
+    pendingStore: pendingScans.store,
+    failureStore: identification.failureStore,
     uploadStore: queue.uploadStore,
+    getPhotoUri: pendingScans.getPhotoUri,
     storeScan: identification.storeScan,
     pollScan: identification.pollScan,
     deleteAllPhotos: pendingScans.deleteAllPhotos,

@@ -8,11 +8,10 @@ import { createPosterActions } from '../edits/posterActions';
 import { createRejectedEditActions } from '../edits/rejectedEdits';
 import { shareExport, type ExportRequest } from '../exports';
 import { loadImageCache } from '../images';
-import { createMarketService } from '../market';
+import { watchMarketInputs } from '../market';
 import { createQueryClient } from '../queryClient';
 import { createRecordsView } from '../records/recordsView';
 import { loadServerData } from '../records/serverData';
-import { createResultActions } from '../scans/resultActions';
 import { loadScanService } from '../scans/scanService';
 import { CACHE_TABLES, UNSENT_TABLES } from '../storage/format';
 import { createUserStorage } from '../storage/userStorage';
@@ -57,6 +56,7 @@ export async function loadUserServices(
     loadPurchases(context, serverData),
   ]);
   const recordsView = createRecordsView(serverData, editQueue);
+  watchMarketInputs(context, serverData);
 
   async function runSyncTasks() {
     await Promise.all([
@@ -70,6 +70,7 @@ export async function loadUserServices(
   return {
     userId: account.id,
     api: context.api,
+    http,
     queryClient: context.queryClient,
     serverData,
     recordsView,
@@ -80,8 +81,6 @@ export async function loadUserServices(
     collections: createCollectionActions(context, recordsView, editQueue),
     posters: createPosterActions(recordsView, editQueue),
     rejectedEdits: createRejectedEditActions(recordsView, editQueue),
-    results: createResultActions(context, serverData, scans, editQueue),
-    market: createMarketService(context, serverData),
     shareExport: (request: ExportRequest) =>
       shareExport(context, editQueue, request),
     runSyncTasks,

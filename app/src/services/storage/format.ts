@@ -1,3 +1,11 @@
+import {
+  accountSchema,
+  collectionSchema,
+  posterSchema,
+  scanSummarySchema,
+} from '@foldline/contract';
+import type { z } from 'zod';
+
 export const CACHE_TABLES = [
   'account',
   'collections',
@@ -10,8 +18,19 @@ export type Table = (typeof CACHE_TABLES | typeof UNSENT_TABLES)[number];
 /** Converts one stored value of `table` to the next version. */
 type Migration = (table: Table, data: unknown) => unknown;
 
+const CONTRACT_SCHEMAS: Partial<Record<Table, z.ZodType>> = {
+  account: accountSchema,
+  collections: collectionSchema.array(),
+  posters: posterSchema.array(),
+  scans: scanSummarySchema.array(),
+};
+
+/** Gives cached records the defaults of the fields that the contract gained. */
+const applyContractDefaults: Migration = (table, data) =>
+  CONTRACT_SCHEMAS[table]?.parse(data) ?? data;
+
 /** The entry at index N converts version N + 1 to N + 2. Append only. */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [applyContractDefaults];
 
 export function encodeValue(data: unknown): string {
   return JSON.stringify({ version: MIGRATIONS.length + 1, data });

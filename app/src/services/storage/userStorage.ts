@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { KeyValueStore } from '../device';
 import { createError } from '../errors';
 import type { Lifecycle } from '../tasks/lifecycle';
@@ -6,14 +7,6 @@ import { decodeValue, encodeValue, type Table } from './format';
 
 /** SQLite before Android 12 allows 999 parameters in a statement. */
 const KEY_BATCH_SIZE = 500;
-
-function splitIntoBatches(keys: string[]): string[][] {
-  const batches = [];
-  for (let start = 0; start < keys.length; start += KEY_BATCH_SIZE) {
-    batches.push(keys.slice(start, start + KEY_BATCH_SIZE));
-  }
-  return batches;
-}
 
 /** One user's values, under the keys `user/<userId>/<table>/<id>`. */
 export function createUserStorage(
@@ -27,8 +20,9 @@ export function createUserStorage(
   async function listKeyBatches(tables: readonly Table[]) {
     const prefixes = tables.map(table => getKey(table));
     const keys = await store.getAllKeys();
-    return splitIntoBatches(
+    return chunk(
       keys.filter(key => prefixes.some(prefix => key.startsWith(prefix))),
+      KEY_BATCH_SIZE,
     );
   }
 

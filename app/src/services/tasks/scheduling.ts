@@ -1,9 +1,6 @@
+import { Mutex } from 'es-toolkit';
 import type { Timing } from '../../config/timing';
-import { ignoreError, toAppError } from '../errors';
-
-export function waitMs(durationMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, durationMs));
-}
+import { toAppError } from '../errors';
 
 /** Exponential backoff, unless `error` carries a Retry-After value. */
 export function getRetryDelayMs(
@@ -20,11 +17,14 @@ export function getRetryDelayMs(
 
 /** Returns a function that runs operations one at a time, in call order. */
 export function createMutex() {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  return function runExclusive<T>(operation: () => Promise<T>): Promise<T> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(ignoreError);
-    return result;
+  const mutex = new Mutex();
+  return async function runExclusive<T>(operation: () => Promise<T>) {
+    await mutex.acquire();
+    try {
+      return await operation();
+    } finally {
+      mutex.release();
+    }
   };
 }
 
