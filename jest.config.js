@@ -1,6 +1,47 @@
 // Inside a test, process.env is a copy that onnxruntime's native code cannot see.
 process.env.ORT_DISABLE_TELEMETRY = '1';
 
+function createSwcTransform(parser) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+  };
+  return ['@swc/jest', { jsc: { parser, transform } }];
+}
+
+// Babel takes over a minute on these libraries for each platform. The app's own
+// source still goes through its Babel configuration.
+const LIBRARY_TRANSFORMS = {
+  'node_modules/react-native/.+\\.js$': createSwcTransform({
+    syntax: 'flow',
+    jsx: true,
+    all: true,
+    enums: true,
+    components: true,
+    patternMatching: true,
+  }),
+  'node_modules/(react-native-(reanimated|worklets|gesture-handler|screens|svg)|@react-navigation|@gorhom)/.+\\.[jt]sx?$':
+    createSwcTransform(),
+};
+
+/** React Native's preset, with `Platform.OS` and module resolution for `platform`. */
+function createPhoneProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    rootDir: `${__dirname}/app`,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    setupFiles: ['<rootDir>/../test/screens/setUpLibraries.js'],
+    testMatch,
+    transform: LIBRARY_TRANSFORMS,
+    // These packages resolve to code that Node cannot load untranspiled.
+    transformIgnorePatterns: [
+      'node_modules/(?!@?react-native|@react-navigation|@gorhom|uuid)',
+    ],
+  };
+}
+
 module.exports = {
   // Each worker runs a server with its own threads and database connections.
   maxWorkers: 2,
@@ -17,6 +58,11 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       transform: { '\\.ts$': '@swc/jest' },
     },
-    '<rootDir>/app',
+    createPhoneProject('ios', ['**/*.test.{ts,tsx}']),
+    // Only screens, components and device adapters can differ by platform.
+    createPhoneProject('android', [
+      '**/{screens,components,navigation}/**/*.test.tsx',
+      '**/native/*.test.{ts,tsx}',
+    ]),
   ],
 };

@@ -1,3 +1,4 @@
+import '../../../../test/native/datePickerModules';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -27,11 +28,7 @@ function createPicker() {
 
 beforeEach(() => jest.clearAllMocks());
 
-describe('on iOS', () => {
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'ios');
-  });
-
+if (Platform.OS === 'ios') {
   test('Done confirms the initial date when nothing was selected', () => {
     render(createPicker());
     fireEvent.press(screen.getByText('Done'));
@@ -49,18 +46,14 @@ describe('on iOS', () => {
     fireEvent.press(screen.getByText('Done'));
     expect(onConfirm.mock.calls).toEqual([['1999-12-31']]);
   });
-});
+}
 
-describe('on Android', () => {
+if (Platform.OS === 'android') {
   const openDialog = jest
     .spyOn(DateTimePickerAndroid, 'open')
     .mockReturnValue();
   jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
   const getDialogOptions = () => openDialog.mock.lastCall[0];
-
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-  });
 
   test('opens at local noon of the initial date', () => {
     render(createPicker());
@@ -87,4 +80,4 @@ describe('on Android', () => {
     screen.rerender(createPicker());
     expect(openDialog).toHaveBeenCalledTimes(1);
   });
-});
+}

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   blobUtilModule,
   createTemporaryFile,
@@ -22,12 +23,14 @@ test('saving under an existing name replaces the file', async () => {
   expect(readFileAtUri(await photoFiles.getFileUri('scan.jpg'))).toBe('second');
 });
 
-test('photos are excluded from iCloud backups', async () => {
-  await photoFiles.saveFile(createTemporaryFile('pixels'), 'scan.jpg');
-  expect(blobUtilModule.excludeFromBackupKey).toHaveBeenCalledWith(
-    expect.stringMatching(/pending-photos$/),
-  );
-});
+if (Platform.OS === 'ios') {
+  test('photos are excluded from iCloud backups', async () => {
+    await photoFiles.saveFile(createTemporaryFile('pixels'), 'scan.jpg');
+    expect(blobUtilModule.excludeFromBackupKey).toHaveBeenCalledWith(
+      expect.stringMatching(/pending-photos$/),
+    );
+  });
+}
 
 test('a missing photo has no URI', async () => {
   expect(await photoFiles.getFileUri('missing.jpg')).toBeNull();
