@@ -9,6 +9,7 @@ import {
   type TestDatabase,
 } from '../../test/server/database';
 import { expectError } from '../../test/server/expectError';
+import { HttpClient } from '../../test/server/HttpClient';
 import { getJobStates } from '../../test/server/jobs';
 import { createImageForm, createJpeg } from '../../test/server/photos';
 import { createEmail, insertPosters } from '../../test/server/records';
@@ -39,7 +40,8 @@ beforeAll(async () => {
       DATABASE_URL: database.url,
       PORT: '0',
       SMTP_URL: `smtp://127.0.0.1:${smtpServer.port}`,
-      MAIL_FROM: 'Foldline <codes@example.com>',
+      MAIL_FROM: '"Foldline <codes@example.com>"',
+      LIMIT_CODES_PER_CLIENT: '5',
       MEDIA_DIR: mediaDirectory,
       APP_SECRET: 'a secret for tests only',
       RECOGNITION_THREADS: '1',
@@ -71,6 +73,15 @@ test('reports a mail server that is down, and recovers', async () => {
   smtpServer = await startSmtpServer(inbox, smtpServer.port);
   expectError(reply, 'unavailable');
   await expect(signInByMail(user.baseUrl, inbox)).resolves.toBeDefined();
+});
+
+test('limits the clients behind a local proxy separately', async () => {
+  const replies = await runInParallel(6, index =>
+    new HttpClient(user.baseUrl, {
+      'X-Forwarded-For': `203.0.113.${index}`,
+    }).request('POST', '/auth/code', { email: createEmail() }),
+  );
+  expect(replies.map(reply => reply.status)).toEqual(Array(6).fill(204));
 });
 
 test('reports a media directory that cannot be written, and recovers', async () => {

@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import { reportFailure } from './cli/runCommand';
 import { createLogger } from './config/logger';
 import { RATE_LIMIT_NAMES, readSettings } from './config/settings';
@@ -8,6 +9,9 @@ import { createSmtpMailer } from './services/mailer';
 import { createRecognizer } from './services/recognition';
 import { startServer } from './startServer';
 import { waitForStopSignal } from './stopSignal';
+
+/** Closing a silent database connection would wait forever. */
+const EXIT_TIMEOUT_MS = 20_000;
 
 async function runServer(): Promise<void> {
   const settings = readSettings([
@@ -60,10 +64,12 @@ async function runServer(): Promise<void> {
   logger.info({ url: server.url, role: settings.SERVER_ROLE }, 'Ready');
 
   logger.info({ signal: await stopSignal }, 'Stopping');
-  await server.close();
-  // Before the recognizer, so that an abandoned job cannot fail its scan.
-  await database.close();
-  await recognizer?.close();
+  await withTimeout(async () => {
+    await server.close();
+    // Before the recognizer, so that an abandoned job cannot fail its scan.
+    await database.close();
+    await recognizer?.close();
+  }, EXIT_TIMEOUT_MS);
 }
 
 // The explicit exit also ends the pools that a failed start left open.

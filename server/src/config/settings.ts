@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 
 function createIntegerSchema(min: number, max = 1_000_000_000) {
@@ -18,8 +19,24 @@ const proxySchema = z.union(
     z.cidrv4(),
     z.cidrv6(),
   ],
-  'must list IP addresses, subnets, "loopback" or "uniquelocal"',
+  'must list IP addresses, subnets, "loopback" or "uniquelocal", or be "none"',
 );
+
+function isOneMailbox(text: string): boolean {
+  const [mailbox, ...others] = parseAddresses(text, { flatten: true });
+  return (
+    others.length === 0 && z.regexes.unicodeEmail.test(mailbox?.address ?? '')
+  );
+}
+
+const senderSchema = z
+  .string()
+  // An env file for Docker keeps the quotes that a shell would remove.
+  .transform(text => text.replace(/^(["'])(.*)\1$/, '$2'))
+  .refine(
+    isOneMailbox,
+    'must be one e-mail address, as in Name <codes@example.com>',
+  );
 
 /** Counts per hour. */
 const RATE_LIMIT_SCHEMAS = {
@@ -48,7 +65,7 @@ const SETTING_SCHEMAS = {
     protocol: /^smtps?$/,
     error: 'must be an smtp:// or smtps:// URL',
   }),
-  MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
+  MAIL_FROM: senderSchema,
   MEDIA_DIR: z.string(),
   APP_SECRET: z.string().min(16, 'must have at least 16 characters'),
   SERVER_ROLE: z
@@ -60,9 +77,12 @@ const SETTING_SCHEMAS = {
   OCR_MODEL_DIR: z.string().optional(),
   TRUST_PROXY: z
     .string()
-    .transform(text => text.split(',').map(entry => entry.trim()))
+    .transform(text =>
+      text === 'none' ? [] : text.split(',').map(entry => entry.trim()),
+    )
     .pipe(z.array(proxySchema))
-    .default([]),
+    // The HTTPS proxy runs on the same machine or the same private network.
+    .default(['loopback', 'uniquelocal']),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],

@@ -1,8 +1,8 @@
 import pg from 'pg';
 import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
+import { CONNECT_TIMEOUT_MS } from './clientConfig';
 import { initModels } from './models';
-
-export const CONNECT_TIMEOUT_MS = 5_000;
+import { monitorConnection } from './monitorConnection';
 
 // Cents and counts stay far below 2^53, so bigint is read as a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -20,6 +20,10 @@ export async function connectDatabase(databaseUrl: string): Promise<Sequelize> {
     define: { underscored: true, timestamps: false },
     pool: { max: 10, acquire: 10_000 },
     logging: false,
+    hooks: {
+      afterConnect: client =>
+        monitorConnection(client as pg.Client, databaseUrl),
+    },
   });
   try {
     await sequelize.authenticate();

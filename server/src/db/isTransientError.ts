@@ -1,7 +1,7 @@
 import { ConnectionError, DatabaseError } from 'sequelize';
 
-/** SQLSTATE classes: connection, rollback, resources, operator intervention. */
-const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+/** Connection, rollback, resources, lock timeout and operator intervention. */
+const TRANSIENT_SQLSTATE = /^(08|40|53|55P03|57)/;
 const LOST_CONNECTION_MESSAGE =
   /Connection terminated|not queryable|ECONNRESET|EPIPE/;
 

@@ -3,7 +3,8 @@ import { secondsInDay } from 'date-fns/constants';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import { QueryTypes, type Transaction } from 'sequelize';
-import { CONNECT_TIMEOUT_MS, getDatabase, queryRows } from '../db/connection';
+import { getClientConfig } from '../db/clientConfig';
+import { getDatabase, queryRows } from '../db/connection';
 import { getRoundRobinPriority } from './jobTable';
 import { JOB_CHANNEL, QUEUES, type JobData, type QueueName } from './queues';
 
@@ -27,13 +28,9 @@ export async function startBoss(
   databaseUrl: string,
   logger: Logger,
 ): Promise<PgBoss> {
-  const poolOptions = {
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    max: 2,
-  };
   const boss = new PgBoss({
-    ...poolOptions,
+    ...getClientConfig(databaseUrl),
+    max: 2,
     schedule: false,
     // Maintenance is what releases an expired job.
     maintenanceIntervalSeconds: 2,

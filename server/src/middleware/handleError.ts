@@ -1,5 +1,6 @@
+import { finished } from 'node:stream';
 import { ERROR_STATUS, type ErrorBody } from '@foldline/contract';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Logger } from 'pino';
 import { isTransientError } from '../db/isTransientError';
 import { ApiError } from '../services/ApiError';
@@ -17,15 +18,30 @@ function toApiError(error: unknown): ApiError {
     : new ApiError('internal', 'Something went wrong on our side. Try again.');
 }
 
+/**
+ * Sends `body` at once, but ends the response only after the request. Ending it
+ * can close the socket, which a client in mid-upload sees as a broken pipe.
+ */
+function sendError(
+  request: Request,
+  response: Response,
+  body: ErrorBody,
+): void {
+  const json = Buffer.from(JSON.stringify(body));
+  response.type('json').set('Content-Length', String(json.length)).write(json);
+  finished(request.resume(), () => response.end());
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
+  return (error: unknown, request, response, _next) => {
     const { code, message, fields, retryAfterSeconds } = toApiError(error);
     const status = ERROR_STATUS[code];
     if (status >= 500) logger.error({ err: error }, 'Request failed');
     if (retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(retryAfterSeconds));
     }
-    const body: ErrorBody = { error: { code, message, fields } };
-    response.status(status).json(body);
+    sendError(request, response.status(status), {
+      error: { code, message, fields },
+    });
   };
 }

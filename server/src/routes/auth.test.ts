@@ -193,7 +193,7 @@ describe('rate limits', () => {
     );
   });
 
-  test('ignore X-Forwarded-For by default, and are shared between servers', async () => {
+  test('ignore X-Forwarded-For from an untrusted address, and are shared between servers', async () => {
     const directServer = await startServerOn(server.databaseUrl, {
       rateLimits,
       recognizer: undefined,

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import { MAX_IMAGE_BYTES } from '@foldline/contract';
 import sharp from 'sharp';
 import { expectError } from '../../../test/server/expectError';
@@ -125,6 +128,26 @@ describe('an upload', () => {
       expect(await Image.count({ where: { userId: user.id } })).toBe(0);
     },
   );
+
+  test('that is too large gets 413 after a full write with "Connection: close"', async () => {
+    const body = Buffer.alloc(13 * 2 ** 20);
+    const { hostname, port } = new URL(server.url);
+    const socket = connect(Number(port), hostname);
+    const reply = text(socket);
+    const headerLines = [
+      'POST /images HTTP/1.1',
+      `Host: ${hostname}`,
+      `Authorization: ${user.headers.Authorization}`,
+      'Connection: close',
+      'Content-Type: multipart/form-data; boundary=photo',
+      `Content-Length: ${body.length}`,
+    ];
+
+    socket.write(`${headerLines.join('\r\n')}\r\n\r\n`);
+    await promisify(socket.write.bind(socket))(body);
+
+    expect(await reply).toMatch(/^HTTP\/1.1 413 .*"too_large"/s);
+  });
 
   test('must use the field "image"', async () => {
     const reply = await postImage(await createJpeg(), 'file');

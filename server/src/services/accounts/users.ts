@@ -6,6 +6,11 @@ import { User } from '../../db/models/User';
 import { ApiError } from '../ApiError';
 import { toUtcMonth } from './scanAllowance';
 
+// A stalled holder of a user's lock must not fill the pool with waiting writes.
+const LOCK_TIMEOUTS_SQL = `
+  SET LOCAL lock_timeout = '10s';
+  SET LOCAL idle_in_transaction_session_timeout = '30s'`;
+
 export function createUnauthorizedError(): ApiError {
   return new ApiError('unauthorized', 'Please sign in again.');
 }
@@ -49,6 +54,7 @@ export function withUserLock<Result>(
   action: (transaction: Transaction, user: User) => Promise<Result>,
 ): Promise<Result> {
   return getDatabase().transaction(async transaction => {
+    await getDatabase().query(LOCK_TIMEOUTS_SQL, { transaction });
     const user = await User.findByPk(userId, {
       transaction,
       lock: transaction.LOCK.NO_KEY_UPDATE,
