@@ -31,7 +31,7 @@ interface Passage {
   weight: number;
 }
 
-interface TermMatch extends Alignment {
+export interface TermMatch extends Alignment {
   workIndexes: Uint32Array;
 }
 
@@ -115,18 +115,23 @@ function scoreWorks(
   return scores;
 }
 
+/** Gives a function that aligns the `limit` likeliest terms with `glyphs`. */
+export function createTermMatcher(glyphs: Glyph[], align: Aligner) {
+  const passages = createPassages(glyphs);
+  return (terms: TermIndex, limit: number): TermMatch[] =>
+    shortlistTerms(terms, passages, limit).map(term => ({
+      ...align(getString(terms.keys, term)),
+      workIndexes: getIntegers(terms.worksByTerm, term),
+    }));
+}
+
 /** The works worth a close comparison, and the catalog's names that were read. */
 export function findCandidates(
   index: TextIndex,
   glyphs: Glyph[],
   align: Aligner,
 ): { works: WorkSummary[]; names: Alignment[] } {
-  const passages = createPassages(glyphs);
-  const matchTerms = (terms: TermIndex, limit: number): TermMatch[] =>
-    shortlistTerms(terms, passages, limit).map(term => ({
-      ...align(getString(terms.keys, term)),
-      workIndexes: getIntegers(terms.worksByTerm, term),
-    }));
+  const matchTerms = createTermMatcher(glyphs, align);
   const names = matchTerms(index.names, MAX_NAME_COUNT);
   const scores = scoreWorks(
     matchTerms(index.titles, MAX_TITLE_COUNT),

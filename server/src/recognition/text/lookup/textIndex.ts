@@ -39,7 +39,7 @@ export function getTrigrams(key: string): number[] {
   return trigrams;
 }
 
-function buildTermIndex(keysByWork: string[][]): TermIndex {
+export function buildTermIndex(keysByWork: string[][]): TermIndex {
   const worksByKey = new Map<string, number[]>();
   keysByWork.forEach((keys, workIndex) => {
     for (const key of new Set(keys)) {
