@@ -31,7 +31,7 @@ function drawWhiteLine(sheetPoints, width) {
 
 describe.each([
   ['with', {}, 'C8'],
-  ['without', NO_REFERENCE, 'C7'],
+  ['without', NO_REFERENCE, null],
 ])('broken paper %s a reference', (_, overrides, cleanGrade) => {
   test('finds a crease', async () => {
     const creased = await drawWhiteLine(
@@ -183,13 +183,22 @@ describe('with a reference', () => {
 });
 
 describe('without a reference', () => {
-  test('a clean sheet is C7', async () => {
+  test('a clean sheet keeps the assumed grade', async () => {
     expect(
       (await scene.inspectImage(scene.photo, NO_REFERENCE)).condition,
-    ).toEqual({
-      grade: 'C7',
-      findings: [],
-    });
+    ).toEqual(ASSUMED);
+  });
+
+  test('a long crease lowers the grade from C6', async () => {
+    const creased = await drawWhiteLine(
+      [
+        [0.2, 0.72],
+        [0.8, 0.45],
+      ],
+      1.2,
+    );
+    const { condition } = await scene.inspectImage(creased, NO_REFERENCE);
+    expect(condition.grade).toBe('C5');
   });
 
   test('the grade is assumed when no outline was found', async () => {

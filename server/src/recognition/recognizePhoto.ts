@@ -1,6 +1,6 @@
 import { MIN_CONFIDENCE } from '@foldline/contract';
 import { inspectPhoto, type PhotoSubject } from './condition';
-import { decodeImage, encodeJpeg } from './image';
+import { decodeImage, openPixels } from './image';
 import {
   isFirmMatch,
   matchPicture,
@@ -19,15 +19,12 @@ import {
   type OcrModels,
   type PosterReading,
   type TextIndex,
-  type TextLine,
 } from './text';
 import type { Quad, Recognition, RgbImage, WorkMatch } from './types';
 
 const STRAIGHTENED_EDGE = 1280;
 /** With less of the sheet in the photo, straightening would invent the rest. */
 const MIN_VISIBLE_SHARE = 0.9;
-/** A line below either limit may be noise that was read as text. */
-const LEGIBLE_LINE = { minConfidence: 0.8, minCharacterCount: 4 };
 
 export interface RecognitionContext extends PictureCatalog {
   textIndex: TextIndex;
@@ -90,18 +87,11 @@ function getBestWorkYear(
   return findWorkById(textIndex, best.workId)?.year ?? null;
 }
 
-function isLegible({ confidence, text }: TextLine): boolean {
-  return (
-    confidence >= LEGIBLE_LINE.minConfidence &&
-    text.length >= LEGIBLE_LINE.minCharacterCount
-  );
-}
-
 function getPhotoSubject(identification: Identification): PhotoSubject {
-  const { matches, lines, pictureMatch, sheet, aspectRatio } = identification;
-  const isRecognized =
-    matches.some(({ confidence }) => confidence >= MIN_CONFIDENCE) ||
-    lines.some(isLegible);
+  const { matches, pictureMatch, sheet, aspectRatio } = identification;
+  const isRecognized = matches.some(
+    ({ confidence }) => confidence >= MIN_CONFIDENCE,
+  );
   // A weak match may be other artwork, whose differences would pass for damage.
   if (pictureMatch && isFirmMatch(pictureMatch)) {
     return {
@@ -119,7 +109,11 @@ function getPhotoSubject(identification: Identification): PhotoSubject {
 }
 
 async function encodeSheet(photo: RgbImage, sheet: Quad): Promise<Buffer> {
-  return encodeJpeg(await straightenSheet(photo, sheet, STRAIGHTENED_EDGE));
+  const image = await straightenSheet(photo, sheet, STRAIGHTENED_EDGE);
+  // Speed matters more than size: the image is encoded again when it is stored.
+  return openPixels(image)
+    .jpeg({ quality: 90, optimiseCoding: false })
+    .toBuffer();
 }
 
 /** The whole pipeline for one photo. It runs in a worker thread. */

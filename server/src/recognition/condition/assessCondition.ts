@@ -6,7 +6,7 @@ import type { Defect } from './defects';
 import { listFindings } from './findings';
 import { computeGrade } from './grade';
 import { inspectLines } from './lines/inspectLines';
-import { getMean } from './statistics';
+import { getMean } from '../statistics';
 import type { Comparison } from './reference/compareWithReference';
 import { findFading } from './reference/fading';
 import { findStains } from './reference/stains';
@@ -14,8 +14,6 @@ import type { SheetView } from './sheetView';
 
 /** Pinholes, tape and the back of the sheet decide the grades above. */
 const HIGHEST_GRADE = 'C8';
-/** Stains and fading cannot be told from the artwork without a reference. */
-const HIGHEST_GRADE_WITHOUT_REFERENCE = 'C7';
 const MIN_INSPECTED_SHARE = 0.8;
 /** How long a missing corner's edge can be, as a multiple of its depth. */
 const CORNER_EDGE_RATIO = 3;
@@ -50,13 +48,16 @@ export function assessCondition(
     defect => !isEdgeOfMissingCorner(defect, defects),
   );
   const grade = computeGrade(
-    comparison ? HIGHEST_GRADE : HIGHEST_GRADE_WITHOUT_REFERENCE,
+    comparison ? HIGHEST_GRADE : ASSUMED_GRADE,
     distinctDefects,
   );
-  // A part of the sheet can prove a low grade, but not a high one.
+  // Without a reference, or on a part of the sheet, damage goes unseen. Such a
+  // photo can prove a low grade, but not a high one.
+  const isFullyInspected =
+    comparison !== null &&
+    getMean(view.visibility.data) - glareShare >= MIN_INSPECTED_SHARE;
   const isConclusive =
-    getMean(view.visibility.data) - glareShare >= MIN_INSPECTED_SHARE ||
-    GRADES.indexOf(grade) > GRADES.indexOf(ASSUMED_GRADE);
+    isFullyInspected || GRADES.indexOf(grade) > GRADES.indexOf(ASSUMED_GRADE);
   return {
     grade: isConclusive ? grade : null,
     findings: listFindings(distinctDefects, folds),

@@ -8,7 +8,7 @@ import {
   type Color,
   type ColorPlanes,
 } from './planes';
-import { getMedian } from './statistics';
+import { getMedian } from '../statistics';
 import type { Comparison } from './reference/compareWithReference';
 import { getViewColor, type SheetView } from './sheetView';
 

@@ -1,6 +1,6 @@
 import type { GrayImage } from '../picture/grayImage';
 import { createPlane, getLocalMean } from './planes';
-import { getQuantile } from './statistics';
+import { getQuantile } from '../statistics';
 import type { Comparison } from './reference/compareWithReference';
 import { findRegions, listOutlineCrossings } from './regions';
 import type { SheetView } from './sheetView';

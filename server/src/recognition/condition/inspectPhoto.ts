@@ -16,7 +16,7 @@ export interface PhotoSubject {
   sheet: Quad | null;
   /** The matched reference image, whose corners are those of `sheet`. */
   referenceJpeg: Uint8Array | null;
-  /** True when a work matched or some text was read. */
+  /** True when a work of the catalog matched. */
   isRecognized: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { PhotoProblem } from '@foldline/contract';
 import { convertToGray } from '../picture/grayImage';
 import type { RgbImage } from '../types';
-import { getQuantile } from './statistics';
+import { getQuantile } from '../statistics';
 import { measureEdgeWidth, measureOutlineWidth } from './sharpness';
 import type { SheetView } from './sheetView';
 

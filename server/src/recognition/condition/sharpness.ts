@@ -1,7 +1,7 @@
 import type { GrayImage } from '../picture/grayImage';
 import type { Point } from '../types';
 import { SURROUND_WIDTH } from './sheetView';
-import { getMedian, getQuantile } from './statistics';
+import { getMedian, getQuantile } from '../statistics';
 
 const TILE_SIZE = 24;
 /** An edge's contrast is measured this many steps to each side of it. */

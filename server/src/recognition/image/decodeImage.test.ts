@@ -65,6 +65,27 @@ test('draws transparent pixels as white', async () => {
   expect(getPixel(image, 39, 59)).toEqual([255, 255, 255]);
 });
 
+test.each([
+  ['black', 'black', 255],
+  ['white', 'white', 0],
+  ['white', 'red', 0],
+  ['white', 'black', 128],
+])(
+  'draws %s and %s shapes on transparency over level %i',
+  async (firstColor, secondColor, expectedLevel) => {
+    const shapes = `<svg width="40" height="60">
+      <rect x="5" y="5" width="8" height="40" fill="${firstColor}"/>
+      <rect x="20" y="5" width="8" height="40" fill="${secondColor}"/>
+    </svg>`;
+
+    const image = await decodeImage(
+      await sharp(Buffer.from(shapes)).png().toBuffer(),
+    );
+
+    expect(getPixel(image, 39, 59)).toEqual(Array(3).fill(expectedLevel));
+  },
+);
+
 test.each(['b-w', 'grey16', 'rgb16'])(
   'converts a %s PNG to three 8-bit channels',
   async colorSpace => {

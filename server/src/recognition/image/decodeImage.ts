@@ -6,8 +6,9 @@ import {
 import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 import type { RgbImage } from '../types';
+import { flattenImage } from './flattenImage';
 import { ImageError } from './ImageError';
-import { limitLongEdge, readPixels } from './pixels';
+import { limitLongEdge } from './pixels';
 
 /**
  * Matched against the first 12 bytes, so that an upload never reaches the other
@@ -17,7 +18,7 @@ const SHARP_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC_SIGNATURE = /^.{4}ftyp(hei[cx]|hev[cx]|mif1|msf1)/s;
 
 /**
- * Decodes a JPEG, PNG, WebP or HEIC file to upright sRGB on white, with a long
+ * Decodes a JPEG, PNG, WebP or HEIC file to upright, opaque sRGB, with a long
  * edge of at most `maxEdge` pixels. Rejects only with an ImageError.
  */
 export async function decodeImage(
@@ -27,10 +28,8 @@ export async function decodeImage(
   if (bytes.length > MAX_IMAGE_BYTES) throw new ImageError('too_many_bytes');
   try {
     const source = await openImage(bytes);
-    return await readPixels(
-      limitLongEdge(source, maxEdge)
-        .flatten({ background: 'white' })
-        .toColourspace('srgb'),
+    return await flattenImage(
+      limitLongEdge(source, maxEdge).toColourspace('srgb'),
     );
   } catch (error) {
     if (error instanceof ImageError) throw error;

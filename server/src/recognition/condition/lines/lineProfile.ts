@@ -2,7 +2,7 @@ import { samplePixel, type GrayImage } from '../../picture/grayImage';
 import { getDistance } from '../../sheet/quad';
 import type { Point } from '../../types';
 import { sampleCells } from '../planes';
-import { getMean, getMedian, getQuantile, getShare } from '../statistics';
+import { getMean, getMedian, getQuantile, getShare } from '../../statistics';
 import type { Comparison } from '../reference/compareWithReference';
 import { getViewColor, type SheetView } from '../sheetView';
 import { getEdgeDistance } from './lineShape';

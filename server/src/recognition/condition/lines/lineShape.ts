@@ -1,6 +1,6 @@
 import { getDistance, type Size } from '../../sheet/quad';
 import type { Point } from '../../types';
-import { getMean } from '../statistics';
+import { getMean } from '../../statistics';
 
 /** Roughness is measured on chords that span twice this many points. */
 const CHORD_RADIUS = 10;

@@ -1,4 +1,5 @@
 import { convertToGray, type GrayImage } from '../../picture/grayImage';
+import { interpolatePeak } from '../../statistics';
 import type { Point, RgbImage } from '../../types';
 import { createPlane, enlargePlane } from '../planes';
 import { getPoint } from '../regions';
@@ -60,16 +61,15 @@ function correlateBlock(
 }
 
 /** Fits a parabola to the correlations around the peak at `position`. */
-function interpolatePeak(
+function refineShift(
   position: number,
   before: number,
   peak: number,
   after: number,
 ): AxisShift {
-  const weight = 2 * peak - before - after;
   return {
-    offset: position + (weight > 0 ? (after - before) / (2 * weight) : 0),
-    weight,
+    offset: position + interpolatePeak(before, peak, after),
+    weight: 2 * peak - before - after,
   };
 }
 
@@ -89,8 +89,8 @@ function findBlockShift(
     if (center >= Math.max(left, right, above, below)) {
       if (center < MIN_CORRELATION) return null;
       return {
-        x: interpolatePeak(x, left, center, right),
-        y: interpolatePeak(y, above, center, below),
+        x: refineShift(x, left, center, right),
+        y: refineShift(y, above, center, below),
       };
     }
     if (Math.max(left, right) > Math.max(above, below))

@@ -1,6 +1,6 @@
 import type { Defect } from '../defects';
 import { getLocalMean, mapChannels, type ColorPlanes } from '../planes';
-import { getQuantile } from '../statistics';
+import { getQuantile } from '../../statistics';
 
 /** Colors are compared between cells this far apart. */
 const PAIR_DISTANCE = 7;

@@ -7,7 +7,7 @@ import {
   multiplyPlanes,
   type ColorPlanes,
 } from '../planes';
-import { getMean } from '../statistics';
+import { getMean } from '../../statistics';
 import { fitPlane } from './robustFit';
 
 /** In gray levels. Added to both sides of a ratio, it steadies it near black. */

@@ -1,6 +1,6 @@
 import { Matrix, solve } from 'ml-matrix';
 import type { GrayImage } from '../../picture/grayImage';
-import { getMedian } from '../statistics';
+import { getMedian } from '../../statistics';
 
 const SAMPLE_COUNT = 700;
 const ROUND_COUNT = 3;

@@ -14,7 +14,7 @@ import {
   type OutlineCrossing,
 } from '../regions';
 import { getViewColor, type SheetView } from '../sheetView';
-import { getMedian, getShare } from '../statistics';
+import { getMedian, getShare } from '../../statistics';
 import type { Comparison } from './compareWithReference';
 import { getLogRatio, measureTint, type Tint } from './tint';
 

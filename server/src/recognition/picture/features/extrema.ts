@@ -1,3 +1,4 @@
+import { interpolatePeak } from '../../statistics';
 import type { GrayImage } from '../grayImage';
 import { getLevelSigma, LEVELS_PER_OCTAVE, type Octave } from './scaleSpace';
 import { ScratchMemory } from './scratchMemory';
@@ -94,15 +95,6 @@ function refineExtremum(
     image,
     pixelSize,
   };
-}
-
-/** The vertex of the parabola through three samples, relative to the middle. */
-export function interpolatePeak(
-  before: number,
-  peak: number,
-  after: number,
-): number {
-  return (before - after) / (2 * (before - 2 * peak + after)) || 0;
 }
 
 function findLayerExtrema(layer: Layer): Extremum[] {

@@ -1,5 +1,6 @@
+import { interpolatePeak } from '../../statistics';
 import { FULL_TURN } from '../angles';
-import { interpolatePeak, type Extremum } from './extrema';
+import type { Extremum } from './extrema';
 import { createGradientSampler } from './gradientSampler';
 
 /** A power of two, so that BIN_MASK wraps a bin index around the circle. */

@@ -1,3 +1,4 @@
+import { getMedian } from '../../statistics';
 import type { GrayImage } from '../grayImage';
 
 const GRID_SIDE = 6;
@@ -111,10 +112,6 @@ function getGradientMagnitude(
   const dx = data[offset + 1]! - data[offset - 1]!;
   const dy = data[offset + width]! - data[offset - width]!;
   return Math.sqrt(dx * dx + dy * dy);
-}
-
-function getMedian(values: number[]): number {
-  return Float32Array.from(values).sort()[values.length >> 1] ?? 0;
 }
 
 /**

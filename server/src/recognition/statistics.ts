@@ -24,3 +24,15 @@ export function getShare<Item>(
 export function getMedian(values: ArrayLike<number>): number {
   return getQuantile(values, 0.5);
 }
+
+/**
+ * The vertex of the parabola through three samples, relative to the middle one,
+ * which must be the highest or the lowest.
+ */
+export function interpolatePeak(
+  before: number,
+  peak: number,
+  after: number,
+): number {
+  return (before - after) / (2 * (before - 2 * peak + after)) || 0;
+}
