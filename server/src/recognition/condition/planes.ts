@@ -29,20 +29,33 @@ export function mapChannels<Value>(
 export function reduceToCells(image: RgbImage): ColorPlanes {
   const width = image.width / CELL_SIZE;
   const height = image.height / CELL_SIZE;
-  return mapChannels(channel => {
-    const data = new Float32Array(width * height);
-    let offset = channel;
-    for (let row = 0; row < image.height; row++) {
-      const firstCell = Math.floor(row / CELL_SIZE) * width;
-      for (let cell = firstCell; cell < firstCell + width; cell++) {
-        let sum = 0;
-        for (let step = 0; step < CELL_SIZE; step++, offset += 3)
-          sum += image.data[offset]!;
-        data[cell]! += sum / (CELL_SIZE * CELL_SIZE);
+  const [red, green, blue] = mapChannels(
+    () => new Float32Array(width * height),
+  );
+  const pixels = image.data;
+  const weight = 1 / (CELL_SIZE * CELL_SIZE);
+  let offset = 0;
+  for (let row = 0; row < image.height; row++) {
+    const firstCell = Math.floor(row / CELL_SIZE) * width;
+    for (let cell = firstCell; cell < firstCell + width; cell++) {
+      let redSum = 0;
+      let greenSum = 0;
+      let blueSum = 0;
+      for (let step = 0; step < CELL_SIZE; step++) {
+        redSum += pixels[offset++]!;
+        greenSum += pixels[offset++]!;
+        blueSum += pixels[offset++]!;
       }
+      red[cell]! += weight * redSum;
+      green[cell]! += weight * greenSum;
+      blue[cell]! += weight * blueSum;
     }
-    return { data, width, height };
-  });
+  }
+  return [
+    { data: red, width, height },
+    { data: green, width, height },
+    { data: blue, width, height },
+  ];
 }
 
 /** Interpolates a plane of cells at `point`, which is in pixels. */

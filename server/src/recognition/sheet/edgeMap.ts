@@ -12,41 +12,47 @@ export interface EdgeMap {
 
 /** The Sobel gradient of the color channel in which it is strongest. */
 function computeGradients({ data, width, height }: RgbImage) {
-  const magnitudes = new Float32Array(width * height);
-  const gradientsX = new Float32Array(width * height);
-  const gradientsY = new Float32Array(width * height);
+  const squaredMagnitudes = new Int32Array(width * height);
+  const gradientsX = new Int16Array(width * height);
+  const gradientsY = new Int16Array(width * height);
   const stride = width * 3;
-  const smooth = (offset: number, step: number) =>
-    data[offset - step]! + 2 * data[offset]! + data[offset + step]!;
   for (let y = 1; y < height - 1; y++) {
     for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
       for (let offset = index * 3; offset < index * 3 + 3; offset++) {
-        const dx = smooth(offset + 3, stride) - smooth(offset - 3, stride);
-        const dy = smooth(offset + stride, 3) - smooth(offset - stride, 3);
-        const magnitude = Math.sqrt(dx * dx + dy * dy);
-        if (magnitude <= magnitudes[index]!) continue;
-        magnitudes[index] = magnitude;
+        const above = offset - stride;
+        const below = offset + stride;
+        const falling = data[below + 3]! - data[above - 3]!;
+        const rising = data[above + 3]! - data[below - 3]!;
+        const dx =
+          falling + rising + 2 * (data[offset + 3]! - data[offset - 3]!);
+        const dy = falling - rising + 2 * (data[below]! - data[above]!);
+        const squaredMagnitude = dx * dx + dy * dy;
+        if (squaredMagnitude <= squaredMagnitudes[index]!) continue;
+        squaredMagnitudes[index] = squaredMagnitude;
         gradientsX[index] = dx;
         gradientsY[index] = dy;
       }
     }
   }
-  return { magnitudes, gradientsX, gradientsY };
+  return { squaredMagnitudes, gradientsX, gradientsY };
 }
 
 /** Keeps the pixels whose gradient is a local maximum across the edge. */
 export function computeEdgeMap(image: RgbImage): EdgeMap {
   const { width, height } = image;
-  const { magnitudes, gradientsX, gradientsY } = computeGradients(image);
-  const angles = magnitudes.map((magnitude, index) => {
-    if (magnitude < MIN_GRADIENT) return NaN;
+  const { squaredMagnitudes, gradientsX, gradientsY } = computeGradients(image);
+  const angles = new Float32Array(width * height).fill(NaN);
+  for (let index = 0; index < angles.length; index++) {
+    const squaredMagnitude = squaredMagnitudes[index]!;
+    if (squaredMagnitude < MIN_GRADIENT * MIN_GRADIENT) continue;
+    const magnitude = Math.sqrt(squaredMagnitude);
     const dx = gradientsX[index]! / magnitude;
     const dy = gradientsY[index]! / magnitude;
-    const step = Math.round(dy) * width + Math.round(dx);
+    const step = (Math.floor(dy + 0.5) * width + Math.floor(dx + 0.5)) | 0;
     const isPeak =
-      magnitude >= magnitudes[index - step]! &&
-      magnitude > magnitudes[index + step]!;
-    return isPeak ? Math.atan2(dy, dx) : NaN;
-  });
+      squaredMagnitude >= squaredMagnitudes[index - step]! &&
+      squaredMagnitude > squaredMagnitudes[index + step]!;
+    if (isPeak) angles[index] = Math.atan2(dy, dx);
+  }
   return { width, height, angles };
 }

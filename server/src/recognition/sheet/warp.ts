@@ -1,51 +1,52 @@
+import { clamp } from 'es-toolkit';
+import type { Region } from 'sharp';
 import { openPixels, readPixels } from '../image';
 import type { Quad, RgbImage } from '../types';
 import { estimateAspectRatio } from './aspectRatio';
-import { getProjection, getQuadSize, type Size } from './quad';
+import { getQuadSize, mapQuad, type Size } from './quad';
+import { sampleQuad } from './sampleQuad';
 
 /** Bilinear sampling aliases when it reduces by more than this factor. */
 const MAX_BILINEAR_REDUCTION = 1.5;
+/** A source with this many pixels per output pixel stays sharp when sampled. */
+const OVERSAMPLING = 1.3;
 
-function sampleQuad(image: RgbImage, quad: Quad, size: Size): RgbImage {
-  const { a, b, c, d, e, f, g, h } = getProjection(quad);
-  const { width, height } = size;
-  const source = image.data;
-  const stride = image.width * 3;
-  // Keeps the right and lower neighbors of each sample inside the image.
-  const maxX = Math.max(0, image.width - 1.001);
-  const maxY = Math.max(0, image.height - 1.001);
-  const data = new Uint8Array(width * height * 3);
-  let outputOffset = 0;
-  for (let row = 0; row < height; row++) {
-    const v = (row + 0.5) / height;
-    for (let column = 0; column < width; column++) {
-      const u = (column + 0.5) / width;
-      const scale = 1 / (g * u + h * v + 1);
-      const x = Math.min(Math.max((a * u + b * v + c) * scale - 0.5, 0), maxX);
-      const y = Math.min(Math.max((d * u + e * v + f) * scale - 0.5, 0), maxY);
-      // Weights are fixed-point with 8 fractional bits.
-      const weightX = (x * 256) & 255;
-      const weightY = (y * 256) & 255;
-      const start = (y | 0) * stride + (x | 0) * 3;
-      for (let offset = start; offset < start + 3; offset++) {
-        const upper =
-          source[offset]! * (256 - weightX) + source[offset + 3]! * weightX;
-        const lower =
-          source[offset + stride]! * (256 - weightX) +
-          source[offset + stride + 3]! * weightX;
-        data[outputOffset++] =
-          (upper * (256 - weightY) + lower * weightY + 32768) >> 16;
-      }
-    }
-  }
-  return { data, width, height };
+/** The pixels of `image` that sampling `quad` can read. */
+function getBoundingRegion(quad: Quad, image: Size): Region {
+  const getSpan = (values: number[], length: number) => {
+    const start = clamp(Math.floor(Math.min(...values)) - 1, 0, length - 1);
+    const end = clamp(Math.ceil(Math.max(...values)) + 1, start + 1, length);
+    return [start, end - start] as const;
+  };
+  const [left, width] = getSpan(
+    quad.map(({ x }) => x),
+    image.width,
+  );
+  const [top, height] = getSpan(
+    quad.map(({ y }) => y),
+    image.height,
+  );
+  return { left, top, width, height };
 }
 
-/**
- * Resamples `quad` into a rectangle of `size`. Parts of `quad` outside `image`
- * repeat the nearest edge pixel.
- */
-export async function warpQuad(
+/** Shrinks the part of `image` around `quad`, which libvips does with SIMD. */
+async function reduceSource(image: RgbImage, quad: Quad, reduction: number) {
+  const region = getBoundingRegion(quad, image);
+  const width = Math.ceil(region.width / reduction);
+  const height = Math.ceil(region.height / reduction);
+  return {
+    image: await readPixels(
+      openPixels(image).extract(region).resize(width, height, { fit: 'fill' }),
+    ),
+    quad: mapQuad(quad, ({ x, y }) => ({
+      x: ((x - region.left) * width) / region.width,
+      y: ((y - region.top) * height) / region.height,
+    })),
+  };
+}
+
+/** Takes extra samples along an axis that is reduced too much, and averages them. */
+async function resampleQuad(
   image: RgbImage,
   quad: Quad,
   size: Size,
@@ -68,6 +69,23 @@ export async function warpQuad(
     : readPixels(
         openPixels(sampled).resize(size.width, size.height, { fit: 'fill' }),
       );
+}
+
+/**
+ * Resamples `quad` into a rectangle of `size`. Parts of `quad` outside `image`
+ * repeat the nearest edge pixel.
+ */
+export async function warpQuad(
+  image: RgbImage,
+  quad: Quad,
+  size: Size,
+): Promise<RgbImage> {
+  const { width, height } = getQuadSize(quad);
+  const reduction = Math.min(width / size.width, height / size.height);
+  if (reduction <= MAX_BILINEAR_REDUCTION)
+    return resampleQuad(image, quad, size);
+  const source = await reduceSource(image, quad, reduction / OVERSAMPLING);
+  return resampleQuad(source.image, source.quad, size);
 }
 
 /** The sheet in its true proportions, with a long edge of at most `maxEdge`. */

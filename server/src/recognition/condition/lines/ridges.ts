@@ -1,6 +1,7 @@
 import type { GrayImage } from '../../picture/grayImage';
 import type { Point } from '../../types';
 import { CELL_SIZE, getLocalMean } from '../planes';
+import { suppressTexture } from './texture';
 
 /** Pixels this close to the outline are not examined. */
 const BORDER_WIDTH = 6;
@@ -13,8 +14,6 @@ const PRINTED_LINE_GAIN = 2;
 /** In pixels. Covers the error that remains after alignment. */
 const PRINTED_LINE_SHIFTS = [0, -1, 1, -2, 2];
 const DARK_LINE_WEIGHT = 0.8;
-const TEXTURE_RADIUS = 8;
-const TEXTURE_WEIGHT = 10;
 
 interface Orientation {
   along: Point;
@@ -57,7 +56,7 @@ function measureClutter(
       const printedChange = expected
         ? expected[next]! - expected[previous]!
         : 0;
-      sums[firstCell + Math.floor(column * cellsPerPixel)]! +=
+      sums[firstCell + ((column * cellsPerPixel) | 0)]! +=
         weight * Math.abs(data[next]! - data[previous]! - printedChange);
     }
   }
@@ -127,19 +126,10 @@ function measureRidges(
       ratios[index] =
         signal /
         (NOISE_LEVEL +
-          clutter.data[firstCell + Math.floor(column * cellsPerPixel)]!);
+          clutter.data[firstCell + ((column * cellsPerPixel) | 0)]!);
     }
   }
   return { data: ratios, width, height, along: orientation.along };
-}
-
-/** Lettering and hatching have ridges in both directions. Damage has one. */
-function suppressTexture(ridges: RidgeMap, perpendicular: RidgeMap): RidgeMap {
-  const { data } = getLocalMean(perpendicular, TEXTURE_RADIUS);
-  for (let index = 0; index < data.length; index++) {
-    data[index] = ridges.data[index]! / (1 + TEXTURE_WEIGHT * data[index]!);
-  }
-  return { ...ridges, data };
 }
 
 /** One map per orientation: horizontal, vertical and the two diagonals. */
@@ -150,9 +140,6 @@ export function buildRidgeMaps(
   const maps = ORIENTATIONS.map(orientation =>
     measureRidges(photo, expectedDetail?.data ?? null, orientation),
   );
-  return expectedDetail
-    ? maps
-    : maps.map((ridges, index) =>
-        suppressTexture(ridges, maps[index % 2 === 0 ? index + 1 : index - 1]!),
-      );
+  if (!expectedDetail) suppressTexture(maps);
+  return maps;
 }

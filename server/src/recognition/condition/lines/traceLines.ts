@@ -1,3 +1,4 @@
+import { ScratchMemory } from '../../picture/features/scratchMemory';
 import type { GrayImage } from '../../picture/grayImage';
 import type { Point } from '../../types';
 import { getPoint } from '../regions';
@@ -10,10 +11,13 @@ const LENGTH_COST = 0.6;
 const TURN_COST = 0.15;
 /** A path ends when its score falls this far below its peak. */
 const MAX_SCORE_DROP = 9;
-const MIN_SCORE = 20;
+/** No line below this is classified as damage. */
+const MIN_SCORE = 50;
 /** Paths that share cells of this size with a better path repeat it. */
 const OVERLAP_CELL_SIZE = 4;
 const MAX_OVERLAP_SHARE = 0.3;
+
+const scratch = new ScratchMemory();
 
 export interface Line {
   points: Point[];
@@ -67,15 +71,16 @@ function getScanOrder({ width, height }: GrayImage, along: Point) {
 function findPathEnds(ridges: RidgeMap): PathEnd[] {
   const { data, along } = ridges;
   const steps = listSteps(along, ridges.width);
-  const order = getScanOrder(ridges, along);
-  const scores = new Float32Array(data.length);
-  const peaks = new Float32Array(data.length);
+  const { first, outerCount, outerStride, innerCount, innerStride } =
+    getScanOrder(ridges, along);
+  scratch.reset();
+  const scores = scratch.allocate(data.length).fill(0);
+  const peaks = scratch.allocate(data.length).fill(0);
   const predecessors = new Int32Array(data.length);
   const ends: PathEnd[] = [];
-  for (let outer = 1; outer < order.outerCount - 1; outer++) {
-    for (let inner = 1; inner < order.innerCount - 1; inner++) {
-      const index =
-        order.first + outer * order.outerStride + inner * order.innerStride;
+  for (let outer = 1; outer < outerCount - 1; outer++) {
+    for (let inner = 1; inner < innerCount - 1; inner++) {
+      const index = first + outer * outerStride + inner * innerStride;
       const score = scores[index]!;
       if (score === 0 && data[index]! < LENGTH_COST) continue;
       const peak = Math.max(score, peaks[index]!);
