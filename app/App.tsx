@@ -2,6 +2,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { ToastHost } from './src/components/Toast';
 import { DataProvider } from './src/hooks/DataProvider';
 import {
@@ -27,6 +28,7 @@ export function App({ services, navigationRef }: AppProps) {
           </DataProvider>
         </ErrorBoundary>
         <ToastHost />
+        <DoubleTapGuard />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

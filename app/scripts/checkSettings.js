@@ -3,7 +3,6 @@
 require('tsx/cjs');
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
-const { parseEnv } = require('node:util');
 const { parseSettings } = require('../src/services/native/settings');
 
 const settingsPath = path.resolve(
@@ -12,8 +11,17 @@ const settingsPath = path.resolve(
   process.env.ENVFILE || '.env',
 );
 
+/** Not `util.parseEnv`: react-native-config keeps the whole rest of a line. */
+function readSettings(text) {
+  const matches = text
+    .split('\n')
+    .map(line => /^(?:export\s+)?(\w+)\s*=\s*(["']?)(.*)\2$/s.exec(line))
+    .filter(match => match !== null);
+  return Object.fromEntries(matches.map(([, name, , value]) => [name, value]));
+}
+
 try {
-  parseSettings(parseEnv(readFileSync(settingsPath, 'utf8')));
+  parseSettings(readSettings(readFileSync(settingsPath, 'utf8')));
 } catch (error) {
   // Xcode lists output with the "error:" prefix as a build error.
   console.error(`error: invalid settings in ${settingsPath}: ${error.message}`);

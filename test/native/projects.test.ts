@@ -1,7 +1,15 @@
 // The native projects cannot be compiled without the platform SDKs. These tests
 // cover the places where they repeat a value or path from the rest of the app.
 import { spawnSync } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { name as appName } from '../../app/app.json';
 import { dependencies, version } from '../../app/package.json';
@@ -55,12 +63,50 @@ test('the image resizer patch is for the installed version', () => {
   );
 });
 
-test('the release settings check fails for an unedited example file', () => {
-  const { status, stderr } = spawnSync(
-    process.execPath,
-    [resolveAppPath('scripts/checkSettings.js')],
-    { env: { ENVFILE: '.env.example' }, encoding: 'utf8' },
+test.each(['Camera', 'Microphone', 'PhotoLibrary'])(
+  'iOS describes the %s API, which a library links',
+  name => {
+    expect(readAppFile('ios/Foldline/Info.plist')).toContain(
+      `<key>NS${name}UsageDescription</key>`,
+    );
+  },
+);
+
+describe('the release settings check', () => {
+  function checkSettings(text) {
+    const directory = mkdtempSync(path.join(tmpdir(), 'foldline-settings-'));
+    const ENVFILE = path.join(directory, '.env');
+    writeFileSync(ENVFILE, text);
+    const result = spawnSync(
+      process.execPath,
+      [resolveAppPath('scripts/checkSettings.js')],
+      { env: { ENVFILE }, encoding: 'utf8' },
+    );
+    rmSync(directory, { recursive: true });
+    return result;
+  }
+
+  const OTHER_LINES = `# Links\nTERMS_URL="https://example.com/#terms"\nexport PRIVACY_URL = https://example.com/privacy\n`;
+
+  test('fails for an unedited example file', () => {
+    const { status, stderr } = checkSettings(readAppFile('.env.example'));
+    expect(status).toBe(1);
+    expect(stderr).toContain('API_URL, TERMS_URL, PRIVACY_URL must be set');
+  });
+
+  test('accepts quotes, "export" and comment lines', () => {
+    expect(
+      checkSettings(`API_URL=https://example.com\n${OTHER_LINES}`).status,
+    ).toBe(0);
+  });
+
+  test.each([' # production', ' ', '\r'])(
+    'fails for %j after a value',
+    suffix => {
+      const { stderr } = checkSettings(
+        `API_URL=https://example.com${suffix}\n${OTHER_LINES}`,
+      );
+      expect(stderr).toContain(': API_URL must be set');
+    },
   );
-  expect(status).toBe(1);
-  expect(stderr).toContain('API_URL, TERMS_URL, PRIVACY_URL must be set');
 });

@@ -54,7 +54,12 @@ export function DialogActions({
   return (
     <View style={layout.stack}>
       <Button {...confirm} />
-      <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={cancelLabel}
+        disabled={confirm.isBusy}
+        onPress={onCancel}
+      />
     </View>
   );
 }

@@ -11,7 +11,8 @@ export function Figure({ children }: { children: string }) {
     <AppText
       variant={children.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'figure'}
       numberOfLines={1}
-      adjustsFontSizeToFit>
+      adjustsFontSizeToFit
+      style={styles.figure}>
       {children}
     </AppText>
   );
@@ -28,4 +29,8 @@ export function FigureSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: space.sm, opacity: 0.6 } });
+const styles = StyleSheet.create({
+  // iOS shrinks the font and not a fixed line height, so it can end at 4 pt.
+  figure: { lineHeight: undefined },
+  skeleton: { gap: space.sm, opacity: 0.6 },
+});

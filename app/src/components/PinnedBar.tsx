@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, shadows, space } from '../styles/tokens';
+import { shadows } from '../styles/shadows';
+import { colors, space } from '../styles/tokens';
 
 /** Spread `scrollProps` on the list that scrolls beneath a `PinnedBar`. */
 export function useScrollState() {
@@ -37,5 +38,5 @@ export function PinnedBar({
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  opaque: { backgroundColor: colors.page, boxShadow: shadows.panel },
+  opaque: { backgroundColor: colors.page, ...shadows.panel },
 });

@@ -1,67 +1,56 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetFooter,
+  BottomSheetFlatList,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../styles/layout';
-import { colors, radius, space } from '../styles/tokens';
+import { space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { BottomBar } from './BottomBar';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import type { RowList } from './RowList';
+import {
+  Backdrop,
+  Background,
+  Footer,
+  FooterContext,
+  Handle,
+} from './SheetParts';
 
-// The library takes the footer as a component type. Passing its content through
-// context keeps that type stable, so that the footer is not remounted.
-const FooterContext = createContext<ReactNode>(null);
+// Under reduced motion Reanimated skips the opening animation, and the sheet can
+// stay closed. An animation that ends in its first frame has the same look.
+const REDUCED_MOTION_PROPS = {
+  overrideReduceMotion: ReduceMotion.Never,
+  animationConfigs: { duration: 1, reduceMotion: ReduceMotion.Never },
+};
 
-function Footer(props: BottomSheetFooterProps) {
-  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
-}
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
-    />
-  );
-}
-
-function Background({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, styles.background]} />;
-}
-
-function Handle() {
-  return <View style={styles.handle} />;
-}
-
-interface SheetProps {
+interface SheetProps<Item> {
   title: string;
   description?: string;
   onClose: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   /** Drawn through a portal, so a text input must keep its state inside. */
-  children: ReactNode;
+  children?: ReactNode;
+  /** Follows `children`. */
+  list?: RowList<Item>;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({
+export function Sheet<Item>({
   title,
   description,
   onClose,
   footer,
   children,
-}: SheetProps) {
+  list,
+}: SheetProps<Item>) {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const closeSheet = () => sheetRef.current?.close();
@@ -72,6 +61,32 @@ export function Sheet({
     </BottomBar>
   );
   const paddingBottom = space.lg + (footer ? footerHeight : insets.bottom);
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: { paddingHorizontal: space.page, paddingBottom },
+  } as const;
+  const content = (
+    <View style={styles.content}>
+      <View>
+        <View style={layout.row}>
+          <AppText
+            role="heading"
+            variant="section"
+            numberOfLines={2}
+            style={layout.fill}>
+            {title}
+          </AppText>
+          <IconButton icon="xmark" label="Close" onPress={closeSheet} />
+        </View>
+        {description !== undefined && (
+          <AppText variant="detail" color="secondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
 
   return (
     <Overlay label={title} onDismiss={closeSheet}>
@@ -82,6 +97,7 @@ export function Sheet({
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          {...(isMotionReduced && REDUCED_MOTION_PROPS)}
           enablePanDownToClose
           topInset={insets.top + space.xl}
           onClose={onClose}
@@ -89,49 +105,21 @@ export function Sheet({
           backgroundComponent={Background}
           handleComponent={Handle}
           footerComponent={Footer}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom }]}>
-              <View>
-                <View style={layout.row}>
-                  <AppText
-                    role="heading"
-                    variant="section"
-                    numberOfLines={2}
-                    style={layout.fill}>
-                    {title}
-                  </AppText>
-                  <IconButton icon="xmark" label="Close" onPress={closeSheet} />
-                </View>
-                {description !== undefined && (
-                  <AppText variant="detail" color="secondary">
-                    {description}
-                  </AppText>
-                )}
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
+          {list ? (
+            <BottomSheetFlatList
+              {...scrollProps}
+              {...list}
+              ListHeaderComponent={content}
+            />
+          ) : (
+            <BottomSheetScrollView {...scrollProps}>
+              {content}
+            </BottomSheetScrollView>
+          )}
         </BottomSheet>
       </FooterContext>
     </Overlay>
   );
 }
 
-const styles = StyleSheet.create({
-  background: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.white,
-    pointerEvents: 'none',
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: space.sm,
-    marginBottom: space.xs,
-    borderRadius: 2,
-    backgroundColor: colors.fieldBorder,
-  },
-  content: { gap: space.md, paddingHorizontal: space.page },
-});
+const styles = StyleSheet.create({ content: { gap: space.md } });

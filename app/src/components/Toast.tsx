@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { toAppError } from '../services/errors';
 import { layout } from '../styles/layout';
-import { colors, radius, shadows, sizes, space } from '../styles/tokens';
+import { shadows } from '../styles/shadows';
+import { colors, radius, sizes, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TOP_BAR_HEIGHT } from './TopBar';
@@ -70,7 +71,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.button,
     backgroundColor: colors.ink,
-    boxShadow: shadows.raised,
+    ...shadows.raised,
     pointerEvents: 'none',
   },
   // A short confirmation fits between the top bar's buttons.

@@ -6,13 +6,21 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../styles/tokens';
+import { acceptPress } from './DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, a thumb-sized target, press feedback. */
-export function Touchable({ style, ...pressableProps }: TouchableProps) {
+/**
+ * The base of every control: a role, a thumb-sized target and press feedback.
+ * A double tap presses once, even when its second tap lands on another control.
+ */
+export function Touchable({
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps) {
   return (
     <Pressable
       role="button"
@@ -22,6 +30,9 @@ export function Touchable({ style, ...pressableProps }: TouchableProps) {
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
       ]}
+      onPress={event => {
+        if (acceptPress(event)) onPress?.(event);
+      }}
       {...pressableProps}
     />
   );

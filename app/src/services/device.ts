@@ -45,13 +45,16 @@ export interface CameraHandle {
   capturePhoto(): Promise<string>;
 }
 
+/** "interrupted": a call or another app has the camera, which resumes by itself. */
+export type CameraStatus = 'starting' | 'ready' | 'interrupted' | 'failed';
+
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   /** False releases the camera. */
   isActive: boolean;
   isFlashOn: boolean;
-  /** Called when there is no camera or it cannot start. */
-  onError(error: Error): void;
+  /** `capturePhoto` works only while the status is "ready". */
+  onStatusChange(status: CameraStatus): void;
 }
 
 export interface Camera {

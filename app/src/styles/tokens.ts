@@ -57,11 +57,6 @@ export const radius = {
 
 export const sizes = { touchTarget: 44, button: 52, field: 48 } as const;
 
-export const shadows = {
-  panel: '0 2px 8px rgba(0, 0, 0, 0.1)',
-  raised: '0 8px 20px rgba(37, 34, 51, 0.24)',
-} as const;
-
 // Each weight is its own family: Android does not resolve `fontWeight` for
 // fonts in the assets directory.
 export const fonts = {

@@ -26,7 +26,12 @@ function useWebcam(isEnabled: boolean): MediaStream | null {
   return stream;
 }
 
-function CameraPreview({ ref, isActive, isFlashOn }: CameraPreviewProps) {
+function CameraPreview({
+  ref,
+  isActive,
+  isFlashOn,
+  onStatusChange,
+}: CameraPreviewProps) {
   const { samplePhotoUrl } = useSwitches();
   const stream = useWebcam(isActive && samplePhotoUrl === null);
   const videoRef = useRef<HTMLVideoElement>(null);
@@ -35,6 +40,8 @@ function CameraPreview({ ref, isActive, isFlashOn }: CameraPreviewProps) {
   useEffect(() => {
     if (videoRef.current) videoRef.current.srcObject = stream;
   }, [stream]);
+
+  useEffect(() => onStatusChange('ready'), [onStatusChange]);
 
   useImperativeHandle(ref, () => ({
     capturePhoto: async () =>

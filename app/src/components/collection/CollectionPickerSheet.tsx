@@ -1,11 +1,11 @@
 import { formatCount } from '@foldline/contract';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCreateCollection } from '../../hooks/useCollections';
 import { useRecords } from '../../hooks/useRecords';
 import type { AppError } from '../../services/errors';
-import { layout } from '../../styles/layout';
-import { ErrorBanner } from '../Banner';
+import { space } from '../../styles/tokens';
+import { ActionError } from '../ActionError';
 import { Button } from '../Button';
 import { Field } from '../Field';
 import { LoadError } from '../LoadError';
@@ -92,7 +92,7 @@ export function CollectionPickerSheet({
           onSubmitEditing={confirmCollection}
         />
       )}
-      {action.error && <ErrorBanner message={action.error.message} />}
+      <ActionError error={action.error} />
       <Button
         label={`${verb} to ${selected?.name ?? 'new collection'}`}
         isBusy={isBusy}
@@ -103,27 +103,34 @@ export function CollectionPickerSheet({
   );
 
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet
+      title={title}
+      footer={footer}
+      onClose={onClose}
+      list={{
+        data: collections,
+        renderItem: ({ item }) => (
+          <View style={styles.option}>
+            <RadioOption
+              title={item.name}
+              valueNote={formatCount(item.posterCount, 'poster')}
+              isSelected={item.id === selected?.id}
+              onPress={() => setRequestedId(item.id)}
+            />
+          </View>
+        ),
+      }}>
       {children}
       <LoadError resource={records} />
       <Field label="Collection">
-        <View role="radiogroup" aria-label="Collection" style={layout.stack}>
-          <RadioOption
-            title="New collection"
-            isSelected={!selected}
-            onPress={() => setRequestedId(NEW_COLLECTION_ID)}
-          />
-          {collections.map(({ id, name, posterCount }) => (
-            <RadioOption
-              key={id}
-              title={name}
-              valueNote={formatCount(posterCount, 'poster')}
-              isSelected={id === selected?.id}
-              onPress={() => setRequestedId(id)}
-            />
-          ))}
-        </View>
+        <RadioOption
+          title="New collection"
+          isSelected={!selected}
+          onPress={() => setRequestedId(NEW_COLLECTION_ID)}
+        />
       </Field>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ option: { paddingTop: space.sm } });

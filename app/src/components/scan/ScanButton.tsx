@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useOpenScanner } from '../../navigation/useOpenScanner';
-import { shadows, space } from '../../styles/tokens';
+import { shadows } from '../../styles/shadows';
+import { space } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Gradient } from '../Gradient';
 import { Icon } from '../Icon';
@@ -38,7 +39,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space.lg,
     borderRadius: HEIGHT / 2,
-    boxShadow: shadows.raised,
+    ...shadows.raised,
   },
   content: {
     overflow: 'hidden',

@@ -6,7 +6,8 @@ import {
 } from '@foldline/contract';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
-import { colors, shadows, space } from '../../styles/tokens';
+import { shadows } from '../../styles/shadows';
+import { colors, space } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Gradient } from '../Gradient';
 
@@ -112,7 +113,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.white,
     backgroundColor: colors.ink,
-    boxShadow: shadows.panel,
+    ...shadows.panel,
   },
   labels: { flexDirection: 'row', marginTop: space.xs },
   labelGap: { width: space.md },

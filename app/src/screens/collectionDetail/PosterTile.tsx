@@ -7,7 +7,8 @@ import { PosterImage } from '../../components/PosterImage';
 import { Touchable } from '../../components/Touchable';
 import type { PosterView } from '../../services/edits/applyEdits';
 import { layout } from '../../styles/layout';
-import { colors, radius, shadows, space } from '../../styles/tokens';
+import { shadows } from '../../styles/shadows';
+import { colors, radius, space } from '../../styles/tokens';
 import { formatValue, joinDetails } from '../../utils/labels';
 
 interface PosterTileProps {
@@ -74,7 +75,7 @@ const styles = StyleSheet.create({
   image: {
     marginBottom: space.sm,
     borderRadius: radius.button,
-    boxShadow: shadows.panel,
+    ...shadows.panel,
   },
   checkbox: {
     width: 30,

@@ -8,7 +8,8 @@ import { PosterFrame, PosterImage } from '../../components/PosterImage';
 import { Touchable } from '../../components/Touchable';
 import type { CollectionView } from '../../services/records/recordsView';
 import { layout } from '../../styles/layout';
-import { colors, shadows, space } from '../../styles/tokens';
+import { shadows } from '../../styles/shadows';
+import { colors, space } from '../../styles/tokens';
 import { joinDetails } from '../../utils/labels';
 import { sortPosters } from '../../utils/posterLists';
 import { describeUnvalued } from '../../utils/totalsText';
@@ -109,6 +110,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.white,
     borderRadius: 6,
-    boxShadow: shadows.panel,
+    ...shadows.panel,
   },
 });

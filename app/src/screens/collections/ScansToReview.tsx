@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { ListPanel } from '../../components/Panel';
 import { Pill } from '../../components/Pill';
 import { SectionTitle } from '../../components/SectionTitle';
+import { Sheet } from '../../components/Sheet';
 import { ThumbnailRow } from '../../components/ThumbnailRow';
 import { useThumbnailUri } from '../../hooks/useImages';
 import { useScansToReview } from '../../hooks/useScans';
@@ -45,9 +46,9 @@ function ScanRow({ scan }: { scan: ScanProgress }) {
 
 export function ScansToReview() {
   const scans = useScansToReview();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (isSheetOpen && scans.length === 0) setIsSheetOpen(false);
   if (scans.length === 0) return null;
-  const visibleScans = isExpanded ? scans : scans.slice(0, COLLAPSED_ROW_COUNT);
   const offlineCount = scans.filter(scan => scan.stage === 'offline').length;
   return (
     <>
@@ -63,17 +64,27 @@ export function ScansToReview() {
         action={
           scans.length > COLLAPSED_ROW_COUNT && (
             <Pill
-              label={isExpanded ? 'Show fewer' : `Show all ${scans.length}`}
-              onPress={() => setIsExpanded(!isExpanded)}
+              label={`Show all ${scans.length}`}
+              onPress={() => setIsSheetOpen(true)}
             />
           )
         }
       />
       <ListPanel>
-        {visibleScans.map(scan => (
+        {scans.slice(0, COLLAPSED_ROW_COUNT).map(scan => (
           <ScanRow key={scan.id} scan={scan} />
         ))}
       </ListPanel>
+      {isSheetOpen && (
+        <Sheet
+          title="Scans to review"
+          list={{
+            data: scans,
+            renderItem: ({ item }) => <ScanRow scan={item} />,
+          }}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -6,8 +6,8 @@ import {
   type WorkSummary,
 } from '@foldline/contract';
 import { useFormik } from 'formik';
+import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
-import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormScreen } from '../../components/FormScreen';
@@ -74,9 +74,7 @@ export function ManualEntryScreen({ route }: ScreenProps<'ManualEntry'>) {
       topBar={<TopBar exit="close" title="Which poster is it?" />}
       footer={
         <>
-          {updateScan.error && (
-            <ErrorBanner message={updateScan.error.message} />
-          )}
+          <ActionError error={updateScan.error} />
           <Button
             label="Get its value"
             isBusy={updateScan.isPending}

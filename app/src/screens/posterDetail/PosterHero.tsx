@@ -8,7 +8,8 @@ import { Touchable } from '../../components/Touchable';
 import { useThumbnailUri } from '../../hooks/useImages';
 import { useLandscapeRatio } from '../../hooks/useLandscapeRatio';
 import { layout } from '../../styles/layout';
-import { colors, shadows, sizes } from '../../styles/tokens';
+import { shadows } from '../../styles/shadows';
+import { colors, sizes } from '../../styles/tokens';
 
 export function PosterHero({
   poster: { imageKey, displayImageKey, title },
@@ -60,6 +61,6 @@ export function PosterHero({
 const styles = StyleSheet.create({
   background: { backgroundColor: colors.ink },
   blurredImage: { flex: 1, opacity: 0.55, transform: [{ scale: 1.2 }] },
-  poster: { boxShadow: shadows.raised },
+  poster: shadows.raised,
   expandIcon: { position: 'absolute', right: -8, bottom: -8 },
 });

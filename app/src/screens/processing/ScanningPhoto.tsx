@@ -9,7 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Gradient } from '../../components/Gradient';
 import { POSTER_ASPECT_RATIO, PosterFrame } from '../../components/PosterImage';
-import { colors, radius, shadows, space } from '../../styles/tokens';
+import { shadows } from '../../styles/shadows';
+import { colors, radius, space } from '../../styles/tokens';
 
 const SWEEP_HEIGHT = 64;
 
@@ -57,7 +58,7 @@ export function ScanningPhoto({
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'center', marginBottom: space.md },
-  photo: { borderRadius: radius.button, boxShadow: shadows.raised },
+  photo: { borderRadius: radius.button, ...shadows.raised },
   sweep: {
     position: 'absolute',
     left: -space.md,

@@ -6,7 +6,8 @@ import { Badge } from '../../components/Badge';
 import { PosterImage } from '../../components/PosterImage';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../styles/layout';
-import { colors, shadows, space } from '../../styles/tokens';
+import { shadows } from '../../styles/shadows';
+import { colors, space } from '../../styles/tokens';
 import { describeIdentity, formatRarity } from '../../utils/labels';
 import { getChosenCandidate, isUncertainMatch } from './scanStatus';
 
@@ -99,7 +100,7 @@ const styles = StyleSheet.create({
   photo: {
     borderWidth: 3,
     borderColor: colors.white,
-    boxShadow: shadows.raised,
+    ...shadows.raised,
   },
   details: { flex: 1, alignItems: 'flex-start', gap: space.xs },
   title: { maxWidth: '100%', fontSize: 23, lineHeight: 28 },

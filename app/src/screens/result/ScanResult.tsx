@@ -2,7 +2,7 @@ import type { Poster, Scan, ScanChanges } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { ErrorBanner } from '../../components/Banner';
+import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { Disclaimer } from '../../components/Disclaimer';
 import { HeroScreen } from '../../components/HeroScreen';
@@ -57,9 +57,7 @@ export function ScanResult({
   );
   const footer = (
     <>
-      {saveScan.error && openSheet !== 'save' && (
-        <ErrorBanner message={saveScan.error.message} />
-      )}
+      {openSheet !== 'save' && <ActionError error={saveScan.error} />}
       <View style={layout.row}>
         <DiscardScanButton scanId={scanId} />
         <Button

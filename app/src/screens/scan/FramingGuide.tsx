@@ -11,7 +11,17 @@ const CORNERS = [
   { bottom: 0, left: 0 },
 ];
 
-export function FramingGuide() {
+const FRAMING_HINT = [
+  'Fit the whole poster, borders included.',
+  'Tilt a little to avoid glare.',
+];
+const INTERRUPTION_HINT = [
+  'The camera is busy.',
+  'It starts again when the call or other app lets go of it.',
+];
+
+export function FramingGuide({ isInterrupted }: { isInterrupted: boolean }) {
+  const [hint, detail] = isInterrupted ? INTERRUPTION_HINT : FRAMING_HINT;
   return (
     <View style={styles.container}>
       <View style={styles.frame}>
@@ -28,10 +38,10 @@ export function FramingGuide() {
       </View>
       <View style={styles.hint}>
         <AppText color="white" align="center">
-          Fit the whole poster, borders included.
+          {hint}
         </AppText>
         <AppText variant="detail" color="white" align="center">
-          Tilt a little to avoid glare.
+          {detail}
         </AppText>
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { FREE_SCANS_PER_MONTH } from '@foldline/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Badge } from '../../components/Badge';
@@ -11,8 +12,9 @@ import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../hooks/useAccount';
 import { useStartScan } from '../../hooks/useScans';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
-import type { CameraHandle } from '../../services/device';
+import type { CameraHandle, CameraStatus } from '../../services/device';
 import { colors, sizes, space } from '../../styles/tokens';
 import { CameraUnavailable } from './CameraUnavailable';
 import { FramingGuide } from './FramingGuide';
@@ -27,9 +29,10 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const isSignedIn = useSession().status === 'signedIn';
   const cameraRef = useRef<CameraHandle>(null);
   const [isFlashOn, setIsFlashOn] = useState(false);
-  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const [cameraStatus, setCameraStatus] = useState<CameraStatus>('starting');
   const [isBusy, setIsBusy] = useState(false);
 
   async function submitPhoto(photoUri: string) {
@@ -59,12 +62,12 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
 
   const pickPhoto = () => scanPhoto(photoPicker.pickPhoto());
 
-  if (permission === 'denied' || hasCameraFailed) {
+  if (permission === 'denied' || cameraStatus === 'failed') {
     return (
       <CameraUnavailable
         reason={permission === 'denied' ? 'denied' : 'failed'}
         isBusy={isBusy}
-        onRetry={() => setHasCameraFailed(false)}
+        onRetry={() => setCameraStatus('starting')}
         onPickPhoto={pickPhoto}
       />
     );
@@ -75,12 +78,16 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
       <LightStatusBar />
       {permission === 'granted' && (
         <View style={StyleSheet.absoluteFill}>
-          <camera.Preview
-            ref={cameraRef}
-            isActive={isFocused && isAppActive}
-            isFlashOn={isFlashOn}
-            onError={() => setHasCameraFailed(true)}
-          />
+          <ErrorBoundary
+            fallback={null}
+            onError={() => setCameraStatus('failed')}>
+            <camera.Preview
+              ref={cameraRef}
+              isActive={isFocused && isAppActive && isSignedIn}
+              isFlashOn={isFlashOn}
+              onStatusChange={setCameraStatus}
+            />
+          </ErrorBoundary>
         </View>
       )}
       <TopBar
@@ -105,7 +112,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
           />
         }
       />
-      <FramingGuide />
+      <FramingGuide isInterrupted={cameraStatus === 'interrupted'} />
       <View style={styles.controls}>
         <IconButton
           icon="images"
@@ -115,6 +122,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
           onPress={pickPhoto}
         />
         <ShutterButton
+          isReady={cameraStatus === 'ready'}
           isBusy={isBusy}
           onPress={() => scanPhoto(cameraRef.current?.capturePhoto())}
         />

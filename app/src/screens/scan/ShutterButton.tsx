@@ -7,16 +7,18 @@ import { colors } from '../../styles/tokens';
 const SIZE = 80;
 
 export function ShutterButton({
+  isReady,
   isBusy,
   onPress,
 }: {
+  isReady: boolean;
   isBusy: boolean;
   onPress: () => void;
 }) {
   return (
     <Touchable
       aria-label="Take photo"
-      disabled={isBusy}
+      disabled={!isReady || isBusy}
       onPress={onPress}
       style={styles.ring}>
       <Gradient />

@@ -1,14 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useState } from 'react';
-import { ErrorBanner } from '../../components/Banner';
+import { ActionError } from '../../components/ActionError';
 import { Dialog, DialogActions } from '../../components/Dialog';
 import { TextField } from '../../components/TextField';
 import { useSession } from '../../hooks/useSession';
+import type { AppError } from '../../services/errors';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-function DeleteAccountForm({ onCancel }: { onCancel: () => void }) {
-  const deletion = useMutation({ mutationFn: useSession().deleteAccount });
+interface DeleteAccountFormProps {
+  deletion: UseMutationResult<void, AppError, void>;
+  onCancel: () => void;
+}
+
+function DeleteAccountForm({ deletion, onCancel }: DeleteAccountFormProps) {
   const [text, setText] = useState('');
   return (
     <>
@@ -19,7 +25,7 @@ function DeleteAccountForm({ onCancel }: { onCancel: () => void }) {
         value={text}
         onChangeText={setText}
       />
-      {deletion.error && <ErrorBanner message={deletion.error.message} />}
+      <ActionError error={deletion.error} />
       <DialogActions
         confirm={{
           label: 'Delete account',
@@ -35,12 +41,14 @@ function DeleteAccountForm({ onCancel }: { onCancel: () => void }) {
 }
 
 export function DeleteAccountDialog({ onCancel }: { onCancel: () => void }) {
+  const deletion = useMutation({ mutationFn: useSession().deleteAccount });
   return (
     <Dialog
       title="Delete your account?"
       message="All of your collections, posters and photos are erased for good. This does not cancel a subscription: do that in the store."
-      onCancel={onCancel}>
-      <DeleteAccountForm onCancel={onCancel} />
+      // A request that has been sent cannot be cancelled.
+      onCancel={deletion.isPending ? noop : onCancel}>
+      <DeleteAccountForm deletion={deletion} onCancel={onCancel} />
     </Dialog>
   );
 }

@@ -4,7 +4,8 @@ import leftPoster from '../../../assets/images/welcome-left.jpg';
 import rightPoster from '../../../assets/images/welcome-right.jpg';
 import { POSTER_ASPECT_RATIO } from '../../components/PosterImage';
 import { layout } from '../../styles/layout';
-import { colors, shadows } from '../../styles/tokens';
+import { shadows } from '../../styles/shadows';
+import { colors } from '../../styles/tokens';
 
 // In drawing order. `side` is -1 for the left and 1 for the right.
 const POSTERS = [
@@ -50,7 +51,7 @@ const styles = StyleSheet.create({
     padding: 4,
     borderRadius: 6,
     backgroundColor: colors.white,
-    boxShadow: shadows.raised,
+    ...shadows.raised,
   },
   image: { width: '100%', height: '100%' },
 });

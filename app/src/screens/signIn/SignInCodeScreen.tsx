@@ -1,8 +1,8 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@foldline/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
-import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { TextField } from '../../components/TextField';
@@ -82,7 +82,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
         onChangeText={changeCode}
         inputStyle={styles.code}
       />
-      {requestError && <ErrorBanner message={requestError.message} />}
+      <ActionError error={requestError} />
       <View style={layout.splitRow}>
         <TextLink
           label="Send a new code"

@@ -2,8 +2,8 @@ import { getFieldErrors, requestCodeSchema } from '@foldline/contract';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
-import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { TextField } from '../../components/TextField';
@@ -65,9 +65,9 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
         value={form.values.email}
         error={form.touched.email ? form.errors.email : undefined}
         onChangeText={form.handleChange('email')}
-        onSubmitEditing={form.submitForm}
+        onSubmitEditing={form.isSubmitting ? undefined : form.submitForm}
       />
-      {requestError && <ErrorBanner message={requestError.message} />}
+      <ActionError error={requestError} />
     </FormScreen>
   );
 }

@@ -1,22 +1,9 @@
-import { render } from '@testing-library/react-native';
+import { mockCamera } from '../../../../test/native/visionCamera';
+import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { VisionCamera } from 'react-native-vision-camera';
 import '../../../../test/native/blobUtilModule';
 import { camera } from './camera';
-
-const mockDevice = { hasFlash: true };
-const mockCapturePhotoToFile = jest.fn(async () => ({
-  filePath: '/cache/photo.jpg',
-}));
-
-jest.mock('react-native-vision-camera', () => ({
-  VisionCamera: {},
-  usePhotoOutput: () => ({ capturePhotoToFile: mockCapturePhotoToFile }),
-  Camera({ ref }) {
-    ref.current = { controller: { device: mockDevice } };
-    return null;
-  },
-}));
 
 function capturePhoto({ isFlashOn }) {
   const ref = createRef();
@@ -25,7 +12,7 @@ function capturePhoto({ isFlashOn }) {
       ref={ref}
       isActive
       isFlashOn={isFlashOn}
-      onError={jest.fn()}
+      onStatusChange={jest.fn()}
     />,
   );
   return ref.current.capturePhoto();
@@ -44,9 +31,12 @@ test.each([
 ])(
   'flashMode is $flashMode for isFlashOn=$isFlashOn and hasFlash=$hasFlash',
   async ({ isFlashOn, hasFlash, flashMode }) => {
-    mockDevice.hasFlash = hasFlash;
+    mockCamera.device.hasFlash = hasFlash;
     await capturePhoto({ isFlashOn });
-    expect(mockCapturePhotoToFile).toHaveBeenLastCalledWith({ flashMode }, {});
+    expect(mockCamera.capturePhotoToFile).toHaveBeenLastCalledWith(
+      { flashMode },
+      {},
+    );
   },
 );
 
@@ -59,3 +49,32 @@ test.each([
   VisionCamera.cameraPermissionStatus = status;
   expect(await camera.hasPermission()).toBe(expected);
 });
+
+function emitEvents(eventNames) {
+  const onStatusChange = jest.fn();
+  render(<camera.Preview isActive onStatusChange={onStatusChange} />);
+  eventNames.forEach(name => act(() => mockCamera.props[name]()));
+  return onStatusChange;
+}
+
+test.each([
+  [[], 'starting'],
+  [['onStarted'], 'ready'],
+  [['onStarted', 'onStopped'], 'starting'],
+  [['onStarted', 'onInterruptionStarted'], 'interrupted'],
+  [['onInterruptionStarted', 'onStarted', 'onInterruptionEnded'], 'ready'],
+  [['onError'], 'failed'],
+])('after the events %j the status is "%s"', (eventNames, expected) => {
+  expect(emitEvents(eventNames)).toHaveBeenLastCalledWith(expected);
+});
+
+test.each([
+  [[], 'interface'],
+  [['onStarted'], 'device'],
+])(
+  'after the events %j the orientation source is "%s"',
+  (eventNames, expected) => {
+    emitEvents(eventNames);
+    expect(mockCamera.props.orientationSource).toBe(expected);
+  },
+);

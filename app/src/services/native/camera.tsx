@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
@@ -6,18 +6,23 @@ import {
   VisionCamera,
   type CameraRef,
 } from 'react-native-vision-camera';
-import type { Camera, CameraPreviewProps } from '../device';
+import type { Camera, CameraPreviewProps, CameraStatus } from '../device';
 import { toFileUri } from './fileSystem';
 
 function CameraPreview({
   ref,
   isActive,
   isFlashOn,
-  onError,
+  onStatusChange,
 }: CameraPreviewProps) {
   const cameraRef = useRef<CameraRef>(null);
   // The default container on iOS is HEIC.
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const [isRunning, setIsRunning] = useState(false);
+  const [problem, setProblem] = useState<CameraStatus | null>(null);
+  const status = problem ?? (isRunning && isActive ? 'ready' : 'starting');
+
+  useEffect(() => onStatusChange(status), [onStatusChange, status]);
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
@@ -37,7 +42,14 @@ function CameraPreview({
       isActive={isActive}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
-      onError={onError}
+      // "device" throws without an accelerometer, as in the iOS Simulator.
+      // That has no camera either, so its session never runs.
+      orientationSource={isRunning ? 'device' : 'interface'}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
+      onInterruptionStarted={() => setProblem('interrupted')}
+      onInterruptionEnded={() => setProblem(null)}
+      onError={() => setProblem('failed')}
       style={StyleSheet.absoluteFill}
     />
   );

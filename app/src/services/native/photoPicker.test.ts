@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { photoPicker } from './photoPicker';
 
@@ -8,6 +9,14 @@ jest.mock('react-native-image-picker', () => ({
 test('resolves with the URI of the chosen photo', async () => {
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a.jpg' }] });
   expect(await photoPicker.pickPhoto()).toBe('file:///a.jpg');
+});
+
+test('only iOS converts a HEIC photo in the picker', async () => {
+  launchImageLibrary.mockResolvedValue({ didCancel: true });
+  await photoPicker.pickPhoto();
+  expect(launchImageLibrary.mock.lastCall[0].assetRepresentationMode).toBe(
+    { ios: 'compatible', android: 'current' }[Platform.OS],
+  );
 });
 
 test('resolves with null when the user cancels', async () => {

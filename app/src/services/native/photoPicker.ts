@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPicker } from '../device';
 
@@ -6,8 +7,9 @@ export const photoPicker: PhotoPicker = {
   async pickPhoto() {
     const response = await launchImageLibrary({
       mediaType: 'photo',
-      // Converts HEIC to JPEG.
-      assetRepresentationMode: 'compatible',
+      // "compatible" converts HEIC to JPEG, which on Android decodes it at full
+      // size. The resizer subsamples it instead.
+      assetRepresentationMode: Platform.OS === 'ios' ? 'compatible' : 'current',
     });
     if (response.didCancel) return null;
 

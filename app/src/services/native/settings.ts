@@ -19,7 +19,7 @@ export function parseSettings(
   if (!result.success) {
     const names = result.error.issues.map(issue => issue.path[0]).join(', ');
     throw new Error(
-      `${names} must be set to an https:// URL. See app/.env.example.`,
+      `${names} must be set to an https:// URL, with no space, comment or carriage return after it. See app/.env.example.`,
     );
   }
   return {
