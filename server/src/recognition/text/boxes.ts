@@ -15,6 +15,41 @@ export function getBoxQuad({ center, width, height, angle }: TextBox): Quad {
   ];
 }
 
+/** How far the ends of an arched line lie below its middle, in line heights. */
+export function getSag({ width, height, curvature = 0 }: TextBox): number {
+  return (curvature * (width / 2) ** 2) / height;
+}
+
+/** The part of `box` between the given fractions, which may exceed 0 to 1. */
+export function cropBox(
+  box: TextBox,
+  { left = 0, top = 0, right = 1, bottom = 1 },
+): TextBox {
+  const { center, width, height, angle, curvature = 0 } = box;
+  const along = (width * (left + right - 1)) / 2;
+  const across = (height * (top + bottom - 1)) / 2 + curvature * along ** 2;
+  return {
+    center: {
+      x: center.x + along * Math.cos(angle) - across * Math.sin(angle),
+      y: center.y + along * Math.sin(angle) + across * Math.cos(angle),
+    },
+    width: width * (right - left),
+    height: height * (bottom - top),
+    angle: angle + Math.atan(2 * curvature * along),
+    curvature,
+  };
+}
+
+/** The same region, to be read in the opposite direction. */
+export function reverseBox(box: TextBox): TextBox {
+  const { angle, curvature = 0 } = box;
+  return {
+    ...box,
+    angle: angle - Math.sign(angle || 1) * Math.PI,
+    curvature: -curvature,
+  };
+}
+
 /** From the center of `a` to that of `b`, along and across the wider box. */
 export function getBoxOffset(a: TextBox, b: TextBox): Point {
   const { angle } = a.width > b.width ? a : b;
@@ -38,4 +73,15 @@ export function getCoveredShare(box: TextBox, cover: TextBox): number {
 /** True when one box covers most of the other. */
 export function isOverlapping(a: TextBox, b: TextBox): boolean {
   return Math.max(getCoveredShare(a, b), getCoveredShare(b, a)) > 0.7;
+}
+
+/** True when both are rows, and `lower` lies below `upper`. */
+export function isStacked(upper: TextBox, lower: TextBox): boolean {
+  const offset = getBoxOffset(upper, lower);
+  const height = Math.max(upper.height, lower.height);
+  return (
+    offset.y >= height / 2 &&
+    Math.abs(offset.x) < Math.max(upper.width, lower.width) / 2 &&
+    Math.min(upper.width, lower.width) > height
+  );
 }

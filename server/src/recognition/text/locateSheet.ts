@@ -1,4 +1,4 @@
-import { estimateAspectRatio } from '../sheet/aspectRatio';
+import { sumBy } from 'es-toolkit';
 import { findSheet } from '../sheet/findSheet';
 import {
   containsPoint,
@@ -10,26 +10,17 @@ import {
 } from '../sheet/quad';
 import type { Quad, RgbImage } from '../types';
 import { detectBoxes } from './ocr/detectBoxes';
-import type { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
-import { findTextAngle } from './ocr/textAngle';
 import { createView, getPhotoQuad, type View } from './ocr/view';
 import type { TextBox } from './types';
 
-const SURVEY_SCALE = { longEdge: 512 };
+const SURVEY_SCALE = { longEdge: 416 };
 const BANDS_ABOVE_AND_BELOW = [
   { left: 0.1, right: 0.9, top: -0.35, bottom: 0 },
   { left: 0.1, right: 0.9, top: 1, bottom: 1.35 },
 ];
 /** In radians. */
 const MAX_PARALLEL_ANGLE = 0.12;
-
-export interface SheetLocation {
-  /** Upright. Null when the photo needs neither a crop nor a rotation. */
-  sheet: Quad | null;
-  /** Null unless the edges of the sheet were found. */
-  aspectRatio: number | null;
-}
 
 function selectBoxes(view: View, boxes: TextBox[], area: Quad): TextBox[] {
   return boxes.filter(box =>
@@ -49,25 +40,20 @@ function isPrintedPanel(outline: Quad, view: View, boxes: TextBox[]): boolean {
   );
 }
 
-/** Checks the outline against the text, which also tells which side is up. */
+/**
+ * The edges of the sheet, with its text running along the top one way or the
+ * other. Null when no outline was found or the text contradicts it.
+ */
 export async function locateSheet(
   models: OcrModels,
-  recognizer: LineRecognizer,
   photo: RgbImage,
-): Promise<SheetLocation> {
-  const view = createView(getImageQuad(photo), photo);
+): Promise<Quad | null> {
   const outline = await findSheet(photo);
+  if (!outline) return null;
+  const view = createView(getImageQuad(photo), photo);
   const boxes = await detectBoxes(models, photo, view, SURVEY_SCALE);
-  const innerBoxes = outline ? selectBoxes(view, boxes, outline) : [];
-  const angle = await findTextAngle(
-    recognizer,
-    view,
-    innerBoxes.length > 0 ? innerBoxes : boxes,
-  );
-  const sheet = outline && orientQuad(outline, angle);
-  if (sheet && !isPrintedPanel(sheet, view, boxes)) {
-    return { sheet, aspectRatio: estimateAspectRatio(sheet, photo) };
-  }
-  const upright = orientQuad(view.quad, angle);
-  return { sheet: upright === view.quad ? null : upright, aspectRatio: null };
+  const isSideways =
+    sumBy(boxes, ({ width, angle }) => width * Math.cos(2 * angle)) < 0;
+  const sheet = orientQuad(outline, isSideways ? Math.PI / 2 : 0);
+  return isPrintedPanel(sheet, view, boxes) ? null : orientQuad(outline, 0);
 }

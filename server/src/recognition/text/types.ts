@@ -6,6 +6,8 @@ export interface TextBox {
   width: number;
   height: number;
   angle: number;
+  /** Of an arched line: at `u` from the center it lies `curvature * u²` lower. */
+  curvature?: number;
 }
 
 export interface Transcript {

@@ -1,10 +1,13 @@
 import { onnx } from 'onnx-proto';
 
+const { DataType } = onnx.TensorProto;
+const { AttributeType } = onnx.AttributeProto;
+
 export type GraphNode = onnx.NodeProto;
 
-export interface Weights {
+interface Weights<Values = Float32Array> {
   shape: number[];
-  values: Float32Array;
+  values: Values;
 }
 
 /** An ONNX model whose weights are Constant nodes, opened for rewriting. */
@@ -47,7 +50,7 @@ export class OnnxGraph {
       const tensor = this.nodes.find(
         ({ opType, output }) => opType === 'Constant' && output[0] === name,
       )?.attribute[0]?.t;
-      if (tensor?.dataType !== onnx.TensorProto.DataType.FLOAT) return [];
+      if (tensor?.dataType !== DataType.FLOAT) return [];
       return {
         shape: tensor.dims!.map(Number),
         // The copy aligns the bytes, which Float32Array requires.
@@ -59,19 +62,18 @@ export class OnnxGraph {
   }
 
   /** Returns the name under which other nodes take the weights as input. */
-  addWeights({ shape, values }: Weights): string {
+  addWeights({ shape, values }: Weights<Float32Array | Int32Array>): string {
     const name = `weights_${this.addedValueCount++}`;
     const tensor = {
       dims: shape,
-      dataType: onnx.TensorProto.DataType.FLOAT,
+      dataType: values instanceof Int32Array ? DataType.INT32 : DataType.FLOAT,
       rawData: new Uint8Array(values.buffer),
     };
-    const type = onnx.AttributeProto.AttributeType.TENSOR;
     this.nodes.unshift(
       onnx.NodeProto.create({
         opType: 'Constant',
         output: [name],
-        attribute: [{ name: 'value', type, t: tensor }],
+        attribute: [{ name: 'value', type: AttributeType.TENSOR, t: tensor }],
       }),
     );
     return name;
@@ -85,6 +87,24 @@ export class OnnxGraph {
     for (const removed of chain.slice(0, -1))
       this.nodes.splice(this.nodes.indexOf(removed), 1);
     return node;
+  }
+
+  /** Narrows the model's output to `indexes` along `axis`. */
+  selectOutputs(axis: number, indexes: number[]): void {
+    const output = this.model.graph!.output![0]!;
+    const values = Int32Array.from(indexes);
+    const selection = onnx.NodeProto.create({
+      opType: 'Gather',
+      input: [
+        output.name!,
+        this.addWeights({ shape: [values.length], values }),
+      ],
+      output: ['selected_outputs'],
+      attribute: [{ name: 'axis', type: AttributeType.INT, i: axis }],
+    });
+    this.nodes.push(selection);
+    output.name = selection.output[0];
+    output.type = { tensorType: { elemType: DataType.FLOAT } };
   }
 
   /** Leaves out the weights that no node uses any more. */

@@ -1,17 +1,15 @@
 import { toSearchKey } from '../searchKey';
 
 export interface CharacterClass {
-  /** The position in one frame of the recognizer's output. */
+  /** The position among all classes that the recognizer was trained with. */
   index: number;
   character: string;
   /** Empty for spaces and punctuation. */
   searchKey: string;
 }
 
-export interface Alphabet {
-  frameLength: number;
-  classes: CharacterClass[];
-}
+/** The classes of one frame of the recognizer's output, in order. */
+export type Alphabet = CharacterClass[];
 
 /**
  * Most of the dictionary is Chinese, and stylized Latin letters are often
@@ -26,7 +24,7 @@ export function createAlphabet(dictionary: string): Alphabet {
     ...dictionary.replace(/\r?\n$/, '').split(/\r?\n/),
     ' ',
   ];
-  const classes = characters
+  return characters
     .map((character, index) => ({
       index,
       character,
@@ -36,5 +34,4 @@ export function createAlphabet(dictionary: string): Alphabet {
       ({ index, character }) =>
         index === 0 || DECODED_CHARACTER.test(character),
     );
-  return { frameLength: characters.length, classes };
 }

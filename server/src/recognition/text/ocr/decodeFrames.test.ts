@@ -3,16 +3,20 @@ import { decodeFrames } from './decodeFrames';
 
 const DICTIONARY = ['A', 'a', 'É', 'L', '&', '口'];
 const CLASS_NAMES = ['blank', ...DICTIONARY, 'space'];
+const ALPHABET = createAlphabet(`${DICTIONARY.join('\n')}\n`);
 
 function decode(...frames) {
   const output = frames.flatMap(frame =>
-    CLASS_NAMES.map(name => frame[name] ?? 0),
+    ALPHABET.map(({ index }) => frame[CLASS_NAMES[index]] ?? 0),
   );
-  return decodeFrames(
-    Float32Array.from(output),
-    createAlphabet(`${DICTIONARY.join('\n')}\n`),
-  );
+  return decodeFrames(Float32Array.from(output), ALPHABET);
 }
+
+test('gives the position of each letter in the crop', () => {
+  expect(
+    decode({ blank: 1 }, { A: 1 }, { blank: 1 }, { L: 1 }).positions,
+  ).toEqual([0.375, 0.875]);
+});
 
 test('repeats a letter only across a blank', () => {
   expect(

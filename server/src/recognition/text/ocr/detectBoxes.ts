@@ -7,7 +7,7 @@ import {
   type Size,
 } from '../../sheet/quad';
 import type { RgbImage } from '../../types';
-import { getBoxQuad } from '../boxes';
+import { getBoxQuad, getSag } from '../boxes';
 import type { TextBox } from '../types';
 import { extractBoxes } from './extractBoxes';
 import type { OcrModels } from './models';
@@ -46,15 +46,18 @@ export async function detectBoxes(
   const input = await readPixels(
     openPixels(image).resize(width, height, { fit: 'fill' }),
   );
-  return extractBoxes(await models.detect(input), width).map(box => {
+  const values = await models.detect(input);
+  return extractBoxes({ values, width }).map(box => {
     const quad = mapQuad(getBoxQuad(box), ({ x, y }) => ({
       x: (x / width) * view.width,
       y: (y / height) * view.height,
     }));
+    const size = getQuadSize(quad);
     return {
-      ...getQuadSize(quad),
+      ...size,
       center: getQuadCenter(quad),
       angle: getQuadAngle(quad),
+      curvature: (getSag(box) * size.height) / (size.width / 2) ** 2,
     };
   });
 }

@@ -1,5 +1,5 @@
 import { onnx } from 'onnx-proto';
-import { OnnxGraph, type GraphNode } from './OnnxGraph';
+import type { GraphNode, OnnxGraph } from './OnnxGraph';
 
 /** `scale * x + offset`, exported as a Mul and an Add with scalar weights. */
 interface AffineLayer {
@@ -143,13 +143,12 @@ function foldActivationAffine(
 }
 
 /**
- * Gives a model that computes the same function in fewer steps. PP-OCRv4 was
+ * Makes `graph` compute the same function in fewer steps. PP-OCRv4 was
  * exported with eight element-wise nodes after each convolution, for which
  * onnxruntime leaves its blocked memory layout. They cost as much time as the
  * convolutions do.
  */
-export function fuseLayers(model: Uint8Array): Uint8Array {
-  const graph = new OnnxGraph(model);
+export function fuseLayers(graph: OnnxGraph): void {
   // In reverse, since each step may replace the convolution that follows it.
   for (const convolution of graph.findNodes('Conv').reverse()) {
     const [, biases] = graph.getWeights(convolution);
@@ -161,5 +160,4 @@ export function fuseLayers(model: Uint8Array): Uint8Array {
     if (activation)
       foldActivationAffine(graph, activation, biases.values.length);
   }
-  return graph.encodeModel();
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { RgbImage } from '../../types';
 import { createAlphabet, type Alphabet } from './alphabet';
 import { fuseLayers } from './fuseLayers';
+import { OnnxGraph } from './OnnxGraph';
 
 /** Runs a network on one image and gives its flattened output. */
 type Network = (image: RgbImage) => Promise<Float32Array>;
@@ -23,6 +24,8 @@ const RECOGNIZER_INPUT = {
   deviations: [0.5, 0.5, 0.5],
 };
 type Normalization = typeof DETECTOR_INPUT;
+/** The recognizer's output has the axes image, frame and class. */
+const CLASS_AXIS = 2;
 
 function toPlanarBgr(
   { data, width, height }: RgbImage,
@@ -31,17 +34,19 @@ function toPlanarBgr(
   const pixelCount = width * height;
   const planes = new Float32Array(pixelCount * 3);
   for (let plane = 0; plane < 3; plane++) {
-    for (let index = 0; index < pixelCount; index++) {
-      const level = data[index * 3 + 2 - plane]! / 255;
-      planes[plane * pixelCount + index] =
-        (level - means[plane]!) / deviations[plane]!;
-    }
+    const inputsByLevel = Float32Array.from(
+      { length: 256 },
+      (_, level) => (level / 255 - means[plane]!) / deviations[plane]!,
+    );
+    const values = planes.subarray(plane * pixelCount);
+    for (let index = 0; index < pixelCount; index++)
+      values[index] = inputsByLevel[data[index * 3 + 2 - plane]!]!;
   }
   return planes;
 }
 
 async function loadNetwork(
-  file: string,
+  graph: OnnxGraph,
   normalization: Normalization,
   threadCount: number,
 ): Promise<Network> {
@@ -49,8 +54,8 @@ async function loadNetwork(
   // Native code sees only the main thread's value, which RecognitionPool sets.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
-  const model = fuseLayers(await readFile(file));
-  const session = await InferenceSession.create(model, {
+  fuseLayers(graph);
+  const session = await InferenceSession.create(graph.encodeModel(), {
     intraOpNumThreads: threadCount,
     interOpNumThreads: 1,
     // Memory patterns are cached per input shape, and shapes rarely repeat.
@@ -80,23 +85,22 @@ export async function loadOcrModels(
   directory?: string,
 ): Promise<OcrModels> {
   const packaged = await getPackagedPaths();
-  const resolveFile = (file: string) =>
-    directory ? path.join(directory, path.basename(file)) : file;
-  const dictionary = await readFile(
-    resolveFile(packaged.dictionaryPath),
-    'utf8',
+  const readModelFile = (file: string) =>
+    readFile(directory ? path.join(directory, path.basename(file)) : file);
+  const alphabet = createAlphabet(
+    String(await readModelFile(packaged.dictionaryPath)),
+  );
+  const detector = new OnnxGraph(await readModelFile(packaged.detectionPath));
+  const recognizer = new OnnxGraph(
+    await readModelFile(packaged.recognitionPath),
+  );
+  recognizer.selectOutputs(
+    CLASS_AXIS,
+    alphabet.map(({ index }) => index),
   );
   return {
-    detect: await loadNetwork(
-      resolveFile(packaged.detectionPath),
-      DETECTOR_INPUT,
-      threadCount,
-    ),
-    recognize: await loadNetwork(
-      resolveFile(packaged.recognitionPath),
-      RECOGNIZER_INPUT,
-      threadCount,
-    ),
-    alphabet: createAlphabet(dictionary),
+    detect: await loadNetwork(detector, DETECTOR_INPUT, threadCount),
+    recognize: await loadNetwork(recognizer, RECOGNIZER_INPUT, threadCount),
+    alphabet,
   };
 }

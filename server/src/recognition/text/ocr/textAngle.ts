@@ -1,8 +1,8 @@
-import { cropQuad, rotateQuad } from '../../sheet/quad';
+import { cropBox, reverseBox } from '../boxes';
 import { scoreTranscript } from '../layout';
 import type { TextBox } from '../types';
 import type { LineRecognizer } from './LineRecognizer';
-import { getPhotoQuad, type View } from './view';
+import type { View } from './view';
 
 const MAX_PROBE_COUNT = 5;
 /** Only the start of a long line is read. In line heights. */
@@ -15,7 +15,7 @@ const UPRIGHT_VOTE = { angle: 0, weight: 2.5 };
 /** Upside-down text rarely reads this well, so the second reading is saved. */
 const UNMISTAKABLE_CONFIDENCE = 0.96;
 const MIN_UNMISTAKABLE_SCORE = 4.5;
-const DECISIVE_SUPPORT = 12;
+const DECISIVE_SUPPORT = 7;
 
 interface Vote {
   angle: number;
@@ -27,10 +27,10 @@ async function probeBox(
   view: View,
   box: TextBox,
 ): Promise<Vote> {
-  const probe = cropQuad(getPhotoQuad(view, box), {
-    right: Math.min(1, (MAX_PROBE_LENGTH * box.height) / box.width),
-  });
-  const forward = await recognizer.readQuad(probe);
+  const right = (MAX_PROBE_LENGTH * box.height) / box.width;
+  // The recognizer keeps a reading of the whole box for the next step.
+  const probe = right < 0.5 ? cropBox(box, { right }) : box;
+  const forward = await recognizer.readBox(view, probe);
   const forwardScore = scoreTranscript(forward);
   if (
     forward.confidence >= UNMISTAKABLE_CONFIDENCE &&
@@ -39,7 +39,7 @@ async function probeBox(
     return { angle: box.angle, weight: Math.min(MAX_VOTE, forwardScore) };
   }
   const backwardScore = scoreTranscript(
-    await recognizer.readQuad(rotateQuad(probe, 2)),
+    await recognizer.readBox(view, reverseBox(probe)),
   );
   return {
     angle: forwardScore >= backwardScore ? box.angle : box.angle + Math.PI,
@@ -48,7 +48,7 @@ async function probeBox(
 }
 
 /**
- * The reading direction in the photo, in radians. The largest lines are read
+ * The reading direction in the view, in radians. The largest lines are read
  * both ways, and each votes for the way in which it is more legible.
  */
 export async function findTextAngle(
