@@ -2,6 +2,7 @@ import { reportFailure } from '../server/src/cli/runCommand';
 import { createLogger } from '../server/src/config/logger';
 import { connectDatabase } from '../server/src/db/connection';
 import { migrateDatabase } from '../server/src/db/migrate';
+import { upgradeIdentities } from '../server/src/services/identity/upgradeIdentities';
 import { createDiskMediaStore } from '../server/src/services/images/mediaStore';
 import { createRecognizer } from '../server/src/services/recognition';
 import { startServer } from '../server/src/startServer';
@@ -23,6 +24,7 @@ async function runDevServer(): Promise<void> {
   const { url: databaseUrl, needsSeed, markSeeded } = await prepareDatabase();
   const database = await connectDatabase(databaseUrl);
   await migrateDatabase();
+  await upgradeIdentities(new Date());
   if (needsSeed) {
     console.log(
       'First start: drawing the sample posters and importing the catalog…',

@@ -37,22 +37,30 @@ export function createYearSchema(currentYear: number) {
     .nullable();
 }
 
-/** The fields that decide which sales are comps for a poster. */
-export const identitySchema = z.object({
+/** The first year of a decade, for a poster whose year is unknown. */
+export function createDecadeSchema(currentYear: number) {
+  return createYearSchema(currentYear).refine(
+    year => year === null || year % 10 === 0,
+    'Use the first year of a decade',
+  );
+}
+
+/** A poster in words. The server resolves it to a work and a printing. */
+export const descriptionSchema = z.object({
   title: z.string(),
   kind: kindSchema,
   /** The year of the printing, which may be later than the year of the work. */
   year: z.int().nullable(),
-  /** Null means the original printing. */
+  /** As typed, or the printing's own label. Null for a plain original. */
   edition: z.string().nullable(),
   sizeLabel: z.string().nullable(),
   credits: z.array(z.string()),
 });
-export type Identity = z.infer<typeof identitySchema>;
+export type Description = z.infer<typeof descriptionSchema>;
 
 export const workQuerySchema = z.object({ query: titleSchema });
 
-const workSummarySchema = identitySchema
+const workSummarySchema = descriptionSchema
   .pick({ title: true, kind: true, year: true, credits: true })
   .extend({ id: z.uuid() });
 export type WorkSummary = z.infer<typeof workSummarySchema>;

@@ -15,6 +15,9 @@ export const GRADES = [
 export const gradeSchema = z.enum(GRADES);
 export type Grade = z.infer<typeof gradeSchema>;
 
+export const gradeSourceSchema = z.enum(['suggested', 'assumed', 'user']);
+export type GradeSource = z.infer<typeof gradeSourceSchema>;
+
 /** Applies to an ungraded sale and to a photo that does not show condition. */
 export const ASSUMED_GRADE: Grade = 'C6';
 

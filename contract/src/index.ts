@@ -2,6 +2,7 @@ export * from './account';
 export * from './catalog';
 export * from './collections';
 export * from './confidence';
+export * from './copyDetails';
 export * from './dates';
 export * from './errors';
 export * from './grades';

@@ -7,6 +7,9 @@ export const MATCH_CONFIDENCE = 0.5;
 /** Below this confidence no match is shown. */
 export const MIN_CONFIDENCE = 0.2;
 
+/** An unconfirmed original of this value or more is likely a reproduction. */
+export const REPRODUCTION_PRESUMED_CENTS = 10_000 * 100;
+
 export const MIN_COMP_COUNT = 3;
 export const COMP_WINDOW_DAYS = 365;
 export const REFRESH_INTERVAL_HOURS = { free: 24, premium: 1 } as const;
@@ -29,6 +32,7 @@ export const MAX_LENGTH = {
   title: 200,
   edition: 60,
   sizeLabel: 60,
+  copyDetail: 120,
   seller: 200,
   tag: 30,
   notes: 2000,

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import {
+  createDecadeSchema,
   createYearSchema,
-  identitySchema,
+  descriptionSchema,
   kindSchema,
   raritySchema,
   titleSchema,
 } from './catalog';
+import { copyChangesSchema, copyDetailsSchema } from './copyDetails';
 import { isoDateSchema, timestampSchema, type IsoDate } from './dates';
-import { gradeSchema } from './grades';
+import { gradeSchema, gradeSourceSchema } from './grades';
 import {
   MAX_LENGTH,
   MAX_PURCHASE_PRICE_CENTS,
@@ -16,18 +18,32 @@ import {
 } from './limits';
 import { formatDollars } from './money';
 import { createNullableTextSchema, createTextSchema } from './text';
-import { estimateSchema, printingIdSchema } from './valuation';
+import {
+  estimateSchema,
+  printingIdSchema,
+  printingTypeSchema,
+} from './valuation';
 
-export const posterSchema = identitySchema.extend({
+// Each default applies to a poster that release 1.0 cached on the phone.
+export const posterSchema = descriptionSchema.extend({
+  ...copyDetailsSchema.shape,
   id: z.uuid(),
   userId: z.uuid(),
   collectionId: z.uuid(),
   imageKey: z.uuid(),
   /** The straightened poster, or `imageKey` when no sheet was found. */
   displayImageKey: z.uuid(),
+  workId: z.uuid().nullable().default(null),
+  printingId: printingIdSchema.nullable().default(null),
+  printingType: printingTypeSchema.nullable().default(null),
+  /** False until the user has chosen or typed a printing. */
+  isPrintingConfirmed: z.boolean().default(false),
+  /** Values the poster while neither it nor its printing has a year. */
+  decade: z.int().nullable().default(null),
   rarity: raritySchema,
   isRarityEstimated: z.boolean(),
   conditionGrade: gradeSchema,
+  gradeSource: gradeSourceSchema.default('assumed'),
   purchasePriceCents: z.int().nullable(),
   purchaseCurrency: z.literal('USD'),
   purchaseDate: isoDateSchema.nullable(),
@@ -76,11 +92,19 @@ const PRICE_MESSAGE = `Use $0 to ${formatDollars(MAX_PURCHASE_PRICE_CENTS)}`;
 
 /** `today` is the phone's local date, or the date at UTC+14 on the server. */
 export function createPosterChangesSchema(today: IsoDate) {
+  const currentYear = Number(today.slice(0, 4));
   return z
     .strictObject({
+      ...copyChangesSchema.shape,
       title: titleSchema,
       kind: kindSchema,
-      year: createYearSchema(Number(today.slice(0, 4))),
+      year: createYearSchema(currentYear),
+      decade: createDecadeSchema(currentYear),
+      /** `year` is the first release of another film of this name. */
+      isDifferentWork: z.boolean(),
+      /** Also confirms the printing, unless `isPrintingConfirmed` is false. */
+      printingId: printingIdSchema,
+      isPrintingConfirmed: z.boolean(),
       edition: createNullableTextSchema(MAX_LENGTH.edition),
       sizeLabel: createNullableTextSchema(MAX_LENGTH.sizeLabel),
       conditionGrade: gradeSchema,

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import {
+  createDecadeSchema,
   createYearSchema,
-  identitySchema,
+  descriptionSchema,
   kindSchema,
   raritySchema,
   titleSchema,
 } from './catalog';
 import { timestampSchema } from './dates';
-import { gradeSchema } from './grades';
+import { gradeSchema, gradeSourceSchema } from './grades';
 import { MAX_ALTERNATIVE_COUNT, MAX_LENGTH } from './limits';
 import { createNullableTextSchema } from './text';
 import { estimateSchema, printingIdSchema, valuationSchema } from './valuation';
@@ -36,6 +37,7 @@ export type PhotoProblem = z.infer<typeof photoProblemSchema>;
 const scanErrorCodeSchema = z.enum([
   'blurred',
   'dark',
+  'no_match',
   'scan_limit',
   'recognition_failed',
 ]);
@@ -62,8 +64,9 @@ const matchEvidenceSchema = z.object({
 });
 export type MatchEvidence = z.infer<typeof matchEvidenceSchema>;
 
-export const candidateSchema = identitySchema.extend({
-  workId: z.uuid(),
+export const candidateSchema = descriptionSchema.extend({
+  /** Null for a title that was read from the poster and is in no catalog. */
+  workId: z.uuid().nullable(),
   confidence: z.number().min(0).max(1),
   evidence: matchEvidenceSchema,
   /** True when GET /catalog/works/{workId}/thumbnail has an image. */
@@ -89,10 +92,17 @@ export const scanSummarySchema = z.object({
   errorCode: scanErrorCodeSchema.nullable(),
   retriesLeft: z.int(),
   /** What saving would record. Null until a match is chosen or typed. */
-  identity: identitySchema.nullable(),
+  identity: descriptionSchema.nullable(),
   createdAt: timestampSchema,
 });
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
+
+/** True when the scan awaits a choice of match or a typed title. */
+export function isScanReviewable({ status, errorCode }: ScanSummary): boolean {
+  return (
+    status === 'identified' || (status === 'failed' && errorCode === 'no_match')
+  );
+}
 
 export const scanSchema = scanSummarySchema.extend({
   /** Best first. Empty when the best is below MIN_CONFIDENCE. */
@@ -101,14 +111,16 @@ export const scanSchema = scanSummarySchema.extend({
   chosenIndex: z.int().nullable(),
   prefill: prefillSchema.nullable(),
   photoProblem: photoProblemSchema.nullable(),
-  /** False until the user has chosen a printing. */
+  /** Values the scan while neither it nor its printing has a year. */
+  decade: z.int().nullable().default(null),
+  /** False until the user has chosen or typed a printing. */
   isPrintingConfirmed: z.boolean(),
   /** A sentence on what in the photo led to the preselected printing. */
   printingEvidence: z.string().nullable(),
   rarity: raritySchema.nullable(),
   isRarityEstimated: z.boolean(),
   conditionGrade: gradeSchema,
-  gradeSource: z.enum(['suggested', 'assumed', 'user']),
+  gradeSource: gradeSourceSchema,
   conditionFindings: z.array(conditionFindingSchema),
   estimate: estimateSchema.nullable(),
   /** Null while `identity` is null. */
@@ -127,8 +139,10 @@ export function createManualEntrySchema(currentYear: number) {
     kind: kindSchema.optional(),
     edition: createNullableTextSchema(MAX_LENGTH.edition).optional(),
     sizeLabel: createNullableTextSchema(MAX_LENGTH.sizeLabel).optional(),
-    /** Set when the user picked a catalog suggestion. */
+    /** Decides among the works that the other fields fit equally well. */
     workId: z.uuid().optional(),
+    /** `year` is the first release of another film of this name. */
+    isDifferentWork: z.boolean().optional(),
   });
 }
 export type ManualEntry = z.infer<ReturnType<typeof createManualEntrySchema>>;
@@ -137,7 +151,10 @@ export function createScanChangesSchema(currentYear: number) {
   return z
     .strictObject({
       chosenIndex: z.int().min(0).max(MAX_ALTERNATIVE_COUNT),
+      /** Also confirms the printing, unless `isPrintingConfirmed` is false. */
       printingId: printingIdSchema,
+      isPrintingConfirmed: z.boolean(),
+      decade: createDecadeSchema(currentYear),
       conditionGrade: gradeSchema,
       manual: createManualEntrySchema(currentYear),
     })

@@ -9,6 +9,8 @@ export const estimateSchema = z.object({
   highCents: z.int(),
   compCount: z.int(),
   method: z.enum(['comps', 'model']),
+  /** What the figures rest on: sales, a guide price or a typical price. */
+  source: z.enum(['sales', 'guide', 'typical']).default('sales'),
   /** True when the figures rest on invented sales. */
   isSample: z.boolean(),
   computedAt: timestampSchema,
@@ -36,10 +38,11 @@ export const exclusionReasonSchema = z.enum([
   'not_us',
   'lot',
   'signed',
+  'unsigned',
   'reproduction',
   'other_printing',
   'other_size',
-  'other_artist',
+  'unknown_size',
   'unverified_original',
 ]);
 export type ExclusionReason = z.infer<typeof exclusionReasonSchema>;
@@ -51,7 +54,7 @@ export const printingTypeSchema = z.enum([
 ]);
 export type PrintingType = z.infer<typeof printingTypeSchema>;
 
-/** Opaque: a catalog id, or a fixed id for a printing that the catalog lacks. */
+/** The id of an entry in a valuation's `printings`. */
 export const printingIdSchema = z.string().min(1).max(64);
 
 const printingSchema = z.object({
@@ -71,11 +74,14 @@ export type Printing = z.infer<typeof printingSchema>;
 
 /** An estimate with the evidence for it. */
 export const valuationSchema = z.object({
+  workId: z.uuid(),
   estimate: estimateSchema.nullable(),
   /** The grade that the estimates and adjusted prices are for. */
   conditionGrade: gradeSchema,
   /** Also given when `estimate` is null. */
   compCount: z.int(),
+  /** True for an autographed copy that had too few such comps. */
+  isUnsignedValue: z.boolean(),
   /** For a model estimate, one sentence on what the model used. */
   basis: z.string().nullable(),
   /** Newest first, at most 100. */

@@ -11,9 +11,10 @@ import {
   getJobStates,
   waitForScanJobs,
 } from '../../test/server/jobs';
-import { FOUR_SALES, insertSales } from '../../test/server/market';
+import { FOUR_SALES, insertSales, insertWork } from '../../test/server/market';
 import { insertPosters } from '../../test/server/records';
 import { runInParallel } from '../../test/server/runInParallel';
+import { createMatch } from '../../test/server/ScriptedRecognizer';
 import { startServerOn, type TestServer } from '../../test/server/testServer';
 import { createPosterEdit, TestUser } from '../../test/server/TestUser';
 import { waitUntil } from '../../test/server/waitUntil';
@@ -24,10 +25,12 @@ let database: TestDatabase;
 /** Serves HTTP and runs no jobs. */
 let api: TestServer;
 let user: TestUser;
+let work: { id: string };
 const workers: TestServer[] = [];
 
 beforeAll(async () => {
   database = await createTestDatabase();
+  work = await insertWork({ title: 'Night Orchard' });
   api = await startServerOn(database.url, { recognizer: undefined });
 });
 beforeEach(async () => {
@@ -44,6 +47,7 @@ async function startWorker(overrides?: Partial<ServerOptions>) {
     mediaStore: api.mediaStore,
     ...overrides,
   });
+  worker.recognizer.defaultResult = { matches: [createMatch(work)] };
   workers.push(worker);
   return worker;
 }

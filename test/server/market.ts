@@ -1,100 +1,96 @@
 import { randomUUID } from 'node:crypto';
-import {
-  addDays,
-  toUtcDate,
-  type Grade,
-  type Identity,
-  type Kind,
-  type Rarity,
-} from '@foldline/contract';
-import { normalizeTitle } from '../../server/src/catalog/normalizeTitle';
-import {
-  normalizeEdition,
-  normalizeSize,
-} from '../../server/src/catalog/printingKeys';
-import { Printing } from '../../server/src/db/models/Printing';
+import { addDays, toUtcDate, type Grade, type Kind } from '@foldline/contract';
+import { CatalogIndex } from '../../server/src/catalog/CatalogIndex';
+import { parseDescription } from '../../server/src/catalog/description';
+import { resolveWork } from '../../server/src/catalog/resolveWork';
+import type {
+  CatalogWork,
+  PrintingLabels,
+} from '../../server/src/catalog/types';
+import { createWork } from '../../server/src/catalog/works';
 import { Sale } from '../../server/src/db/models/Sale';
 import { SaleImport } from '../../server/src/db/models/SaleImport';
-import { Work } from '../../server/src/db/models/Work';
+import {
+  loadNamesakes,
+  saveWorks,
+} from '../../server/src/services/catalog/catalogStore';
+import { runImportTransaction } from '../../server/src/services/catalog/importTransaction';
+import { relinkUserRecords } from '../../server/src/services/identity/relinkUserRecords';
+import { buildWork, type WorkFields } from '../catalog/works';
 
-type PrintingFields = Partial<Pick<Identity, 'year' | 'edition' | 'sizeLabel'>>;
-
-interface WorkFields {
-  title: string;
-  kind?: Kind;
-  year?: number | null;
-  credits?: string[];
-  /** Defaults to one original printing of the work's year. */
-  printings?: (PrintingFields & { rarity?: Rarity })[];
-}
-
-interface SaleFields extends PrintingFields {
+interface SaleFields extends Partial<PrintingLabels> {
   priceCents: number;
   daysAgo?: number;
   grade?: Grade | null;
+  isSigned?: boolean;
 }
 
-export async function insertWork({
-  title,
-  kind = 'movie',
-  year = 1975,
-  credits = [],
-  printings = [{}],
-}: WorkFields): Promise<Work> {
-  const work = await Work.create({
-    title,
-    titleKey: normalizeTitle(title),
-    kind,
-    year,
-    credits,
+export async function insertWork(fields: WorkFields): Promise<CatalogWork> {
+  const work = buildWork(fields);
+  await runImportTransaction(async transaction => {
+    await saveWorks([work], transaction);
+    await relinkUserRecords(new CatalogIndex([work]), transaction);
   });
-  await Printing.bulkCreate(
-    printings.map(printing => ({
-      workId: work.id,
-      year,
-      editionKey: normalizeEdition(printing.edition ?? null),
-      sizeKey: normalizeSize(printing.sizeLabel ?? null),
-      ...printing,
-    })),
-  );
   return work;
 }
 
 /** Inserts invented US sales, by default at C8. Revalues no poster. */
-export async function insertSales(
-  subject: { title: string; year: number | null; kind?: Kind },
+export function insertSales(
+  {
+    id,
+    title,
+    year,
+    kind,
+  }: { id?: string; title: string; year: number | null; kind?: Kind },
   sales: SaleFields[],
   { isSample = false, now = new Date() } = {},
 ): Promise<void> {
-  const saleImport = await SaleImport.create({
-    fileName: 'test.csv',
-    isSample,
-    createdAt: now,
+  return runImportTransaction(async transaction => {
+    const namesakes = await loadNamesakes([title], null, transaction);
+    const catalog = new CatalogIndex(namesakes);
+    const description = parseDescription({ title, year, kind, workId: id });
+    const resolution = resolveWork(description, namesakes);
+    const work =
+      resolution.status === 'found'
+        ? resolution.work
+        : createWork(description, 'sale');
+    const saleImport = await SaleImport.create(
+      { fileName: 'test.csv', isSample, createdAt: now },
+      { transaction },
+    );
+    const rows = sales.map(
+      ({
+        priceCents,
+        daysAgo = 10,
+        grade = 'C8',
+        isSigned = false,
+        ...labels
+      }) => ({
+        importId: saleImport.id,
+        isSample,
+        source: 'Lantern Row Auctions',
+        sourceItemId: randomUUID(),
+        title,
+        workId: work.id,
+        printingId: catalog.mergeDescription(
+          work,
+          parseDescription({ title, year, kind, ...labels }),
+        ).id,
+        credits: [],
+        isLot: false,
+        isSigned,
+        soldPriceCents: priceCents,
+        currency: 'USD',
+        country: 'US',
+        soldAt: addDays(toUtcDate(now), -daysAgo),
+        conditionText: grade,
+        grade,
+      }),
+    );
+    await saveWorks(catalog.takeChangedWorks(), transaction);
+    await Sale.bulkCreate(rows, { transaction });
+    await relinkUserRecords(catalog, transaction);
   });
-  await Sale.bulkCreate(
-    sales.map(({ priceCents, daysAgo = 10, grade = 'C8', ...printing }) => ({
-      importId: saleImport.id,
-      isSample,
-      source: 'Lantern Row Auctions',
-      sourceItemId: randomUUID(),
-      title: subject.title,
-      titleKey: normalizeTitle(subject.title),
-      workId: subject instanceof Work ? subject.id : null,
-      kind: subject.kind ?? null,
-      year: printing.year ?? subject.year,
-      editionKey: normalizeEdition(printing.edition ?? null),
-      sizeKey: normalizeSize(printing.sizeLabel ?? null),
-      credits: [],
-      isLot: false,
-      isSigned: false,
-      soldPriceCents: priceCents,
-      currency: 'USD',
-      country: 'US',
-      soldAt: addDays(toUtcDate(now), -daysAgo),
-      conditionText: grade,
-      grade,
-    })),
-  );
 }
 
 /** At C8 these give a fair value of $250, from $175 to $325. */

@@ -5,6 +5,11 @@ import { Collection } from '../../server/src/db/models/Collection';
 import { Poster } from '../../server/src/db/models/Poster';
 import type { User } from '../../server/src/db/models/User';
 import { findOrCreateUser } from '../../server/src/services/accounts/users';
+import { storeIdentities } from '../../server/src/services/catalog/catalogStore';
+import {
+  getIdentityIds,
+  resolveEntries,
+} from '../../server/src/services/identity/resolveEntries';
 
 export type PosterFields = Partial<CreationAttributes<Poster>>;
 
@@ -26,27 +31,32 @@ export async function insertPosters(
     rejectOnEmpty: true,
   });
   const now = new Date();
+  const entries = rows.map(row => ({
+    title: 'Harbor of Glass',
+    kind: 'movie' as const,
+    year: 1975,
+    ...row,
+  }));
+  const identities = await resolveEntries(entries, userId);
+  await storeIdentities(identities);
   return Poster.bulkCreate(
-    rows.map(
-      ({ title = 'Harbor of Glass', imageKey = randomUUID(), ...fields }) => ({
-        userId,
-        collectionId: unsorted.id,
-        imageKey,
-        displayImageKey: imageKey,
-        title,
-        titleKey: normalizeTitle(title),
-        kind: 'movie',
-        year: 1975,
-        credits: [],
-        rarity: 'common',
-        isRarityEstimated: true,
-        conditionGrade: 'C8',
-        tags: [],
-        notes: '',
-        createdAt: now,
-        updatedAt: now,
-        ...fields,
-      }),
-    ),
+    entries.map(({ title, imageKey = randomUUID(), ...fields }, index) => ({
+      ...getIdentityIds(identities[index]!),
+      userId,
+      collectionId: unsorted.id,
+      imageKey,
+      displayImageKey: imageKey,
+      title,
+      titleKey: normalizeTitle(title),
+      credits: [],
+      rarity: 'common',
+      isRarityEstimated: true,
+      conditionGrade: 'C8',
+      tags: [],
+      notes: '',
+      createdAt: now,
+      updatedAt: now,
+      ...fields,
+    })),
   );
 }

@@ -2,6 +2,7 @@ import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
+import { upgradeIdentities } from '../../server/src/services/identity/upgradeIdentities';
 import { createDiskMediaStore } from '../../server/src/services/images/mediaStore';
 import { createTestDatabase } from '../server/database';
 
@@ -27,11 +28,12 @@ async function restoreDump(databaseUrl: string, file: string): Promise<void> {
 }
 
 /** Copies the data that release `version` wrote, and migrates the copy. */
-export async function restoreRelease(version: string) {
+export async function restoreRelease(version: string, now: Date) {
   const fixtureDirectory = path.join(__dirname, version);
   const database = await createTestDatabase('upgrade', url =>
     restoreDump(url, path.join(fixtureDirectory, 'database.sql')),
   );
+  await upgradeIdentities(now);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'foldline-media-'));
   await cp(path.join(fixtureDirectory, 'media'), mediaDirectory, {
     recursive: true,

@@ -88,7 +88,7 @@ async function expectStoredImages(): Promise<void> {
 }
 
 beforeAll(async () => {
-  release = await restoreRelease('1.0');
+  release = await restoreRelease('1.0', clock.now());
   server = await startServerOn(release.databaseUrl, {
     mediaStore: release.mediaStore,
     recognizer: undefined,

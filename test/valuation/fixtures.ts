@@ -1,53 +1,58 @@
-import { randomUUID } from 'node:crypto';
-import type { Grade } from '@foldline/contract';
+import type { Description, Grade } from '@foldline/contract';
+import { uniqBy } from 'es-toolkit';
+import { v5 as createNamedUuid } from 'uuid';
 import { createRandom } from '../../dev/samples/random';
-import { normalizeTitle } from '../../server/src/catalog/normalizeTitle';
-import type {
-  CatalogPrinting,
-  CatalogWork,
-} from '../../server/src/catalog/types';
+import { parseDescription } from '../../server/src/catalog/description';
+import { resolvePrinting } from '../../server/src/catalog/resolvePrinting';
+import type { CatalogPrinting, Identity } from '../../server/src/catalog/types';
+import { createWork } from '../../server/src/catalog/works';
 import { computeValuation } from '../../server/src/valuation/computeValuation';
 import { toEpochDay } from '../../server/src/valuation/days';
-import { createSubjectItem } from '../../server/src/valuation/items';
 import { createMarket, type Market } from '../../server/src/valuation/market';
 import { fitPriceModels } from '../../server/src/valuation/model/fitModels';
 import type { PriceModels } from '../../server/src/valuation/model/types';
-import { createOption } from '../../server/src/valuation/printings/options';
-import type {
-  Item,
-  SaleRecord,
-  Subject,
-} from '../../server/src/valuation/types';
+import { compareSales } from '../../server/src/valuation/saleGroups';
+import type { Copy, SaleRecord } from '../../server/src/valuation/types';
 
 export const NOW = new Date('2026-06-15T12:00:00Z');
 export const TODAY = toEpochDay(NOW);
 
-export function createSubject(fields: Partial<Subject> = {}): Subject {
-  return {
-    title: 'Harbor of Glass',
-    kind: 'movie',
-    year: 1975,
-    edition: null,
-    sizeLabel: null,
-    credits: [],
-    workId: null,
-    conditionGrade: 'C8',
-    ...fields,
-  };
+const DEFAULT_WORK = {
+  title: 'Harbor of Glass',
+  kind: 'movie',
+  year: 1975,
+} as const;
+
+interface CopyFields extends Partial<Description> {
+  grade?: Grade | null;
+  isAutographed?: boolean;
+  /** What the catalog says of the printing. */
+  printing?: Partial<CatalogPrinting>;
 }
 
-interface SaleFields
-  extends
-    Partial<Subject>,
-    Partial<Pick<SaleRecord, 'isSample' | 'isLot' | 'isUsSale'>> {
-  daysAgo?: number;
-  grade?: Grade | null;
-  item?: Partial<Item>;
+/** Equal fields give equal ids. A re-release is of the default year's work. */
+function createIdentity(fields: CopyFields): Identity {
+  const description = parseDescription({ ...DEFAULT_WORK, ...fields });
+  const work = createWork(description, 'catalog');
+  if (description.year !== null) work.year ??= DEFAULT_WORK.year;
+  const { titleKey, kind, year, credits } = work;
+  work.id = createNamedUuid(
+    [titleKey, kind, year, credits].join(),
+    createNamedUuid.URL,
+  );
+  const printing = {
+    ...resolvePrinting(work, description),
+    ...fields.printing,
+  };
+  return { work: { ...work, printings: [printing] }, printing };
 }
+
+type SaleFields = CopyFields &
+  Partial<Omit<SaleRecord, 'identity'>> & { daysAgo?: number };
 
 let lastSaleId = 0;
 
-/** An invented sale that is by default a comp for `createSubject()`. */
+/** An invented sale that is by default a comp for the default copy. */
 export function createSale(
   dollars: number,
   fields: SaleFields = {},
@@ -55,15 +60,18 @@ export function createSale(
   const {
     daysAgo = 10,
     grade = 'C8',
+    doubt = null,
+    isAutographed = false,
     isSample = false,
     isLot = false,
     isUsSale = true,
   } = fields;
-  const subject = createSubject(fields);
   lastSaleId += 1;
   return {
     id: lastSaleId,
-    item: { ...createSubjectItem(subject, subject.workId), ...fields.item },
+    identity: doubt ? null : createIdentity(fields),
+    doubt,
+    isAutographed,
     isSample,
     isLot,
     isUsSale,
@@ -98,63 +106,42 @@ export function createTrainingSales(
   );
 }
 
-type WorkFields = Partial<Omit<CatalogWork, 'printings'>> & {
-  printings?: Partial<CatalogPrinting>[];
-};
-
-export function createWork({
-  printings = [{}],
-  ...fields
-}: WorkFields = {}): CatalogWork {
-  const { title, kind, year, credits } = createSubject(fields);
-  return {
-    id: randomUUID(),
-    title,
-    titleKey: normalizeTitle(title),
-    kind,
-    year,
-    credits,
-    printings: printings.map(printing => ({
-      ...createOption({ year, edition: null, sizeLabel: null, ...printing }),
-      id: randomUUID(),
-      ...printing,
-    })),
-  };
-}
-
 interface MarketFields {
+  /** Of any work. */
   sales?: SaleRecord[];
-  works?: CatalogWork[];
   /** Defaults to a fit on `sales`. */
   models?: PriceModels;
   today?: number;
 }
 
-export function createTestMarket(
-  subject: Subject,
-  fields: MarketFields,
-): Market {
-  const {
-    sales = [],
-    works = [],
-    models = fitPriceModels(sales),
-    today = TODAY,
-  } = fields;
-  const titleKey = normalizeTitle(subject.title);
-  const titleSales = sales.filter(sale => sale.item.titleKey === titleKey);
-  return createMarket(subject, { works, sales: titleSales }, models, today);
+/** A copy, by default a C8 original of "Harbor of Glass", and its work's market. */
+export function createCopyAndMarket(
+  { sales = [], models = fitPriceModels(sales), today = TODAY }: MarketFields,
+  copyFields: CopyFields = {},
+): { copy: Copy; market: Market } {
+  const { work, printing } = createIdentity(copyFields);
+  const workSales = sales
+    .filter(sale => (sale.identity?.work.id ?? work.id) === work.id)
+    .sort(compareSales);
+  const soldPrintings = workSales.flatMap(
+    sale => sale.identity?.printing ?? [],
+  );
+  work.printings = uniqBy([printing, ...soldPrintings], ({ id }) => id);
+  return {
+    copy: {
+      printing,
+      grade: copyFields.grade ?? 'C8',
+      isAutographed: copyFields.isAutographed ?? false,
+      approximateYear: null,
+    },
+    market: createMarket({ work, sales: workSales }, models, today),
+  };
 }
 
 export function getValuation(
   marketFields: MarketFields,
-  subjectFields?: Partial<Subject>,
-  printingId?: string,
+  copyFields?: CopyFields,
 ) {
-  const subject = createSubject(subjectFields);
-  return computeValuation(
-    subject,
-    createTestMarket(subject, marketFields),
-    NOW,
-    printingId,
-  );
+  const { copy, market } = createCopyAndMarket(marketFields, copyFields);
+  return computeValuation(copy, market, NOW);
 }

@@ -4,7 +4,7 @@ import {
   KIND_LABELS,
   RARITY_LABELS,
   type Grade,
-  type Identity,
+  type Description,
   type Rarity,
 } from '@foldline/contract';
 import { format } from 'date-fns/format';
@@ -26,7 +26,7 @@ export function describeIdentity({
   year,
   edition,
   sizeLabel,
-}: Identity): string {
+}: Description): string {
   return joinDetails(
     KIND_LABELS[kind],
     year,
@@ -65,7 +65,7 @@ export function describeWork({
   kind,
   year,
   credits,
-}: Pick<Identity, 'kind' | 'year' | 'credits'>): string {
+}: Pick<Description, 'kind' | 'year' | 'credits'>): string {
   return joinDetails(KIND_LABELS[kind], year, credits.slice(0, 2).join(', '));
 }
 

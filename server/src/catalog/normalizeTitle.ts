@@ -10,7 +10,7 @@ export function normalizeText(text: string): string {
 }
 
 /**
- * The key on which works, sales and posters are matched. "The Birds",
+ * A title's words, for searching and sorting. "The Birds",
  * "Birds, The" and "BIRDS" share a key; "Alien" and "Aliens" do not.
  */
 export function normalizeTitle(title: string): string {

@@ -1,3 +1,5 @@
+import { normalizeText } from './normalizeTitle';
+
 interface SizeInches {
   width: number;
   height: number;
@@ -29,7 +31,12 @@ const MEASURED_FORMATS = [
   defineFormat('six sheet', `(?:six|6)${SHEET}`, 81, 81),
   defineFormat('insert', 'insert', 14, 36),
   defineFormat('window card', 'window ?card|wc', 14, 22),
-  defineFormat('mini window card', 'mini window ?card', 8, 14),
+  defineFormat(
+    'mini window card',
+    '(?:mini|midget) (?:window ?card|wc)',
+    8,
+    14,
+  ),
   defineFormat('lobby card', 'lobby(?: ?cards?)?|lcs?', 14, 11),
   defineFormat('french grande', 'french (?:grande|1p)', 47, 63),
 ];
@@ -41,6 +48,7 @@ const FORMATS = [
   defineFormat('title card', 'title (?:lobby )?card|tc', 14, 11),
   defineFormat('mini lobby card', 'mini[ -]+lobby(?: cards?)?|mlcs?', 10, 8),
   defineFormat('jumbo window card', 'jumbo window ?card', 22, 28),
+  defineFormat('two sheet', `(?:two|2)${SHEET}`, 41, 54),
   defineFormat('locandina', '(?:italian )?locandina', 13, 27),
   defineFormat('japanese b2', '(?:japanese )?b2', 20, 29),
   defineFormat('daybill', '(?:aus(?:t|tralian)? )?day ?bill', 13, 30),
@@ -106,4 +114,38 @@ export function getSizeInches(sizeKey: string): SizeInches | null {
   if (format) return { width: format.width, height: format.height };
   const match = /^(\d+)x(\d+)$/.exec(sizeKey);
   return match && { width: Number(match[1]), height: Number(match[2]) };
+}
+
+/** Text that states no size, and so means the default format. */
+const UNSTATED_SIZE =
+  /^(?:standard|regular|normal|usual|full|original|unknown|any|none)?(?: ?size)?$/;
+
+/**
+ * The key on which sizes are matched, or null when `text` states none. "1sh",
+ * "One Sheet" and `27" x 41"` give "one sheet"; "36 x 24 in" gives "24x36".
+ */
+export function normalizeSize(text: string | null): string | null {
+  if (text === null) return null;
+  const sizeKey = findSize(text) ?? normalizeText(text);
+  return UNSTATED_SIZE.test(sizeKey) ? null : sizeKey;
+}
+
+export function isForeignFormat(sizeKey: string | null): boolean {
+  return /^(?:british|french|japanese|locandina|daybill)/.test(sizeKey ?? '');
+}
+
+/** True for measurements that differ only by rounding: "14x20" and "14x21". */
+export function areSizesClose(
+  firstKey: string | null,
+  secondKey: string | null,
+): boolean {
+  const [first, second] = [firstKey, secondKey].map(key =>
+    key !== null && /^\d/.test(key) ? getSizeInches(key) : null,
+  );
+  if (!first || !second) return false;
+  return (
+    Math.abs(first.width - second.width) +
+      Math.abs(first.height - second.height) <=
+    1
+  );
 }

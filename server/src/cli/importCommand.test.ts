@@ -59,7 +59,7 @@ test('sales:import applies its options to a file in the directory where npm ran'
       source: 'Lantern',
       soldPriceCents: 25_000,
       soldAt: '2026-02-01',
-      editionKey: 'original',
+      printingId: expect.any(String),
       isSample: true,
     },
   ]);

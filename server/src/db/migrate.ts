@@ -7,6 +7,7 @@ import { createReferenceTables } from './migrations/003-references';
 import { createSalesTables } from './migrations/004-sales';
 import { createRecordTables } from './migrations/005-records';
 import { createValuationTables } from './migrations/006-valuation';
+import { addStoredIdentities } from './migrations/007-identity';
 import { createSyncTables } from './migrations/008-sync';
 
 const MIGRATIONS = {
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '004-sales': createSalesTables,
   '005-records': createRecordTables,
   '006-valuation': createValuationTables,
+  '007-identity': addStoredIdentities,
   '008-sync': createSyncTables,
 };
 
@@ -65,9 +67,21 @@ export async function migrateDatabase(): Promise<string[]> {
   return applied.map(migration => migration.name);
 }
 
+/** True while rows of release 1.0 still lack their stored printings. */
+export async function needsIdentityUpgrade(
+  transaction?: Transaction,
+): Promise<boolean> {
+  const rows = await queryRows(
+    'SELECT 1 FROM catalog_revision WHERE needs_upgrade',
+    undefined,
+    transaction,
+  );
+  return rows.length > 0;
+}
+
 export async function assertMigrated(): Promise<void> {
   const pending = await withMigrator(migrator => migrator.pending());
-  if (pending.length > 0) {
+  if (pending.length > 0 || (await needsIdentityUpgrade())) {
     throw new Error(
       'The database has pending migrations. Run "npm run db:migrate".',
     );

@@ -4,8 +4,8 @@ import type {
   MatchEvidence,
   PhotoProblem,
   Prefill,
-  PrintingType,
 } from '@foldline/contract';
+import type { PrintingHints } from '../catalog/preselect';
 
 export interface Point {
   x: number;
@@ -27,17 +27,6 @@ export interface WorkMatch {
   /** The calibrated probability that the photo shows this work. */
   confidence: number;
   evidence: MatchEvidence;
-}
-
-/** What the photo shows about the printing. Null fields were not observed. */
-export interface PrintingHints {
-  /** Width divided by height of the whole sheet. */
-  aspectRatio: number | null;
-  type: PrintingType | null;
-  /** A copyright or NSS year from the border. */
-  year: number | null;
-  /** The border text that `type` and `year` come from, such as "R79/120". */
-  borderText: string | null;
 }
 
 export interface ConditionAssessment {

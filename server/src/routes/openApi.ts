@@ -10,7 +10,7 @@ const COMPONENTS = {
   Error: contract.errorBodySchema,
   Estimate: contract.estimateSchema,
   Grade: contract.gradeSchema,
-  Identity: contract.identitySchema,
+  Description: contract.descriptionSchema,
   Kind: contract.kindSchema,
   Poster: contract.posterSchema,
   PosterPage: contract.posterPageSchema,

@@ -142,6 +142,7 @@ describe('a result', () => {
   test('falls back to the photo when the disk is full', async () => {
     const [id, imageKey] = [randomUUID(), await user.uploadImage()];
     server.recognizer.queuedResults.push({
+      ...server.recognizer.defaultResult,
       straightenedJpeg: await createJpeg(),
     });
     server.mediaStore.failure = new Error('ENOSPC');
@@ -165,13 +166,20 @@ describe('the monthly count', () => {
     expect(await getScanCount()).toBe(5);
   });
 
-  test('includes a scan that matched nothing', async () => {
+  test('leaves out a scan that matched nothing', async () => {
     expect(await runScriptedScan({})).toMatchObject({
-      status: 'identified',
+      status: 'failed',
+      errorCode: 'no_match',
       identity: null,
-      estimate: null,
     });
-    expect(await getScanCount()).toBe(1);
+    expect(await getScanCount()).toBe(0);
+  });
+
+  test('leaves out such a scan after it is typed and saved', async () => {
+    const { id } = await runScriptedScan({});
+    await user.editScan(id, { manual: { title: 'Blue Heron' } });
+    await user.saveScan(id);
+    expect(await getScanCount()).toBe(0);
   });
 
   test.each(['blurred', 'dark'] as const)(
@@ -378,7 +386,11 @@ describe('manual entry', () => {
     ],
     [
       { title: 'Harbor of Glass', year: 2004 },
-      { year: 2004, credits: [] },
+      { year: 2004, edition: 'Re-release' },
+    ],
+    [
+      { title: 'Harbor of Glass', year: 2004, isDifferentWork: true },
+      { year: 2004, edition: null, credits: [] },
     ],
     [
       { title: 'Harbor of Glass', kind: 'music' },

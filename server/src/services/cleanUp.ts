@@ -6,8 +6,10 @@ import { Session } from '../db/models/Session';
 import { SignInCode } from '../db/models/SignInCode';
 import { removeOldDeletedAccountTokens } from './auth/deletedAccountTokens';
 import { getSessionCutoff } from './auth/sessions';
+import { runImportTransaction } from './catalog/importTransaction';
 import type { ServerDependencies } from './context';
 import { measureUnsizedImages } from './images/measureImages';
+import { removeUnusedIdentities } from './identity/printingReferences';
 import { removeUnusedImages } from './images/removeImages';
 import { removeOldPosterChanges } from './sync/syncPosters';
 
@@ -34,4 +36,5 @@ export async function removeExpiredData({
   await removeOldPosterChanges();
   await removeUnusedImages(mediaStore, now);
   await measureUnsizedImages(mediaStore);
+  await runImportTransaction(removeUnusedIdentities);
 }

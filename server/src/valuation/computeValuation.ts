@@ -1,16 +1,19 @@
-import { GRADES, type Valuation } from '@foldline/contract';
+import { GRADES, type Printing, type Valuation } from '@foldline/contract';
+import { getHowToTell } from '../catalog/howToTell';
+import { getPrintingLabel } from '../catalog/printingLabels';
+import { listPrintings } from '../catalog/printings';
+import type { CatalogPrinting } from '../catalog/types';
 import { estimateValue } from './estimate';
-import { getMarketItem, type Market } from './market';
+import type { Market } from './market';
 import { describeBasis } from './model/describeBasis';
-import { describePrinting } from './printings/describePrinting';
-import { listOptions } from './printings/listOptions';
-import { applyPrinting } from './printings/options';
+import { rateRarity } from './rarity';
 import {
   countExclusions,
+  getValuedCopy,
   isInCompWindow,
   selectMatchingSales,
 } from './selectComps';
-import type { SaleRecord, Subject } from './types';
+import type { Copy, SaleRecord } from './types';
 
 const MAX_LISTED_COMP_COUNT = 100;
 const MAX_LISTED_OLDER_SALE_COUNT = 20;
@@ -21,42 +24,62 @@ interface ComputedValuation extends Omit<Valuation, 'comps' | 'olderSales'> {
   olderSales: SaleRecord[];
 }
 
-/** Values the printing with `printingId` or, failing that, the subject's own. */
-export function computeValuation(
-  subject: Subject,
+/** Labels the copy's printing among `printings`, and values the copy. */
+function describePrinting(
+  copy: Copy,
+  printings: readonly CatalogPrinting[],
   market: Market,
   now: Date,
-  printingId?: string | null,
-): ComputedValuation {
-  const { options, ownOption } = listOptions(subject, market);
-  const option = options.find(({ id }) => id === printingId) ?? ownOption;
-  const printings = options.map(entry =>
-    describePrinting(entry, options, subject, market, now),
-  );
-
-  const item = getMarketItem(applyPrinting(subject, option), market);
-  const newestFirst = selectMatchingSales(item, market.sales).reverse();
-  const comps = newestFirst.filter(sale => isInCompWindow(sale, market.today));
-  const estimate =
-    printings.find(({ id }) => id === option.id)?.estimate ?? null;
+): Printing {
+  const { id, type, year, edition, sizeLabel } = copy.printing;
+  const estimate = estimateValue(copy, market);
   return {
+    id,
+    type,
+    label: getPrintingLabel(copy.printing, printings),
+    year,
+    edition,
+    sizeLabel,
+    ...rateRarity(copy, market),
+    howToTell: getHowToTell(copy.printing, market.work.kind),
+    estimate: estimate && { ...estimate, computedAt: now.toISOString() },
+  };
+}
+
+/** Values `copy`, and a like copy of each other printing of its work. */
+export function computeValuation(
+  copy: Copy,
+  market: Market,
+  now: Date,
+): ComputedValuation {
+  const { work, sales, today } = market;
+  const printings = listPrintings(work).map((printing, _index, all) =>
+    describePrinting({ ...copy, printing }, all, market, now),
+  );
+  const estimate =
+    printings.find(({ id }) => id === copy.printing.id)?.estimate ?? null;
+
+  const valuedCopy = getValuedCopy(copy, sales, today);
+  const newestFirst = selectMatchingSales(valuedCopy, sales).reverse();
+  const comps = newestFirst.filter(sale => isInCompWindow(sale, today));
+  return {
+    workId: work.id,
     estimate,
-    conditionGrade: subject.conditionGrade,
+    conditionGrade: copy.grade,
     compCount: comps.length,
+    isUnsignedValue: copy.isAutographed && !valuedCopy.isAutographed,
     basis:
-      estimate?.method === 'model'
-        ? describeBasis(item, subject.credits, market)
-        : null,
+      estimate?.method === 'model' ? describeBasis(valuedCopy, market) : null,
     comps: comps.slice(0, MAX_LISTED_COMP_COUNT),
     olderSales: newestFirst
       .slice(comps.length)
       .slice(0, MAX_LISTED_OLDER_SALE_COUNT),
-    exclusions: countExclusions(item, market.sales, market.today),
+    exclusions: countExclusions(valuedCopy, sales, today),
     gradeValues: GRADES.flatMap(grade => {
-      const atGrade = estimateValue(item, grade, market);
+      const atGrade = estimateValue({ ...copy, grade }, market);
       return atGrade ? { grade, fairCents: atGrade.fairCents } : [];
     }),
     printings,
-    printingId: option.id,
+    printingId: copy.printing.id,
   };
 }

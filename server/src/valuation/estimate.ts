@@ -1,28 +1,23 @@
-import type { Grade } from '@foldline/contract';
 import { applyCompsRule } from './compsRule';
 import type { Market } from './market';
 import { applyPriceModel } from './model/applyModel';
-import { isInCompWindow, selectMatchingSales } from './selectComps';
-import type { DayEstimate, Item } from './types';
+import { getValuedCopy, selectComps } from './selectComps';
+import type { Copy, DayEstimate } from './types';
 
 /** The comps rule where it applies, else the price model, else null. */
-export function estimateValue(
-  item: Item,
-  grade: Grade,
-  market: Market,
-): DayEstimate | null {
-  const comps = selectMatchingSales(
-    item,
-    market.sales.filter(sale => isInCompWindow(sale, market.today)),
-  );
-  const compsRange = applyCompsRule(comps, grade);
-  const range = compsRange ?? applyPriceModel(item, grade, market);
+export function estimateValue(copy: Copy, market: Market): DayEstimate | null {
+  const { sales, today, isSample } = market;
+  const valuedCopy = getValuedCopy(copy, sales, today);
+  const comps = selectComps(valuedCopy, sales, today);
+  const compsRange = applyCompsRule(comps, copy.grade);
+  const range = compsRange ?? applyPriceModel(valuedCopy, market);
   return (
     range && {
       ...range,
       compCount: comps.length,
       method: compsRange ? 'comps' : 'model',
-      isSample: market.isSample,
+      source: 'sales',
+      isSample,
     }
   );
 }

@@ -5,23 +5,17 @@ import { estimateValue } from './estimate';
 import {
   createHistoryState,
   findStalePoints,
-  getSubjectDigest,
   type HistoryState,
   type StalePoints,
 } from './historyState';
-import { getMarketItem, type Market } from './market';
+import type { Market } from './market';
 import {
+  getValuedCopy,
   isInCompWindow,
   selectMatchingSales,
   selectSalesUntil,
 } from './selectComps';
-import type {
-  DayEstimate,
-  Item,
-  PriceRange,
-  SaleRecord,
-  Subject,
-} from './types';
+import type { Copy, DayEstimate, PriceRange, SaleRecord } from './types';
 
 export const HISTORY_DAYS = Math.max(...TREND_WINDOWS);
 
@@ -67,15 +61,14 @@ function computeCompsValues(
 
 /** Each day's estimate from `firstDay` to today, from the sales made by that day. */
 function computeEstimates(
-  item: Item,
-  grade: Grade,
+  copy: Copy,
   market: Market,
   firstDay: EpochDay,
 ): Map<EpochDay, DayEstimate> {
   const estimates = new Map<EpochDay, DayEstimate>();
   for (let today = firstDay; today <= market.today; today += 1) {
     const sales = selectSalesUntil(market.sales, today);
-    const estimate = estimateValue(item, grade, { ...market, today, sales });
+    const estimate = estimateValue(copy, { ...market, today, sales });
     if (estimate) estimates.set(today, estimate);
   }
   return estimates;
@@ -94,21 +87,20 @@ function createPoint(
 /**
  * Brings a poster's history from `stored` up to `market.today`.
  *
- * A new poster, a changed identity or grade, or a removed sale rebuilds the last
+ * No stored history, a change to or from samples, or a removed sale rebuilds
+ * the last
  * `HISTORY_DAYS` from comps, and an added sale rebuilds them from its date. The
  * model answers only for today and for days that passed since `stored`.
  */
 export function computeHistoryUpdate(
-  subject: Subject,
+  copy: Copy,
   market: Market,
   stored: HistoryState | null,
 ): HistoryUpdate {
-  const { today } = market;
-  const grade = subject.conditionGrade;
-  const item = getMarketItem(subject, market);
-  const sales = selectMatchingSales(item, market.sales);
-  const subjectDigest = getSubjectDigest(item, grade, market.isSample);
-  const stalePoints = findStalePoints(stored, subjectDigest, sales);
+  const { today, isSample } = market;
+  const valuedCopy = getValuedCopy(copy, market.sales, today);
+  const sales = selectMatchingSales(valuedCopy, market.sales);
+  const stalePoints = findStalePoints(stored, isSample, sales);
 
   const oldestDay = today - HISTORY_DAYS;
   const firstNewDay =
@@ -125,11 +117,11 @@ export function computeHistoryUpdate(
 
   const rebuiltValues = computeCompsValues(
     sales,
-    grade,
+    copy.grade,
     firstDay,
     firstNewDay - 1,
   );
-  const newValues = computeEstimates(item, grade, market, firstNewDay);
+  const newValues = computeEstimates(valuedCopy, market, firstNewDay);
   const points = [...rebuiltValues, ...newValues].map(([day, value]) =>
     createPoint(day, value, sales),
   );
@@ -137,6 +129,6 @@ export function computeHistoryUpdate(
     estimate: newValues.get(today) ?? null,
     stalePoints,
     points,
-    state: createHistoryState(today, subjectDigest, sales),
+    state: createHistoryState(today, isSample, sales),
   };
 }

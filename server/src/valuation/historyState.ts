@@ -1,15 +1,13 @@
-import { hash } from 'node:crypto';
-import type { Grade } from '@foldline/contract';
 import { adjustPrice } from './compsRule';
 import type { EpochDay } from './days';
 import { selectSalesUntil } from './selectComps';
 import { getSum } from './statistics';
-import type { Item, SaleRecord } from './types';
+import type { SaleRecord } from './types';
 
 /** What a stored history was computed from. */
 export interface HistoryState {
   lastDay: EpochDay;
-  subjectDigest: string;
+  isSample: boolean;
   /** The highest id among the printing's sales. A higher id is a new import. */
   lastSaleId: number;
   /** Covers the printing's sales up to `lastDay` and `lastSaleId`. */
@@ -18,20 +16,6 @@ export interface HistoryState {
 
 /** Which of a poster's stored points no longer hold. */
 export type StalePoints = 'all' | 'comps' | 'none';
-
-export function getSubjectDigest(
-  item: Item,
-  grade: Grade,
-  isSample: boolean,
-): string {
-  // A catalog import can link a poster to a work without changing what it is.
-  const { workId, ...identityKeys } = item;
-  return hash(
-    'sha1',
-    JSON.stringify([identityKeys, grade, isSample]),
-    'base64',
-  );
-}
 
 function getSalesChecksum(sales: readonly SaleRecord[]): string {
   return [
@@ -44,10 +28,10 @@ function getSalesChecksum(sales: readonly SaleRecord[]): string {
 /** An added sale removes no point: the points from its date on are overwritten. */
 export function findStalePoints(
   stored: HistoryState | null,
-  subjectDigest: string,
+  isSample: boolean,
   sales: readonly SaleRecord[],
 ): StalePoints {
-  if (stored?.subjectDigest !== subjectDigest) return 'all';
+  if (stored?.isSample !== isSample) return 'all';
   const checksum = getSalesChecksum(
     selectSalesUntil(sales, stored.lastDay).filter(
       sale => sale.id <= stored.lastSaleId,
@@ -58,12 +42,12 @@ export function findStalePoints(
 
 export function createHistoryState(
   lastDay: EpochDay,
-  subjectDigest: string,
+  isSample: boolean,
   sales: readonly SaleRecord[],
 ): HistoryState {
   return {
     lastDay,
-    subjectDigest,
+    isSample,
     lastSaleId: sales.reduce((id, sale) => Math.max(id, sale.id), 0),
     salesChecksum: getSalesChecksum(sales),
   };

@@ -16,11 +16,16 @@ test('marks an estimate from sample comps', () => {
 });
 
 test('marks an estimate from a model fitted on samples', () => {
-  const sales = createTrainingSales(200, SAMPLE);
+  const sales = [createSale(50, SAMPLE), ...createTrainingSales(200, SAMPLE)];
   expect(getValuation({ sales }).estimate).toMatchObject({
     method: 'model',
     isSample: true,
   });
+});
+
+test('does not price a work from the samples of other works', () => {
+  const sales = createTrainingSales(200, SAMPLE);
+  expect(getValuation({ sales }).estimate).toEqual(getValuation({}).estimate);
 });
 
 test('ignores the samples of a work that has a real sale', () => {

@@ -45,7 +45,7 @@ test('stale comps points leave the model points in place', () => {
   ]);
 });
 
-test('a changed subject drops the model points too', () => {
+test('a rebuild of all points drops the model points too', () => {
   expect(
     mergeHistory([createRun(50, 99, 'model')], createUpdate('all')),
   ).toEqual([createRun(100, 100)]);

@@ -1,9 +1,8 @@
 import { GRADES } from '@foldline/contract';
 import fc from 'fast-check';
 import {
+  createCopyAndMarket,
   createSale,
-  createSubject,
-  createTestMarket,
   createTrainingSales,
   getValuation,
   TODAY,
@@ -23,17 +22,24 @@ const saleArbitrary = fc
     daysAgo: fc.integer({ min: 0, max: 500 }),
     grade: fc.option(gradeArbitrary),
     edition: fc.constantFrom(null, null, null, 'Teaser', 'Reproduction'),
-    credits: fc.subarray(['Mara Voss', 'Ilya Brandt']),
   })
   .map(({ cents, ...fields }) => createSale(cents / 100, fields));
 const salesArbitrary = fc.array(saleArbitrary, { maxLength: 14, size: 'max' });
 
+function getUpdate(marketFields, state, copyFields = {}) {
+  const { copy, market } = createCopyAndMarket(
+    { models, ...marketFields },
+    copyFields,
+  );
+  return computeHistoryUpdate(copy, market, state);
+}
+
 test('low ≤ fair ≤ high, in whole cents', () => {
   fc.assert(
-    fc.property(salesArbitrary, gradeArbitrary, (sales, conditionGrade) => {
+    fc.property(salesArbitrary, gradeArbitrary, (sales, grade) => {
       const { lowCents, fairCents, highCents } = getValuation(
         { sales, models },
-        { conditionGrade },
+        { grade },
       ).estimate;
       const range = [0, lowCents, fairCents, highCents];
       expect(range.filter(Number.isSafeInteger).sort((a, b) => a - b)).toEqual(
@@ -77,10 +83,7 @@ test('a better grade never lowers the value', () => {
 test('the value listed for a grade is the value of a copy in that grade', () => {
   fc.assert(
     fc.property(salesArbitrary, gradeArbitrary, (sales, grade) => {
-      const { fairCents } = getValuation(
-        { sales, models },
-        { conditionGrade: grade },
-      ).estimate;
+      const { fairCents } = getValuation({ sales, models }, { grade }).estimate;
       expect(getValuation({ sales, models }).gradeValues).toContainEqual({
         grade,
         fairCents,
@@ -93,26 +96,17 @@ test('the value listed for a grade is the value of a copy in that grade', () => 
 test('a filled-in day with 3 comps equals what the nightly job would have stored', () => {
   const isFromComps = point => point.method === 'comps';
   fc.assert(
-    fc.property(salesArbitrary, gradeArbitrary, (sales, conditionGrade) => {
-      const subject = createSubject({ conditionGrade });
+    fc.property(salesArbitrary, gradeArbitrary, (sales, grade) => {
       const nightlyPoints = [];
       let state = null;
       for (let today = TODAY - HISTORY_DAYS; today <= TODAY; today += 1) {
         const heldSales = sales.filter(sale => sale.soldDay <= today);
-        const update = computeHistoryUpdate(
-          subject,
-          createTestMarket(subject, { sales: heldSales, models, today }),
-          state,
-        );
+        const update = getUpdate({ sales: heldSales, today }, state, { grade });
         nightlyPoints.push(update.points.at(-1));
         state = update.state;
       }
 
-      const { points } = computeHistoryUpdate(
-        subject,
-        createTestMarket(subject, { sales, models }),
-        null,
-      );
+      const { points } = getUpdate({ sales }, null, { grade });
       expect(points.filter(isFromComps)).toEqual(
         nightlyPoints.filter(isFromComps),
       );
@@ -122,24 +116,17 @@ test('a filled-in day with 3 comps equals what the nightly job would have stored
 });
 
 test('updating a history after an import gives the same points as a new save', () => {
-  const subject = createSubject();
-  const getUpdate = (sales, state) =>
-    computeHistoryUpdate(
-      subject,
-      createTestMarket(subject, { sales, models }),
-      state,
-    );
   const indexByDay = points => new Map(points.map(point => [point.day, point]));
   fc.assert(
     fc.property(salesArbitrary, salesArbitrary, (heldSales, addedSales) => {
       const sales = [...heldSales, ...addedSales];
-      const stored = getUpdate(heldSales, null);
+      const stored = getUpdate({ sales: heldSales }, null);
       const updatedPoints = [
         ...stored.points,
-        ...getUpdate(sales, stored.state).points,
+        ...getUpdate({ sales }, stored.state).points,
       ];
       expect(indexByDay(updatedPoints)).toEqual(
-        indexByDay(getUpdate(sales, null).points),
+        indexByDay(getUpdate({ sales }, null).points),
       );
     }),
     { numRuns: 50 },

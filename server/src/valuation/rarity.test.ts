@@ -1,28 +1,24 @@
 import {
+  createCopyAndMarket,
   createSale,
-  createSubject,
-  createTestMarket,
   createTrainingSales,
-  createWork,
 } from '../../../test/valuation/fixtures';
 import { rateRarity } from './rarity';
 
-function getRating(marketFields, subjectFields) {
-  const subject = createSubject(subjectFields);
-  return rateRarity(subject, createTestMarket(subject, marketFields));
+function getRating(marketFields, copyFields) {
+  const { copy, market } = createCopyAndMarket(marketFields, copyFields);
+  return rateRarity(copy, market);
 }
 
 test("takes the catalog's rarity", () => {
-  const works = [createWork({ printings: [{ rarity: 'very_rare' }] })];
-  expect(getRating({ works })).toEqual({
+  expect(getRating({}, { printing: { rarity: 'very_rare' } })).toEqual({
     rarity: 'very_rare',
     isRarityEstimated: false,
   });
 });
 
-test("does not give a reproduction its original's rarity", () => {
-  const works = [createWork({ printings: [{ rarity: 'very_rare' }] })];
-  expect(getRating({ works }, { edition: 'Reproduction' })).toEqual({
+test('rates a reproduction of an old work as common', () => {
+  expect(getRating({}, { edition: 'Reproduction' })).toEqual({
     rarity: 'common',
     isRarityEstimated: true,
   });
@@ -38,7 +34,7 @@ test.each([
 ])(
   'estimates a %d %s that sold for $%d as %s',
   (year, sizeLabel, dollars, rarity) => {
-    const sales = [createSale(dollars, { year })];
+    const sales = [createSale(dollars, { year, sizeLabel })];
     expect(getRating({ sales }, { year, sizeLabel })).toEqual({
       rarity,
       isRarityEstimated: true,
@@ -53,5 +49,5 @@ test('does not take a lack of sales as evidence of rarity', () => {
 
 test("does not depend on the copy's grade", () => {
   const sales = [createSale(1_200)];
-  expect(getRating({ sales }, { conditionGrade: 'C1' }).rarity).toBe('rare');
+  expect(getRating({ sales }, { grade: 'C1' }).rarity).toBe('rare');
 });

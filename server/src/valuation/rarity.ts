@@ -1,16 +1,10 @@
 import type { Grade, Printing, Rarity } from '@foldline/contract';
 import { adjustPrice } from './compsRule';
 import { getCalendarYear } from './days';
-import { isReproduction } from './items';
-import { getMarketItem, isYearAllowed, type Market } from './market';
-import {
-  createOption,
-  findOption,
-  getCatalogOptions,
-} from './printings/options';
+import type { Market } from './market';
 import { selectMatchingSales } from './selectComps';
 import { getMedian } from './statistics';
-import type { Item, Subject } from './types';
+import type { Copy } from './types';
 
 // Each threshold that a printing reaches adds one point.
 const AGE_THRESHOLDS_YEARS = [30, 50, 80];
@@ -38,8 +32,9 @@ function countReached(thresholds: readonly number[], value: number): number {
   return thresholds.filter(threshold => value >= threshold).length;
 }
 
-function getPricePoints(item: Item, market: Market): number {
-  const prices = selectMatchingSales(item, market.sales).map(sale =>
+function getPricePoints(copy: Copy, market: Market): number {
+  const plainCopy = { ...copy, isAutographed: false };
+  const prices = selectMatchingSales(plainCopy, market.sales).map(sale =>
     adjustPrice(sale, REFERENCE_GRADE),
   );
   return prices.length === 0
@@ -48,29 +43,25 @@ function getPricePoints(item: Item, market: Market): number {
 }
 
 /** Rates a printing by age, format and price. Missing facts add no points. */
-function estimateRarity(item: Item, market: Market): Rarity {
-  if (isReproduction(item)) return 'common';
-  const age =
-    item.year === null ? 0 : getCalendarYear(market.today) - item.year;
+function estimateRarity(copy: Copy, market: Market): Rarity {
+  const { type, sizeKey } = copy.printing;
+  if (type === 'reproduction') return 'common';
+  const year = copy.printing.year ?? copy.approximateYear;
+  const age = year === null ? 0 : getCalendarYear(market.today) - year;
   const points =
     countReached(AGE_THRESHOLDS_YEARS, age) +
-    (SCARCE_SIZE_KEYS.has(item.sizeKey ?? '') ? 1 : 0) +
-    getPricePoints(item, market);
+    (SCARCE_SIZE_KEYS.has(sizeKey ?? '') ? 1 : 0) +
+    getPricePoints(copy, market);
   return TIERS.find(tier => points >= tier.minPoints)?.rarity ?? 'common';
 }
 
 export type RarityRating = Pick<Printing, 'rarity' | 'isRarityEstimated'>;
 
-/** The catalog's rarity for the subject's printing, else the estimated one. */
-export function rateRarity(subject: Subject, market: Market): RarityRating {
-  const item = getMarketItem(subject, market);
-  const year = isYearAllowed(item.year, market) ? item.year : null;
-  const catalogRarity = findOption(getCatalogOptions(market), {
-    ...createOption(subject),
-    year,
-  })?.rarity;
+/** The catalog's rarity for the copy's printing, else the estimated one. */
+export function rateRarity(copy: Copy, market: Market): RarityRating {
+  const { rarity } = copy.printing;
   return {
-    rarity: catalogRarity ?? estimateRarity(item, market),
-    isRarityEstimated: !catalogRarity,
+    rarity: rarity ?? estimateRarity(copy, market),
+    isRarityEstimated: rarity === null,
   };
 }

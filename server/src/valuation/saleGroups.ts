@@ -1,11 +1,14 @@
 import type { Grade } from '@foldline/contract';
+import type { CatalogWork } from '../catalog/types';
 import type { EpochDay } from './days';
-import { createItem, type ItemColumns } from './items';
-import type { SaleRecord } from './types';
+import type { SaleRecord, WorkSales } from './types';
 
 /** Sales that differ only in their id, date, price and grade. */
-export interface SaleGroupRow
-  extends ItemColumns, Pick<SaleRecord, 'isSample' | 'isLot' | 'isUsSale'> {
+interface SaleGroup extends Pick<
+  SaleRecord,
+  'doubt' | 'isAutographed' | 'isSample' | 'isLot' | 'isUsSale'
+> {
+  printingId: string | null;
   sales: [
     id: number,
     soldDay: EpochDay,
@@ -14,12 +17,20 @@ export interface SaleGroupRow
   ][];
 }
 
-export function expandSaleGroup(group: SaleGroupRow): SaleRecord[] {
-  const { isSample, isLot, isUsSale } = group;
-  const item = createItem(group);
+/** `WorkSales` in the compact form that the database sends. */
+export interface WorkSalesRow extends CatalogWork {
+  saleGroups: SaleGroup[];
+}
+
+function expandSaleGroup(group: SaleGroup, work: CatalogWork): SaleRecord[] {
+  const { doubt, isAutographed, isSample, isLot, isUsSale } = group;
+  const printing = work.printings.find(({ id }) => id === group.printingId);
+  const identity = printing ? { work, printing } : null;
   return group.sales.map(([id, soldDay, priceCents, grade]) => ({
     id,
-    item,
+    identity,
+    doubt,
+    isAutographed,
     isSample,
     isLot,
     isUsSale,
@@ -32,4 +43,12 @@ export function expandSaleGroup(group: SaleGroupRow): SaleRecord[] {
 /** Oldest first. Within a day, the order of import matters only for equal prices. */
 export function compareSales(a: SaleRecord, b: SaleRecord): number {
   return a.soldDay - b.soldDay || a.priceCents - b.priceCents || a.id - b.id;
+}
+
+export function expandWorkSales({
+  saleGroups,
+  ...work
+}: WorkSalesRow): WorkSales {
+  const sales = saleGroups.flatMap(group => expandSaleGroup(group, work));
+  return { work, sales: sales.sort(compareSales) };
 }

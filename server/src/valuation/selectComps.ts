@@ -1,65 +1,87 @@
 import {
   COMP_WINDOW_DAYS,
   exclusionReasonSchema,
+  MIN_COMP_COUNT,
   type ExclusionReason,
   type Valuation,
 } from '@foldline/contract';
-import { areCompatible } from '../catalog/compatibility';
+import { countBy } from 'es-toolkit';
+import { isSameRelease } from '../catalog/printings';
+import type { CatalogPrinting } from '../catalog/types';
 import type { EpochDay } from './days';
-import { groupBy } from './groupBy';
-import { hasOtherArtist, isOtherWork, isReproduction } from './items';
-import type { Item, SaleRecord } from './types';
+import type { Copy, SaleRecord } from './types';
 
-function findPrintingMismatch(item: Item, sold: Item): ExclusionReason | null {
-  if (sold.editionKey === null) return 'unverified_original';
-  if (sold.editionKey !== item.editionKey) {
-    return isReproduction(sold) ? 'reproduction' : 'other_printing';
-  }
-  // Reproductions match on the work, whatever their year.
-  const isSameYear = isReproduction(item) || sold.year === item.year;
-  return isSameYear && !isOtherWork(item, sold) ? null : 'other_printing';
+function findPrintingMismatch(
+  printing: CatalogPrinting,
+  { identity, doubt }: SaleRecord,
+): ExclusionReason | null {
+  if (!identity) return doubt ?? 'unverified_original';
+  const sold = identity.printing;
+  if (sold.id === printing.id) return null;
+  if (sold.type === 'reproduction') return 'reproduction';
+  return isSameRelease(sold, printing) ? 'other_size' : 'other_printing';
 }
 
-/** Why `sale` is never a comp for `item`, whatever its date. */
-function findMismatch(item: Item, sale: SaleRecord): ExclusionReason | null {
-  const sold = sale.item;
-  if (hasOtherArtist(item, sold)) return 'other_artist';
+/** Why `sale` is never a comp for `copy`, whatever its date. */
+function findMismatch(copy: Copy, sale: SaleRecord): ExclusionReason | null {
   if (sale.isLot) return 'lot';
-  if (sold.isSigned && !item.isSigned) return 'signed';
-  const printingMismatch = findPrintingMismatch(item, sold);
+  if (sale.isAutographed && !copy.isAutographed) return 'signed';
+  const printingMismatch = findPrintingMismatch(copy.printing, sale);
   if (printingMismatch) return printingMismatch;
-  if (item.isSigned && !sold.isSigned) return 'other_printing';
-  if (!areCompatible(item.sizeKey, sold.sizeKey)) return 'other_size';
+  if (copy.isAutographed && !sale.isAutographed) return 'unsigned';
   return sale.isUsSale ? null : 'not_us';
 }
 
-/** The sales of any date that are of the same printing as `item`. */
-export function selectMatchingSales(
-  item: Item,
-  sales: readonly SaleRecord[],
-): SaleRecord[] {
-  return sales.filter(sale => findMismatch(item, sale) === null);
+/** The sales of any date that would be comps for `copy`. */
+export function selectMatchingSales<Sale extends SaleRecord>(
+  copy: Copy,
+  sales: readonly Sale[],
+): Sale[] {
+  return sales.filter(sale => findMismatch(copy, sale) === null);
 }
 
 export function isInCompWindow(sale: SaleRecord, day: EpochDay): boolean {
   return sale.soldDay <= day && sale.soldDay >= day - COMP_WINDOW_DAYS;
 }
 
+export function selectComps(
+  copy: Copy,
+  sales: readonly SaleRecord[],
+  day: EpochDay,
+): SaleRecord[] {
+  return selectMatchingSales(
+    copy,
+    sales.filter(sale => isInCompWindow(sale, day)),
+  );
+}
+
+/** An autographed copy with too few such comps is valued as an unsigned one. */
+export function getValuedCopy(
+  copy: Copy,
+  sales: readonly SaleRecord[],
+  day: EpochDay,
+): Copy {
+  const isAutographed =
+    copy.isAutographed &&
+    selectComps(copy, sales, day).length >= MIN_COMP_COUNT;
+  return { ...copy, isAutographed };
+}
+
 /** Counts each sale that is not a comp once, under its first reason. */
 export function countExclusions(
-  item: Item,
+  copy: Copy,
   sales: readonly SaleRecord[],
   day: EpochDay,
 ): Valuation['exclusions'] {
-  const salesByReason = groupBy(
+  const counts = countBy(
     sales,
     sale =>
-      findMismatch(item, sale) ??
-      (isInCompWindow(sale, day) ? null : 'too_old'),
+      findMismatch(copy, sale) ??
+      (isInCompWindow(sale, day) ? 'comp' : 'too_old'),
   );
   return exclusionReasonSchema.options
-    .map(reason => ({ reason, count: salesByReason.get(reason)?.length ?? 0 }))
-    .filter(({ count }) => count > 0);
+    .filter(reason => reason in counts)
+    .map(reason => ({ reason, count: counts[reason] }));
 }
 
 export function selectSalesUntil(

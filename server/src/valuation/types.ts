@@ -1,31 +1,22 @@
-import type { Estimate, Grade, Identity, Kind } from '@foldline/contract';
-import type { CatalogWork } from '../catalog/types';
+import type { Estimate, ExclusionReason, Grade } from '@foldline/contract';
+import type { CatalogPrinting, CatalogWork, Identity } from '../catalog/types';
 import type { EpochDay } from './days';
 
-/** A poster, or a scan's match, that is to be valued. */
-export interface Subject extends Identity {
-  workId: string | null;
-  conditionGrade: Grade;
-}
-
-export type PrintingFields = Pick<Identity, 'year' | 'edition' | 'sizeLabel'>;
-
-/** The normalized keys on which a subject and a sale are compared. */
-export interface Item {
-  titleKey: string;
-  workId: string | null;
-  kind: Kind | null;
-  year: number | null;
-  /** Null for a listing that gives no sign of its printing. */
-  editionKey: string | null;
-  sizeKey: string | null;
-  creditKeys: string[];
-  isSigned: boolean;
+/** One copy of a printing, to be valued. */
+export interface Copy {
+  printing: CatalogPrinting;
+  grade: Grade;
+  isAutographed: boolean;
+  /** The owner's year or decade, for a printing that has no year. */
+  approximateYear: number | null;
 }
 
 export interface SaleRecord {
   id: number;
-  item: Item;
+  /** Null exactly when `doubt` says why the printing is unknown. */
+  identity: Identity | null;
+  doubt: ExclusionReason | null;
+  isAutographed: boolean;
   isSample: boolean;
   isLot: boolean;
   /** True for a sale in the US that was paid in USD. */
@@ -35,9 +26,14 @@ export interface SaleRecord {
   grade: Grade | null;
 }
 
-/** Every catalog work and sale that shares one title key. */
-export interface TitleRecords {
-  works: CatalogWork[];
+/** A sale whose printing is known. */
+export interface IdentifiedSale extends SaleRecord {
+  identity: Identity;
+}
+
+export interface WorkSales {
+  work: CatalogWork;
+  /** Oldest first. */
   sales: SaleRecord[];
 }
 

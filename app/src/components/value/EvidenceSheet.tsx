@@ -25,10 +25,11 @@ const EXCLUSION_LABELS: Record<ExclusionReason, string> = {
   not_us: 'Outside the US or not in dollars',
   lot: 'Several posters sold together',
   signed: 'Autographed',
+  unsigned: 'Not autographed',
   reproduction: 'Reproductions',
   other_printing: 'Another printing',
   other_size: 'Another size',
-  other_artist: 'Same title, another artist',
+  unknown_size: 'Size not stated',
   unverified_original: 'No sign of being an original',
 };
 

@@ -1,4 +1,4 @@
-import type { Poster } from '@foldline/contract';
+import { isScanReviewable, type Poster } from '@foldline/contract';
 import { View } from 'react-native';
 import { HeroScreen } from '../../components/HeroScreen';
 import { LoadError } from '../../components/LoadError';
@@ -48,7 +48,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
       </HeroScreen>
     );
   }
-  if (scan.status !== 'identified') return <ScanUnavailable />;
+  if (!isScanReviewable(scan)) return <ScanUnavailable />;
   return (
     <ScanResult
       scan={scan}

@@ -10,8 +10,7 @@ function getChangedFields(
   return Object.fromEntries(
     Object.entries(values).filter(
       ([field, value]) =>
-        value !== undefined &&
-        !isEqual(value, poster[field as keyof PosterChanges]),
+        value !== undefined && !isEqual(value, poster[field as keyof Poster]),
     ),
   );
 }

@@ -1,4 +1,8 @@
-import { scanSummarySchema, type Scan } from '@foldline/contract';
+import {
+  isScanReviewable,
+  scanSummarySchema,
+  type Scan,
+} from '@foldline/contract';
 import { delay } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import {
@@ -28,7 +32,7 @@ export function createIdentification(
   /** Caches `scan` for the Result screen and updates the review list. */
   async function storeScan(scan: Scan): Promise<void> {
     if (context.lifecycle.isStopped()) return;
-    if (scan.status === 'identified') {
+    if (isScanReviewable(scan)) {
       queryClient.setQueryData(getScanQueryKey(scan.id), scan);
     }
     const isReviewed = scan.status === 'saved' || scan.status === 'discarded';

@@ -1,4 +1,4 @@
-import type { ScanSummary } from '@foldline/contract';
+import { isScanReviewable, type ScanSummary } from '@foldline/contract';
 import { createFailure, type AppErrorCode, type Failure } from '../errors';
 import { compareNewestFirst, indexById } from '../records/lists';
 import type { PendingScan } from './pendingScans';
@@ -56,8 +56,8 @@ interface ScanSources {
 }
 
 function getServerState(scan: ScanSummary, sources: ScanSources): ScanState {
-  if (scan.status === 'identified') return createActiveState('identified');
-  if (scan.status === 'failed') {
+  if (isScanReviewable(scan)) return createActiveState('identified');
+  if (scan.status === 'failed' && scan.errorCode !== 'no_match') {
     const error = createFailure(scan.errorCode ?? 'recognition_failed');
     return createFailedState(error, scan.retriesLeft > 0);
   }

@@ -1,4 +1,11 @@
-import type { Grade, IsoDate, Kind, Rarity } from '@foldline/contract';
+import type {
+  Backing,
+  Grade,
+  GradeSource,
+  IsoDate,
+  Kind,
+  Rarity,
+} from '@foldline/contract';
 import {
   DataTypes,
   Model,
@@ -7,6 +14,7 @@ import {
   type InferCreationAttributes,
   type Sequelize,
 } from 'sequelize';
+import type { PrintingLabels } from '../../catalog/types';
 
 export class Poster extends Model<
   InferAttributes<Poster>,
@@ -18,17 +26,29 @@ export class Poster extends Model<
   declare scanId: string | null;
   declare imageKey: string;
   declare displayImageKey: string;
-  declare workId: string | null;
+  declare workId: string;
+  declare printingId: string;
+  declare isPrintingConfirmed: CreationOptional<boolean>;
+  declare previousLabels: CreationOptional<Record<string, PrintingLabels>>;
   declare title: string;
   declare titleKey: string;
   declare kind: Kind;
   declare year: number | null;
+  declare decade: number | null;
   declare edition: string | null;
   declare sizeLabel: string | null;
   declare credits: CreationOptional<string[]>;
   declare rarity: Rarity;
   declare isRarityEstimated: boolean;
   declare conditionGrade: Grade;
+  declare gradeSource: CreationOptional<GradeSource>;
+  declare backing: Backing | null;
+  declare restoration: string | null;
+  declare frame: string | null;
+  declare isSigned: CreationOptional<boolean>;
+  declare signedBy: string | null;
+  declare copyNumber: string | null;
+  declare measuredSize: string | null;
   declare purchasePriceCents: number | null;
   declare purchaseDate: IsoDate | null;
   declare seller: string | null;
@@ -53,16 +73,28 @@ export function initPoster(sequelize: Sequelize): void {
       imageKey: DataTypes.UUID,
       displayImageKey: DataTypes.UUID,
       workId: DataTypes.UUID,
+      printingId: DataTypes.UUID,
+      isPrintingConfirmed: { type: DataTypes.BOOLEAN, defaultValue: false },
+      previousLabels: { type: DataTypes.JSONB, defaultValue: {} },
       title: DataTypes.TEXT,
       titleKey: DataTypes.TEXT,
       kind: DataTypes.TEXT,
       year: DataTypes.INTEGER,
+      decade: DataTypes.INTEGER,
       edition: DataTypes.TEXT,
       sizeLabel: DataTypes.TEXT,
       credits: DataTypes.ARRAY(DataTypes.TEXT),
       rarity: DataTypes.TEXT,
       isRarityEstimated: DataTypes.BOOLEAN,
       conditionGrade: DataTypes.TEXT,
+      gradeSource: { type: DataTypes.TEXT, defaultValue: 'assumed' },
+      backing: DataTypes.TEXT,
+      restoration: DataTypes.TEXT,
+      frame: DataTypes.TEXT,
+      isSigned: { type: DataTypes.BOOLEAN, defaultValue: false },
+      signedBy: DataTypes.TEXT,
+      copyNumber: DataTypes.TEXT,
+      measuredSize: DataTypes.TEXT,
       purchasePriceCents: DataTypes.BIGINT,
       purchaseDate: DataTypes.DATEONLY,
       seller: DataTypes.TEXT,

@@ -1,4 +1,4 @@
-import type { Grade, Kind } from '@foldline/contract';
+import type { ExclusionReason, Grade } from '@foldline/contract';
 import {
   DataTypes,
   Model,
@@ -18,12 +18,9 @@ export class Sale extends Model<
   declare source: string;
   declare sourceItemId: string;
   declare title: string;
-  declare titleKey: string | null;
   declare workId: string | null;
-  declare kind: Kind | null;
-  declare year: number | null;
-  declare editionKey: string | null;
-  declare sizeKey: string | null;
+  declare printingId: string | null;
+  declare doubt: ExclusionReason | null;
   declare credits: CreationOptional<string[]>;
   declare isLot: CreationOptional<boolean>;
   declare isSigned: CreationOptional<boolean>;
@@ -45,12 +42,9 @@ export function initSale(sequelize: Sequelize): void {
       source: DataTypes.TEXT,
       sourceItemId: DataTypes.TEXT,
       title: DataTypes.TEXT,
-      titleKey: DataTypes.TEXT,
       workId: DataTypes.UUID,
-      kind: DataTypes.TEXT,
-      year: DataTypes.INTEGER,
-      editionKey: DataTypes.TEXT,
-      sizeKey: DataTypes.TEXT,
+      printingId: DataTypes.UUID,
+      doubt: DataTypes.TEXT,
       credits: DataTypes.ARRAY(DataTypes.TEXT),
       isLot: DataTypes.BOOLEAN,
       isSigned: DataTypes.BOOLEAN,

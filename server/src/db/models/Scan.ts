@@ -1,11 +1,12 @@
 import type {
   Candidate,
   ConditionFinding,
+  CopyDetails,
+  Description,
   Grade,
-  Identity,
+  GradeSource,
   PhotoProblem,
   Prefill,
-  Scan as ScanReply,
   ScanErrorCode,
   ScanStatus,
 } from '@foldline/contract';
@@ -17,6 +18,7 @@ import {
   type InferCreationAttributes,
   type Sequelize,
 } from 'sequelize';
+import type { PrintingLabels } from '../../catalog/types';
 
 export interface StoredCandidate extends Candidate {
   printingEvidence: string | null;
@@ -36,15 +38,17 @@ export class Scan extends Model<
   declare jobId: string;
   declare candidates: CreationOptional<StoredCandidate[]>;
   declare chosenIndex: number | null;
-  declare baseIdentity: Identity | null;
-  declare identity: Identity | null;
+  declare identity: Description | null;
+  declare decade: number | null;
+  declare copyDetails: CreationOptional<Partial<CopyDetails>>;
+  declare previousLabels: CreationOptional<Record<string, PrintingLabels>>;
   declare workId: string | null;
   declare prefill: Prefill | null;
   declare photoProblem: PhotoProblem | null;
   declare printingId: string | null;
   declare isPrintingConfirmed: CreationOptional<boolean>;
   declare conditionGrade: Grade;
-  declare gradeSource: ScanReply['gradeSource'];
+  declare gradeSource: GradeSource;
   declare conditionFindings: CreationOptional<ConditionFinding[]>;
   declare createdAt: Date;
 }
@@ -62,12 +66,14 @@ export function initScan(sequelize: Sequelize): void {
       jobId: DataTypes.UUID,
       candidates: DataTypes.JSONB,
       chosenIndex: DataTypes.INTEGER,
-      baseIdentity: DataTypes.JSONB,
       identity: DataTypes.JSONB,
+      decade: DataTypes.INTEGER,
+      copyDetails: DataTypes.JSONB,
+      previousLabels: DataTypes.JSONB,
       workId: DataTypes.UUID,
       prefill: DataTypes.JSONB,
       photoProblem: DataTypes.TEXT,
-      printingId: DataTypes.TEXT,
+      printingId: DataTypes.UUID,
       isPrintingConfirmed: DataTypes.BOOLEAN,
       conditionGrade: DataTypes.TEXT,
       gradeSource: DataTypes.TEXT,

@@ -13,10 +13,13 @@ export class Work extends Model<
   InferCreationAttributes<Work>
 > {
   declare id: CreationOptional<string>;
+  declare ownerId: string | null;
   declare title: string;
   declare titleKey: string;
   declare kind: Kind;
   declare year: number | null;
+  declare usYear: number | null;
+  declare aliases: CreationOptional<string[]>;
   declare credits: CreationOptional<string[]>;
 }
 
@@ -28,10 +31,13 @@ export function initWork(sequelize: Sequelize): void {
         primaryKey: true,
         defaultValue: DataTypes.UUIDV4,
       },
+      ownerId: DataTypes.UUID,
       title: DataTypes.TEXT,
       titleKey: DataTypes.TEXT,
       kind: DataTypes.TEXT,
       year: DataTypes.INTEGER,
+      usYear: DataTypes.INTEGER,
+      aliases: DataTypes.ARRAY(DataTypes.TEXT),
       credits: DataTypes.ARRAY(DataTypes.TEXT),
     },
     { sequelize, tableName: 'works' },

@@ -4,7 +4,6 @@ import { initCollection } from './Collection';
 import { initEntitlement } from './Entitlement';
 import { initImage } from './Image';
 import { initPoster } from './Poster';
-import { initPrinting } from './Printing';
 import { initSale } from './Sale';
 import { initSaleImport } from './SaleImport';
 import { initScan } from './Scan';
@@ -20,7 +19,6 @@ export function initModels(sequelize: Sequelize): void {
   initEntitlement(sequelize);
   initImage(sequelize);
   initPoster(sequelize);
-  initPrinting(sequelize);
   initSale(sequelize);
   initSaleImport(sequelize);
   initScan(sequelize);

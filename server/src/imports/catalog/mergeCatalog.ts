@@ -1,9 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { areCompatible } from '../../catalog/compatibility';
+import { CatalogIndex } from '../../catalog/CatalogIndex';
 import { findNewCredits } from '../../catalog/credits';
-import type { CatalogWork } from '../../catalog/types';
-import { recordRefusal, type ImportReport } from '../report';
-import { findWork, hasOriginalPrinting, type TitleGroup } from './findWork';
+import {
+  parseDescription,
+  type ParsedDescription,
+} from '../../catalog/description';
+import { getNameKey, getNameKeys } from '../../catalog/nameKeys';
+import { isPlainOriginal } from '../../catalog/printings';
+import { mergePrinting } from '../../catalog/resolveIdentity';
+import { resolveWork } from '../../catalog/resolveWork';
+import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
+import { createWork } from '../../catalog/works';
+import { recordRefusal, RowError, type ImportReport } from '../report';
 import type { CatalogRow } from './readCatalogFile';
 
 export interface MergedRow {
@@ -12,79 +19,91 @@ export interface MergedRow {
   outcome: 'added' | 'updated' | 'unchanged';
 }
 
-/** A work and all its originals take the year of its first dated original. */
-function mergeYear(work: CatalogWork, row: CatalogRow): void {
-  if (row.editionKey !== 'original' || row.year === null) return;
-  if (work.year === null || !hasOriginalPrinting(work)) work.year = row.year;
-  for (const printing of work.printings) {
-    if (printing.editionKey === 'original') printing.year ??= work.year;
-  }
-}
+type PrintingDetails = Pick<
+  CatalogPrinting,
+  'edition' | 'sizeLabel' | 'rarity' | 'howToTell' | 'guidePriceCents'
+>;
 
-/** A blank year or size matches any; stated values fill in what was blank. */
-function mergePrinting(work: CatalogWork, row: CatalogRow): void {
-  const { edition, editionKey, sizeLabel, sizeKey, rarity, howToTell } = row;
-  const year = editionKey === 'original' ? work.year : row.year;
-  const candidates = work.printings.filter(
-    printing =>
-      printing.editionKey === editionKey &&
-      areCompatible(printing.year, year) &&
-      areCompatible(printing.sizeKey, sizeKey),
+function resolveRowWork(
+  description: ParsedDescription,
+  catalog: CatalogIndex,
+): CatalogWork {
+  const namesakes = catalog.findNamesakes(description.title);
+  const resolution = resolveWork(description, namesakes);
+  if (resolution.status === 'found') return resolution.work;
+  if (resolution.status === 'unknown')
+    return createWork(description, 'catalog');
+  const examples = resolution.works
+    .slice(0, 3)
+    .map(work =>
+      [work.year ?? 'undated', ...work.credits.slice(0, 1)].join(', '),
+    );
+  throw new RowError(
+    `could belong to ${resolution.works.length} works of this title (${examples.join('; ')}); add the year or credits that tell them apart`,
   );
-  const printing =
-    candidates.find(
-      candidate => candidate.year === year && candidate.sizeKey === sizeKey,
-    ) ?? candidates[0];
-  if (!printing) {
-    work.printings.push({
-      id: randomUUID(),
-      year,
-      edition,
-      editionKey,
-      sizeLabel,
-      sizeKey,
-      rarity,
-      howToTell,
-    });
-    return;
-  }
-  printing.year ??= year;
-  printing.sizeKey ??= sizeKey;
-  printing.sizeLabel ??= sizeLabel;
-  printing.rarity = rarity ?? printing.rarity;
-  printing.howToTell = howToTell ?? printing.howToTell;
 }
 
-function createWork({ title, titleKey, kind, year }: CatalogRow): CatalogWork {
-  return {
-    id: randomUUID(),
-    title,
-    titleKey,
-    kind,
-    year,
-    credits: [],
-    printings: [],
-  };
-}
-
-function mergeRow(work: CatalogWork, row: CatalogRow): MergedRow['outcome'] {
-  const printingCount = work.printings.length;
-  const snapshot = JSON.stringify(work);
+function mergeWorkDetails(work: CatalogWork, row: CatalogRow): void {
   work.credits.push(...findNewCredits(row.credits, work.credits));
-  mergeYear(work, row);
-  mergePrinting(work, row);
-  if (work.printings.length > printingCount) return 'added';
-  return JSON.stringify(work) === snapshot ? 'unchanged' : 'updated';
+  for (const alias of row.aliases) {
+    if (!getNameKeys(work).includes(getNameKey(alias)))
+      work.aliases.push(alias);
+  }
+  if (row.usYear === null) return;
+  work.usYear = row.usYear;
+  for (const printing of work.printings.filter(isPlainOriginal)) {
+    printing.year = row.usYear;
+  }
 }
 
-function getGroup(
-  groups: Map<string, TitleGroup>,
-  { kind, titleKey }: CatalogWork | CatalogRow,
-): TitleGroup {
-  const key = `${kind} ${titleKey}`;
-  const group = groups.get(key) ?? { works: [], originalYears: new Set() };
-  groups.set(key, group);
-  return group;
+/** Adds or updates a printing as a catalog states it. A blank changes nothing. */
+export function mergeCatalogPrinting(
+  work: CatalogWork,
+  description: ParsedDescription,
+  details: PrintingDetails,
+): void {
+  const printing = mergePrinting(work, description);
+  if (!printing.isCatalogued && printing.type !== 'reproduction') {
+    printing.edition &&= details.edition ?? printing.edition;
+    printing.sizeLabel = details.sizeLabel ?? printing.sizeLabel;
+  }
+  printing.isCatalogued = true;
+  printing.rarity = details.rarity ?? printing.rarity;
+  printing.howToTell = details.howToTell ?? printing.howToTell;
+  printing.guidePriceCents =
+    details.guidePriceCents ?? printing.guidePriceCents;
+}
+
+function countCataloguedPrintings({ printings }: CatalogWork): number {
+  return printings.filter(printing => printing.isCatalogued).length;
+}
+
+function isDatedOriginal({ type, variantKey, year }: ParsedDescription) {
+  return (
+    year !== null && variantKey === '' && (type ?? 'original') === 'original'
+  );
+}
+
+function mergeRow(
+  work: CatalogWork,
+  description: ParsedDescription,
+  row: CatalogRow,
+): MergedRow['outcome'] {
+  const printingCount = countCataloguedPrintings(work);
+  const snapshot = JSON.stringify(work);
+  if (work.source === 'sale') {
+    const { title, titleKey } = description;
+    Object.assign(work, { title, titleKey });
+  }
+  // Until its original arrives, a work has the year of some other printing.
+  if (isDatedOriginal(description) && !work.printings.some(isPlainOriginal)) {
+    work.year = description.year;
+  }
+  mergeWorkDetails(work, row);
+  mergeCatalogPrinting(work, description, row);
+  work.source = 'catalog';
+  if (countCataloguedPrintings(work) > printingCount) return 'added';
+  return JSON.stringify(work) === snapshot ? 'unchanged' : 'updated';
 }
 
 /**
@@ -96,25 +115,39 @@ export function mergeCatalog(
   rows: CatalogRow[],
   report: ImportReport,
 ): MergedRow[] {
-  const groups = new Map<string, TitleGroup>();
-  for (const work of works) getGroup(groups, work).works.push(work);
-  for (const row of rows) {
-    if (row.editionKey === 'original' && row.year !== null) {
-      getGroup(groups, row).originalYears.add(row.year);
-    }
-  }
+  const catalog = new CatalogIndex([...works]);
+  const mergedRows = new Map<CatalogRow, MergedRow>();
 
-  const mergedRows: MergedRow[] = [];
-  for (const row of rows) {
-    const group = getGroup(groups, row);
+  function addRow(row: CatalogRow, description: ParsedDescription): void {
     try {
-      const work = findWork(row, group) ?? createWork(row);
-      if (!group.works.includes(work)) group.works.push(work);
-      group.previousWork = work;
-      mergedRows.push({ row, work, outcome: mergeRow(work, row) });
+      const work = resolveRowWork(description, catalog);
+      const outcome = mergeRow(work, description, row);
+      catalog.addWork(work);
+      if (row.aliases.length > 0) catalog.indexNames(work);
+      mergedRows.set(row, { row, work, outcome });
     } catch (error) {
       recordRefusal(report, row.line, error);
     }
   }
-  return mergedRows;
+
+  const entries = rows.map(row => ({
+    row,
+    description: parseDescription({ ...row, definesWork: true }),
+  }));
+  // Dated originals define the works, wherever they stand in the file.
+  for (const { row, description } of entries) {
+    if (isDatedOriginal(description)) addRow(row, description);
+  }
+  const previousWorkIds = new Map<string, string>();
+  for (const { row, description } of entries) {
+    if (!isDatedOriginal(description)) {
+      // A re-release or variant belongs to the work that is listed before it.
+      const previousId =
+        row.edition && previousWorkIds.get(description.titleKey);
+      addRow(row, { ...description, workId: previousId ?? null });
+    }
+    const work = mergedRows.get(row)?.work;
+    if (work) previousWorkIds.set(description.titleKey, work.id);
+  }
+  return rows.flatMap(row => mergedRows.get(row) ?? []);
 }

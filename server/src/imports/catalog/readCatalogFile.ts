@@ -1,7 +1,10 @@
 import path from 'node:path';
-import { MAX_LENGTH, type Kind } from '@foldline/contract';
-import { normalizeTitle } from '../../catalog/normalizeTitle';
-import { normalizeEdition, normalizeSize } from '../../catalog/printingKeys';
+import {
+  MAX_LENGTH,
+  parseMoney,
+  type Description,
+  type Kind,
+} from '@foldline/contract';
 import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
 import { CellError, RowError, type ImportReport } from '../report';
 import { openTable, type TableOptions } from '../table/openTable';
@@ -13,6 +16,8 @@ import {
   parseOptionalText,
   parseRarity,
   parseRequiredText,
+  parseTextList,
+  parseYear,
 } from '../values/fields';
 
 const MAX_HOW_TO_TELL_LENGTH = 500;
@@ -22,6 +27,9 @@ const CATALOG_ALIASES = {
   ...IDENTITY_ALIASES,
   kind: [...IDENTITY_ALIASES.kind, 'type', 'category'],
   size: [...IDENTITY_ALIASES.size, 'format'],
+  us_year: ['us_year', 'us release year'],
+  aliases: ['aliases', 'alias', 'aka', 'also known as', 'other titles'],
+  guide_price: ['guide_price'],
   rarity: ['rarity', 'rarity tier'],
   how_to_tell: ['how_to_tell'],
   image: ['image', 'image path', 'image file', 'reference image'],
@@ -35,8 +43,9 @@ export interface CatalogFileOptions extends TableOptions {
 /** One printing of a work. `year` is the year of the printing. */
 export interface CatalogRow
   extends
-    Pick<CatalogWork, 'title' | 'titleKey' | 'kind' | 'credits'>,
-    Omit<CatalogPrinting, 'id'> {
+    Description,
+    Pick<CatalogWork, 'aliases' | 'usYear'>,
+    Pick<CatalogPrinting, 'rarity' | 'howToTell' | 'guidePriceCents'> {
   line: number;
   imagePath: string | null;
 }
@@ -53,6 +62,17 @@ function resolveImagePath(text: string, filePath: string): string | null {
   return path.resolve(path.dirname(filePath), text.replaceAll('\\', '/'));
 }
 
+function parseGuidePrice(text: string): number | null {
+  if (isPlaceholder(text)) return null;
+  const price = parseMoney(text);
+  if (price.status === 'valid') return price.cents || null;
+  throw new CellError(
+    'guide_price',
+    text,
+    'is not a dollar amount such as 1,250.00',
+  );
+}
+
 function parseCatalogRow(
   { line, values }: TableRow<keyof typeof CATALOG_ALIASES>,
   filePath: string,
@@ -62,18 +82,21 @@ function parseCatalogRow(
   const fields = parseIdentityFields(values);
   const kind = fields.kind ?? defaultKind;
   if (!kind) throw new RowError('kind is blank; fill it in or pass --kind');
-  const editionKey = normalizeEdition(fields.edition);
   return {
     line,
     title,
-    titleKey: normalizeTitle(title),
+    aliases: parseTextList(
+      'a title in aliases',
+      values.aliases,
+      MAX_LENGTH.title,
+    ),
     kind,
     year: fields.year,
     credits: fields.credits,
-    edition: editionKey === 'original' ? null : fields.edition,
-    editionKey,
+    usYear: parseYear('us_year', values.us_year),
+    edition: fields.edition,
     sizeLabel: fields.size,
-    sizeKey: normalizeSize(fields.size),
+    guidePriceCents: parseGuidePrice(values.guide_price),
     rarity: parseRarity(values.rarity),
     howToTell: parseOptionalText(
       'how_to_tell',

@@ -1,30 +1,22 @@
 import fc from 'fast-check';
+import { buildWork } from '../../../../test/catalog/works';
+import { CatalogIndex } from '../../catalog/CatalogIndex';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
-import { CatalogIndex } from './CatalogIndex';
 import { interpretSale } from './interpretSale';
 
-function createWork(title, year, { printings = [], ...fields } = {}) {
-  return {
-    id: `${title} ${year}`,
-    title,
-    titleKey: normalizeTitle(title),
-    kind: 'movie',
-    year,
-    credits: [],
-    printings: [{ year, editionKey: 'original' }, ...printings],
-    ...fields,
-  };
+function createWork(title, year, fields = {}) {
+  return { ...buildWork({ title, year, ...fields }), id: `${title} ${year}` };
 }
 
 const WORKS = [
   createWork('Jaws', 1975, {
     credits: ['Roy Scheider'],
-    printings: [{ year: 1979, editionKey: 'rerelease' }],
+    printings: [{}, { year: 1979, edition: 'Re-release' }],
   }),
   createWork('Jaws 2', 1978),
   createWork('Jaws 3', 1983),
   createWork('Alien', 1979, {
-    printings: [{ year: 1978, editionKey: 'teaser' }],
+    printings: [{}, { year: 1978, edition: 'Teaser' }],
   }),
   createWork('Rocky', 1976, { credits: ['Sylvester Stallone'] }),
   createWork('The Godfather Part II', 1974),
@@ -41,27 +33,36 @@ const WORKS = [
   createWork('Flowers', 1990, { kind: 'art', credits: ['Keith Haring'] }),
   createWork('Flying Eyeball (BG-105)', 1968, { kind: 'music' }),
 ];
-const CATALOG = new CatalogIndex(WORKS);
 
-function interpretTitle(title, fields = {}, catalog = CATALOG) {
-  return interpretSale(
-    {
-      source: 'Heritage',
-      title,
-      credits: [],
-      soldAt: '2026-06-01',
-      conditionText: null,
-      statedFacts: {},
-      ...fields,
-    },
-    catalog,
+/** The interpretation, with its work and printing flattened. */
+function interpretTitle(title, fields = {}, works = WORKS) {
+  const sale = {
+    source: 'Heritage',
+    title,
+    credits: [],
+    soldAt: '2026-06-01',
+    conditionText: null,
+    statedFacts: {},
+    ...fields,
+  };
+  const { work, printing, ...facts } = interpretSale(
+    sale,
+    new CatalogIndex(structuredClone(works)),
   );
+  return {
+    ...facts,
+    titleKey: work?.titleKey ?? null,
+    workId: work?.source === 'catalog' ? work.id : null,
+    year: printing?.year ?? null,
+    editionKey: printing && (printing.variantKey || printing.type),
+    sizeKey: printing?.sizeKey,
+  };
 }
 
 describe.each([
-  ['with', CATALOG],
-  ['without', new CatalogIndex([])],
-])('%s the work in the catalog', (_label, catalog) => {
+  ['with', WORKS],
+  ['without', []],
+])('%s the work in the catalog', (_label, works) => {
   test.each([
     [
       'JAWS (Universal, 1975). One Sheet (27" X 41") Very Fine',
@@ -100,16 +101,13 @@ describe.each([
     ],
     ['Jaws (1975)', { titleKey: 'jaws', year: 1975, editionKey: 'original' }],
     [
-      'Jaws 1975 original',
+      'Jaws 1975 original 1sh',
       { titleKey: 'jaws', year: 1975, editionKey: 'original' },
     ],
     ['Original Sin (2001)', { titleKey: 'original sin', year: 2001 }],
-    [
-      'The Original Kings of Comedy 2000 one sheet',
-      { titleKey: 'original kings of comedy', editionKey: null },
-    ],
+    ['The Original Kings of Comedy 2000 one sheet', { editionKey: null }],
   ])('reads %p', (title, expected) => {
-    expect(interpretTitle(title, {}, catalog)).toMatchObject(expected);
+    expect(interpretTitle(title, {}, works)).toMatchObject(expected);
   });
 
   test.each([
@@ -127,11 +125,11 @@ describe.each([
     '1984',
     'Lot in Life',
   ])('takes the plain name %p as an original of that name', title => {
-    expect(interpretTitle(title, {}, catalog)).toMatchObject({
+    expect(interpretTitle(title, {}, works)).toMatchObject({
       titleKey: normalizeTitle(title),
       editionKey: 'original',
       isLot: false,
-      isSigned: false,
+      isAutographed: false,
       grade: null,
     });
   });
@@ -157,7 +155,6 @@ describe('linking', () => {
     'Rocky Horror movie poster',
     'Alien: Covenant one sheet',
     'King Kong movie poster',
-    'Jaws 1999 one sheet',
     'Alien concert poster',
     'Jaws / Alien one sheet',
     'Elvis Presley poster',
@@ -191,9 +188,10 @@ describe('printings', () => {
     ['Jaws poster with original art', null],
     ['Jaws poster 47/140', null],
     ['Alien teaser poster', null],
-    ['Jaws orig. poster', 'original'],
+    ['Jaws orig. 1sh', 'original'],
     ['Jaws one sheet 75/155', 'original'],
-    ['Jaws original poster, not a reprint', 'original'],
+    ['Jaws original 1sh, not a reprint', 'original'],
+    ['Jaws 1999 original one sheet', 'rerelease'],
     ['Jaws original reprint', 'reproduction'],
     ['Jaws poster, not original', 'reproduction'],
     ['Jaws vintage style poster', 'reproduction'],
@@ -201,8 +199,8 @@ describe('printings', () => {
     ['Jaws 11x17', 'reproduction'],
     ['Jaws original one sheet digital copy', 'reproduction'],
     ['Jaws original poster giclée', 'reproduction'],
-    ['Jaws original poster, not a fake', 'original'],
-    ['Jaws original Belgian poster', 'belgian'],
+    ['Jaws original 1sh, not a fake', 'original'],
+    ['Jaws original Belgian poster 14x22', 'belgian'],
     ['Alien original advance 1sh', 'teaser'],
     ['BG-105 2nd printing', 'printing 2'],
   ])('%p has the edition %p', (title, expected) => {
@@ -210,7 +208,7 @@ describe('printings', () => {
   });
 
   test.each([
-    ['Jaws movie poster', 'original'],
+    ['Jaws movie poster 27x41', 'original'],
     ['Jaws reprint', 'reproduction'],
   ])('%p from a vouched source has the edition %p', (title, expected) => {
     expect(
@@ -220,12 +218,19 @@ describe('printings', () => {
 
   test.each([
     ['Jaws', 1975],
-    ['Jaws re-release poster', 1979],
-    ['Jaws 1975 re-release', 1979],
+    ['Jaws re-release 1sh', 1979],
+    ['Jaws 1975 re-release 1sh', 1979],
     ['Rocky 1977 original 1sh', 1976],
-    ['Rocky reissue', null],
+    ['Rocky reissue 1sh', null],
   ])('%p takes the year %p from the catalog', (title, expected) => {
     expect(interpretTitle(title).year).toBe(expected);
+  });
+
+  test('a film listing with no format has no printing', () => {
+    expect(interpretTitle('Jaws 1975 original poster')).toMatchObject({
+      editionKey: null,
+      doubt: 'unknown_size',
+    });
   });
 
   test('a listed reprint is a reproduction whatever its edition column', () => {
@@ -271,8 +276,8 @@ test.each([
   ['Jaws poster w/ COA', true],
   ['Jaws poster, signed in the plate', false],
   ['Jaws poster facsimile autograph', false],
-])('%p has isSigned %p', (title, expected) => {
-  expect(interpretTitle(title).isSigned).toBe(expected);
+])('%p has isAutographed %p', (title, expected) => {
+  expect(interpretTitle(title).isAutographed).toBe(expected);
 });
 
 test.each([
@@ -300,10 +305,9 @@ describe('any title', () => {
     .map(phrases => phrases.join(' '));
 
   test('is read the same whatever the order of the catalog', () => {
-    const reversedCatalog = new CatalogIndex(WORKS.toReversed());
     fc.assert(
       fc.property(anyTitle, title => {
-        expect(interpretTitle(title, {}, reversedCatalog)).toEqual(
+        expect(interpretTitle(title, {}, WORKS.toReversed())).toEqual(
           interpretTitle(title),
         );
       }),
@@ -311,12 +315,12 @@ describe('any title', () => {
     );
   });
 
-  test('that says "reprint" is a reproduction', () => {
+  test('that says "reprint" is no genuine printing', () => {
     fc.assert(
-      fc.property(
-        anyTitle,
-        title =>
-          interpretTitle(`${title} reprint`).editionKey === 'reproduction',
+      fc.property(anyTitle, title =>
+        [null, 'reproduction'].includes(
+          interpretTitle(`${title} reprint`).editionKey,
+        ),
       ),
       FUZZ_OPTIONS,
     );

@@ -1,6 +1,12 @@
+import type { CatalogIndex } from '../../catalog/CatalogIndex';
 import { normalizeText } from '../../catalog/normalizeTitle';
+import { assessWork } from '../../catalog/resolveWork';
 import type { CatalogWork } from '../../catalog/types';
-import type { CatalogIndex } from './CatalogIndex';
+import {
+  describeSale,
+  isReleasedBySale,
+  type SaleContext,
+} from './describeSale';
 import { findNameSpans, type NameSpan } from './nameSpans';
 import {
   getTerms,
@@ -10,7 +16,6 @@ import {
   type Token,
 } from './tokenize';
 import { CONNECTORS, NAME_ENDINGS } from './vocabulary';
-import { assessWork, selectBest, type SaleContext } from './workEvidence';
 
 interface ListingLink {
   work: CatalogWork;
@@ -123,13 +128,18 @@ function linkSpan(
   const terms = getTerms(otherTokens);
 
   return span.works.flatMap(work => {
-    const evidence = assessWork(work, terms, context);
-    if (!evidence) return [];
+    if (!isReleasedBySale(work, context)) return [];
     const creditTokens = findCreditTokens(otherTokens, work);
     const unknownTokens = otherTokens.filter(
       token => isNameWord(token) && !creditTokens.includes(token),
     );
     const hasCredit = creditTokens.length > 0;
+    const evidence = assessWork(work, {
+      ...describeSale(terms, work, context),
+      credits: hasCredit ? work.credits : context.stated.credits,
+    });
+    // "Original Sin (2001)" is not a re-release of "Sin".
+    if (!evidence || evidence.isRereleaseAssumed) return [];
 
     const isDelimited =
       !hasUnknownPrefix(tokens, span, unknownTokens) &&
@@ -148,8 +158,7 @@ function linkSpan(
       hasDescription:
         creditTokens.length > 1 || followingTokens.some(isDescriptionTerm),
       // The name's length only breaks ties.
-      score:
-        evidence.score + Number(hasCredit) + countNameWords(nameTokens) / 100,
+      score: evidence.score + countNameWords(nameTokens) / 100,
     };
   });
 }
@@ -160,9 +169,12 @@ export function linkListing(
   context: SaleContext,
   catalog: CatalogIndex,
 ): ListingLink | null {
-  return selectBest(
-    findNameSpans(tokens, catalog)
-      .filter(span => !isFollowedBySequelWord(tokens, span))
-      .flatMap(span => linkSpan(tokens, span, context, catalog)),
+  const [best, ...others] = findNameSpans(tokens, catalog)
+    .filter(span => !isFollowedBySequelWord(tokens, span))
+    .flatMap(span => linkSpan(tokens, span, context, catalog))
+    .sort((a, b) => b.score - a.score);
+  const isTied = others.some(
+    ({ score, work }) => score === best?.score && work !== best.work,
   );
+  return best && !isTied ? best : null;
 }

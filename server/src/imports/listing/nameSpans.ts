@@ -1,5 +1,6 @@
+import type { CatalogIndex } from '../../catalog/CatalogIndex';
+import { getWordKey } from '../../catalog/nameKeys';
 import type { CatalogWork } from '../../catalog/types';
-import { getWordKey, type CatalogIndex } from './CatalogIndex';
 import { isNameWord, type Token } from './tokenize';
 
 /** A range of token indexes; `end` is exclusive. */
@@ -46,8 +47,8 @@ export function findNameSpans(
       nameKey += wordKeys[end - 1];
       const works = catalog.findByNameKey(nameKey);
       // The first token may be half of a word, as in "War Games".
-      if (!works && end > start + 1) break;
-      if (works?.length && !isInsideTerm(tokens, end)) {
+      if (!catalog.isNamePrefix(nameKey) && end > start + 1) break;
+      if (works.length > 0 && !isInsideTerm(tokens, end)) {
         spans.push({ start, end, works });
       }
     }

@@ -1,14 +1,14 @@
-import { normalizeTitle } from '../../catalog/normalizeTitle';
+import type { CatalogIndex } from '../../catalog/CatalogIndex';
 import type { CatalogWork } from '../../catalog/types';
-import type { CatalogIndex } from './CatalogIndex';
+import type { SaleContext } from './describeSale';
 import { linkListing } from './linkListing';
 import { findUncataloguedName } from './nameSpans';
 import { getTerms, hasTerm, tokenize, type Term, type Token } from './tokenize';
-import { assessWork, selectBest, type SaleContext } from './workEvidence';
 
 export interface ParsedTitle {
   /** Null when the listing does not make the work's name clear. */
-  titleKey: string | null;
+  name: string | null;
+  /** The catalog work that was found among a listing's words. */
   work: CatalogWork | null;
   /** False when the title is just the name of a work. */
   isListing: boolean;
@@ -48,29 +48,11 @@ function hasListingWording(terms: Term[]): boolean {
   );
 }
 
-function linkName(
-  titleKey: string,
-  terms: Term[],
-  context: SaleContext,
-  catalog: CatalogIndex,
-): ParsedTitle {
-  const candidates = catalog
-    .findByTitleKey(titleKey)
-    .flatMap(work => assessWork(work, terms, context) ?? []);
-  return {
-    titleKey,
-    work: selectBest(candidates)?.work ?? null,
-    isListing: false,
-    terms,
-  };
-}
-
 function parseUnlinkedListing(tokens: Token[]): ParsedTitle {
   const span = findUncataloguedName(tokens);
   const nameTokens = span ? tokens.slice(span.start, span.end) : [];
   return {
-    titleKey:
-      span && normalizeTitle(nameTokens.map(token => token.word).join(' ')),
+    name: span && nameTokens.map(token => token.text).join(' '),
     work: null,
     isListing: true,
     terms: getTerms(tokens.filter(token => !nameTokens.includes(token))),
@@ -83,28 +65,23 @@ export function parseTitle(
   context: SaleContext,
   catalog: CatalogIndex,
 ): ParsedTitle {
-  const wholeTitleKey = normalizeTitle(title);
-  if (catalog.findByTitleKey(wholeTitleKey).length > 0) {
-    return linkName(wholeTitleKey, [], context, catalog);
+  if (catalog.findNamesakes(title).length > 0) {
+    return { name: title, work: null, isListing: false, terms: [] };
   }
 
   // "Jaws (1975)" is still just a name.
   const tokens = tokenize(title);
-  const hasYearSuffix = YEAR_SUFFIX.test(title);
-  const titleKey = hasYearSuffix
-    ? normalizeTitle(title.replace(YEAR_SUFFIX, ''))
-    : wholeTitleKey;
-  const yearTerms = hasYearSuffix ? getTerms(tokens.slice(-1)) : [];
-  if (hasYearSuffix && catalog.findByTitleKey(titleKey).length > 0) {
-    return linkName(titleKey, yearTerms, context, catalog);
-  }
+  const name = title.replace(YEAR_SUFFIX, '');
+  const yearTerms = name === title ? [] : getTerms(tokens.slice(-1));
+  const bareName = { name, work: null, isListing: false, terms: yearTerms };
+  if (name !== title && catalog.findNamesakes(name).length > 0) return bareName;
 
   const link = linkListing(tokens, context, catalog);
   if (link && (link.hasDescription || hasListingWording(link.terms))) {
     const { work, terms } = link;
-    return { titleKey: work.titleKey, work, isListing: true, terms };
+    return { name: work.title, work, isListing: true, terms };
   }
   return hasListingWording(getTerms(tokens))
     ? parseUnlinkedListing(tokens)
-    : linkName(titleKey, yearTerms, context, catalog);
+    : bareName;
 }

@@ -18,6 +18,8 @@ export interface Term {
 }
 
 export interface Token {
+  /** As the title spells it. */
+  text: string;
   /** As `normalizeText` gives it. */
   word: string;
   /** The punctuation between this token and the previous one. */
@@ -73,6 +75,7 @@ export function tokenize(title: string): Token[] {
   for (const { 0: word, index } of findMatches(WORD, text)) {
     const separator = text.slice(previousEnd, index).trim();
     tokens.push({
+      text: word,
       word: word === '&' ? 'and' : word.toLowerCase().replaceAll("'", ''),
       separator,
       startsPhrase:

@@ -1,5 +1,5 @@
 import type { CatalogWork } from '../../catalog/types';
-import { YEAR_TOLERANCE } from '../../catalog/workYears';
+import { FILM_YEAR_TOLERANCE } from '../../catalog/works';
 import type { Term } from './tokenize';
 
 /** Captures the digits of the year in each type of term that has one. */
@@ -21,8 +21,9 @@ function expandYear(
 ): number {
   const value = Number(digits);
   if (digits.length === 4) return value;
-  const isAfterSale = 2000 + value > saleYear + YEAR_TOLERANCE;
-  const fitsWork = 1900 + value >= (work?.year ?? Infinity) - YEAR_TOLERANCE;
+  const isAfterSale = 2000 + value > saleYear + FILM_YEAR_TOLERANCE;
+  const fitsWork =
+    1900 + value >= (work?.year ?? Infinity) - FILM_YEAR_TOLERANCE;
   return isAfterSale || fitsWork ? 1900 + value : 2000 + value;
 }
 

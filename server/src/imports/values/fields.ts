@@ -7,7 +7,6 @@ import {
   type Rarity,
 } from '@foldline/contract';
 import { normalizeText } from '../../catalog/normalizeTitle';
-import { findEditionYear } from '../../catalog/printingKeys';
 import { CellError, RowError } from '../report';
 
 const MAX_CREDIT_LENGTH = 500;
@@ -93,21 +92,24 @@ export function parseRarity(text: string): Rarity | null {
 }
 
 /** "c. 1968" and "1968-69" give 1968. A decade gives no year. */
-function parseYear(text: string): number | null {
+export function parseYear(field: string, text: string): number | null {
   if (isPlaceholder(text) || DECADE.test(text)) return null;
   const match = YEAR.exec(text.normalize('NFKC'));
   if (match) return Number(match[1]);
-  throw new CellError('year', text, 'is not a four-digit year');
+  throw new CellError(field, text, 'is not a four-digit year');
 }
 
-function parseCredits(text: string): string[] {
+/** Splits `text` on semicolons. */
+export function parseTextList(
+  field: string,
+  text: string,
+  maxLength: number,
+): string[] {
   const names = text
     .split(';')
     .map(name => name.trim())
     .filter(name => /[\p{L}\p{N}]/u.test(name) && !isPlaceholder(name))
-    .map(name =>
-      parseRequiredText('a name in credits', name, MAX_CREDIT_LENGTH),
-    );
+    .map(name => parseRequiredText(field, name, maxLength));
   return [...new Set(names)];
 }
 
@@ -121,9 +123,13 @@ export function parseIdentityFields(
   );
   return {
     kind: parseKind(values.kind),
-    year: parseYear(values.year) ?? findEditionYear(edition),
+    year: parseYear('year', values.year),
     edition,
     size: parseOptionalText('size', values.size, MAX_LENGTH.sizeLabel),
-    credits: parseCredits(values.credits),
+    credits: parseTextList(
+      'a name in credits',
+      values.credits,
+      MAX_CREDIT_LENGTH,
+    ),
   };
 }

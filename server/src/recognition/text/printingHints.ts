@@ -1,4 +1,4 @@
-import type { PrintingHints } from '../types';
+import type { PrintingHints } from '../../catalog/preselect';
 import { isLegible } from './layout';
 import type { TextLine } from './types';
 

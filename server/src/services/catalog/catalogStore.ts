@@ -1,80 +1,163 @@
+import { chunk } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
-import type { CatalogWork } from '../../catalog/types';
+import { getNameKey, getNameKeys } from '../../catalog/nameKeys';
+import type { CatalogWork, Identity } from '../../catalog/types';
+import { restrictToUser } from '../../catalog/works';
 import { queryRows } from '../../db/connection';
-import { Printing } from '../../db/models/Printing';
-import { Work } from '../../db/models/Work';
 
 const BATCH_SIZE = 5_000;
 
-const UPSERT_WORKS = `
-  INSERT INTO works (id, title, title_key, kind, year, credits)
+const INSERT_WORKS = `
+  INSERT INTO works (
+    id, source, owner_id, title, title_key, aliases, name_keys,
+    kind, year, us_year, credits)
   SELECT * FROM json_to_recordset($rows) AS row (
-    id uuid, title text, "titleKey" text, kind text, year integer, credits text[])
-  ON CONFLICT (id) DO UPDATE SET year = excluded.year, credits = excluded.credits`;
+    id uuid, source text, "ownerId" uuid, title text, "titleKey" text,
+    aliases text[], "nameKeys" text[],
+    kind text, year integer, "usYear" integer, credits text[])`;
 
-const UPSERT_PRINTINGS = `
+const INSERT_PRINTINGS = `
   INSERT INTO printings (
-    id, work_id, year, edition, edition_key,
-    size_label, size_key, rarity, how_to_tell)
+    id, work_id, owner_id, is_catalogued, type, variant_key, year, size_key,
+    edition, size_label, rarity, how_to_tell, guide_price_cents)
   SELECT * FROM json_to_recordset($rows) AS row (
-    id uuid, "workId" uuid, year integer, edition text, "editionKey" text,
-    "sizeLabel" text, "sizeKey" text, rarity text, "howToTell" text)
-  ON CONFLICT (id) DO UPDATE SET
-    year = excluded.year, size_label = excluded.size_label,
-    size_key = excluded.size_key, rarity = excluded.rarity,
-    how_to_tell = excluded.how_to_tell`;
+    id uuid, "workId" uuid, "ownerId" uuid, "isCatalogued" boolean, type text,
+    "variantKey" text, year integer, "sizeKey" text, edition text,
+    "sizeLabel" text, rarity text, "howToTell" text, "guidePriceCents" bigint)`;
 
-export const SELECT_WORKS_BY_TITLE = `
-  SELECT id, title, title_key AS "titleKey", kind, year, credits, (
+const UPSERT_STATEMENTS = {
+  works: `${INSERT_WORKS} ON CONFLICT (id) DO UPDATE SET
+    source = excluded.source, title = excluded.title,
+    title_key = excluded.title_key, aliases = excluded.aliases,
+    name_keys = excluded.name_keys, kind = excluded.kind, year = excluded.year,
+    us_year = excluded.us_year, credits = excluded.credits`,
+  printings: `${INSERT_PRINTINGS} ON CONFLICT (id) DO UPDATE SET
+    is_catalogued = excluded.is_catalogued, year = excluded.year,
+    size_key = excluded.size_key, edition = excluded.edition,
+    size_label = excluded.size_label, rarity = excluded.rarity,
+    how_to_tell = excluded.how_to_tell,
+    guide_price_cents = excluded.guide_price_cents`,
+};
+
+const INSERT_STATEMENTS = {
+  works: `${INSERT_WORKS} ON CONFLICT DO NOTHING`,
+  printings: `${INSERT_PRINTINGS} ON CONFLICT DO NOTHING`,
+};
+
+/** The columns of a `CatalogWork`, with the printings of every user. */
+export const WORK_COLUMNS = `
+  id, source, owner_id AS "ownerId", title, title_key AS "titleKey", aliases,
+  kind, year, us_year AS "usYear", credits, (
     SELECT coalesce(json_agg(json_build_object(
-      'id', id, 'year', year, 'edition', edition, 'editionKey', edition_key,
-      'sizeLabel', size_label, 'sizeKey', size_key, 'rarity', rarity,
-      'howToTell', how_to_tell
-    ) ORDER BY id), '[]')
+      'id', id, 'ownerId', owner_id, 'isCatalogued', is_catalogued,
+      'type', type, 'variantKey', variant_key, 'year', year,
+      'sizeKey', size_key, 'edition', edition, 'sizeLabel', size_label,
+      'rarity', rarity, 'howToTell', how_to_tell,
+      'guidePriceCents', guide_price_cents
+    ) ORDER BY owner_id NULLS FIRST, position), '[]')
     FROM printings WHERE work_id = works.id
-  ) AS printings
-  FROM works WHERE title_key = ANY($titleKeys)`;
+  ) AS printings`;
 
-export function loadWorksByTitle(
-  titleKeys: string[],
+/** Loads what `userId` may see. A null `userId` sees only the public catalog. */
+async function queryVisibleWorks(
+  conditionSql: string,
+  bind: { userId: string | null } & Record<string, unknown>,
   transaction?: Transaction,
 ): Promise<CatalogWork[]> {
-  return queryRows(SELECT_WORKS_BY_TITLE, { titleKeys }, transaction);
+  const works = await queryRows<CatalogWork>(
+    `SELECT ${WORK_COLUMNS} FROM works
+     WHERE (owner_id IS NULL OR owner_id = $userId) AND ${conditionSql}`,
+    bind,
+    transaction,
+  );
+  return works.map(work => restrictToUser(work, bind.userId));
 }
 
-export async function loadWorks(
+export function loadPublicWorks(
   transaction: Transaction,
 ): Promise<CatalogWork[]> {
-  const worksById = new Map<string, CatalogWork>();
-  for (const work of await Work.findAll({ raw: true, transaction })) {
-    worksById.set(work.id, { ...work, printings: [] });
-  }
-  const printings = await Printing.findAll({
-    raw: true,
-    order: ['year', 'sizeKey'],
-    transaction,
-  });
-  for (const printing of printings) {
-    worksById.get(printing.workId)?.printings.push(printing);
-  }
-  return [...worksById.values()];
+  return queryVisibleWorks('true', { userId: null }, transaction);
 }
 
-/** Inserts or updates `works` and their printings. */
-export async function saveWorks(
+export function loadWorksById(
+  workIds: string[],
+  userId: string | null,
+  transaction?: Transaction,
+): Promise<CatalogWork[]> {
+  return queryVisibleWorks(
+    'id = ANY($workIds)',
+    { workIds, userId },
+    transaction,
+  );
+}
+
+/** The works that have one of `titles` as their title or alias. */
+export function loadNamesakes(
+  titles: string[],
+  userId: string | null,
+  transaction?: Transaction,
+): Promise<CatalogWork[]> {
+  return queryVisibleWorks(
+    `id IN (
+      SELECT named.id FROM unnest($nameKeys::text[]) AS name_key
+      JOIN works AS named ON named.name_keys @> ARRAY[name_key])`,
+    { nameKeys: [...new Set(titles.map(getNameKey))], userId },
+    transaction,
+  );
+}
+
+async function writeWorks(
+  statements: { works: string; printings: string },
   works: CatalogWork[],
-  transaction: Transaction,
+  transaction?: Transaction,
 ): Promise<void> {
-  for (let offset = 0; offset < works.length; offset += BATCH_SIZE) {
-    const batch = works.slice(offset, offset + BATCH_SIZE);
-    const printings = batch.flatMap(work =>
-      work.printings.map(printing => ({ ...printing, workId: work.id })),
+  const writeRows = (sql: string, rows: object[]) =>
+    queryRows(sql, { rows: JSON.stringify(rows) }, transaction);
+  for (const batch of chunk(works, BATCH_SIZE)) {
+    await writeRows(
+      statements.works,
+      batch.map(({ printings, ...work }) => ({
+        ...work,
+        nameKeys: getNameKeys(work),
+      })),
     );
-    await queryRows(UPSERT_WORKS, { rows: JSON.stringify(batch) }, transaction);
-    await queryRows(
-      UPSERT_PRINTINGS,
-      { rows: JSON.stringify(printings) },
-      transaction,
+    await writeRows(
+      statements.printings,
+      batch.flatMap(work =>
+        work.printings.map(printing => ({ ...printing, workId: work.id })),
+      ),
     );
   }
+}
+
+/** Inserts or updates `works` and their printings. Needs the import lock. */
+export function saveWorks(
+  works: CatalogWork[],
+  transaction?: Transaction,
+): Promise<void> {
+  return writeWorks(UPSERT_STATEMENTS, works, transaction);
+}
+
+/** Inserts the works and printings that are not stored yet, and changes none. */
+export function storeIdentities(
+  identities: Identity[],
+  transaction?: Transaction,
+): Promise<void> {
+  const works = identities.map(({ work, printing }) => ({
+    ...work,
+    printings: [printing],
+  }));
+  return writeWorks(INSERT_STATEMENTS, works, transaction);
+}
+
+/** Makes running workers load the catalog again once `transaction` commits. */
+export async function incrementCatalogRevision(
+  transaction: Transaction,
+): Promise<void> {
+  await queryRows(
+    'UPDATE catalog_revision SET revision = revision + 1',
+    undefined,
+    transaction,
+  );
+  await queryRows('ANALYZE works, printings', undefined, transaction);
 }

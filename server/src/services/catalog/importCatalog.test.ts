@@ -3,8 +3,8 @@ import { createTestDatabase } from '../../../../test/server/database';
 import { createImportFiles } from '../../../../test/server/importFiles';
 import { createJpeg } from '../../../../test/server/photos';
 import { queryRows } from '../../db/connection';
-import { Printing } from '../../db/models/Printing';
 import { Work } from '../../db/models/Work';
+import { loadNamesakes } from './catalogStore';
 import { importCatalog } from './importCatalog';
 
 const STARTER_CATALOG_PATH = path.join(
@@ -31,14 +31,19 @@ afterAll(async () => {
   await database.drop();
 });
 
+async function loadJawsPrintings() {
+  const [work] = await loadNamesakes(['Jaws'], null);
+  return work.printings;
+}
+
 test('stores a work with its printings', async () => {
   await importCatalog(jawsPath);
   expect(await Work.findAll({ raw: true })).toMatchObject([
     { title: 'Jaws', year: 1975, credits: ['Roy Scheider', 'Robert Shaw'] },
   ]);
-  expect(await Printing.findAll({ raw: true, order: ['year'] })).toMatchObject([
+  expect(await loadJawsPrintings()).toMatchObject([
     { year: 1975, edition: null, sizeKey: 'one sheet', rarity: 'rare' },
-    { year: 1979, editionKey: 'rerelease', howToTell: 'An R in the border' },
+    { year: 1979, type: 'rerelease', howToTell: 'An R in the border' },
   ]);
 });
 
@@ -56,11 +61,14 @@ test('a repeat changes nothing, not even the catalog revision', async () => {
 
 test('a corrected rarity updates the printing in place', async () => {
   await importCatalog(jawsPath);
-  const printing = await Printing.findOne({ where: { year: 1975 } });
+  const [{ id }] = await loadJawsPrintings();
   await importCatalog(files.writeCsv('title,year,rarity', 'Jaws,1975,common'), {
     kind: 'movie',
   });
-  expect((await printing.reload()).rarity).toBe('common');
+  expect((await loadJawsPrintings())[0]).toMatchObject({
+    id,
+    rarity: 'common',
+  });
 });
 
 test('a dry run reports and stores nothing', async () => {

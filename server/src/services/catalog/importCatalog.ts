@@ -1,5 +1,4 @@
 import type { Transaction } from 'sequelize';
-import { queryRows } from '../../db/connection';
 import {
   mergeCatalog,
   type MergedRow,
@@ -18,7 +17,11 @@ import {
 import { storeReferenceImages } from '../recognition/storeReferenceImages';
 import { relinkSales } from '../sales/relinkSales';
 import { applySalesChange } from '../valuation';
-import { loadWorks, saveWorks } from './catalogStore';
+import {
+  incrementCatalogRevision,
+  loadPublicWorks,
+  saveWorks,
+} from './catalogStore';
 import { runImportTransaction } from './importTransaction';
 
 interface CatalogImportOptions extends CatalogFileOptions {
@@ -42,7 +45,7 @@ async function storeRows(
   report: CatalogImportReport,
   transaction: Transaction,
 ): Promise<MergedRow[]> {
-  const storedWorks = new Set(await loadWorks(transaction));
+  const storedWorks = new Set(await loadPublicWorks(transaction));
   const mergedRows = mergeCatalog(storedWorks, rows, report);
   const changedRows = mergedRows.filter(
     ({ outcome }) => outcome !== 'unchanged',
@@ -115,16 +118,11 @@ export async function importCatalog(
       );
     }
     if (report.unchangedCount < mergedRows.length) {
-      await queryRows(
-        'UPDATE catalog_revision SET revision = revision + 1',
-        undefined,
-        transaction,
-      );
-      await queryRows('ANALYZE works, printings', undefined, transaction);
+      await incrementCatalogRevision(transaction);
     }
   }, options);
 
-  if (report.relinkedSaleCount > 0 && !options.isDryRun) {
+  if (report.addedCount + report.updatedCount > 0 && !options.isDryRun) {
     await applySalesChange(options.now ?? new Date());
   }
   report.refusals.sort((a, b) => a.line - b.line);

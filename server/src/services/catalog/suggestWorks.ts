@@ -8,18 +8,18 @@ const MIN_FUZZY_LENGTH = 3;
 
 // Collected works have more printings, so they come before obscure ones.
 const PRINTING_COUNT =
-  '(SELECT count(*) FROM printings WHERE work_id = works.id)';
+  '(SELECT count(*) FROM printings WHERE work_id = works.id AND is_catalogued)';
 
 const SELECT_BY_PREFIX = `
   SELECT id, title, kind, year, credits FROM works
-  WHERE title_key LIKE $pattern
+  WHERE owner_id IS NULL AND title_key LIKE $pattern
   ORDER BY title_key = $titleKey DESC, ${PRINTING_COUNT} DESC, length(title_key), title_key, year, id
   LIMIT ${MAX_SUGGESTION_COUNT}`;
 
 const SELECT_BY_SIMILARITY = `
   SELECT id, title, kind, year, credits FROM works
   WHERE (title_key % $titleKey OR title_key %> $titleKey OR title_key = ANY($transpositions))
-    AND title_key NOT LIKE $pattern
+    AND owner_id IS NULL AND title_key NOT LIKE $pattern
   ORDER BY title_key = ANY($transpositions) DESC,
     similarity($titleKey, title_key) + word_similarity($titleKey, title_key) DESC,
     ${PRINTING_COUNT} DESC, title_key, year, id

@@ -11,17 +11,23 @@ import { withUserLock } from '../accounts/users';
 import { ApiError } from '../ApiError';
 import { findAppliedEdit, recordAppliedEdit } from '../appliedEdits';
 import { resolveTargetCollectionId } from '../collections/readCollections';
-import { revaluePoster } from '../valuation';
-import { findMatchingWork } from './findMatchingWork';
+import { resetPosterValue } from '../valuation';
+import {
+  applyPrintingId,
+  getEditionCopyChanges,
+  resolveChangedDescription,
+} from './changeIdentity';
 import { findOwnPoster } from './findOwnPoster';
 import { getPoster } from './readPosters';
 
-const WORK_FIELDS = ['titleKey', 'kind', 'year'] as const;
 const VALUE_FIELDS = [
-  ...WORK_FIELDS,
-  'edition',
-  'sizeLabel',
+  'printingId',
+  'year',
+  'decade',
   'conditionGrade',
+  'isSigned',
+  'signedBy',
+  'copyNumber',
 ] as const;
 
 function assertCurrentBase(poster: Poster, baseUpdatedAt: string): void {
@@ -38,21 +44,6 @@ function getNextUpdatedAt(poster: Poster, now: Date): Date {
   return new Date(Math.max(now.getTime(), poster.updatedAt.getTime() + 1));
 }
 
-/**
- * A new title always drops the old work. A new year or kind replaces it only
- * when it names another work, such as a remake.
- */
-async function relinkWork(
-  poster: Poster,
-  transaction: Transaction,
-): Promise<void> {
-  const { title, kind, year } = poster;
-  const work = await findMatchingWork({ title, kind, year }, transaction);
-  if (work || poster.changed('titleKey')) {
-    poster.set({ workId: work?.id ?? null, credits: work?.credits ?? [] });
-  }
-}
-
 async function applyChanges(
   caller: Caller,
   poster: Poster,
@@ -60,11 +51,17 @@ async function applyChanges(
   now: Date,
   transaction: Transaction,
 ): Promise<void> {
+  const { printingId, isPrintingConfirmed, isDifferentWork, ...fields } =
+    changes;
   poster.set({
-    ...changes,
+    ...getEditionCopyChanges(poster, changes),
+    ...fields,
     titleKey: normalizeTitle(changes.title ?? poster.title),
     updatedAt: getNextUpdatedAt(poster, now),
   });
+  if (changes.isSigned === false) poster.signedBy = null;
+  if (poster.signedBy !== null) poster.isSigned = true;
+  if (changes.conditionGrade) poster.gradeSource = 'user';
   if (changes.collectionId) {
     poster.collectionId = await resolveTargetCollectionId(
       caller,
@@ -72,11 +69,15 @@ async function applyChanges(
       transaction,
     );
   }
-  if (WORK_FIELDS.some(field => poster.changed(field))) {
-    await relinkWork(poster, transaction);
-  }
+  await resolveChangedDescription(
+    poster,
+    isDifferentWork ?? false,
+    transaction,
+  );
+  if (printingId) await applyPrintingId(poster, printingId, now, transaction);
+  if (isPrintingConfirmed !== undefined) poster.set({ isPrintingConfirmed });
   if (VALUE_FIELDS.some(field => poster.changed(field))) {
-    poster.set(await revaluePoster(poster.get(), now, transaction));
+    poster.set(await resetPosterValue(poster.get(), now, transaction));
   }
   await poster.save({ transaction });
 }

@@ -13,7 +13,16 @@ function toIsoTimestampSql(column: string): string {
 
 const SELECT_POSTER_FIELDS = `
   SELECT p.id, p.title, p.kind, p.year, p.edition, p.rarity, p.seller, p.notes,
-    p.credits, p.tags,
+    p.credits, p.tags, p.decade, p.backing, p.restoration, p.frame,
+    p.work_id AS "workId",
+    p.printing_id AS "printingId",
+    (SELECT type FROM printings WHERE id = p.printing_id) AS "printingType",
+    p.is_printing_confirmed AS "isPrintingConfirmed",
+    p.grade_source AS "gradeSource",
+    p.is_signed AS "isSigned",
+    p.signed_by AS "signedBy",
+    p.copy_number AS "copyNumber",
+    p.measured_size AS "measuredSize",
     p.user_id AS "userId",
     p.collection_id AS "collectionId",
     p.image_key AS "imageKey",
@@ -30,7 +39,8 @@ const SELECT_POSTER_FIELDS = `
     ${toIsoTimestampSql('e.computed_at')} AS "valueUpdatedAt",
     CASE WHEN e.poster_id IS NOT NULL THEN json_build_object(
       'lowCents', e.low_cents, 'fairCents', e.fair_cents, 'highCents', e.high_cents,
-      'compCount', e.comp_count, 'method', e.method, 'isSample', e.is_sample,
+      'compCount', e.comp_count, 'method', e.method, 'source', e.source,
+      'isSample', e.is_sample,
       'computedAt', ${toIsoTimestampSql('e.computed_at')}
     ) END AS estimate`;
 

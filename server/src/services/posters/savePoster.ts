@@ -9,7 +9,7 @@ import { assertPosterQuota } from '../accounts/quotas';
 import { withUserLock } from '../accounts/users';
 import { resolveTargetCollectionId } from '../collections/readCollections';
 import { assertIdentified, findOwnScan } from '../scans/findOwnScan';
-import { selectPrinting } from '../scans/selection';
+import { choosePrinting, getSelection } from '../scans/selection';
 import { revaluePoster } from '../valuation';
 import { getPoster } from './readPosters';
 
@@ -34,31 +34,31 @@ export function savePoster(
 
     await assertPosterQuota(caller.id, 1, transaction);
     assertIdentified(scan);
-    const { identity, printing } = await selectPrinting(
-      scan,
-      input.printingId,
-      now,
-      transaction,
-    );
+    if (input.printingId) {
+      await choosePrinting(scan, input.printingId, now, transaction);
+    }
+    const selection = getSelection(scan);
     const poster = await Poster.create(
       {
-        ...identity,
-        titleKey: normalizeTitle(identity.title),
-        userId: caller.id,
+        ...selection,
+        titleKey: normalizeTitle(selection.title),
         collectionId,
         scanId: scan.id,
         imageKey: scan.imageKey,
         displayImageKey: scan.displayImageKey,
-        workId: scan.workId,
-        conditionGrade: scan.conditionGrade,
-        rarity: printing.rarity,
-        isRarityEstimated: printing.isRarityEstimated,
+        isPrintingConfirmed: scan.isPrintingConfirmed,
+        previousLabels: scan.previousLabels,
+        gradeSource: scan.gradeSource,
+        // Replaced below: rating the poster needs its stored row.
+        rarity: 'common',
+        isRarityEstimated: true,
         createdAt: now,
         updatedAt: now,
       },
       { transaction },
     );
-    await revaluePoster(poster.get(), now, transaction);
+    const rarityRating = await revaluePoster(poster.get(), now, transaction);
+    await poster.update(rarityRating, { transaction });
     await scan.set({ status: 'saved' }).save({ transaction });
     return getPoster(caller, poster.id, transaction);
   });

@@ -32,6 +32,7 @@ export async function identifyFile(
     );
     const { candidates, estimate } = await describeRecognition(
       recognition,
+      null,
       now,
     );
     return {

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { Readable } from 'node:stream';
+import { CatalogIndex } from '../../catalog/CatalogIndex';
 import { queryRows } from '../../db/connection';
 import { SaleImport } from '../../db/models/SaleImport';
-import { CatalogIndex } from '../../imports/listing/CatalogIndex';
 import { interpretSale } from '../../imports/listing/interpretSale';
 import {
   createReport,
@@ -14,8 +14,13 @@ import {
   type SalesFile,
 } from '../../imports/sales/openSalesFile';
 import type { SalesFileOptions } from '../../imports/sales/salesFormat';
-import { loadWorks } from '../catalog/catalogStore';
+import {
+  incrementCatalogRevision,
+  loadPublicWorks,
+  saveWorks,
+} from '../catalog/catalogStore';
 import { runImportTransaction } from '../catalog/importTransaction';
+import { relinkUserRecords } from '../identity/relinkUserRecords';
 import { applySalesChange } from '../valuation';
 import { insertSales, type InterpretedSale } from './insertSales';
 import { countSaleNotes, type SaleNoteCounts } from './saleNotes';
@@ -64,7 +69,8 @@ export async function importSales(
   };
 
   await runImportTransaction(async transaction => {
-    const catalog = new CatalogIndex(await loadWorks(transaction));
+    const catalog = new CatalogIndex(await loadPublicWorks(transaction));
+    const storedWorkCount = catalog.workCount;
     const saleImport = await SaleImport.create(
       { fileName: path.basename(filePath), isSample, createdAt: now },
       { transaction },
@@ -75,6 +81,7 @@ export async function importSales(
       { highWaterMark: 1 },
     );
     for await (const batch of batches) {
+      await saveWorks(catalog.takeChangedWorks(), transaction);
       const addedCount = await insertSales(batch, saleImport, transaction);
       report.addedCount += addedCount;
       report.unchangedCount += batch.length - addedCount;
@@ -82,6 +89,10 @@ export async function importSales(
       const doneCount =
         report.addedCount + report.unchangedCount + report.refusedCount;
       options.onProgress?.('Importing sales', doneCount);
+    }
+    await relinkUserRecords(catalog, transaction);
+    if (catalog.workCount > storedWorkCount) {
+      await incrementCatalogRevision(transaction);
     }
     if (report.addedCount === 0) {
       await saleImport.destroy({ transaction });

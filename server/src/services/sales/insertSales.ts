@@ -13,17 +13,29 @@ const INSERT_BATCH = `
       import_id, is_sample,
       source, source_item_id, title, credits, stated_facts,
       sold_price_cents, currency, country, sold_at, condition_text, url,
-      title_key, work_id, kind, year, edition_key, size_key,
-      is_lot, is_signed, grade)
+      work_id, printing_id, doubt, is_lot, is_signed, grade)
     SELECT $importId, $isSample, * FROM json_to_recordset($rows) AS row (
       source text, "sourceItemId" text, title text, credits text[], "statedFacts" jsonb,
       "soldPriceCents" bigint, currency text, country text, "soldAt" date, "conditionText" text, url text,
-      "titleKey" text, "workId" uuid, kind text, year integer, "editionKey" text, "sizeKey" text,
-      "isLot" boolean, "isSigned" boolean, grade text)
+      "workId" uuid, "printingId" uuid, doubt text,
+      "isLot" boolean, "isAutographed" boolean, grade text)
     ON CONFLICT DO NOTHING
     RETURNING 1
   )
   SELECT count(*) FROM inserted`;
+
+/** Replaces the work and the printing with their ids. */
+export function toStoredFields<Sale extends SaleInterpretation>({
+  work,
+  printing,
+  ...fields
+}: Sale) {
+  return {
+    ...fields,
+    workId: work?.id ?? null,
+    printingId: printing?.id ?? null,
+  };
+}
 
 /** Inserts the sales that are not yet stored and returns their number. */
 export async function insertSales(
@@ -33,7 +45,7 @@ export async function insertSales(
 ): Promise<number> {
   const [result] = await queryRows<{ count: number }>(
     INSERT_BATCH,
-    { importId, isSample, rows: JSON.stringify(sales) },
+    { importId, isSample, rows: JSON.stringify(sales.map(toStoredFields)) },
     transaction,
   );
   return result?.count ?? 0;

@@ -1,7 +1,9 @@
 import { queryRows } from '../../db/connection';
 import { Sale } from '../../db/models/Sale';
 import { SaleImport } from '../../db/models/SaleImport';
+import { incrementCatalogRevision } from '../catalog/catalogStore';
 import { runImportTransaction } from '../catalog/importTransaction';
+import { removeUnusedIdentities } from '../identity/printingReferences';
 import { applySalesChange } from '../valuation';
 
 interface SaleImportSummary {
@@ -32,6 +34,9 @@ export async function undoSaleImport(
     }
     const saleCount = await Sale.destroy({ where: { importId }, transaction });
     await saleImport.destroy({ transaction });
+    if ((await removeUnusedIdentities(transaction)) > 0) {
+      await incrementCatalogRevision(transaction);
+    }
     return saleCount;
   });
   await applySalesChange(now);

@@ -27,11 +27,11 @@ const SALE_NOTES = {
   },
   linked: {
     text: 'linked to a catalog work',
-    appliesTo: sale => sale.workId !== null,
+    appliesTo: sale => sale.work !== null,
   },
   reproduction: {
     text: 'read as a reproduction',
-    appliesTo: sale => sale.editionKey === 'reproduction',
+    appliesTo: sale => sale.printing?.type === 'reproduction',
   },
   unreadCondition: {
     text: `condition is not a known grade; taken as ${ASSUMED_GRADE}`,
@@ -39,10 +39,10 @@ const SALE_NOTES = {
   },
   undated: {
     text: 'no year in the row or from the catalog; a comp only for posters without a year',
-    appliesTo: sale =>
-      sale.titleKey !== null &&
-      sale.year === null &&
-      sale.editionKey !== 'reproduction',
+    appliesTo: ({ work, printing }) =>
+      work?.kind === 'movie' &&
+      printing?.year === null &&
+      printing.type !== 'reproduction',
   },
   foreign: {
     text: 'not a US sale in USD; not used as a comp',
@@ -54,15 +54,19 @@ const SALE_NOTES = {
   },
   signed: {
     text: 'autographed; not used as a comp',
-    appliesTo: sale => sale.isSigned,
+    appliesTo: sale => sale.isAutographed,
   },
   unclear: {
     text: 'not a poster, or no clear title; not used as a comp',
-    appliesTo: sale => sale.titleKey === null,
+    appliesTo: sale => sale.work === null,
   },
   unverified: {
     text: 'no sign of being an original; not used as a comp (see --originals)',
-    appliesTo: sale => sale.titleKey !== null && sale.editionKey === null,
+    appliesTo: sale => sale.doubt === 'unverified_original',
+  },
+  unknownSize: {
+    text: 'a film listing with no format; not used as a comp',
+    appliesTo: sale => sale.doubt === 'unknown_size',
   },
 } satisfies Record<string, SaleNote>;
 

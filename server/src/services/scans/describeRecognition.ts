@@ -1,15 +1,25 @@
 import {
   ASSUMED_GRADE,
-  createYearSchema,
   MAX_ALTERNATIVE_COUNT,
   MIN_CONFIDENCE,
+  REPRODUCTION_PRESUMED_CENTS,
   type Estimate,
 } from '@foldline/contract';
+import { preselectPrinting } from '../../catalog/preselect';
+import { getReproduction } from '../../catalog/printings';
+import type { CatalogPrinting } from '../../catalog/types';
 import type { StoredCandidate } from '../../db/models/Scan';
-import { Work } from '../../db/models/Work';
-import type { Recognition, WorkMatch } from '../../recognition/types';
-import { findWorkIdsWithReferences } from '../recognition';
-import { applyPrinting, preselectPrinting } from '../valuation';
+import type { Recognition } from '../../recognition/types';
+import { toEpochDay } from '../../valuation/days';
+import { estimateValue } from '../../valuation/estimate';
+import type { Market } from '../../valuation/market';
+import { loadWorksById } from '../catalog/catalogStore';
+import { describeIdentity, toAcceptedYear } from '../identity/resolveEntries';
+import { findWorkIdsWithReferences } from '../recognition/references';
+import { loadMarkets } from '../valuation/loadMarket';
+
+const PRESUMED_REPRODUCTION_EVIDENCE =
+  'Originals of this poster are so valuable that nearly every copy is a reproduction.';
 
 interface RecognitionDescription {
   /** Best first. Empty when the best match is below MIN_CONFIDENCE. */
@@ -18,64 +28,84 @@ interface RecognitionDescription {
   estimate: Estimate | null;
 }
 
-/** Returns null for a year that the poster form would refuse. */
-export function toAcceptedYear(year: number | null, now: Date): number | null {
-  return createYearSchema(now.getUTCFullYear()).safeParse(year).data ?? null;
-}
-
-async function describeMatch(
-  match: WorkMatch,
-  recognition: Recognition,
+/** Preselects and values a printing of the market's work. */
+function describeWork(
+  market: Market,
+  { printingHints, condition }: Recognition,
+  userId: string | null,
   now: Date,
 ) {
-  const { title, kind, year, credits } = await Work.findByPk(match.workId, {
-    rejectOnEmpty: true,
-  });
-  const identity = {
-    title,
-    kind,
-    year: toAcceptedYear(year, now),
-    edition: null,
-    sizeLabel: null,
-    credits,
+  const { work } = market;
+  const estimatePrinting = (printing: CatalogPrinting) =>
+    estimateValue(
+      {
+        printing,
+        grade: condition.grade ?? ASSUMED_GRADE,
+        isAutographed: false,
+        approximateYear: null,
+      },
+      market,
+    );
+  const hints = {
+    ...printingHints,
+    year: toAcceptedYear(printingHints.year, now),
   };
-  const conditionGrade = recognition.condition.grade ?? ASSUMED_GRADE;
-  const { printing, evidence } = await preselectPrinting(
-    { ...identity, workId: match.workId, conditionGrade },
-    recognition.printingHints,
-    now,
-  );
+  let { printing, evidence } = preselectPrinting(work, hints, userId);
+  const fairCents = estimatePrinting(printing)?.fairCents ?? 0;
+  if (
+    printing.type === 'original' &&
+    fairCents >= REPRODUCTION_PRESUMED_CENTS
+  ) {
+    printing = getReproduction(work);
+    evidence = PRESUMED_REPRODUCTION_EVIDENCE;
+  }
   return {
-    candidate: {
-      ...applyPrinting(identity, printing),
-      ...match,
-      printingEvidence: evidence,
-    },
-    estimate: printing.estimate,
+    description: describeIdentity({ work, printing }, now),
+    printingEvidence: evidence,
+    estimate: estimatePrinting(printing),
   };
 }
 
-/** Adds each match's catalog facts and preselected printing. */
+/** Adds each match's catalog facts and preselected printing. Stores nothing. */
 export async function describeRecognition(
   recognition: Recognition,
+  userId: string | null,
   now: Date,
 ): Promise<RecognitionDescription> {
   const matches = recognition.matches.slice(0, 1 + MAX_ALTERNATIVE_COUNT);
-  if ((matches[0]?.confidence ?? 0) < MIN_CONFIDENCE) {
+  const workIds = matches.map(match => match.workId);
+  const [works, markets, workIdsWithReferences] = await Promise.all([
+    loadWorksById(workIds, userId),
+    loadMarkets(workIds),
+    findWorkIdsWithReferences(workIds),
+  ]);
+
+  const results = matches.flatMap(match => {
+    // An operator may have removed the work since the recognizer loaded it.
+    const work = works.find(({ id }) => id === match.workId);
+    if (!work) return [];
+    const market = markets.getWorkMarket(work, userId, toEpochDay(now));
+    const { description, printingEvidence, estimate } = describeWork(
+      market,
+      recognition,
+      userId,
+      now,
+    );
+    const hasThumbnail = workIdsWithReferences.has(work.id);
+    return {
+      candidate: { ...description, ...match, printingEvidence, hasThumbnail },
+      estimate,
+    };
+  });
+  const [best] = results;
+  if (!best || best.candidate.confidence < MIN_CONFIDENCE) {
     return { candidates: [], estimate: null };
   }
-
-  const workIdsWithReferences = await findWorkIdsWithReferences(
-    matches.map(match => match.workId),
-  );
-  const descriptions = await Promise.all(
-    matches.map(match => describeMatch(match, recognition, now)),
-  );
   return {
-    candidates: descriptions.map(({ candidate }) => ({
-      ...candidate,
-      hasThumbnail: workIdsWithReferences.has(candidate.workId),
-    })),
-    estimate: descriptions[0]?.estimate ?? null,
+    candidates: results.map(result => result.candidate),
+    estimate: best.estimate && {
+      ...best.estimate,
+      computedAt: now.toISOString(),
+    },
   };
 }

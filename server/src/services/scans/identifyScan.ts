@@ -9,10 +9,11 @@ import {
 } from '../accounts/scanAllowance';
 import { withUserLock } from '../accounts/users';
 import type { ServiceContext } from '../context';
+import { toAcceptedYear } from '../identity/resolveEntries';
 import { storeImage } from '../images/images';
 import { getMediaName } from '../images/variants';
-import { describeRecognition, toAcceptedYear } from './describeRecognition';
-import { chooseCandidate } from './editScan';
+import { describeRecognition } from './describeRecognition';
+import { chooseCandidate } from './selection';
 
 export const RECOGNITION_TIMEOUT_MS = 50_000;
 /** Stops a photo that crashes its worker from being run forever. */
@@ -78,7 +79,7 @@ async function completeScan(
   const now = context.clock.now();
   const { condition, prefill, photoProblem } = recognition;
   const [{ candidates }, displayImageKey] = await Promise.all([
-    describeRecognition(recognition, now),
+    describeRecognition(recognition, scan.userId, now),
     storeDisplayImage(context, scan, recognition),
   ]);
 
@@ -86,9 +87,7 @@ async function completeScan(
     const pendingScan = await Scan.findOne({ where, transaction, lock: true });
     if (!pendingScan) return;
     if (await hasScanAllowance(user, now, transaction)) {
-      await incrementScanCount(user, now, transaction);
       pendingScan.set({
-        status: 'identified',
         candidates,
         displayImageKey,
         photoProblem,
@@ -100,7 +99,13 @@ async function completeScan(
         gradeSource: condition.grade ? 'suggested' : 'assumed',
         conditionFindings: condition.findings,
       });
-      if (candidates.length > 0) chooseCandidate(pendingScan, 0);
+      if (candidates.length === 0) {
+        pendingScan.set({ status: 'failed', errorCode: 'no_match' });
+      } else {
+        pendingScan.status = 'identified';
+        await chooseCandidate(pendingScan, 0, transaction);
+        await incrementScanCount(user, now, transaction);
+      }
     } else {
       pendingScan.set({ status: 'failed', errorCode: 'scan_limit' });
     }

@@ -5,8 +5,9 @@ import {
 } from '@foldline/contract';
 import { Scan } from '../../db/models/Scan';
 import type { Caller } from '../accounts/caller';
+import { valueStoredCopy } from '../valuation';
 import { findOwnScan } from './findOwnScan';
-import { getSelection } from './selection';
+import { findSelection } from './selection';
 
 function toScanSummary(scan: Scan): ScanSummary {
   return {
@@ -23,27 +24,31 @@ function toScanSummary(scan: Scan): ScanSummary {
 }
 
 export async function toScanReply(scan: Scan, now: Date): Promise<ScanReply> {
-  const selection = await getSelection(scan, now);
+  const selection = findSelection(scan);
+  const valuation = selection && (await valueStoredCopy(selection, now));
+  const printing = valuation?.printings.find(
+    ({ id }) => id === scan.printingId,
+  );
   const chosen =
     scan.chosenIndex === null ? null : scan.candidates[scan.chosenIndex];
   return {
     ...toScanSummary(scan),
-    identity: selection?.identity ?? null,
     candidates: scan.candidates.map(
       ({ printingEvidence, ...candidate }) => candidate,
     ),
     chosenIndex: scan.chosenIndex,
     prefill: scan.prefill,
     photoProblem: scan.photoProblem,
+    decade: scan.decade,
     isPrintingConfirmed: scan.isPrintingConfirmed,
     printingEvidence: chosen?.printingEvidence ?? null,
-    rarity: selection?.printing.rarity ?? null,
-    isRarityEstimated: selection?.printing.isRarityEstimated ?? false,
+    rarity: printing?.rarity ?? null,
+    isRarityEstimated: printing?.isRarityEstimated ?? false,
     conditionGrade: scan.conditionGrade,
     gradeSource: scan.gradeSource,
     conditionFindings: scan.conditionFindings,
-    estimate: selection?.valuation.estimate ?? null,
-    valuation: selection?.valuation ?? null,
+    estimate: valuation?.estimate ?? null,
+    valuation,
   };
 }
 

@@ -1,64 +1,153 @@
-import type { Identity, Printing, Valuation } from '@foldline/contract';
+import {
+  descriptionSchema,
+  NO_COPY_DETAILS,
+  type Description,
+  type ManualEntry,
+} from '@foldline/contract';
 import type { Transaction } from 'sequelize';
-import type { Scan } from '../../db/models/Scan';
+import { parseCopyDetails } from '../../catalog/copyDetails';
+import { parseDescription } from '../../catalog/description';
+import { normalizeTitle } from '../../catalog/normalizeTitle';
+import { resolvePrinting } from '../../catalog/resolvePrinting';
+import type { Identity } from '../../catalog/types';
+import type { Scan, StoredCandidate } from '../../db/models/Scan';
 import { ApiError, createFieldError } from '../ApiError';
-import { applyPrinting, getSelectedPrinting, valueSubject } from '../valuation';
+import { loadWorksById, storeIdentities } from '../catalog/catalogStore';
+import {
+  describeIdentity,
+  getIdentityIds,
+  isPrintingNamed,
+  storeEntry,
+} from '../identity/resolveEntries';
+import { switchPrinting } from '../identity/switchPrinting';
+import type { StoredCopy } from '../valuation/loadMarket';
 
-/** What saving a scan would record. */
-interface Selection {
-  identity: Identity;
-  printing: Printing;
-  valuation: Valuation;
-}
+// The functions here set what a scan shows, and leave saving it to the caller.
 
-/** Replaces what `scan` is taken to show, without saving it. */
-export function setSubject(
-  scan: Scan,
-  identity: Identity,
-  workId: string | null,
-): void {
-  scan.set({ baseIdentity: identity, identity, workId, printingId: null });
-}
-
-/** Returns null while no match is chosen and no title is typed. */
-export async function getSelection(
-  scan: Scan,
-  now: Date,
-  transaction?: Transaction,
-): Promise<Selection | null> {
-  const { baseIdentity, workId, conditionGrade, printingId } = scan;
-  if (!baseIdentity) return null;
-  const valuation = await valueSubject(
-    { ...baseIdentity, workId, conditionGrade },
-    now,
-    { printingId, transaction },
-  );
-  const printing = getSelectedPrinting(valuation);
+/** What saving `scan` would record, or null until a match is chosen or typed. */
+export function findSelection(scan: Scan): (Description & StoredCopy) | null {
+  const { identity, userId, workId, printingId, decade, conditionGrade } = scan;
+  if (!identity || !workId || !printingId) return null;
   return {
-    identity: applyPrinting(baseIdentity, printing),
-    printing,
-    valuation,
+    ...identity,
+    ...NO_COPY_DETAILS,
+    ...scan.copyDetails,
+    userId,
+    workId,
+    printingId,
+    decade,
+    conditionGrade,
   };
 }
 
-/**
- * Sets `printingId` on `scan` without saving it. An undefined `printingId`
- * keeps the scan's printing.
- */
-export async function selectPrinting(
-  scan: Scan,
-  printingId: string | undefined,
-  now: Date,
-  transaction: Transaction,
-): Promise<Selection> {
-  if (printingId) scan.set({ printingId, isPrintingConfirmed: true });
-  const selection = await getSelection(scan, now, transaction);
+export function getSelection(scan: Scan): Description & StoredCopy {
+  const selection = findSelection(scan);
   if (!selection) {
     throw new ApiError('invalid_state', "Enter the poster's title first.");
   }
-  if (printingId && selection.printing.id !== printingId) {
-    throw createFieldError('printingId', 'Choose one of the printings shown');
-  }
-  scan.identity = selection.identity;
   return selection;
+}
+
+async function storeCandidate(
+  candidate: StoredCandidate,
+  userId: string,
+  transaction: Transaction,
+): Promise<Identity> {
+  const description = descriptionSchema.parse(candidate);
+  const workIds = candidate.workId ? [candidate.workId] : [];
+  const [work] = await loadWorksById(workIds, userId, transaction);
+  if (!work) return storeEntry(description, userId, transaction);
+  const printing = resolvePrinting(work, parseDescription(description), userId);
+  await storeIdentities([{ work, printing }], transaction);
+  return { work, printing };
+}
+
+export async function chooseCandidate(
+  scan: Scan,
+  chosenIndex: number,
+  transaction: Transaction,
+): Promise<void> {
+  const candidate = scan.candidates[chosenIndex];
+  if (!candidate) {
+    throw createFieldError('chosenIndex', 'Choose one of the matches shown');
+  }
+  const identity = await storeCandidate(candidate, scan.userId, transaction);
+  scan.set({
+    ...getIdentityIds(identity),
+    identity: descriptionSchema.parse(candidate),
+    chosenIndex,
+    isPrintingConfirmed: false,
+    decade: null,
+    copyDetails: {},
+    previousLabels: {},
+  });
+}
+
+/** True when `entry` only repeats what `description` says. */
+function isRepeatedEntry(
+  entry: ManualEntry,
+  description: Description,
+): boolean {
+  const fields = ['year', 'kind', 'edition', 'sizeLabel'] as const;
+  return (
+    !entry.isDifferentWork &&
+    normalizeTitle(entry.title) === normalizeTitle(description.title) &&
+    fields.every(
+      field =>
+        entry[field] === undefined || entry[field] === description[field],
+    )
+  );
+}
+
+export async function applyManualEntry(
+  scan: Scan,
+  entry: ManualEntry,
+  now: Date,
+  transaction: Transaction,
+): Promise<void> {
+  const isChoiceRepeated =
+    scan.isPrintingConfirmed &&
+    scan.identity !== null &&
+    (entry.workId ?? scan.workId) === scan.workId &&
+    isRepeatedEntry(entry, scan.identity);
+  if (isChoiceRepeated) return;
+
+  // A rejected match is no hint, but the work of an earlier entry is.
+  const typedWorkId = scan.chosenIndex === null ? scan.workId : null;
+  const identity = await storeEntry(
+    { ...entry, workId: entry.workId ?? typedWorkId ?? undefined },
+    scan.userId,
+    transaction,
+  );
+  const edition = entry.edition ?? null;
+  scan.set({
+    ...getIdentityIds(identity),
+    identity: describeIdentity(identity, now, entry),
+    chosenIndex: null,
+    isPrintingConfirmed: isPrintingNamed(edition, identity),
+    copyDetails: parseCopyDetails(edition, identity.work.kind),
+    previousLabels: {},
+  });
+}
+
+export async function choosePrinting(
+  scan: Scan,
+  printingId: string,
+  now: Date,
+  transaction: Transaction,
+): Promise<void> {
+  const selection = getSelection(scan);
+  const { labels, previousLabels } = await switchPrinting(
+    { ...selection, previousLabels: scan.previousLabels },
+    selection,
+    printingId,
+    now,
+    transaction,
+  );
+  scan.set({
+    identity: { ...descriptionSchema.parse(selection), ...labels },
+    printingId,
+    previousLabels,
+    isPrintingConfirmed: true,
+  });
 }

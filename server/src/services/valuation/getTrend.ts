@@ -2,16 +2,17 @@ import type { PricePoint, Trend, TrendWindow } from '@foldline/contract';
 import { adjustPrice } from '../../valuation/compsRule';
 import { toEpochDay, toIsoDate, type EpochDay } from '../../valuation/days';
 import type { HistoryPoint } from '../../valuation/history';
-import { getMarketItem } from '../../valuation/market';
 import {
   computePriceChange,
   NO_PRICE_CHANGE,
 } from '../../valuation/priceChange';
-import { selectMatchingSales } from '../../valuation/selectComps';
-import type { Subject } from '../../valuation/types';
+import {
+  getValuedCopy,
+  selectMatchingSales,
+} from '../../valuation/selectComps';
 import type { Caller } from '../accounts/caller';
 import { findOwnPoster } from '../posters/findOwnPoster';
-import { loadMarket } from './loadMarket';
+import { loadCopy, type StoredCopy } from './loadMarket';
 import { loadPoints } from './loadPoints';
 
 /** More dots than this cannot be told apart on a phone's chart. */
@@ -24,17 +25,18 @@ function toPricePoint(point: HistoryPoint): PricePoint {
 
 /** A sale on `firstDay` is part of the starting value, not of the change. */
 async function loadChartSales(
-  subject: Subject,
+  poster: StoredCopy,
   firstDay: EpochDay,
   now: Date,
 ): Promise<Trend['sales']> {
-  const market = await loadMarket(subject, now);
-  return selectMatchingSales(getMarketItem(subject, market), market.sales)
+  const { copy, market } = await loadCopy(poster, now);
+  const valuedCopy = getValuedCopy(copy, market.sales, market.today);
+  return selectMatchingSales(valuedCopy, market.sales)
     .filter(sale => sale.soldDay > firstDay)
     .slice(-MAX_CHART_SALE_COUNT)
     .map(sale => ({
       soldAt: toIsoDate(sale.soldDay),
-      adjustedCents: Math.round(adjustPrice(sale, subject.conditionGrade)),
+      adjustedCents: Math.round(adjustPrice(sale, copy.grade)),
     }));
 }
 

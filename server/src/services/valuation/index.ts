@@ -1,14 +1,8 @@
 import { refitPriceModels } from './priceModels';
 import { revalueAllPosters } from './revalueAllPosters';
 
-export { applyPrinting } from '../../valuation/printings/options';
-export type { Subject } from '../../valuation/types';
-export { revaluePoster } from './revaluePosters';
-export {
-  getSelectedPrinting,
-  preselectPrinting,
-  valueSubject,
-} from './valueSubject';
+export { resetPosterValue, revaluePoster } from './revaluePosters';
+export { valueStoredCopy } from './valueCopy';
 
 /** Refits the price models and revalues every poster. Safe to run concurrently. */
 export async function runNightlyValuation(now: Date): Promise<void> {

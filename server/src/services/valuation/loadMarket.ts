@@ -1,76 +1,102 @@
+import type { CopyDetails, Grade } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
-import { normalizeTitle } from '../../catalog/normalizeTitle';
+import { isAutographed } from '../../catalog/copyDetails';
 import type { CatalogWork } from '../../catalog/types';
+import { restrictToUser } from '../../catalog/works';
 import { queryRows } from '../../db/connection';
-import { toEpochDay } from '../../valuation/days';
-import { groupBy } from '../../valuation/groupBy';
+import { toEpochDay, type EpochDay } from '../../valuation/days';
 import { createMarket, type Market } from '../../valuation/market';
-import type { PriceModels } from '../../valuation/model/types';
-import {
-  compareSales,
-  expandSaleGroup,
-  type SaleGroupRow,
-} from '../../valuation/saleGroups';
-import type { Subject, TitleRecords } from '../../valuation/types';
-import { SELECT_WORKS_BY_TITLE } from '../catalog/catalogStore';
+import { expandWorkSales, type WorkSalesRow } from '../../valuation/saleGroups';
+import type { Copy } from '../../valuation/types';
 import { loadPriceModels } from './priceModels';
-import { getSaleGroupsSql } from './saleGroupsSql';
-
-const SALE_GROUPS_SQL = getSaleGroupsSql(
-  'sales WHERE title_key = ANY($titleKeys)',
-);
+import { SELECT_WORK_SALES } from './workSalesSql';
 
 // One query, because round trips are most of a valuation's time under load.
 const MARKET_SQL = `
   SELECT
-    to_json(ARRAY(SELECT work FROM (${SELECT_WORKS_BY_TITLE}) AS work)) AS works,
-    to_json(ARRAY(SELECT sale_group FROM (${SALE_GROUPS_SQL}) AS sale_group))
-      AS "saleGroups",
+    to_json(ARRAY(
+      SELECT work FROM (${SELECT_WORK_SALES} WHERE id = ANY($workIds)) AS work
+    )) AS works,
     (SELECT id FROM price_model_fits) AS "fitId"`;
 
-interface MarketRow {
-  works: CatalogWork[];
-  saleGroups: SaleGroupRow[];
-  fitId: string | null;
+const YEARS_TO_MID_DECADE = 5;
+
+/** The stored fields of a poster or scan that decide its value. */
+export interface StoredCopy extends Pick<
+  CopyDetails,
+  'isSigned' | 'signedBy' | 'copyNumber'
+> {
+  userId: string;
+  workId: string;
+  printingId: string;
+  year: number | null;
+  decade: number | null;
+  conditionGrade: Grade;
 }
 
-interface MarketData {
-  getRecords(titleKey: string): TitleRecords;
-  models: PriceModels;
+interface Markets {
+  /** The market of a stored work, as `userId` sees it. */
+  getMarket(workId: string, userId: string | null, today: EpochDay): Market;
+  /** The market of a resolved work, which need not be stored. */
+  getWorkMarket(
+    work: CatalogWork,
+    userId: string | null,
+    today: EpochDay,
+  ): Market;
 }
 
-/** Loads the works and sales of `titleKeys`, and the latest price models. */
-export async function loadMarketData(
-  titleKeys: string[],
+/** Loads the works and sales of `workIds`, and the latest price models. */
+export async function loadMarkets(
+  workIds: string[],
   transaction?: Transaction,
-): Promise<MarketData> {
-  const [row] = await queryRows<MarketRow>(
-    MARKET_SQL,
-    { titleKeys },
-    transaction,
-  );
+): Promise<Markets> {
+  const [row] = await queryRows<{
+    works: WorkSalesRow[];
+    fitId: string | null;
+  }>(MARKET_SQL, { workIds }, transaction);
   if (!row) throw new Error('MARKET_SQL returned no row');
-  const { works, saleGroups, fitId } = row;
-  const worksByTitle = groupBy(works, work => work.titleKey);
-  const saleGroupsByTitle = groupBy(saleGroups, group => group.titleKey);
+  const models = await loadPriceModels(row.fitId, transaction);
+  const storedById = new Map(
+    row.works.map(work => [work.id, expandWorkSales(work)]),
+  );
+
+  const getWorkMarket: Markets['getWorkMarket'] = (work, userId, today) => {
+    const sales = storedById.get(work.id)?.sales ?? [];
+    return createMarket(
+      { work: restrictToUser(work, userId), sales },
+      models,
+      today,
+    );
+  };
   return {
-    models: await loadPriceModels(fitId, transaction),
-    getRecords: titleKey => ({
-      works: worksByTitle.get(titleKey) ?? [],
-      // Sorted once here, so that sorting again for each poster takes linear time.
-      sales: (saleGroupsByTitle.get(titleKey) ?? [])
-        .flatMap(expandSaleGroup)
-        .sort(compareSales),
-    }),
+    getWorkMarket,
+    getMarket(workId, userId, today) {
+      const stored = storedById.get(workId);
+      if (!stored) throw new Error(`Work ${workId} was not loaded`);
+      return getWorkMarket(stored.work, userId, today);
+    },
   };
 }
 
-export async function loadMarket(
-  subject: Subject,
+export function toCopy(stored: StoredCopy, { work }: Market): Copy {
+  const { printingId, conditionGrade, year, decade } = stored;
+  const printing = work.printings.find(({ id }) => id === printingId);
+  if (!printing)
+    throw new Error(`Work ${work.id} has no printing ${printingId}`);
+  return {
+    printing,
+    grade: conditionGrade,
+    isAutographed: isAutographed(stored, work),
+    approximateYear: year ?? (decade && decade + YEARS_TO_MID_DECADE),
+  };
+}
+
+export async function loadCopy(
+  stored: StoredCopy,
   now: Date,
   transaction?: Transaction,
-): Promise<Market> {
-  const titleKey = normalizeTitle(subject.title);
-  const { getRecords, models } = await loadMarketData([titleKey], transaction);
-  return createMarket(subject, getRecords(titleKey), models, toEpochDay(now));
+): Promise<{ copy: Copy; market: Market }> {
+  const { getMarket } = await loadMarkets([stored.workId], transaction);
+  const market = getMarket(stored.workId, stored.userId, toEpochDay(now));
+  return { copy: toCopy(stored, market), market };
 }

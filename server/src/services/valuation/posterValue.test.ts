@@ -175,6 +175,7 @@ describe('GET /posters/{id}/valuation', () => {
   test('lists the printings of a work that was catalogued after the save', async () => {
     await insertWork({
       title: poster.title,
+      kind: 'music',
       printings: [{ rarity: 'rare' }, { year: 1979, edition: 'Re-release' }],
     });
     expect((await fetchValuation(user, poster)).printings).toMatchObject([

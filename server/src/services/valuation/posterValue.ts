@@ -13,7 +13,7 @@ import { ApiError } from '../ApiError';
 import { findOwnPoster } from '../posters/findOwnPoster';
 import { getPoster } from '../posters/readPosters';
 import { revaluePoster } from './revaluePosters';
-import { valueSubject } from './valueSubject';
+import { valueStoredCopy } from './valueCopy';
 
 export async function getPosterValuation(
   caller: Caller,
@@ -21,7 +21,7 @@ export async function getPosterValuation(
   now: Date,
 ): Promise<Valuation> {
   const poster = await findOwnPoster(caller, posterId);
-  return valueSubject(poster.get(), now);
+  return valueStoredCopy(poster.get(), now);
 }
 
 function assertRefreshAllowed(

@@ -1,11 +1,10 @@
 import { deserialize } from 'node:v8';
-import { toUtcDate } from '@foldline/contract';
 import Piscina from 'piscina';
 import type { Transaction } from 'sequelize';
 import { getDatabase, queryRows } from '../../db/connection';
 import { MIN_TITLE_COUNT } from '../../valuation/model/fitModels';
 import type { PriceModels } from '../../valuation/model/types';
-import { getSaleGroupsSql } from './saleGroupsSql';
+import { SELECT_WORK_SALES } from './workSalesSql';
 
 const NO_MODELS: PriceModels = {
   real: { genuine: null, reproduction: null },
@@ -16,16 +15,15 @@ const NO_MODELS: PriceModels = {
 const MAX_TRAINING_SALE_COUNT = 200_000;
 
 // Above the bound, whole titles are sampled, which keeps their repeat sales.
-const TRAINING_SALES_SQL = `
-  WITH totals AS (SELECT is_sample, count(*) AS sale_count FROM sales GROUP BY 1),
-  training_sales AS (
-    SELECT * FROM sales JOIN totals USING (is_sample)
-    WHERE sold_at <= $today
-      AND ('x' || left(md5(title_key), 4))::bit(16)::integer * sale_count
-        < 2 ^ 16 * ${MAX_TRAINING_SALE_COUNT}
-  )
-  SELECT row_to_json(sale_group)::text AS json
-  FROM (${getSaleGroupsSql('training_sales')}) AS sale_group`;
+const TRAINING_WORKS_SQL = `
+  WITH totals AS (SELECT is_sample, count(*) AS sale_count FROM sales GROUP BY 1)
+  SELECT row_to_json(work)::text AS json FROM (
+    ${SELECT_WORK_SALES} WHERE EXISTS (
+      SELECT FROM sales JOIN totals USING (is_sample)
+      WHERE work_id = works.id
+        AND ('x' || left(md5(title_key), 4))::bit(16)::integer * sale_count
+          < 2 ^ 16 * ${MAX_TRAINING_SALE_COUNT})
+  ) AS work`;
 
 let cachedFit: { id: string; models: PriceModels } | undefined;
 
@@ -47,7 +45,7 @@ export async function loadPriceModels(
   return cachedFit.models;
 }
 
-async function fitInWorkerThread(saleGroups: string[]): Promise<Buffer> {
+async function fitInWorkerThread(workRows: string[]): Promise<Buffer> {
   const pool = new Piscina<string[], Uint8Array>({
     filename: require.resolve('../../valuation/model/fitWorker'),
     name: 'fitSerializedModels',
@@ -55,7 +53,7 @@ async function fitInWorkerThread(saleGroups: string[]): Promise<Buffer> {
     maxThreads: 1,
   });
   try {
-    return Buffer.from(await pool.run(saleGroups));
+    return Buffer.from(await pool.run(workRows));
   } finally {
     await pool.destroy();
   }
@@ -71,8 +69,8 @@ export async function refitPriceModels(now: Date): Promise<void> {
     });
     await database.query('DELETE FROM price_model_fits', { transaction });
     const rows = await queryRows<{ json: string }>(
-      TRAINING_SALES_SQL,
-      { today: toUtcDate(now) },
+      TRAINING_WORKS_SQL,
+      undefined,
       transaction,
     );
     if (rows.length < MIN_TITLE_COUNT) return;

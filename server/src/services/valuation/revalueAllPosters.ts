@@ -1,6 +1,7 @@
+import { NIL as NIL_UUID } from 'uuid';
 import { getDatabase, queryRows } from '../../db/connection';
 import type { RarityRating } from '../../valuation/rarity';
-import { revaluePosters, type PosterSubject } from './revaluePosters';
+import { revaluePosters, type PosterCopy } from './revaluePosters';
 
 /** Bounds how long an edit can wait for the lock on its poster. */
 const BATCH_SIZE = 200;
@@ -8,24 +9,23 @@ const BATCH_SIZE = 200;
 const BATCH_CONCURRENCY = 2;
 
 interface PageKey {
-  titleKey: string;
+  workId: string;
   id: string;
 }
 
-const FIRST_PAGE_KEY: PageKey = {
-  titleKey: '',
-  id: '00000000-0000-0000-0000-000000000000',
-};
+const FIRST_PAGE_KEY: PageKey = { workId: NIL_UUID, id: NIL_UUID };
 
-// In title order, so that a title's sales are loaded about once.
+// In order of work, so that a work's sales are loaded about once.
 const PAGE_SQL = `
-  SELECT title_key AS "titleKey", id FROM posters
-  WHERE (title_key, id) > ($titleKey, $id)
-  ORDER BY title_key, id LIMIT ${BATCH_SIZE}`;
+  SELECT work_id AS "workId", id FROM posters
+  WHERE (work_id, id) > ($workId, $id)
+  ORDER BY work_id, id LIMIT ${BATCH_SIZE}`;
 
 const LOCK_POSTERS_SQL = `
-  SELECT id, work_id AS "workId", title, kind, year, edition,
-    size_label AS "sizeLabel", credits, condition_grade AS "conditionGrade",
+  SELECT id, user_id AS "userId", work_id AS "workId",
+    printing_id AS "printingId", year, decade,
+    condition_grade AS "conditionGrade", is_signed AS "isSigned",
+    signed_by AS "signedBy", copy_number AS "copyNumber",
     rarity, is_rarity_estimated AS "isRarityEstimated"
   FROM posters WHERE id = ANY($posterIds) FOR NO KEY UPDATE`;
 
@@ -47,7 +47,7 @@ function revalueBatch(
 ): Promise<Set<string>> {
   const database = getDatabase();
   return database.transaction(async transaction => {
-    const posters = await queryRows<PosterSubject & RarityRating>(
+    const posters = await queryRows<PosterCopy & RarityRating>(
       lockSql,
       { posterIds },
       transaction,

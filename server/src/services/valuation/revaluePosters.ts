@@ -1,22 +1,18 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Transaction } from 'sequelize';
-import { normalizeTitle } from '../../catalog/normalizeTitle';
 import { queryRows } from '../../db/connection';
 import { EPOCH_DATE, toEpochDay } from '../../valuation/days';
-import { groupBy } from '../../valuation/groupBy';
 import { computeHistoryUpdate } from '../../valuation/history';
-import { createMarket } from '../../valuation/market';
 import { mergeHistory } from '../../valuation/mergeHistory';
 import { rateRarity, type RarityRating } from '../../valuation/rarity';
-import type { Subject } from '../../valuation/types';
-import { loadMarketData } from './loadMarket';
+import { loadMarkets, toCopy, type StoredCopy } from './loadMarket';
 import {
   storeUpdates,
   type PosterUpdate,
   type StoredHistory,
 } from './storeUpdates';
 
-export interface PosterSubject extends Subject {
+export interface PosterCopy extends StoredCopy {
   id: string;
 }
 
@@ -26,7 +22,7 @@ async function loadHistories(
 ): Promise<Map<string, StoredHistory>> {
   const rows = await queryRows<StoredHistory & { posterId: string }>(
     `SELECT poster_id AS "posterId", last_date - DATE '${EPOCH_DATE}' AS "lastDay",
-       subject_digest AS "subjectDigest", last_sale_id AS "lastSaleId",
+       is_sample AS "isSample", last_sale_id AS "lastSaleId",
        sales_checksum AS "salesChecksum", point_runs AS "pointRuns"
      FROM price_histories WHERE poster_id = ANY($posterIds)`,
     { posterIds },
@@ -35,28 +31,14 @@ async function loadHistories(
   return new Map(rows.map(({ posterId, ...history }) => [posterId, history]));
 }
 
-/** Posters of one title that share this key get the same update. */
-function getInputKey(
-  poster: Subject,
-  stored: StoredHistory | undefined,
-): string {
-  const { workId, kind, year, edition, sizeLabel, credits } = poster;
-  return JSON.stringify([
-    [workId, kind, year, edition, sizeLabel, credits],
-    poster.conditionGrade,
-    stored,
-  ]);
-}
-
 /** Updates estimates and history. `transaction` must hold the posters' locks. */
 export async function revaluePosters(
-  posters: readonly PosterSubject[],
+  posters: readonly PosterCopy[],
   now: Date,
   transaction: Transaction,
 ): Promise<(PosterUpdate & RarityRating)[]> {
-  const postersByTitle = groupBy(posters, ({ title }) => normalizeTitle(title));
-  const { getRecords, models } = await loadMarketData(
-    [...postersByTitle.keys()],
+  const { getMarket } = await loadMarkets(
+    posters.map(({ workId }) => workId),
     transaction,
   );
   const histories = await loadHistories(
@@ -66,27 +48,21 @@ export async function revaluePosters(
 
   const currentDay = toEpochDay(now);
   const updates = [];
-  for (const [titleKey, postersOfTitle] of postersByTitle) {
-    const records = getRecords(titleKey);
-    const groups = groupBy(postersOfTitle, poster =>
-      getInputKey(poster, histories.get(poster.id)),
-    );
-    for (const group of groups.values()) {
-      const [subject] = group;
-      const stored = histories.get(subject.id) ?? null;
-      // A job that started before midnight must not rewind a later edit.
-      const today = Math.max(currentDay, stored?.lastDay ?? currentDay);
-      const market = createMarket(subject, records, models, today);
-      const historyUpdate = computeHistoryUpdate(subject, market, stored);
-      const pointRuns = mergeHistory(stored?.pointRuns ?? [], historyUpdate);
-      const update = {
-        estimate: historyUpdate.estimate,
-        history: { ...historyUpdate.state, pointRuns },
-        ...rateRarity(subject, market),
-      };
-      updates.push(...group.map(({ id }) => ({ ...update, posterId: id })));
-      await yieldToEventLoop();
-    }
+  for (const poster of posters) {
+    const stored = histories.get(poster.id) ?? null;
+    // A job that started before midnight must not rewind a later edit.
+    const today = Math.max(currentDay, stored?.lastDay ?? currentDay);
+    const market = getMarket(poster.workId, poster.userId, today);
+    const copy = toCopy(poster, market);
+    const historyUpdate = computeHistoryUpdate(copy, market, stored);
+    const pointRuns = mergeHistory(stored?.pointRuns ?? [], historyUpdate);
+    updates.push({
+      posterId: poster.id,
+      estimate: historyUpdate.estimate,
+      history: { ...historyUpdate.state, pointRuns },
+      ...rateRarity(copy, market),
+    });
+    await yieldToEventLoop();
   }
   await storeUpdates(updates, now, transaction);
   return updates;
@@ -97,7 +73,7 @@ export async function revaluePosters(
  * caller to store. `transaction` must have inserted or locked the poster's row.
  */
 export async function revaluePoster(
-  poster: PosterSubject,
+  poster: PosterCopy,
   now: Date,
   transaction: Transaction,
 ): Promise<RarityRating> {
@@ -105,4 +81,19 @@ export async function revaluePoster(
   if (!update)
     throw new Error(`No update was computed for poster ${poster.id}`);
   return { rarity: update.rarity, isRarityEstimated: update.isRarityEstimated };
+}
+
+/** Like `revaluePoster`, after a change of printing, grade or signature. */
+export async function resetPosterValue(
+  poster: PosterCopy,
+  now: Date,
+  transaction: Transaction,
+): Promise<RarityRating> {
+  // The earlier points are of another copy, and would look like a market move.
+  await queryRows(
+    'DELETE FROM price_histories WHERE poster_id = $posterId',
+    { posterId: poster.id },
+    transaction,
+  );
+  return revaluePoster(poster, now, transaction);
 }

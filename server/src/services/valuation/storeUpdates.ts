@@ -17,27 +17,28 @@ export interface PosterUpdate {
 
 const UPSERT_ESTIMATES_SQL = `
   INSERT INTO value_estimates (poster_id, low_cents, fair_cents, high_cents,
-    comp_count, method, is_sample, computed_at)
+    comp_count, method, source, is_sample, computed_at)
   SELECT * FROM json_to_recordset($rows) AS estimate("posterId" uuid,
     "lowCents" bigint, "fairCents" bigint, "highCents" bigint,
-    "compCount" integer, method text, "isSample" boolean,
+    "compCount" integer, method text, source text, "isSample" boolean,
     "computedAt" timestamptz)
   ON CONFLICT (poster_id) DO UPDATE SET
     low_cents = excluded.low_cents, fair_cents = excluded.fair_cents,
     high_cents = excluded.high_cents, comp_count = excluded.comp_count,
-    method = excluded.method, is_sample = excluded.is_sample,
+    method = excluded.method, source = excluded.source,
+    is_sample = excluded.is_sample,
     computed_at = greatest(excluded.computed_at, value_estimates.computed_at)`;
 
 const UPSERT_HISTORIES_SQL = `
-  INSERT INTO price_histories (poster_id, last_date, subject_digest,
+  INSERT INTO price_histories (poster_id, last_date, is_sample,
     last_sale_id, sales_checksum, point_runs)
-  SELECT "posterId", DATE '${EPOCH_DATE}' + "lastDay", "subjectDigest",
+  SELECT "posterId", DATE '${EPOCH_DATE}' + "lastDay", "isSample",
     "lastSaleId", "salesChecksum", "pointRuns"
   FROM jsonb_to_recordset($rows) AS history("posterId" uuid, "lastDay" integer,
-    "subjectDigest" text, "lastSaleId" bigint, "salesChecksum" text,
+    "isSample" boolean, "lastSaleId" bigint, "salesChecksum" text,
     "pointRuns" jsonb)
   ON CONFLICT (poster_id) DO UPDATE SET last_date = excluded.last_date,
-    subject_digest = excluded.subject_digest,
+    is_sample = excluded.is_sample,
     last_sale_id = excluded.last_sale_id,
     sales_checksum = excluded.sales_checksum, point_runs = excluded.point_runs`;
 

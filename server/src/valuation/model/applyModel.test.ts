@@ -11,8 +11,8 @@ const MOVIES = createTrainingSales(200);
 const REPRODUCTION = { edition: 'Reproduction' };
 const RERELEASE = { edition: 'Re-release', year: 1981 };
 
-function getFairDollars(sales, subjectFields) {
-  return getValuation({ sales }, subjectFields).estimate.fairCents / 100;
+function getFairDollars(sales, copyFields) {
+  return getValuation({ sales }, copyFields).estimate.fairCents / 100;
 }
 
 function expectBetween(value, min, max) {
@@ -190,11 +190,11 @@ describe('gives no estimate', () => {
     ],
     [
       'from unverified listings',
-      createTrainingSales(200, { item: { editionKey: null } }),
+      createTrainingSales(200, { doubt: 'unverified_original' }),
       {},
     ],
-  ])('%s', (_name, sales, subjectFields) => {
-    expect(getValuation({ sales }, subjectFields)).toMatchObject({
+  ])('%s', (_name, sales, copyFields) => {
+    expect(getValuation({ sales }, copyFields)).toMatchObject({
       estimate: null,
       basis: null,
       gradeValues: [],

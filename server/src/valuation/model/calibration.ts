@@ -18,12 +18,15 @@ function getEvidenceBefore(
 ): Evidence {
   const isEarlier = (other: SaleRecord) => other.soldDay < sale.soldDay;
   return {
-    item: row.item,
+    identity: row.identity,
     day: sale.soldDay,
     ownSales: row.sales.filter(isEarlier).slice(-MAX_OWN_SALE_COUNT),
     otherPrintings: work.rows
       .filter(other => other !== row)
-      .map(({ item, sales }) => ({ item, sales: sales.filter(isEarlier) }))
+      .map(({ identity, sales }) => ({
+        identity,
+        sales: sales.filter(isEarlier),
+      }))
       .filter(({ sales }) => sales.length > 0),
   };
 }

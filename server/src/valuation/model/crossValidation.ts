@@ -45,7 +45,7 @@ function holdOutWorks(
         regression,
         rows: workRows.map(row => ({
           ...row,
-          residual: row.logPrice - applyRegression(regression, row.item),
+          residual: row.logPrice - applyRegression(regression, row.identity),
         })),
       });
       if (works.length === MAX_HELD_OUT_WORK_COUNT) return works;

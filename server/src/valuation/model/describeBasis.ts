@@ -1,14 +1,14 @@
 import { formatCount } from '@foldline/contract';
 import { normalizeCredit } from '../../catalog/credits';
 import { getCalendarYear } from '../days';
-import { isReproduction } from '../items';
 import { getPriceModel, type Market } from '../market';
 import { isInCompWindow } from '../selectComps';
 import { getSum } from '../statistics';
-import type { Item } from '../types';
+import type { Copy } from '../types';
 import { gatherEvidence, isCreditKnown } from './evidence';
 import { hasPeers } from './peers';
 import type { Evidence } from './predict';
+import { isReproduction } from './soldPrintings';
 import type { PriceModel } from './types';
 
 const listFormat = new Intl.ListFormat('en-US');
@@ -30,33 +30,24 @@ function describeOtherPrintings({ otherPrintings }: Evidence): string | null {
 
 function describeSimilarPosters(
   model: PriceModel,
-  { item }: Evidence,
-  credits: readonly string[],
+  { identity }: Evidence,
 ): string {
-  const noun = isReproduction(item) ? 'reproductions' : 'posters';
-  const credit = credits.find(name =>
+  const noun = isReproduction(identity) ? 'reproductions' : 'posters';
+  const credit = identity.work.credits.find(name =>
     isCreditKnown(model, normalizeCredit(name)),
   );
   if (credit) return `prices of ${noun} that credit ${credit}`;
-  return hasPeers(model, item) && item.kind !== 'other'
-    ? `prices of other ${item.kind} ${noun}`
+  return hasPeers(model, identity) && identity.work.kind !== 'other'
+    ? `prices of other ${identity.work.kind} ${noun}`
     : `prices of other ${noun}`;
 }
 
-/** One sentence for the user on what the model's estimate for `item` used. */
-export function describeBasis(
-  item: Item,
-  credits: readonly string[],
-  market: Market,
-): string | null {
-  const model = getPriceModel(item, market);
+/** One sentence for the user on what the model's estimate for `copy` used. */
+export function describeBasis(copy: Copy, market: Market): string | null {
+  const model = getPriceModel(copy.printing, market);
   if (!model) return null;
-  const evidence = gatherEvidence(item, market);
-  const similarPosters = describeSimilarPosters(
-    model,
-    evidence,
-    credits.length > 0 ? credits : (market.work?.credits ?? []),
-  );
+  const evidence = gatherEvidence(copy, market);
+  const similarPosters = describeSimilarPosters(model, evidence);
   const sales = [
     describeOwnSales(evidence),
     describeOtherPrintings(evidence),

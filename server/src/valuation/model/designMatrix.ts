@@ -16,8 +16,8 @@ const MAX_WORD_WEIGHT_COUNT = 20_000;
 
 function createFeatureColumns(rows: readonly TrainingRow[]): FeatureColumn[] {
   const columns = new Map<string, FeatureColumn>();
-  rows.forEach(({ item }, rowIndex) => {
-    for (const { group, key, value } of getFeatures(item)) {
+  rows.forEach(({ identity }, rowIndex) => {
+    for (const { group, key, value } of getFeatures(identity)) {
       const column = columns.get(key) ?? {
         group,
         key,

@@ -1,5 +1,5 @@
-import { getItemType } from '../items';
-import type { Item } from '../types';
+import { normalizeCredit } from '../../catalog/credits';
+import type { Identity } from '../../catalog/types';
 
 export interface Feature {
   group: FeatureGroup;
@@ -67,7 +67,14 @@ function createFeatures(
   }));
 }
 
-function getEraFeatures({ kind, year }: Item): Feature[] {
+export function getCreditKeys({ work }: Identity): string[] {
+  return work.credits.slice(0, MAX_CREDIT_COUNT).map(normalizeCredit);
+}
+
+function getEraFeatures({
+  work: { kind },
+  printing: { year },
+}: Identity): Feature[] {
   if (year === null) return [];
   return [
     {
@@ -80,13 +87,13 @@ function getEraFeatures({ kind, year }: Item): Feature[] {
 }
 
 /** Without a plural "s", so that "Flowers" and "Flower" share a word. */
-export function getTitleWords({ titleKey }: Item): string[] {
-  return titleKey.split(' ').map(word => word.replace(/(?<=...)s$/, ''));
+export function getTitleWords({ work }: Identity): string[] {
+  return work.titleKey.split(' ').map(word => word.replace(/(?<=...)s$/, ''));
 }
 
-function getWordFeatures(item: Item): Feature[] {
-  const words = getTitleWords(item);
-  const [creditKey] = item.creditKeys;
+function getWordFeatures(identity: Identity): Feature[] {
+  const words = getTitleWords(identity);
+  const [creditKey] = getCreditKeys(identity);
   return [
     ...createFeatures('word', words),
     // The last word often names the object or its series: "poster", "Myths".
@@ -98,15 +105,15 @@ function getWordFeatures(item: Item): Feature[] {
   ];
 }
 
-export function getFeatures(item: Item): Feature[] {
+export function getFeatures(identity: Identity): Feature[] {
+  const { type, variantKey, sizeKey } = identity.printing;
   return [
-    ...createFeatures('kind', [item.kind]),
-    ...getEraFeatures(item),
-    ...createFeatures('credit', item.creditKeys.slice(0, MAX_CREDIT_COUNT)),
-    ...createFeatures('size', [item.sizeKey ?? 'unstated']),
-    ...createFeatures('type', [getItemType(item)]),
-    ...createFeatures('edition', [item.editionKey]),
-    ...createFeatures('signed', item.isSigned ? ['yes'] : []),
-    ...getWordFeatures(item),
+    ...createFeatures('kind', [identity.work.kind]),
+    ...getEraFeatures(identity),
+    ...createFeatures('credit', getCreditKeys(identity)),
+    ...createFeatures('size', [sizeKey ?? 'unstated']),
+    ...createFeatures('type', [type]),
+    ...createFeatures('edition', [`${type} ${variantKey}`]),
+    ...getWordFeatures(identity),
   ];
 }

@@ -1,18 +1,17 @@
-import { isReproduction } from '../items';
-import type { SaleRecord } from '../types';
+import type { IdentifiedSale, SaleRecord } from '../types';
 import { calibrateRange } from './calibration';
 import { crossValidate, estimateVariances } from './crossValidation';
 import { countPeers } from './peers';
 import { createRegressionFitter } from './regression';
-import { isLearnable } from './soldPrintings';
+import { isLearnable, isReproduction } from './soldPrintings';
 import { createTrainingSet } from './trainingSet';
 import type { ModelPair, PriceModel, PriceModels } from './types';
 
 const MIN_SALE_COUNT = 20;
 export const MIN_TITLE_COUNT = 5;
 
-function fitPriceModel(sales: readonly SaleRecord[]): PriceModel | null {
-  const titleCount = new Set(sales.map(sale => sale.item.titleKey)).size;
+function fitPriceModel(sales: readonly IdentifiedSale[]): PriceModel | null {
+  const titleCount = new Set(sales.map(sale => sale.identity.work.id)).size;
   if (sales.length < MIN_SALE_COUNT || titleCount < MIN_TITLE_COUNT)
     return null;
 
@@ -26,15 +25,17 @@ function fitPriceModel(sales: readonly SaleRecord[]): PriceModel | null {
     priceIndex,
     variances,
     rangeFactors: calibrateRange(works, priceIndex, variances),
-    peerCounts: countPeers(rows.map(row => row.item)),
+    peerCounts: countPeers(rows.map(row => row.identity)),
   };
 }
 
-function fitModelPair(sales: readonly SaleRecord[]): ModelPair {
+function fitModelPair(sales: readonly IdentifiedSale[]): ModelPair {
   return {
-    genuine: fitPriceModel(sales.filter(sale => !isReproduction(sale.item))),
+    genuine: fitPriceModel(
+      sales.filter(sale => !isReproduction(sale.identity)),
+    ),
     reproduction: fitPriceModel(
-      sales.filter(sale => isReproduction(sale.item)),
+      sales.filter(sale => isReproduction(sale.identity)),
     ),
   };
 }

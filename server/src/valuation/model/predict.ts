@@ -1,6 +1,7 @@
+import type { Identity } from '../../catalog/types';
 import { DAYS_PER_YEAR, type EpochDay } from '../days';
 import { getMedian, getSum } from '../statistics';
-import type { Item, SaleRecord } from '../types';
+import type { SaleRecord } from '../types';
 import { getCurrentLogPrice, getMedianLogPrice } from './priceIndex';
 import { applyRegression } from './regression';
 import type { SoldPrinting } from './soldPrintings';
@@ -8,7 +9,7 @@ import type { Predictor } from './types';
 
 /** What is known about one printing on `day`. */
 export interface Evidence {
-  item: Item;
+  identity: Identity;
   day: EpochDay;
   /** Of any age, oldest first. */
   ownSales: SaleRecord[];
@@ -44,14 +45,15 @@ function estimatePrior(predictor: Predictor, evidence: Evidence): Normal {
   const { variances, priceIndex } = predictor;
   const workEffect = combineEstimates([
     { mean: 0, variance: variances.work },
-    ...evidence.otherPrintings.map(({ item, sales }) => ({
+    ...evidence.otherPrintings.map(({ identity, sales }) => ({
       mean:
-        getMedianLogPrice(sales, priceIndex) - applyRegression(predictor, item),
+        getMedianLogPrice(sales, priceIndex) -
+        applyRegression(predictor, identity),
       variance: variances.printing + variances.sale / sales.length,
     })),
   ]);
   return {
-    mean: applyRegression(predictor, evidence.item) + workEffect.mean,
+    mean: applyRegression(predictor, evidence.identity) + workEffect.mean,
     variance: workEffect.variance + variances.printing,
   };
 }

@@ -1,5 +1,5 @@
 import { DAYS_PER_YEAR, type EpochDay } from '../days';
-import type { Item } from '../types';
+import type { Identity } from '../../catalog/types';
 import { createDesignMatrix } from './designMatrix';
 import { getFeatures, getVarianceShare, isWordGroup } from './features';
 import { solveRidge } from './ridge';
@@ -38,9 +38,9 @@ function getRowVariance(row: TrainingRow, trainingSet: TrainingSet): number {
   return totalVariance * share + saleVariance / row.sales.length;
 }
 
-function getEffects(weights: Regression['weights'], item: Item) {
+function getEffects(weights: Regression['weights'], identity: Identity) {
   const effects = { facts: 0, words: 0 };
-  for (const { group, key, value } of getFeatures(item)) {
+  for (const { group, key, value } of getFeatures(identity)) {
     effects[isWordGroup(group) ? 'words' : 'facts'] +=
       value * (weights.get(key) ?? 0);
   }
@@ -55,9 +55,9 @@ function indexTitles(
   const titles = rows
     .toSorted((a, b) => getLastSoldDay(b) - getLastSoldDay(a))
     .slice(0, MAX_INDEXED_TITLE_COUNT)
-    .map(({ item, logPrice }) => ({
-      item,
-      effect: logPrice - meanLogPrice - getEffects(weights, item).facts,
+    .map(({ identity, logPrice }) => ({
+      identity,
+      effect: logPrice - meanLogPrice - getEffects(weights, identity).facts,
     }));
   return createTitleIndex(titles, totalVariance);
 }
@@ -102,15 +102,15 @@ export function createRegressionFitter(
   };
 }
 
-/** The log price that the item's description suggests, before its own sales. */
+/** The log price that the identity's description suggests, before its own sales. */
 export function applyRegression(
   { intercept, weights, titleIndex }: Regression,
-  item: Item,
+  identity: Identity,
 ): number {
-  const { facts, words } = getEffects(weights, item);
+  const { facts, words } = getEffects(weights, identity);
   return (
     intercept +
     facts +
-    (titleIndex ? refineTitleEffect(titleIndex, item, words) : words)
+    (titleIndex ? refineTitleEffect(titleIndex, identity, words) : words)
   );
 }

@@ -1,10 +1,10 @@
 import { groupBy } from '../groupBy';
 import { getSum } from '../statistics';
-import type { Item } from '../types';
-import { getTitleWords } from './features';
+import type { Identity } from '../../catalog/types';
+import { getCreditKeys, getTitleWords } from './features';
 
 interface SoldTitle {
-  item: Item;
+  identity: Identity;
   /** The part of its log price that kind, era, artist and format leave open. */
   effect: number;
 }
@@ -36,12 +36,12 @@ const KERNEL_VARIANCE_SHARE = 0.1;
 /** Log price offsets from -3 to 3 at which the density is evaluated. */
 const OFFSETS = Array.from({ length: 121 }, (_, index) => (index - 60) / 20);
 
-function getDistinctWords(item: Item): string[] {
-  return [...new Set(getTitleWords(item))];
+function getDistinctWords(identity: Identity): string[] {
+  return [...new Set(getTitleWords(identity))];
 }
 
-function getArtistWordKey(item: Item, word: string): string {
-  return `${item.creditKeys[0] ?? item.kind}:${word}`;
+function getArtistWordKey(identity: Identity, word: string): string {
+  return `${getCreditKeys(identity)[0] ?? identity.work.kind}:${word}`;
 }
 
 /** Inverse document frequency, smoothed to stay above zero. */
@@ -60,7 +60,7 @@ export function createTitleIndex(
   variance: number,
 ): TitleIndex {
   const occurrences = groupBy(
-    titles.flatMap(({ item }) => getDistinctWords(item)),
+    titles.flatMap(({ identity }) => getDistinctWords(identity)),
     word => word,
   );
   const index: TitleIndex = {
@@ -71,14 +71,14 @@ export function createTitleIndex(
     entriesByArtistWord: new Map(),
     variance,
   };
-  for (const { item, effect } of titles) {
-    const words = getDistinctWords(item);
+  for (const { identity, effect } of titles) {
+    const words = getDistinctWords(identity);
     const entry = {
-      titleKey: item.titleKey,
+      titleKey: identity.work.titleKey,
       effect,
       norm: getNorm(index, words),
     };
-    for (const key of words.map(word => getArtistWordKey(item, word))) {
+    for (const key of words.map(word => getArtistWordKey(identity, word))) {
       const entries = index.entriesByArtistWord.get(key) ?? [];
       if (entries.length < MAX_ENTRIES_PER_WORD) entries.push(entry);
       index.entriesByArtistWord.set(key, entries);
@@ -87,24 +87,24 @@ export function createTitleIndex(
   return index;
 }
 
-/** The artist's other titles with the highest cosine similarity to the item's. */
-function findNeighbors(index: TitleIndex, item: Item) {
-  const words = getDistinctWords(item);
+/** The artist's other titles with the highest cosine similarity to the identity's. */
+function findNeighbors(index: TitleIndex, identity: Identity) {
+  const words = getDistinctWords(identity);
   const dotProducts = new Map<IndexEntry, number>();
   for (const word of words) {
     const product = getWordWeight(index, word) ** 2;
     for (const entry of index.entriesByArtistWord.get(
-      getArtistWordKey(item, word),
+      getArtistWordKey(identity, word),
     ) ?? []) {
       dotProducts.set(entry, (dotProducts.get(entry) ?? 0) + product);
     }
   }
-  const itemNorm = getNorm(index, words);
+  const titleNorm = getNorm(index, words);
   return [...dotProducts]
-    .filter(([entry]) => entry.titleKey !== item.titleKey)
+    .filter(([entry]) => entry.titleKey !== identity.work.titleKey)
     .map(([{ effect, norm }, product]) => ({
       effect,
-      similarity: product / (norm * itemNorm),
+      similarity: product / (norm * titleNorm),
     }))
     .sort((a, b) => b.similarity - a.similarity)
     .slice(0, MAX_NEIGHBOR_COUNT);
@@ -121,10 +121,10 @@ function getGaussianWeight(distance: number, variance: number): number {
  */
 export function refineTitleEffect(
   index: TitleIndex,
-  item: Item,
+  identity: Identity,
   wordEffect: number,
 ): number {
-  const neighbors = findNeighbors(index, item);
+  const neighbors = findNeighbors(index, identity);
   if (neighbors.length === 0) return wordEffect;
   const kernelVariance = index.variance * KERNEL_VARIANCE_SHARE;
   const densities = OFFSETS.map(offset => {

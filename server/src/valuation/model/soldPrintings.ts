@@ -1,40 +1,42 @@
 import { ASSUMED_GRADE } from '@foldline/contract';
+import type { Identity } from '../../catalog/types';
 import { adjustPrice } from '../compsRule';
 import { groupBy } from '../groupBy';
-import type { Item, SaleRecord } from '../types';
+import type { IdentifiedSale, SaleRecord } from '../types';
 
 /** The grade at which the model learns and predicts. */
 export const MODEL_GRADE = ASSUMED_GRADE;
 
 export interface SoldPrinting {
-  item: Item;
+  identity: Identity;
   sales: SaleRecord[];
 }
 
-/** True for a US sale of one copy of a known printing, above zero. */
-export function isLearnable(sale: SaleRecord): boolean {
+/** True for a US sale of one plain copy of a known printing, above zero. */
+export function isLearnable(sale: SaleRecord): sale is IdentifiedSale {
   return (
     sale.isUsSale &&
     !sale.isLot &&
-    sale.item.editionKey !== null &&
+    !sale.isAutographed &&
+    sale.identity !== null &&
     sale.priceCents > 0
   );
+}
+
+export function isReproduction({ printing }: Identity): boolean {
+  return printing.type === 'reproduction';
 }
 
 export function getLogPrice(sale: SaleRecord): number {
   return Math.log(adjustPrice(sale, MODEL_GRADE));
 }
 
-/** Groups the sales of one work. A group's item has credits if any sale does. */
-export function groupByPrinting(sales: readonly SaleRecord[]): SoldPrinting[] {
-  const groups = groupBy(
-    sales,
-    ({ item }) =>
-      `${item.year}|${item.editionKey}|${item.sizeKey}|${item.isSigned}`,
-  );
+export function groupByPrinting(
+  sales: readonly IdentifiedSale[],
+): SoldPrinting[] {
+  const groups = groupBy(sales, sale => sale.identity.printing.id);
   return [...groups.values()].map(group => ({
-    item: (group.findLast(sale => sale.item.creditKeys.length > 0) ?? group[0])
-      .item,
+    identity: group[0].identity,
     sales: group,
   }));
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '../groupBy';
 import { compareSales } from '../saleGroups';
 import { getMean, getMedian, shrinkEstimate } from '../statistics';
-import type { SaleRecord } from '../types';
+import type { IdentifiedSale } from '../types';
 import {
   fitPriceIndex,
   getCurrentLogPrice,
@@ -54,16 +54,18 @@ function estimateSaleVariance(
 }
 
 /** Each work's sales, in an order that does not depend on that of `sales`. */
-function groupByWork(sales: readonly SaleRecord[]): SaleRecord[][] {
-  const groups = groupBy(sales, ({ item }) =>
-    [item.titleKey, item.workId ?? [item.kind, item.creditKeys[0]]].join(),
+function groupByWork(sales: readonly IdentifiedSale[]): IdentifiedSale[][] {
+  const groups = groupBy(sales, ({ identity: { work } }) =>
+    [work.titleKey, work.kind, work.credits[0], work.year, work.id].join(),
   );
   return [...groups]
     .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
     .map(([, group]) => group.sort(compareSales));
 }
 
-export function createTrainingSet(sales: readonly SaleRecord[]): TrainingSet {
+export function createTrainingSet(
+  sales: readonly IdentifiedSale[],
+): TrainingSet {
   const printings = groupByWork(sales).flatMap((workSales, workIndex) =>
     groupByPrinting(workSales).map(printing => ({ ...printing, workIndex })),
   );

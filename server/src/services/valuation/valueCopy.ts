@@ -1,22 +1,12 @@
-import type { Grade, Printing, Sale, Valuation } from '@foldline/contract';
+import type { Grade, Sale, Valuation } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
 import { queryRows } from '../../db/connection';
-import type { PrintingHints } from '../../recognition/types';
 import { adjustPrice } from '../../valuation/compsRule';
 import { computeValuation } from '../../valuation/computeValuation';
 import { toIsoDate } from '../../valuation/days';
-import {
-  choosePrinting,
-  type Preselection,
-} from '../../valuation/printings/preselect';
-import type { SaleRecord, Subject } from '../../valuation/types';
-import { loadMarket } from './loadMarket';
-
-interface ValuationOptions {
-  /** Without a listed id, the subject's own printing is valued. */
-  printingId?: string | null;
-  transaction?: Transaction;
-}
+import type { Market } from '../../valuation/market';
+import type { Copy, SaleRecord } from '../../valuation/types';
+import { loadCopy, type StoredCopy } from './loadMarket';
 
 type Listing = Pick<Sale, 'source' | 'title' | 'conditionText' | 'url'>;
 
@@ -54,35 +44,27 @@ function toSaleReplies(
   });
 }
 
-/** Values `subject` from the stored sales, with its evidence and printings. */
-export async function valueSubject(
-  subject: Subject,
+/** Values `copy` from the market's sales, with its evidence and printings. */
+export async function valueCopy(
+  copy: Copy,
+  market: Market,
   now: Date,
-  { printingId, transaction }: ValuationOptions = {},
+  transaction?: Transaction,
 ): Promise<Valuation> {
-  const market = await loadMarket(subject, now, transaction);
-  const valuation = computeValuation(subject, market, now, printingId);
+  const valuation = computeValuation(copy, market, now);
   const { comps, olderSales } = valuation;
   const listings = await loadListings([...comps, ...olderSales], transaction);
   return {
     ...valuation,
-    comps: toSaleReplies(comps, listings, subject.conditionGrade),
-    olderSales: toSaleReplies(olderSales, listings, subject.conditionGrade),
+    comps: toSaleReplies(comps, listings, copy.grade),
+    olderSales: toSaleReplies(olderSales, listings, copy.grade),
   };
 }
 
-export function getSelectedPrinting(valuation: Valuation): Printing {
-  const { printings, printingId } = valuation;
-  const printing = printings.find(({ id }) => id === printingId);
-  if (!printing)
-    throw new Error(`printings has no entry with id ${printingId}`);
-  return printing;
-}
-
-export async function preselectPrinting(
-  subject: Subject,
-  hints: PrintingHints | null,
+export async function valueStoredCopy(
+  stored: StoredCopy,
   now: Date,
-): Promise<Preselection> {
-  return choosePrinting(subject, hints, await loadMarket(subject, now), now);
+): Promise<Valuation> {
+  const { copy, market } = await loadCopy(stored, now);
+  return valueCopy(copy, market, now);
 }

@@ -1,6 +1,5 @@
 import type { Kind } from '@foldline/contract';
-import { getSizeLabel } from '../../catalog/printingKeys';
-import type { PrintingOption } from './options';
+import type { CatalogPrinting } from './types';
 
 /** The years in which US film posters usually carried an NSS number. */
 const NSS_YEARS = { first: 1940, last: 1984 };
@@ -16,7 +15,7 @@ function getNssPrefix(year: number | null, kind: Kind): string | null {
     : null;
 }
 
-function describeRerelease({ year }: PrintingOption, kind: Kind): string {
+function describeRerelease({ year }: CatalogPrinting, kind: Kind): string {
   const nssPrefix = getNssPrefix(year, kind);
   if (nssPrefix) {
     return `Printed for a later run of the film. The number in the bottom border usually starts with R${nssPrefix}.`;
@@ -24,14 +23,14 @@ function describeRerelease({ year }: PrintingOption, kind: Kind): string {
   return `An official later printing. Look for ${year ?? 'a later date'} or a printing number in the small print.`;
 }
 
-function describeOriginal(option: PrintingOption, kind: Kind): string {
-  if (/\b(?:teaser|advance)\b/.test(option.editionKey)) {
+function describeOriginal(printing: CatalogPrinting, kind: Kind): string {
+  if (/\b(?:teaser|advance)\b/.test(printing.variantKey)) {
     return 'Issued ahead of the release. It often says “coming” or gives a date, with few credits.';
   }
-  if (option.editionKey !== 'original') {
+  if (printing.variantKey !== '') {
     return 'A separate version. Compare the artwork, the colors and any marks in the margin.';
   }
-  const nssPrefix = getNssPrefix(option.year, kind);
+  const nssPrefix = getNssPrefix(printing.year, kind);
   if (nssPrefix) {
     return `From the first release. The number in the bottom border usually starts with ${nssPrefix}, with no R before it.`;
   }
@@ -40,15 +39,13 @@ function describeOriginal(option: PrintingOption, kind: Kind): string {
     : 'From the first printing. The small print is sharp and shows no later date.';
 }
 
-/** The catalog's advice, else general advice for the option's type and era. */
-export function getHowToTell(option: PrintingOption, kind: Kind): string {
-  if (option.howToTell) return option.howToTell;
-  if (option.type === 'reproduction') return REPRODUCTION_ADVICE;
+/** The catalog's advice, else general advice for the printing's type and era. */
+export function getHowToTell(printing: CatalogPrinting, kind: Kind): string {
+  if (printing.howToTell) return printing.howToTell;
+  if (printing.type === 'reproduction') return REPRODUCTION_ADVICE;
   const advice =
-    option.type === 'rerelease'
-      ? describeRerelease(option, kind)
-      : describeOriginal(option, kind);
-  return option.sizeKey
-    ? `${advice} Size: ${getSizeLabel(option.sizeKey)}.`
-    : advice;
+    printing.type === 'rerelease'
+      ? describeRerelease(printing, kind)
+      : describeOriginal(printing, kind);
+  return printing.sizeLabel ? `${advice} Size: ${printing.sizeLabel}.` : advice;
 }

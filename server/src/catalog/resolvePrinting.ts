@@ -1,0 +1,183 @@
+import type { ParsedDescription } from './description';
+import { COUNTRY } from './editionVocabulary';
+import {
+  createPrinting,
+  FILM_SIZE_KEY,
+  getDefaultSizeKey,
+  getRegularVariantKey,
+  getReproduction,
+  getUnstoredStandardKeys,
+  isSameRelease,
+} from './printings';
+import { areSizesClose, isForeignFormat } from './sizes';
+import type { CatalogPrinting, CatalogWork, PrintingKeys } from './types';
+import {
+  getOriginalYear,
+  getYearTolerance,
+  isInFirstRun,
+  isReleaseYear,
+} from './works';
+
+export type PrintingDescription = Pick<
+  ParsedDescription,
+  'type' | 'variantKey' | 'printingYear' | 'sizeKey'
+>;
+
+type Release = Omit<PrintingKeys, 'sizeKey'>;
+
+const COUNTRY_NAME = new RegExp(`\\b(?:${COUNTRY})\\b`);
+
+/** Sellers swap these names freely. */
+const SWAPPED_VARIANT_KEYS = new Map([
+  ['teaser', 'advance'],
+  ['advance', 'teaser'],
+  ['recalled', 'withdrawn'],
+  ['withdrawn', 'recalled'],
+]);
+
+function sortWords(text: string): string {
+  return text.split(' ').sort().join(' ');
+}
+
+/** The variant as the work's printings name it. */
+function resolveVariantKey(
+  work: CatalogWork,
+  description: PrintingDescription,
+): string {
+  // A format such as the British quad already names its country.
+  const variantKey = isForeignFormat(description.sizeKey)
+    ? description.variantKey.replace(COUNTRY_NAME, '').trim()
+    : description.variantKey;
+  if (variantKey === '') return '';
+  const findKnownKey = (key = '') =>
+    work.printings.find(
+      printing => sortWords(printing.variantKey) === sortWords(key),
+    )?.variantKey;
+  return (
+    findKnownKey(variantKey) ||
+    findKnownKey(SWAPPED_VARIANT_KEYS.get(variantKey)) ||
+    (variantKey === 'style a' ? '' : variantKey)
+  );
+}
+
+/** The year of the known re-release that `year` means, else `year` itself. */
+function resolveRereleaseYear(
+  work: CatalogWork,
+  variantKey: string,
+  { type, printingYear: year }: PrintingDescription,
+): number | null {
+  const knownYears = work.printings
+    .filter(known => known.type === 'rerelease')
+    .filter(known => known.variantKey === variantKey)
+    .map(known => known.year);
+  if (knownYears.includes(year)) return year;
+  // In "Jaws 1975 re-release", 1975 is the year of the film.
+  if (year === null || isReleaseYear(work, year)) {
+    if (new Set(knownYears).size === 1) return knownYears[0] ?? null;
+    return work.kind === 'movie' ? null : year;
+  }
+  if (type === 'rerelease') return year;
+  const tolerance = getYearTolerance(work);
+  return (
+    knownYears.find(
+      known => known !== null && Math.abs(known - year) <= tolerance,
+    ) ?? year
+  );
+}
+
+function isRerelease(
+  work: CatalogWork,
+  variantKey: string,
+  { type, printingYear: year }: PrintingDescription,
+): boolean {
+  if (type === 'rerelease') return true;
+  if (year === null || isReleaseYear(work, year)) return false;
+  const known = work.printings.find(
+    printing => printing.year === year && printing.variantKey === variantKey,
+  );
+  if (known) return known.type === 'rerelease';
+  const isLater = work.year !== null && year > work.year;
+  // An artist's later variant is a first printing of that variant.
+  const isLaterVariant = work.kind !== 'movie' && variantKey !== '';
+  return isLater && !isInFirstRun(work, year) && !isLaterVariant;
+}
+
+/** A bare year after the first run may date a named later printing. */
+function findReleaseOfYear(
+  work: CatalogWork,
+  { variantKey, printingYear: year }: PrintingDescription,
+): Release | undefined {
+  if (variantKey !== '' || year === null || isInFirstRun(work, year)) return;
+  const ofYear = work.printings.filter(printing => printing.year === year);
+  if (ofYear.some(printing => printing.variantKey === '')) return;
+  return ofYear.find(
+    ({ type, variantKey }) =>
+      type === 'rerelease' && !COUNTRY_NAME.test(variantKey),
+  );
+}
+
+function resolveRelease(
+  work: CatalogWork,
+  description: PrintingDescription,
+): Release {
+  const releaseOfYear = findReleaseOfYear(work, description);
+  if (releaseOfYear) return releaseOfYear;
+
+  const variantKey = resolveVariantKey(work, description);
+  if (isRerelease(work, variantKey, description)) {
+    const year = resolveRereleaseYear(work, variantKey, description);
+    return { type: 'rerelease', variantKey, year };
+  }
+  const variantYear = variantKey === '' ? null : description.printingYear;
+  return {
+    type: 'original',
+    variantKey: variantKey || getRegularVariantKey(work),
+    year: variantYear ?? getOriginalYear(work),
+  };
+}
+
+/** The format of a description that states none. */
+function getImpliedSizeKey(
+  work: CatalogWork,
+  release: Release,
+  ofRelease: CatalogPrinting[],
+): string | null {
+  const [first] = ofRelease;
+  if (work.kind !== 'movie') {
+    return first ? first.sizeKey : getDefaultSizeKey(work);
+  }
+  if (!COUNTRY_NAME.test(release.variantKey)) return FILM_SIZE_KEY;
+  return first?.sizeKey ?? null;
+}
+
+/**
+ * The printing of `work` that `description` names. One that the work lacks is
+ * created but not added to it, and belongs to `ownerId` unless it is standard.
+ */
+export function resolvePrinting(
+  work: CatalogWork,
+  description: PrintingDescription,
+  ownerId: string | null = null,
+): CatalogPrinting {
+  if (description.type === 'reproduction') return getReproduction(work);
+
+  const release = { ...resolveRelease(work, description), sizeKey: null };
+  const ofRelease = work.printings.filter(printing =>
+    isSameRelease(printing, release),
+  );
+  const sizeKey =
+    description.sizeKey ?? getImpliedSizeKey(work, release, ofRelease);
+  const stored =
+    ofRelease.find(printing => printing.sizeKey === sizeKey) ??
+    ofRelease.find(printing => areSizesClose(printing.sizeKey, sizeKey)) ??
+    ofRelease.find(printing => printing.sizeKey === null);
+  if (stored) return stored;
+
+  const keys = { ...release, sizeKey };
+  const standardKeys = getUnstoredStandardKeys(work).find(
+    standard => isSameRelease(standard, keys) && standard.sizeKey === sizeKey,
+  );
+  return standardKeys
+    ? createPrinting(work, standardKeys)
+    : createPrinting(work, keys, ownerId);
+}
