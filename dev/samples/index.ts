@@ -1,6 +1,7 @@
-// Every title, person, studio, venue, seller and sale here is invented.
+// Every title, person, studio, venue, seller and sale here is invented, apart
+// from the film of posters/ironHorse.ts and its makers.
 export { renderWallPhoto } from './photo/renderWallPhoto';
-export { SAMPLE_POSTERS } from './posters';
+export { SAMPLE_DESIGNS, SAMPLE_POSTERS } from './posters';
 export { getSamplePoster, renderSamplePoster } from './renderSamplePoster';
-export type { SamplePoster } from './types';
+export type { SampleDesign, SamplePoster } from './types';
 export { writeSampleFiles } from './writeSampleFiles';

@@ -1,18 +1,25 @@
 import sharp from 'sharp';
 import { createDocument, SHEET, SHEET_HEIGHT } from './drawing';
-import { SAMPLE_POSTERS } from './posters';
+import { SAMPLE_DESIGNS, SAMPLE_POSTERS } from './posters';
 import { createRandom, type Random } from './random';
-import type { SamplePoster } from './types';
+import type { SampleDesign, SamplePoster } from './types';
 
 const MAX_GRAIN_TILE_SIZE = 256;
 const MAX_GRAIN_ALPHA = 20;
 
-export function getSamplePoster(slug: string): SamplePoster {
-  const poster = SAMPLE_POSTERS.find(candidate => candidate.slug === slug);
-  if (!poster) {
+function getBySlug<Design extends SampleDesign>(
+  designs: readonly Design[],
+  slug: string,
+): Design {
+  const design = designs.find(candidate => candidate.slug === slug);
+  if (!design) {
     throw new Error(`Unknown sample poster slug "${slug}"`);
   }
-  return poster;
+  return design;
+}
+
+export function getSamplePoster(slug: string): SamplePoster {
+  return getBySlug(SAMPLE_POSTERS, slug);
 }
 
 /** Creates a translucent noise tile that gives flat ink a paper texture. */
@@ -35,7 +42,7 @@ export async function renderSamplePoster(
   longEdge: number,
 ): Promise<Buffer> {
   const random = createRandom(slug);
-  const artwork = getSamplePoster(slug).drawArtwork(random);
+  const artwork = getBySlug(SAMPLE_DESIGNS, slug).drawArtwork(random);
   const tileSize = Math.min(MAX_GRAIN_TILE_SIZE, Math.floor(longEdge / 2));
   return sharp(createDocument(SHEET, longEdge / SHEET_HEIGHT, artwork))
     .composite([createGrainOverlay(random, tileSize)])

@@ -4,6 +4,7 @@ import {
   getSamplePoster,
   renderSamplePoster,
   renderWallPhoto,
+  SAMPLE_DESIGNS,
   SAMPLE_POSTERS,
 } from '.';
 import { createSaleRows } from './sales';
@@ -18,7 +19,7 @@ describe('sample posters', () => {
     );
   });
 
-  test.each(SAMPLE_POSTERS.map(poster => poster.slug))(
+  test.each(SAMPLE_DESIGNS.map(poster => poster.slug))(
     '%s renders as a 2:3 JPEG',
     async slug => {
       const metadata = await sharp(

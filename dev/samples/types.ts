@@ -22,15 +22,22 @@ export interface SamplePrinting {
   market: SampleMarket;
 }
 
-export interface SamplePoster {
+export interface SampleDesign {
   slug: string;
   title: string;
+  /**
+   * Whether catalog.csv lists it with a reference image or without, the starter
+   * catalog lists it, or no catalog does.
+   */
+  catalogEntry: 'with_image' | 'text_only' | 'starter' | 'absent';
+  drawArtwork: (random: Random) => Markup;
+}
+
+/** An invented work, with its printings and their invented markets. */
+export interface SamplePoster extends SampleDesign {
   kind: Kind;
   year: number;
   credits: string[];
   /** The original comes first. */
   printings: [SamplePrinting, ...SamplePrinting[]];
-  /** Whether catalog.csv lists it with a reference image, without, or not. */
-  catalogEntry: 'with_image' | 'text_only' | 'absent';
-  drawArtwork: (random: Random) => Markup;
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { IsoDate } from '@foldline/contract';
 import { stringify } from 'csv-stringify/sync';
 import { renderWallPhoto } from './photo/renderWallPhoto';
-import { SAMPLE_POSTERS } from './posters';
+import { SAMPLE_DESIGNS, SAMPLE_POSTERS } from './posters';
 import { renderSamplePoster } from './renderSamplePoster';
 import { createSaleRows } from './sales';
 import type { SamplePoster } from './types';
@@ -41,7 +41,7 @@ export async function writeSampleFiles(
   await mkdir(photoDirectory, { recursive: true });
 
   await Promise.all(
-    SAMPLE_POSTERS.map(async ({ slug }) => {
+    SAMPLE_DESIGNS.map(async ({ slug }) => {
       const reference = await renderSamplePoster(slug, REFERENCE_LONG_EDGE);
       const photo = await renderWallPhoto(reference, slug);
       await writeFile(path.join(referenceDirectory, `${slug}.jpg`), reference);

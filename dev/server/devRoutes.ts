@@ -1,7 +1,7 @@
 import { requestCodeSchema } from '@foldline/contract';
 import express from 'express';
 import { signInByMail } from '../../test/server/TestUser';
-import { SAMPLE_POSTERS } from '../samples';
+import { SAMPLE_DESIGNS } from '../samples';
 import type { Mailbox } from './Mailbox';
 import { PHOTO_DIRECTORY } from './paths';
 
@@ -14,7 +14,7 @@ export function createDevRoutes(apiUrl: string, mailbox: Mailbox) {
   app.get('/camera.jpg', (_request, response) =>
     response.sendFile(DEFAULT_CAMERA_PHOTO, { root: PHOTO_DIRECTORY }),
   );
-  app.get('/samples', (_request, response) => response.json(SAMPLE_POSTERS));
+  app.get('/samples', (_request, response) => response.json(SAMPLE_DESIGNS));
   app.get('/mail', (_request, response) =>
     response.json(mailbox.messages.slice(-3).reverse()),
   );

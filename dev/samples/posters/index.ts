@@ -1,14 +1,17 @@
-import type { SamplePoster } from '../types';
+import type { SampleDesign, SamplePoster } from '../types';
 import { alpenrodeSkiChampionships } from './alpenrodeSkiChampionships';
 import { catOfLanternStreet } from './catOfLanternStreet';
 import { chromeMeridian } from './chromeMeridian';
+import { copperHeronSociety } from './copperHeronSociety';
 import { corvaneLineToTheAmericas } from './corvaneLineToTheAmericas';
 import { dunleavyVsOkoro } from './dunleavyVsOkoro';
 import { grandPrixDeValmorne } from './grandPrixDeValmorne';
 import { greatZandolini } from './greatZandolini';
+import { ironHorse } from './ironHorse';
 import { itRoseFromFathomNine } from './itRoseFromFathomNine';
 import { jardinsDePapier } from './jardinsDePapier';
 import { juniperAndTheSkyWhale } from './juniperAndTheSkyWhale';
+import { keepBeesForBetterOrchards } from './keepBeesForBetterOrchards';
 import { kinetikUndRaster } from './kinetikUndRaster';
 import { landlordProblem } from './landlordProblem';
 import { marmaladeTelescope } from './marmaladeTelescope';
@@ -49,4 +52,12 @@ export const SAMPLE_POSTERS: readonly SamplePoster[] = [
   jardinsDePapier,
   corvaneLineToTheAmericas,
   greatZandolini,
+];
+
+/** Every design that the preview offers. The first three have no invented sales. */
+export const SAMPLE_DESIGNS: readonly SampleDesign[] = [
+  ironHorse,
+  copperHeronSociety,
+  keepBeesForBetterOrchards,
+  ...SAMPLE_POSTERS,
 ];
