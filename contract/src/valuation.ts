@@ -44,6 +44,8 @@ export const exclusionReasonSchema = z.enum([
   'other_size',
   'unknown_size',
   'unverified_original',
+  'duplicate',
+  'excluded',
 ]);
 export type ExclusionReason = z.infer<typeof exclusionReasonSchema>;
 

@@ -9,6 +9,7 @@ import { createRecordTables } from './migrations/005-records';
 import { createValuationTables } from './migrations/006-valuation';
 import { addStoredIdentities } from './migrations/007-identity';
 import { createSyncTables } from './migrations/008-sync';
+import { addSaleCorrections } from './migrations/011-sale-corrections';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '006-valuation': createValuationTables,
   '007-identity': addStoredIdentities,
   '008-sync': createSyncTables,
+  '011-sale-corrections': addSaleCorrections,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

@@ -31,6 +31,8 @@ const EXCLUSION_LABELS: Record<ExclusionReason, string> = {
   other_size: 'Another size',
   unknown_size: 'Size not stated',
   unverified_original: 'No sign of being an original',
+  duplicate: 'The same sale, reported twice',
+  excluded: 'Set aside as unreliable',
 };
 
 function describeMethod({

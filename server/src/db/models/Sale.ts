@@ -24,6 +24,8 @@ export class Sale extends Model<
   declare credits: CreationOptional<string[]>;
   declare isLot: CreationOptional<boolean>;
   declare isSigned: CreationOptional<boolean>;
+  declare isUnvouched: CreationOptional<boolean>;
+  declare isExcluded: CreationOptional<boolean>;
   declare soldPriceCents: number;
   declare currency: string;
   declare country: string;
@@ -48,6 +50,8 @@ export function initSale(sequelize: Sequelize): void {
       credits: DataTypes.ARRAY(DataTypes.TEXT),
       isLot: DataTypes.BOOLEAN,
       isSigned: DataTypes.BOOLEAN,
+      isUnvouched: DataTypes.BOOLEAN,
+      isExcluded: DataTypes.BOOLEAN,
       soldPriceCents: DataTypes.BIGINT,
       currency: DataTypes.TEXT,
       country: DataTypes.TEXT,

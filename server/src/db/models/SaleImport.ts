@@ -14,6 +14,7 @@ export class SaleImport extends Model<
   declare id: CreationOptional<number>;
   declare fileName: string;
   declare isSample: boolean;
+  declare digest: CreationOptional<string | null>;
   declare createdAt: CreationOptional<Date>;
 }
 
@@ -23,6 +24,7 @@ export function initSaleImport(sequelize: Sequelize): void {
       id: { type: DataTypes.INTEGER, primaryKey: true, autoIncrement: true },
       fileName: DataTypes.TEXT,
       isSample: DataTypes.BOOLEAN,
+      digest: DataTypes.TEXT,
       createdAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'sale_imports' },
