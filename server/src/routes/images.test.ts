@@ -133,7 +133,6 @@ describe('an upload', () => {
     const body = Buffer.alloc(13 * 2 ** 20);
     const { hostname, port } = new URL(server.url);
     const socket = connect(Number(port), hostname);
-    const reply = text(socket);
     const headerLines = [
       'POST /images HTTP/1.1',
       `Host: ${hostname}`,
@@ -146,7 +145,7 @@ describe('an upload', () => {
     socket.write(`${headerLines.join('\r\n')}\r\n\r\n`);
     await promisify(socket.write.bind(socket))(body);
 
-    expect(await reply).toMatch(/^HTTP\/1.1 413 .*"too_large"/s);
+    expect(await text(socket)).toMatch(/^HTTP\/1.1 413 .*"too_large"/s);
   });
 
   test('must use the field "image"', async () => {

@@ -3,6 +3,7 @@ import { Poster } from '../../db/models/Poster';
 import { Scan } from '../../db/models/Scan';
 import { SignInCode } from '../../db/models/SignInCode';
 import { User } from '../../db/models/User';
+import { queryModels } from '../../db/queryModels';
 import { storeDeletedAccountTokens } from '../auth/deletedAccountTokens';
 import type { ServiceContext } from '../context';
 import type { Caller } from './caller';
@@ -15,9 +16,8 @@ import {
 import { createUnauthorizedError, withUserLock } from './users';
 
 export async function getAccount(userId: string, now: Date): Promise<Account> {
-  const user = await User.findByPk(userId, {
-    rejectOnEmpty: createUnauthorizedError(),
-  });
+  const [user] = await queryModels(User, 'WHERE id = $userId', { userId });
+  if (!user) throw createUnauthorizedError();
   return {
     id: user.id,
     email: user.email,

@@ -1,6 +1,7 @@
 import type { Account, IsoDate } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
 import { Entitlement } from '../../db/models/Entitlement';
+import { queryModels } from '../../db/queryModels';
 
 const GRANT_PRODUCT_ID = 'operator-grant';
 
@@ -25,11 +26,12 @@ export async function getSubscription(
   now: Date,
   transaction?: Transaction,
 ): Promise<Pick<Account, 'plan' | 'entitlement'>> {
-  const entitlements = await Entitlement.findAll({
-    where: { userId },
-    order: [['expiresAt', 'DESC NULLS FIRST']],
+  const entitlements = await queryModels(
+    Entitlement,
+    'WHERE user_id = $userId ORDER BY expires_at DESC NULLS FIRST',
+    { userId },
     transaction,
-  });
+  );
   const inForce = entitlements.find(row => isInForce(row, now));
   const current = inForce ?? entitlements.find(row => row.status !== 'none');
   return {

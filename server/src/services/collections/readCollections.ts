@@ -1,6 +1,6 @@
 import type { Collection as CollectionReply } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
-import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import { Collection } from '../../db/models/Collection';
 import type { Caller } from '../accounts/caller';
 import { createNotFoundError } from '../ApiError';
@@ -13,7 +13,7 @@ async function queryCollections(
   transaction?: Transaction,
 ): Promise<CollectionReply[]> {
   // A poster has at most one estimate, so the joins cannot multiply a total.
-  const rows = await queryRows<CollectionRow>(
+  const rows = await queryPreparedRows<CollectionRow>(
     `SELECT c.id, c.name, c.theme,
        c.is_unsorted AS "isUnsorted",
        c.created_at AS "createdAt",

@@ -2,6 +2,7 @@ import type { ImageSize } from '@foldline/contract';
 import { sumBy } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
 import { Image } from '../../db/models/Image';
+import { queryModels } from '../../db/queryModels';
 import { ImageError, unwrapOutcome } from '../../recognition/image';
 import type { Caller } from '../accounts/caller';
 import { assertStorageQuota } from '../accounts/quotas';
@@ -90,7 +91,11 @@ export async function readImage(
   key: string,
   size: ImageSize,
 ): Promise<Uint8Array> {
-  const image = await Image.findOne({ where: { key, userId: caller.id } });
+  const [image] = await queryModels(
+    Image,
+    'WHERE key = $key AND user_id = $userId',
+    { key, userId: caller.id },
+  );
   const bytes = image && (await mediaStore.read(getMediaName(image.key, size)));
   if (!bytes) throw createNotFoundError('photo');
   return bytes;

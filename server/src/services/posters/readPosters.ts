@@ -1,6 +1,6 @@
 import type { Poster, PosterPage } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
-import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import type { Caller } from '../accounts/caller';
 import { createNotFoundError } from '../ApiError';
 
@@ -57,7 +57,11 @@ async function queryPosters(
   bind: Record<string, unknown>,
   transaction?: Transaction,
 ): Promise<Poster[]> {
-  const rows = await queryRows<{ poster: Poster }>(sql, bind, transaction);
+  const rows = await queryPreparedRows<{ poster: Poster }>(
+    sql,
+    bind,
+    transaction,
+  );
   return rows.map(row => row.poster);
 }
 

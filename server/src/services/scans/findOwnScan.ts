@@ -1,6 +1,7 @@
 import type { ScanStatus } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
 import { Scan } from '../../db/models/Scan';
+import { queryModels } from '../../db/queryModels';
 import type { Caller } from '../accounts/caller';
 import { ApiError, createNotFoundError } from '../ApiError';
 
@@ -9,16 +10,19 @@ const STATUS_MESSAGES: Partial<Record<ScanStatus, string>> = {
   discarded: 'This scan has been discarded.',
 };
 
-export function findOwnScan(
+export async function findOwnScan(
   caller: Caller,
   scanId: string,
   transaction?: Transaction,
 ): Promise<Scan> {
-  return Scan.findOne({
-    where: { id: scanId, userId: caller.id },
-    rejectOnEmpty: createNotFoundError('scan'),
+  const [scan] = await queryModels(
+    Scan,
+    'WHERE id = $scanId AND user_id = $userId',
+    { scanId, userId: caller.id },
     transaction,
-  });
+  );
+  if (!scan) throw createNotFoundError('scan');
+  return scan;
 }
 
 export function createScanStatusError({ status }: Scan): ApiError {

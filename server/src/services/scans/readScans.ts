@@ -3,13 +3,19 @@ import {
   type Scan as ScanReply,
   type ScanSummary,
 } from '@foldline/contract';
-import { Scan } from '../../db/models/Scan';
+import type { Scan } from '../../db/models/Scan';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import type { Caller } from '../accounts/caller';
 import { valueStoredCopy } from '../valuation';
 import { findOwnScan } from './findOwnScan';
 import { findSelection } from './selection';
 
-function toScanSummary(scan: Scan): ScanSummary {
+type SummaryRow = Pick<
+  Scan,
+  Exclude<keyof ScanSummary, 'retriesLeft'> | 'retryCount'
+>;
+
+function toScanSummary(scan: SummaryRow): ScanSummary {
   return {
     id: scan.id,
     userId: scan.userId,
@@ -62,13 +68,14 @@ export async function getScan(
 
 /** Lists the scans that are neither saved nor discarded, newest first. */
 export async function listOpenScans(caller: Caller): Promise<ScanSummary[]> {
-  const scans = await Scan.findAll({
-    attributes: { exclude: ['candidates', 'conditionFindings'] },
-    where: {
-      userId: caller.id,
-      status: ['identifying', 'identified', 'failed'],
-    },
-    order: [['createdAt', 'DESC'], 'id'],
-  });
+  const scans = await queryPreparedRows<SummaryRow>(
+    `SELECT id, user_id AS "userId", image_key AS "imageKey",
+       display_image_key AS "displayImageKey", status, error_code AS "errorCode",
+       retry_count AS "retryCount", identity, created_at AS "createdAt"
+     FROM scans
+     WHERE user_id = $userId AND status IN ('identifying', 'identified', 'failed')
+     ORDER BY created_at DESC, id`,
+    { userId: caller.id },
+  );
   return scans.map(toScanSummary);
 }

@@ -2,6 +2,7 @@ import type { PosterSyncPage } from '@foldline/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { difference } from 'es-toolkit';
 import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import type { Caller } from '../accounts/caller';
 import type { ServiceContext } from '../context';
 import { getPosterPage, getPostersByIds } from '../posters/readPosters';
@@ -62,7 +63,7 @@ async function readChangePage(
   since: Checkpoint,
   until: Checkpoint,
 ): Promise<ChangePage> {
-  const rows = await queryRows<{ id: string }>(CHANGED_IDS_SQL, {
+  const rows = await queryPreparedRows<{ id: string }>(CHANGED_IDS_SQL, {
     userId: caller.id,
     since: since.snapshot,
     until: until.snapshot,
@@ -93,7 +94,9 @@ export async function getPosterSyncPage(
   cursorText = '',
 ): Promise<PosterSyncPage> {
   const now = clock.now();
-  const [state] = await queryRows<SyncState>(STATE_SQL, { userId: caller.id });
+  const [state] = await queryPreparedRows<SyncState>(STATE_SQL, {
+    userId: caller.id,
+  });
   if (!state) throw new Error('STATE_SQL returned no row');
   const signingKey = [appSecret, state.epoch, caller.id].join(' ');
   const decoded = decodeCursor(cursorText, signingKey);

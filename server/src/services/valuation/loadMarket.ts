@@ -3,7 +3,7 @@ import type { Transaction } from 'sequelize';
 import { isAutographed } from '../../catalog/copyDetails';
 import type { CatalogWork } from '../../catalog/types';
 import { restrictToUser } from '../../catalog/works';
-import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import { toEpochDay, type EpochDay } from '../../valuation/days';
 import { createMarket, type Market } from '../../valuation/market';
 import { expandWorkSales, type WorkSalesRow } from '../../valuation/saleGroups';
@@ -50,7 +50,7 @@ export async function loadMarkets(
   workIds: string[],
   transaction?: Transaction,
 ): Promise<Markets> {
-  const [row] = await queryRows<{
+  const [row] = await queryPreparedRows<{
     works: WorkSalesRow[];
     fitId: string | null;
   }>(MARKET_SQL, { workIds }, transaction);

@@ -1,4 +1,4 @@
-import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import type { EpochDay } from '../../valuation/days';
 import type { HistoryPoint } from '../../valuation/history';
 import { decodePoints, type PointRun } from '../../valuation/pointRuns';
@@ -8,7 +8,10 @@ export async function loadPoints(
   posterIds: string[],
   firstDay: EpochDay,
 ): Promise<Map<string, HistoryPoint[]>> {
-  const rows = await queryRows<{ posterId: string; pointRuns: PointRun[] }>(
+  const rows = await queryPreparedRows<{
+    posterId: string;
+    pointRuns: PointRun[];
+  }>(
     `SELECT poster_id AS "posterId", point_runs AS "pointRuns"
      FROM value_estimates JOIN price_histories USING (poster_id)
      WHERE poster_id = ANY($posterIds)`,

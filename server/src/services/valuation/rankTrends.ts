@@ -1,5 +1,5 @@
 import type { TrendRanking, TrendRow, TrendWindow } from '@foldline/contract';
-import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import { EPOCH_DATE, toEpochDay } from '../../valuation/days';
 import type { HistoryPoint } from '../../valuation/history';
 import {
@@ -84,7 +84,7 @@ export async function rankTrends(
     throw new ApiError('premium_required', 'Trends are part of Premium.');
   }
   const firstDay = toEpochDay(now) - window;
-  const [ranking] = await queryRows<RankingRow>(RANKING_SQL, {
+  const [ranking] = await queryPreparedRows<RankingRow>(RANKING_SQL, {
     userId: caller.id,
     firstDay,
     offset,

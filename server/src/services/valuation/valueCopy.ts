@@ -1,6 +1,6 @@
 import type { Grade, Sale, Valuation } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
-import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import { adjustPrice } from '../../valuation/compsRule';
 import { computeValuation } from '../../valuation/computeValuation';
 import { toIsoDate } from '../../valuation/days';
@@ -14,7 +14,7 @@ async function loadListings(
   sales: readonly SaleRecord[],
   transaction?: Transaction,
 ): Promise<Map<number, Listing>> {
-  const rows = await queryRows<Listing & { id: number }>(
+  const rows = await queryPreparedRows<Listing & { id: number }>(
     `SELECT id, source, title, condition_text AS "conditionText",
        CASE WHEN url ~* '^https?://' THEN url END AS url
      FROM sales WHERE id = ANY($ids)`,
