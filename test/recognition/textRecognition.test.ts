@@ -82,15 +82,23 @@ test.each([
   },
 );
 
-test('prefills manual entry for a poster that the catalog lacks', async () => {
-  const recognition = await recognizePhoto(
-    await renderSamplePoster('pale-antenna', 1200),
-  );
+test.each([
+  [
+    'copper-heron-society',
+    {
+      title: 'Copper Heron Society, Madison, June 14',
+      kind: 'music',
+      year: 2014,
+    },
+  ],
+  [
+    'keep-bees-for-better-orchards',
+    { title: 'Keep Bees for Better Orchards', kind: 'other', decade: 1930 },
+  ],
+])('names %s, which the catalog lacks', async (slug, expected) => {
+  const recognition = await recognizePhoto(await photographSample(slug));
 
-  expect(recognition).toMatchObject({
-    matches: [],
-    prefill: { title: 'Pale Antenna', year: 2011, kind: 'music' },
-  });
+  expect(recognition.name).toMatchObject(expected);
 });
 
 test('does not crop to a picture panel when the poster fills the photo', async () => {

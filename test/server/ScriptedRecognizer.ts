@@ -1,4 +1,5 @@
 import type {
+  PosterName,
   Recognition,
   Recognizer,
   WorkMatch,
@@ -7,6 +8,7 @@ import { Gate } from './Gate';
 
 const NO_MATCH: Recognition = {
   matches: [],
+  name: null,
   prefill: null,
   printingHints: {
     aspectRatio: null,
@@ -31,6 +33,21 @@ export function createMatch(
     workId: work.id,
     confidence,
     evidence: { isArtworkMatch: true, matchedText: [] },
+  };
+}
+
+/** A name that was read from a poster in no catalog. */
+export function createPosterName(fields: Partial<PosterName> = {}): PosterName {
+  const { title = 'Pale Antenna' } = fields;
+  return {
+    title,
+    kind: 'music',
+    year: 1981,
+    decade: null,
+    credits: [],
+    confidence: 0.42,
+    evidence: { isArtworkMatch: false, matchedText: [title.toUpperCase()] },
+    ...fields,
   };
 }
 

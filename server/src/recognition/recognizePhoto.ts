@@ -1,6 +1,7 @@
 import { MIN_CONFIDENCE } from '@foldline/contract';
 import { inspectPhoto, type PhotoSubject } from './condition';
 import { decodeImage, openPixels } from './image';
+import { namePoster, type Naming } from './naming';
 import {
   isFirmMatch,
   matchPicture,
@@ -11,7 +12,6 @@ import { estimateAspectRatio } from './sheet/aspectRatio';
 import { straightenSheet } from './sheet/warp';
 import {
   findWorkById,
-  getPrefill,
   getPrintingHints,
   rankWorks,
   readBorder,
@@ -31,8 +31,7 @@ export interface RecognitionContext extends PictureCatalog {
   ocrModels: OcrModels;
 }
 
-interface Identification extends PosterReading {
-  matches: WorkMatch[];
+interface Identification extends PosterReading, Naming {
   /** Where the best work's reference lies in the photo, if it was found. */
   pictureMatch: PictureMatch | null;
 }
@@ -59,6 +58,8 @@ async function identifyPoster(
   if (firmMatch) {
     return {
       matches: rankWorks(textIndex, [], pictureEvidence),
+      name: null,
+      prefill: null,
       pictureMatch: firmMatch,
       lines: await readBorder(ocrModels, photo, firmMatch.quad),
       ...describeSheet(photo, firmMatch),
@@ -66,7 +67,16 @@ async function identifyPoster(
   }
 
   const reading = await readPoster(ocrModels, photo);
-  const matches = rankWorks(textIndex, reading.lines, pictureEvidence);
+  const { matches, ...naming } = namePoster(
+    {
+      lines: reading.lines,
+      matches: rankWorks(textIndex, reading.lines, pictureEvidence),
+      aspectRatio: reading.aspectRatio ?? photo.width / photo.height,
+      hasSheet: reading.sheet !== null,
+    },
+    textIndex,
+    new Date().getUTCFullYear(),
+  );
   const pictureMatch = pictureMatches.find(
     ({ reference, confidence }) =>
       reference.workId === matches[0]?.workId && confidence >= MIN_CONFIDENCE,
@@ -74,6 +84,7 @@ async function identifyPoster(
   return {
     matches,
     pictureMatch: pictureMatch ?? null,
+    ...naming,
     ...reading,
     ...(pictureMatch && describeSheet(photo, pictureMatch)),
   };
@@ -123,11 +134,12 @@ export async function recognizePhoto(
 ): Promise<Recognition> {
   const photo = await decodeImage(bytes);
   const identification = await identifyPoster(photo, context);
-  const { matches, lines, sheet, aspectRatio } = identification;
+  const { matches, name, prefill, lines, sheet, aspectRatio } = identification;
   const workYear = getBestWorkYear(context.textIndex, matches);
   return {
     matches,
-    prefill: getPrefill(lines, new Date().getUTCFullYear()),
+    name,
+    prefill,
     printingHints: getPrintingHints(lines, aspectRatio, workYear),
     ...(await inspectPhoto(photo, getPhotoSubject(identification))),
     straightenedJpeg: sheet && (await encodeSheet(photo, sheet)),

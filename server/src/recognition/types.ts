@@ -1,6 +1,7 @@
 import type {
   ConditionFinding,
   Grade,
+  Kind,
   MatchEvidence,
   PhotoProblem,
   Prefill,
@@ -29,6 +30,16 @@ export interface WorkMatch {
   evidence: MatchEvidence;
 }
 
+/** What a poster calls itself, for when the catalog lacks it. */
+export interface PosterName extends Omit<WorkMatch, 'workId'> {
+  title: string;
+  kind: Kind;
+  year: number | null;
+  /** The first year of the decade that its words imply, if it prints no year. */
+  decade: number | null;
+  credits: string[];
+}
+
 export interface ConditionAssessment {
   /** Null when the photo does not show the condition. */
   grade: Grade | null;
@@ -38,6 +49,8 @@ export interface ConditionAssessment {
 export interface Recognition {
   /** Distinct works, best first, at most four. */
   matches: WorkMatch[];
+  /** A further candidate. Null beside a firm match, and without a legible name. */
+  name: PosterName | null;
   prefill: Prefill | null;
   printingHints: PrintingHints;
   condition: ConditionAssessment;

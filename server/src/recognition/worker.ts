@@ -3,6 +3,7 @@ import type { MessagePort } from 'node:worker_threads';
 import Piscina from 'piscina';
 import { withAbortCheck, type AbortFlag } from './abortFlag';
 import { catchImageError } from './image';
+import { warmUpNaming } from './naming';
 import { extractReference } from './picture';
 import { recognizePhoto, type RecognitionContext } from './recognizePhoto';
 import { createReferenceLoader } from './referenceChannel';
@@ -52,6 +53,7 @@ function getOcrModels(): Promise<OcrModels> {
 export async function runWarmUp(): Promise<void> {
   await getOcrModels();
   await warmUpMatching();
+  warmUpNaming();
 }
 
 export function runExtraction(bytes: Uint8Array) {

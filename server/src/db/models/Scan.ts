@@ -22,6 +22,8 @@ import type { PrintingLabels } from '../../catalog/types';
 
 export interface StoredCandidate extends Candidate {
   printingEvidence: string | null;
+  /** Of a poster that was named from its own words and prints no year. */
+  decade?: number | null;
 }
 
 export class Scan extends Model<

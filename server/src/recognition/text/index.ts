@@ -4,7 +4,6 @@ export {
   type TextIndex,
 } from './lookup/textIndex';
 export { loadOcrModels, type OcrModels } from './ocr/models';
-export { getPrefill } from './prefill';
 export { getPrintingHints } from './printingHints';
 export { rankWorks } from './rankWorks';
 export { readBorder } from './readBorder';

@@ -1,7 +1,5 @@
 import {
   ASSUMED_GRADE,
-  MAX_ALTERNATIVE_COUNT,
-  MIN_CONFIDENCE,
   REPRODUCTION_PRESUMED_CENTS,
   type Estimate,
 } from '@foldline/contract';
@@ -13,10 +11,10 @@ import type { Recognition } from '../../recognition/types';
 import { toEpochDay } from '../../valuation/days';
 import { estimateValue } from '../../valuation/estimate';
 import type { Market } from '../../valuation/market';
-import { loadWorksById } from '../catalog/catalogStore';
 import { describeIdentity, toAcceptedYear } from '../identity/resolveEntries';
 import { findWorkIdsWithReferences } from '../recognition/references';
-import { loadMarkets } from '../valuation/loadMarket';
+import { getMidDecadeYear, loadMarkets } from '../valuation/loadMarket';
+import { rankCandidates } from './rankCandidates';
 
 const PRESUMED_REPRODUCTION_EVIDENCE =
   'Originals of this poster are so valuable that nearly every copy is a reproduction.';
@@ -31,6 +29,7 @@ interface RecognitionDescription {
 /** Preselects and values a printing of the market's work. */
 function describeWork(
   market: Market,
+  decade: number | null,
   { printingHints, condition }: Recognition,
   userId: string | null,
   now: Date,
@@ -42,7 +41,7 @@ function describeWork(
         printing,
         grade: condition.grade ?? ASSUMED_GRADE,
         isAutographed: false,
-        approximateYear: null,
+        approximateYear: getMidDecadeYear(decade),
       },
       market,
     );
@@ -66,27 +65,24 @@ function describeWork(
   };
 }
 
-/** Adds each match's catalog facts and preselected printing. Stores nothing. */
+/** Adds each candidate's catalog facts and preselected printing. Stores nothing. */
 export async function describeRecognition(
   recognition: Recognition,
   userId: string | null,
   now: Date,
 ): Promise<RecognitionDescription> {
-  const matches = recognition.matches.slice(0, 1 + MAX_ALTERNATIVE_COUNT);
-  const workIds = matches.map(match => match.workId);
-  const [works, markets, workIdsWithReferences] = await Promise.all([
-    loadWorksById(workIds, userId),
+  const ranked = await rankCandidates(recognition, userId, now);
+  const workIds = ranked.map(({ work }) => work.id);
+  const [markets, workIdsWithReferences] = await Promise.all([
     loadMarkets(workIds),
     findWorkIdsWithReferences(workIds),
   ]);
 
-  const results = matches.flatMap(match => {
-    // An operator may have removed the work since the recognizer loaded it.
-    const work = works.find(({ id }) => id === match.workId);
-    if (!work) return [];
+  const results = ranked.map(({ work, ...match }) => {
     const market = markets.getWorkMarket(work, userId, toEpochDay(now));
     const { description, printingEvidence, estimate } = describeWork(
       market,
+      match.decade,
       recognition,
       userId,
       now,
@@ -97,15 +93,9 @@ export async function describeRecognition(
       estimate,
     };
   });
-  const [best] = results;
-  if (!best || best.candidate.confidence < MIN_CONFIDENCE) {
-    return { candidates: [], estimate: null };
-  }
+  const estimate = results[0]?.estimate ?? null;
   return {
     candidates: results.map(result => result.candidate),
-    estimate: best.estimate && {
-      ...best.estimate,
-      computedAt: now.toISOString(),
-    },
+    estimate: estimate && { ...estimate, computedAt: now.toISOString() },
   };
 }

@@ -21,6 +21,7 @@ import {
 } from '../identity/resolveEntries';
 import { switchPrinting } from '../identity/switchPrinting';
 import type { StoredCopy } from '../valuation/loadMarket';
+import { toReadEntry } from './rankCandidates';
 
 // The functions here set what a scan shows, and leave saving it to the caller.
 
@@ -56,7 +57,7 @@ async function storeCandidate(
   const description = descriptionSchema.parse(candidate);
   const workIds = candidate.workId ? [candidate.workId] : [];
   const [work] = await loadWorksById(workIds, userId, transaction);
-  if (!work) return storeEntry(description, userId, transaction);
+  if (!work) return storeEntry(toReadEntry(description), userId, transaction);
   const printing = resolvePrinting(work, parseDescription(description), userId);
   await storeIdentities([{ work, printing }], transaction);
   return { work, printing };
@@ -77,7 +78,7 @@ export async function chooseCandidate(
     identity: descriptionSchema.parse(candidate),
     chosenIndex,
     isPrintingConfirmed: false,
-    decade: null,
+    decade: candidate.decade ?? null,
     copyDetails: {},
     previousLabels: {},
   });

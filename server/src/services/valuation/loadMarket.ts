@@ -78,6 +78,10 @@ export async function loadMarkets(
   };
 }
 
+export function getMidDecadeYear(decade: number | null): number | null {
+  return decade && decade + YEARS_TO_MID_DECADE;
+}
+
 export function toCopy(stored: StoredCopy, { work }: Market): Copy {
   const { printingId, conditionGrade, year, decade } = stored;
   const printing = work.printings.find(({ id }) => id === printingId);
@@ -87,7 +91,7 @@ export function toCopy(stored: StoredCopy, { work }: Market): Copy {
     printing,
     grade: conditionGrade,
     isAutographed: isAutographed(stored, work),
-    approximateYear: year ?? (decade && decade + YEARS_TO_MID_DECADE),
+    approximateYear: year ?? getMidDecadeYear(decade),
   };
 }
 

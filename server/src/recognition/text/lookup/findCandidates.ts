@@ -32,6 +32,7 @@ interface Passage {
 }
 
 export interface TermMatch extends Alignment {
+  key: string;
   workIndexes: Uint32Array;
 }
 
@@ -121,6 +122,7 @@ export function createTermMatcher(glyphs: Glyph[], align: Aligner) {
   return (terms: TermIndex, limit: number): TermMatch[] =>
     shortlistTerms(terms, passages, limit).map(term => ({
       ...align(getString(terms.keys, term)),
+      key: getString(terms.keys, term),
       workIndexes: getIntegers(terms.worksByTerm, term),
     }));
 }

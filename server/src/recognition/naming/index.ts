@@ -1,0 +1,10 @@
+import { loadNameLists } from './nameLists';
+import { loadWordRanks } from './words/vocabulary';
+
+export { namePoster, type Naming } from './namePoster';
+
+/** Loads the word and name lists ahead of a thread's first scan. */
+export function warmUpNaming(): void {
+  loadNameLists();
+  loadWordRanks();
+}

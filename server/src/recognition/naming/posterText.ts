@@ -1,0 +1,121 @@
+import { uniqBy } from 'es-toolkit';
+import {
+  createAligner,
+  PERFECT_SYMBOL_SCORE,
+  type Aligner,
+} from '../text/lookup/alignment';
+import { createGlyphs } from '../text/lookup/glyphs';
+import type { TextIndex } from '../text/lookup/textIndex';
+import { toSearchKey } from '../text/searchKey';
+import type { TextLine } from '../text/types';
+import { findCues, type Cues } from './cues';
+import { findDates, type EventDate } from './dates';
+import { findCast, type Cast } from './findCast';
+import { findNames, type NameMatch } from './findNames';
+import type { NameList } from './nameLists';
+import { findRows, type Row } from './rows';
+import { isSpannedBy, type Span } from './spans';
+
+const WPA_INITIALS =
+  /(?<![a-z])w[.·, ]{0,2}p[.·, ]{0,2}a(?![a-z])|\bw\.[rb][. ]+a\.|wpa.?(art|fed)/i;
+const WPA_IMPRINTS = [
+  'Federal Art Project',
+  'Federal Music Project',
+  'Federal Theatre',
+  'Federal Writers Project',
+  'WPA Art Project',
+  'Works Progress Administration',
+  'Work Projects Administration',
+].map(toSearchKey);
+/** An imprint is tiny, so half of a perfect alignment score is a good reading. */
+const MIN_IMPRINT_SIMILARITY = 0.55;
+/** WPA posters announce plays, concerts and shows, but are collected as WPA posters. */
+const WPA_IMPRINT_SCORE = 20;
+const ACTOR_SCORE = 2;
+const MAX_COUNTED_ACTORS = 3;
+const CITY_SCORE = 0.5;
+/** Below this evidence a place name, such as Reading, is rather an ordinary word. */
+const MIN_PLACE_EVIDENCE = 8.5;
+
+/** Everything that was recognized in a poster's text. */
+export interface PosterText {
+  rows: Row[];
+  names: NameMatch[];
+  cast: Cast;
+  dates: EventDate[];
+  hasWpaImprint: boolean;
+  cues: Cues;
+}
+
+export function selectNames(
+  names: NameMatch[],
+  ...lists: NameList[]
+): NameMatch[] {
+  return names.filter(({ list }) => lists.includes(list));
+}
+
+export function selectPlaces(
+  names: NameMatch[],
+  list: 'cities' | 'venues',
+): NameMatch[] {
+  return selectNames(names, list).filter(
+    ({ evidence }) => evidence >= MIN_PLACE_EVIDENCE,
+  );
+}
+
+function findWpaImprint(lines: TextLine[], align: Aligner): boolean {
+  return (
+    lines.some(line => WPA_INITIALS.test(line.text)) ||
+    WPA_IMPRINTS.some(
+      key =>
+        align(key).score >=
+        MIN_IMPRINT_SIMILARITY * PERFECT_SYMBOL_SCORE * key.length,
+    )
+  );
+}
+
+/** Singers and boxers also appear in films, so their names are no sign of one. */
+function countActors(cast: Cast, names: NameMatch[]): number {
+  const listedSpans = selectNames(
+    names,
+    'performers',
+    'boxers',
+    'artists',
+  ).flatMap(name => name.spans);
+  const count = (billings: Span[][]) =>
+    billings.filter(spans => !isSpannedBy(spans, listedSpans)).length;
+  return (
+    count(cast.members.map(member => member.spans)) +
+    count(cast.surnames.map(span => [span])) / 2
+  );
+}
+
+export function parsePosterText(
+  lines: TextLine[],
+  index: TextIndex,
+  currentYear: number,
+): PosterText {
+  const rows = findRows(lines);
+  const glyphs = createGlyphs([
+    ...lines,
+    ...rows.filter(row => lines.every(line => line.box !== row.box)),
+  ]);
+  const align = createAligner(glyphs);
+  const names = findNames(glyphs, align);
+  const cast = findCast(index, glyphs, align);
+  const hasWpaImprint = findWpaImprint(rows, align);
+  // Lines that are too doubtful to be rows still hold cue words.
+  const cues = findCues(
+    uniqBy([...rows, ...lines], line => line.box),
+    selectPlaces(names, 'venues').length > 0,
+  );
+  cues.scores.film +=
+    ACTOR_SCORE * Math.min(MAX_COUNTED_ACTORS, countActors(cast, names));
+  if (hasWpaImprint) cues.scores.public += WPA_IMPRINT_SCORE;
+  if (selectPlaces(names, 'cities').length > 0) cues.eventScore += CITY_SCORE;
+  const dates = findDates(
+    rows.map(row => row.text),
+    currentYear,
+  );
+  return { rows, names, cast, dates, hasWpaImprint, cues };
+}

@@ -1,0 +1,90 @@
+import { maxBy, uniq } from 'es-toolkit';
+import { findBestSubject, getMargin, SUBJECTS, type Subject } from '../cues';
+import { findHeadline, getKnownShare, type Headline } from '../headline';
+import type { PosterText } from '../posterText';
+import { getSpannedShare, isSpannedBy } from '../spans';
+import { CONCERT_RULES } from './concert';
+import { EXHIBITION_RULES } from './exhibition';
+import { SPORTS_RULES } from './sports';
+import {
+  describeRows,
+  type Lead,
+  type SubjectRules,
+  type TitlePart,
+} from './titlePart';
+import { TRAVEL_RULES } from './travel';
+
+/** Films and public posters are named by their headline alone. */
+const RULES: Partial<Record<Subject, SubjectRules>> = {
+  concert: CONCERT_RULES,
+  sports: SPORTS_RULES,
+  travel: TRAVEL_RULES,
+  exhibition: EXHIBITION_RULES,
+};
+
+export interface ComposedTitle {
+  title: string;
+  subject: Subject | null;
+  /** The listed name that the title starts with. */
+  lead: Lead | null;
+  headline: Headline | null;
+  quotes: string[];
+}
+
+function findLead(poster: PosterText, headline: Headline | null) {
+  const leads = SUBJECTS.flatMap(subject => {
+    const margin = getMargin(poster.cues, subject);
+    const lead = RULES[subject]
+      ?.listLeads(poster, headline?.rows ?? [])
+      .find(({ logOdds }) => logOdds + margin > 0);
+    return lead ? [{ subject, lead, logOdds: lead.logOdds + margin }] : [];
+  });
+  return maxBy(leads, ({ logOdds }) => logOdds);
+}
+
+/** The name of a tour, a show or a fight, in larger type than its performer. */
+function isSubtitle({ rows, role }: Headline, { names }: PosterText): boolean {
+  return (
+    role === 'text' &&
+    rows.flatMap(row => row.words).length > 1 &&
+    getKnownShare(rows) === 1 &&
+    getSpannedShare(
+      rows,
+      names.flatMap(name => name.spans),
+    ) === 0
+  );
+}
+
+/** "Berlin Marathon" needs no ", Berlin". */
+function removeRepeats(parts: TitlePart[]): TitlePart[] {
+  return parts.filter((part, index) =>
+    parts.slice(0, index).every(earlier => !earlier.text.includes(part.text)),
+  );
+}
+
+export function composeTitle(poster: PosterText): ComposedTitle {
+  const named = findLead(poster, findHeadline(poster, 'concert'));
+  const subject = named?.subject ?? findBestSubject(poster.cues);
+  const headline = findHeadline(poster, subject);
+  const parts: TitlePart[] = named ? [named.lead] : [];
+  if (headline && (!named || isSubtitle(headline, poster)))
+    parts.push(describeRows(headline.rows));
+  if (subject && parts.length > 0) {
+    const names = poster.names.filter(
+      name => !isSpannedBy(name.spans, parts[0]!.spans),
+    );
+    parts.push(...(RULES[subject]?.listDetails({ ...poster, names }) ?? []));
+  }
+
+  const distinctParts = removeRepeats(parts);
+  const quotes = uniq(distinctParts.flatMap(part => part.quotes));
+  return {
+    title: distinctParts.map(part => part.text).join(', '),
+    subject,
+    lead: named?.lead ?? null,
+    headline,
+    quotes: quotes.filter(
+      quote => !quotes.some(other => other !== quote && other.includes(quote)),
+    ),
+  };
+}

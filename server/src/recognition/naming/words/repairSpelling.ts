@@ -1,0 +1,130 @@
+import { minBy } from 'es-toolkit';
+import { toSearchKey } from '../../text/searchKey';
+import type { Transcript } from '../../text/types';
+import { getWordCost, isCommonWord, isKnownWord } from './vocabulary';
+
+/** All costs are negative natural logarithms of probabilities. */
+const LOST_SPACE_COST = 3;
+const STRAY_SPACE_COST = 2;
+const MISREAD_LETTER_COST = 1;
+/** Assumed where OCR did not consider a letter that looks like the one it read. */
+const LOOKALIKE_PROBABILITY = 0.02;
+const LOOKALIKE_GROUPS = 'ef il it odq cg ce uv vy rp ar hn mn uw'.split(' ');
+const MIN_REPAIRED_LENGTH = 3;
+const MAX_WORD_LENGTH = 16;
+
+/** Plain words in a row. Initials and words with an apostrophe stay as read. */
+const WORD_RUN =
+  /(?<![\p{L}\d'’])[a-z]+(?: (?![a-z]\.)[a-z]+)*(?![\p{L}\d'’])/giu;
+
+type Distributions = Transcript['distributions'];
+
+interface Spelling {
+  words: string[];
+  cost: number;
+}
+
+/** The letters that `letter` may be a misreading of, with their odds against it. */
+function getAlternatives(
+  letter: string,
+  distribution: Distributions[number],
+  isWordKnown: boolean,
+): [string, number][] {
+  const lookalikes = isWordKnown
+    ? []
+    : LOOKALIKE_GROUPS.filter(group => group.includes(letter)).join('');
+  const probabilities = { ...distribution };
+  for (const other of lookalikes) {
+    probabilities[other] = (distribution[other] ?? 0) + LOOKALIKE_PROBABILITY;
+  }
+  return Object.entries(probabilities)
+    .filter(([other]) => other !== letter && /[a-z]/.test(other))
+    .map(([other, probability]) => [
+      other,
+      probability / (distribution[letter] ?? 1),
+    ]);
+}
+
+/** `text` as one word: as it was read, or with one letter replaced. */
+function spellWord(text: string, distributions: Distributions): Spelling {
+  const word = text.toLowerCase();
+  let best = { words: [text], cost: getWordCost(word) };
+  if (word.length < MIN_REPAIRED_LENGTH || isCommonWord(word)) return best;
+  const isWordKnown = isKnownWord(word);
+  distributions.forEach((distribution, index) => {
+    const alternatives = getAlternatives(
+      word[index]!,
+      distribution,
+      isWordKnown,
+    );
+    for (const [letter, odds] of alternatives) {
+      const repaired = word.slice(0, index) + letter + word.slice(index + 1);
+      const cost = getWordCost(repaired) + MISREAD_LETTER_COST - Math.log(odds);
+      if (cost < best.cost) best = { words: [repaired], cost };
+    }
+  });
+  return best;
+}
+
+/** The cheapest division of the letters of `run` into words (Viterbi). */
+function repairRun(run: string, distributions: Distributions): string {
+  const offsets = [...run.matchAll(/\S/g)].map(match => match.index);
+  const spellings: Spelling[] = [{ words: [], cost: 0 }];
+
+  function appendWord(start: number, end: number): Spelling[] {
+    const [from, to] = [offsets[start]!, offsets[end - 1]! + 1];
+    const parts = run.slice(from, to).split(' ');
+    const isWordStart = from === 0 || run[from - 1] === ' ';
+    const isAsRead =
+      parts.length === 1 && isWordStart && (run[to] ?? ' ') === ' ';
+    if (!isAsRead && end - start > MAX_WORD_LENGTH) return [];
+    // "Iron Man" and "a way" are no misreadings of "ironman" and "away".
+    if (
+      parts.length > 1 &&
+      parts.every(part => isCommonWord(part.toLowerCase()))
+    ) {
+      return [];
+    }
+    const { words, cost } = spellWord(
+      parts.join(''),
+      distributions.slice(start, end),
+    );
+    if (!isAsRead && !isKnownWord(words[0]!.toLowerCase())) return [];
+    const previous = spellings[start]!;
+    const spacingCost =
+      (isWordStart ? 0 : LOST_SPACE_COST) +
+      (parts.length - 1) * STRAY_SPACE_COST;
+    return [
+      {
+        words: [...previous.words, ...words],
+        cost: previous.cost + cost + spacingCost,
+      },
+    ];
+  }
+
+  for (let end = 1; end <= offsets.length; end++) {
+    const options = spellings.flatMap((_, start) => appendWord(start, end));
+    spellings.push(
+      minBy(options, ({ cost }) => cost) ?? { words: [], cost: Infinity },
+    );
+  }
+  return spellings.at(-1)!.words.join(' ');
+}
+
+/** "OCT0BER 2O22" becomes "OCTOBER 2022". */
+function repairDigits(text: string): string {
+  return text
+    .replace(/(?<=[a-z])0(?=[a-z])/gi, 'O')
+    .replace(/(?<=\d)O(?=[\dO]|\b)/gi, '0')
+    .replace(/\b[Il](?=\d)|(?<=\d)[Il](?=\d|\b)/g, '1');
+}
+
+/** Repairs lost and stray spaces, and one misread letter in a word. */
+export function repairSpelling({ text, distributions }: Transcript): string {
+  return repairDigits(text).replace(WORD_RUN, (run: string, offset: number) =>
+    repairRun(
+      run,
+      distributions.slice(toSearchKey(text.slice(0, offset)).length),
+    ),
+  );
+}
