@@ -1,9 +1,11 @@
-import { containsPoint, getQuadCenter, type Size } from '../sheet/quad';
+import { containsPoint, type Size } from '../sheet/quad';
 import type { Quad } from '../types';
+import type { Detection, PictureMatch } from './detection';
+import { getVariantOdds, isSameSheet } from './variants';
 import type { Appearance } from './verification/appearance';
-import type { Placement } from './verification/locateReference';
 
 const MAX_CONFIDENCE = 0.995;
+export const FIRM_CONFIDENCE = 0.8;
 /** The agreement at which a match is as likely right as wrong. */
 const WHOLE_VIEW_AGREEMENT = 0.5;
 /** Higher, because one word in a common typeface can pass for a close-up. */
@@ -24,13 +26,6 @@ const CLOSE_UP_PROMINENCE = 0.6;
 const OFF_CENTER_PROBABILITY = 0.6;
 const FIT_EXPONENT = 6;
 const PROMINENCE_EXPONENT = 3;
-
-export type Detection = Placement & Appearance;
-
-export interface PictureMatch extends Detection {
-  /** The probability, from the picture alone, that the photo is of this work. */
-  confidence: number;
-}
 
 interface ScoredDetection {
   detection: Detection;
@@ -116,11 +111,13 @@ function scoreDetection(
   return { detection, prominence, probability };
 }
 
-function isSameSheet(first: Quad, second: Quad): boolean {
-  return (
-    containsPoint(first, getQuadCenter(second)) &&
-    containsPoint(second, getQuadCenter(first))
-  );
+function getSameSheetOdds(own: Detection, rival: Detection): number {
+  if (own.printSimilarities && rival.printSimilarities) {
+    return getVariantOdds(own.printSimilarities, rival.printSimilarities);
+  }
+  const getFit = (detection: Detection) =>
+    detection.inlierCount * getAgreement(detection);
+  return (getFit(rival) / getFit(own)) ** FIT_EXPONENT;
 }
 
 /**
@@ -128,12 +125,15 @@ function isSameSheet(first: Quad, second: Quad): boolean {
  * on how well they fit it, and two sheets on how prominent they are.
  */
 function getRivalOdds(own: ScoredDetection, rival: ScoredDetection): number {
-  const getFit = ({ detection }: ScoredDetection) =>
-    detection.inlierCount * getAgreement(detection);
   const preference = isSameSheet(own.detection.quad, rival.detection.quad)
-    ? (getFit(rival) / getFit(own)) ** FIT_EXPONENT
+    ? getSameSheetOdds(own.detection, rival.detection)
     : (rival.prominence / own.prominence) ** PROMINENCE_EXPONENT;
   return (preference * rival.probability) / own.probability;
+}
+
+/** True when neither another view nor the printed text needs to be tried. */
+export function isFirmMatch(match: PictureMatch): boolean {
+  return match.confidence >= FIRM_CONFIDENCE;
 }
 
 /** One match per work, best first. The confidences sum to less than 1. */

@@ -1,4 +1,4 @@
-import { extractFeatures } from './features/extractFeatures';
+import { projectQuad } from '../sheet/quad';
 import type { ReferenceLoader } from './reference';
 import type { PictureIndex } from './search/pictureIndex';
 import { searchIndex } from './search/searchIndex';
@@ -7,7 +7,7 @@ import {
   locateReference,
   type Placement,
 } from './verification/locateReference';
-import { mapToPhoto, type View } from './views';
+import type { View } from './views';
 
 export interface PictureCatalog {
   pictureIndex: PictureIndex;
@@ -19,7 +19,7 @@ export async function findPlacements(
   view: View,
   { pictureIndex, loadReferences }: PictureCatalog,
 ): Promise<Placement[]> {
-  const features = extractFeatures(view.image, view.featureCount);
+  const { features } = view;
   const candidates = searchIndex(pictureIndex, features);
   if (candidates.length === 0) return [];
   const references = await loadReferences(
@@ -31,7 +31,10 @@ export async function findPlacements(
     const placement =
       reference && locateReference(reference, grid, correspondences);
     return placement
-      ? { ...placement, quad: mapToPhoto(view, placement.quad) }
+      ? {
+          ...placement,
+          quad: projectQuad(placement.quad, view.image, view.quad),
+        }
       : [];
   });
 }

@@ -1,5 +1,6 @@
 import { openPixels, readPixels } from '../image';
-import type { Point, RgbImage } from '../types';
+import { getProjection, type Size } from '../sheet/quad';
+import type { Point, Quad, RgbImage } from '../types';
 
 /** Intensities from 0 to 255, row by row. */
 export interface GrayImage {
@@ -63,4 +64,29 @@ export function samplePatch(
       y += step.y;
     }
   }
+}
+
+/** The part of `image` inside `quad`, with NaN where `quad` leaves it. */
+export function rectifyQuad(
+  image: GrayImage,
+  quad: Quad,
+  { width, height }: Size,
+): GrayImage {
+  const { a, b, c, d, e, f, g, h } = getProjection(quad);
+  const data = new Float32Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const v = (row + 0.5) / height;
+    for (let column = 0; column < width; column++) {
+      const u = (column + 0.5) / width;
+      const scale = 1 / (g * u + h * v + 1);
+      const x = (a * u + b * v + c) * scale;
+      const y = (d * u + e * v + f) * scale;
+      const isInside =
+        x >= 0 && y >= 0 && x <= image.width && y <= image.height;
+      data[row * width + column] = isInside
+        ? samplePixel(image, x - 0.5, y - 0.5)
+        : NaN;
+    }
+  }
+  return { data, width, height };
 }

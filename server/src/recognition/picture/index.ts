@@ -1,6 +1,7 @@
-export type { PictureMatch } from './confidence';
+export { isFirmMatch } from './confidence';
+export type { PictureMatch } from './detection';
 export type { PictureCatalog } from './findPlacements';
-export { isFirmMatch, matchPicture } from './matchPicture';
+export { matchPicture, PictureSearch } from './PictureSearch';
 export {
   extractReference,
   type ExtractedReference,
@@ -13,3 +14,4 @@ export {
   type IndexedReference,
   type PictureIndex,
 } from './search/pictureIndex';
+export { trimBackground } from './trimBackground';

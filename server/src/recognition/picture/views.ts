@@ -1,79 +1,72 @@
-import type { Region } from 'sharp';
-import { openPixels, readPixels } from '../image';
-import { mapQuad } from '../sheet/quad';
+import { cropQuad, getImageQuad, type Size } from '../sheet/quad';
+import { estimateAspectRatio } from '../sheet/aspectRatio';
+import { warpQuad } from '../sheet/warp';
 import type { Quad, RgbImage } from '../types';
-import { convertToGray, type GrayImage } from './grayImage';
+import {
+  extractFeatures,
+  type ExtractedFeatures,
+} from './features/extractFeatures';
+import { convertToGray, resizeToGray, type GrayImage } from './grayImage';
 
-const VIEW_EDGE = 720;
+const FULL_VIEW_EDGE = 560;
+const FULL_VIEW_FEATURE_COUNT = 900;
+const RETRY_VIEW_EDGE = 448;
+const RETRY_VIEW_FEATURE_COUNT = 700;
+const CENTER = { left: 0.25, top: 0.25, right: 0.75, bottom: 0.75 };
+/** Undoes the foreshortening of a view from about 55 degrees off the axis. */
+const STEEP_VIEW_RATIO = 0.55;
 
-interface ViewSettings {
-  /** The central share of the photo's width and height that is kept. */
-  cropShare: number;
-  /** Applied after the long edge has been resized to VIEW_EDGE. */
-  scaleX: number;
-  scaleY: number;
-  featureCount: number;
+/** A part of the photo, and the width divided by the height to resample it to. */
+export interface Framing {
+  quad: Quad;
+  aspectRatio: number;
 }
 
-export const FULL_VIEW: ViewSettings = {
-  cropShare: 1,
-  scaleX: 1,
-  scaleY: 1,
-  featureCount: 1400,
-};
-
-/** For a distant poster, one seen from the side, and one lying on a table. */
-export const RETRY_VIEWS: ViewSettings[] = [
-  { cropShare: 0.56, scaleX: 0.85, scaleY: 0.85, featureCount: 1400 },
-  { cropShare: 1, scaleX: 1, scaleY: 0.6, featureCount: 1100 },
-  { cropShare: 1, scaleX: 0.6, scaleY: 1, featureCount: 1100 },
-];
-
-/** A region of the photo, resampled for feature extraction. */
+/** The features of the part of the photo inside `quad`. */
 export interface View {
+  quad: Quad;
   image: GrayImage;
-  region: Region;
-  featureCount: number;
+  features: ExtractedFeatures;
 }
 
-export async function renderView(
-  photo: RgbImage,
-  { cropShare, scaleX, scaleY, featureCount }: ViewSettings,
-): Promise<View> {
-  const left = Math.floor((photo.width * (1 - cropShare)) / 2);
-  const top = Math.floor((photo.height * (1 - cropShare)) / 2);
-  const region = {
-    left,
-    top,
-    width: photo.width - 2 * left,
-    height: photo.height - 2 * top,
-  };
-  const scale = VIEW_EDGE / Math.max(region.width, region.height);
-  const resized = openPixels(photo)
-    .extract(region)
-    .resize({
-      width: Math.ceil(region.width * scale * scaleX),
-      height: Math.ceil(region.height * scale * scaleY),
-      fit: 'fill',
-      kernel: 'cubic',
-    });
+export async function renderFullView(photo: RgbImage): Promise<View> {
+  const image = await resizeToGray(photo, FULL_VIEW_EDGE);
   return {
-    image: convertToGray(await readPixels(resized)),
-    region,
-    featureCount,
+    quad: getImageQuad(photo),
+    image,
+    features: extractFeatures(image, FULL_VIEW_FEATURE_COUNT),
   };
 }
 
-export function mapToPhoto({ image, region }: View, quad: Quad): Quad {
-  return mapQuad(quad, ({ x, y }) => ({
-    x: region.left + (x * region.width) / image.width,
-    y: region.top + (y * region.height) / image.height,
-  }));
+export async function renderRetryView(
+  photo: RgbImage,
+  { quad, aspectRatio }: Framing,
+): Promise<View> {
+  const image = convertToGray(
+    await warpQuad(photo, quad, {
+      width: Math.ceil(RETRY_VIEW_EDGE * Math.min(1, aspectRatio)),
+      height: Math.ceil(RETRY_VIEW_EDGE / Math.max(1, aspectRatio)),
+    }),
+  );
+  return {
+    quad,
+    image,
+    features: extractFeatures(image, RETRY_VIEW_FEATURE_COUNT),
+  };
 }
 
-export function mapToView({ image, region }: View, quad: Quad): Quad {
-  return mapQuad(quad, ({ x, y }) => ({
-    x: ((x - region.left) * image.width) / region.width,
-    y: ((y - region.top) * image.height) / region.height,
-  }));
+/**
+ * The sheet seen from the front. Without its outline, the guesses are a distant
+ * poster, one that lies on a table, and one seen from the side.
+ */
+export function listRetryFramings(photo: Size, sheet: Quad | null): Framing[] {
+  if (sheet)
+    return [{ quad: sheet, aspectRatio: estimateAspectRatio(sheet, photo) }];
+  const quad = getImageQuad(photo);
+  const aspectRatio = photo.width / photo.height;
+  return [
+    { quad: cropQuad(quad, CENTER), aspectRatio },
+    { quad, aspectRatio: aspectRatio * STEEP_VIEW_RATIO },
+    { quad, aspectRatio: aspectRatio / STEEP_VIEW_RATIO },
+  ];
 }

@@ -4,7 +4,7 @@ import { estimateAspectRatio } from './aspectRatio';
 import { findEdgeLines } from './edgeLines';
 import { computeEdgeMap } from './edgeMap';
 import { findOutlines, isFreeSide, type Outline } from './outlines';
-import { getQuadSize, mapQuad, orientQuad, type Size } from './quad';
+import { getQuadArea, mapQuad, orientQuad, type Size } from './quad';
 
 const WORKING_EDGE = 400;
 const MIN_SUPPORT = 0.8;
@@ -15,11 +15,6 @@ const MIN_AREA_SHARE = 0.08;
 const MAX_ELONGATION = 3.2;
 /** How far a corner may lie outside the photo, as a share of the photo's size. */
 const MAX_OVERHANG = 0.08;
-
-function getArea(quad: Quad): number {
-  const { width, height } = getQuadSize(quad);
-  return width * height;
-}
 
 function toImageQuad({ corners }: Outline, working: Size, image: Size): Quad {
   return mapQuad(corners, ({ x, y }) => ({
@@ -35,7 +30,8 @@ function isPlausibleSheet(outline: Outline, image: Size): boolean {
   );
   return (
     outline.support >= MIN_SUPPORT &&
-    getArea(outline.corners) >= MIN_AREA_SHARE * image.width * image.height &&
+    getQuadArea(outline.corners) >=
+      MIN_AREA_SHARE * image.width * image.height &&
     Math.max(aspectRatio, 1 / aspectRatio) <= MAX_ELONGATION &&
     outline.corners.every(
       ({ x, y }) =>
@@ -56,7 +52,7 @@ function scoreOutline({ perimeter, support }: Outline): number {
 function splitRow(outline: Outline, outlines: Outline[]): Outline {
   const part = outlines.find(
     other =>
-      getArea(other.corners) < 0.8 * getArea(outline.corners) &&
+      getQuadArea(other.corners) < 0.8 * getQuadArea(outline.corners) &&
       other.sides.filter(side => outline.sides.includes(side)).length === 3 &&
       other.sides.every(
         (side, index) =>

@@ -120,3 +120,27 @@ export function containsPoint(quad: Quad, { x, y }: Point): boolean {
     );
   });
 }
+
+/** Where `quad` of an image of `size` lies once that image is mapped to `frame`. */
+export function projectQuad(quad: Quad, size: Size, frame: Quad): Quad {
+  const projection = getProjection(frame);
+  return mapQuad(quad, ({ x, y }) =>
+    projectPoint(projection, x / size.width, y / size.height),
+  );
+}
+
+/** The inverse of `projectQuad`. */
+export function unprojectQuad(quad: Quad, frame: Quad, size: Size): Quad {
+  const { a, b, c, d, e, f, g, h } = getProjection(frame);
+  return mapQuad(quad, ({ x, y }) => {
+    const determinant = (a - g * x) * (e - h * y) - (b - h * x) * (d - g * y);
+    const u = ((x - c) * (e - h * y) - (y - f) * (b - h * x)) / determinant;
+    const v = ((y - f) * (a - g * x) - (x - c) * (d - g * y)) / determinant;
+    return { x: u * size.width, y: v * size.height };
+  });
+}
+
+export function getQuadArea(quad: Quad): number {
+  const { width, height } = getQuadSize(quad);
+  return width * height;
+}

@@ -3,6 +3,7 @@ export {
   findWorkById,
   type TextIndex,
 } from './lookup/textIndex';
+export { isTextMirrored } from './mirroredText';
 export { loadOcrModels, type OcrModels } from './ocr/models';
 export { getPrintingHints } from './printingHints';
 export { rankWorks } from './rankWorks';

@@ -2,6 +2,8 @@ import type { GrayImage } from '../grayImage';
 import { ScratchMemory } from './scratchMemory';
 
 const KERNEL_RADIUS = 4;
+const DETAIL_SIGMA = 0.8;
+const BACKGROUND_SIGMA = 2;
 
 const scratch = new ScratchMemory();
 
@@ -77,4 +79,14 @@ export function blurImage(
     scratch.allocate(output.length),
   );
   return convolveAndTranspose(transposed, kernel, output);
+}
+
+/** Keeps fine lines, and drops noise and the gradual light of a reflection. */
+export function extractDetail(image: GrayImage): GrayImage {
+  const detail = blurImage(image, DETAIL_SIGMA);
+  const background = blurImage(detail, BACKGROUND_SIGMA).data;
+  for (let offset = 0; offset < background.length; offset++) {
+    detail.data[offset]! -= background[offset]!;
+  }
+  return detail;
 }

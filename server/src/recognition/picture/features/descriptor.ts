@@ -47,18 +47,19 @@ function describeCoefficient(offset: number) {
   const flipsWhenInverted = (xTerm + yTerm) % 2 === 1;
   return {
     offset,
+    flipsWhenMirrored,
     isBalanced: flipsWhenMirrored || flipsWhenInverted,
     frequency: Math.hypot(xTerm, yTerm, Math.ceil(directionTerm / 2)),
   };
 }
 
 /** Lowest frequency first: those signs are the most stable across views. */
-const BIT_OFFSETS = Array.from({ length: HISTOGRAM_LENGTH }, (_, offset) =>
+const BITS = Array.from({ length: HISTOGRAM_LENGTH }, (_, offset) =>
   describeCoefficient(offset),
 )
   .filter(({ isBalanced }) => isBalanced)
-  .sort((first, second) => first.frequency - second.frequency)
-  .map(({ offset }) => offset);
+  .sort((first, second) => first.frequency - second.frequency);
+const BIT_OFFSETS = BITS.map(({ offset }) => offset);
 
 const partialSpectrum = new Float64Array(HISTOGRAM_LENGTH);
 const spectrum = new Float64Array(HISTOGRAM_LENGTH);
@@ -96,6 +97,13 @@ export function writeCoefficients(
   for (let bit = 0; bit < DESCRIPTOR_BITS; bit++) {
     output[bit] = spectrum[BIT_OFFSETS[bit]!]!;
   }
+}
+
+/** The coefficients of the same features in the image's mirror image. */
+export function mirrorCoefficients(coefficients: Float32Array): Float32Array {
+  return coefficients.map((value, index) =>
+    BITS[index % BITS.length]!.flipsWhenMirrored ? -value : value,
+  );
 }
 
 /** Packs 32 signs into each word, from the most significant bit down. */

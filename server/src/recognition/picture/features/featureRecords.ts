@@ -9,6 +9,10 @@ export const RECORD_BYTES = RECORD_WORDS * Int32Array.BYTES_PER_ELEMENT;
 const STEPS_PER_PIXEL = 2;
 const STEPS_PER_OCTAVE = 8;
 const STEPS_PER_TURN = 64;
+const SCALES = Float64Array.from(
+  { length: 64 },
+  (_, step) => 2 ** (step / STEPS_PER_OCTAVE),
+);
 
 /** 10 bits each for x and y (under 512 px), 6 bits each for scale and angle. */
 function packKeypoint({ x, y, scale, angle }: Keypoint): number {
@@ -24,7 +28,7 @@ export function unpackKeypoint(word: number): Keypoint {
   return {
     x: (word >>> 22) / STEPS_PER_PIXEL,
     y: ((word >>> 12) & 0x3ff) / STEPS_PER_PIXEL,
-    scale: 2 ** (((word >>> 6) & 0x3f) / STEPS_PER_OCTAVE),
+    scale: SCALES[(word >>> 6) & 0x3f]!,
     angle: ((word & 0x3f) / STEPS_PER_TURN) * FULL_TURN,
   };
 }
@@ -52,14 +56,14 @@ export function readRecords(bytes: Uint8Array): Int32Array {
 
 export function decodeFeatures(bytes: Uint8Array): Features {
   const records = readRecords(bytes);
-  return {
-    keypoints: Array.from(
-      { length: records.length / RECORD_WORDS },
-      (_, index) =>
-        unpackKeypoint(records[index * RECORD_WORDS + DESCRIPTOR_WORDS]!),
-    ),
-    descriptors: records.filter(
-      (_, offset) => offset % RECORD_WORDS < DESCRIPTOR_WORDS,
-    ),
-  };
+  const count = records.length / RECORD_WORDS;
+  const keypoints: Keypoint[] = [];
+  const descriptors = new Int32Array(count * DESCRIPTOR_WORDS);
+  let wordCount = 0;
+  for (let offset = 0; offset < records.length; offset++) {
+    if ((offset + 1) % RECORD_WORDS === 0)
+      keypoints.push(unpackKeypoint(records[offset]!));
+    else descriptors[wordCount++] = records[offset]!;
+  }
+  return { keypoints, descriptors };
 }

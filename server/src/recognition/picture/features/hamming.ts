@@ -4,10 +4,10 @@ export interface Neighbor {
   distance: number;
 }
 
-function countSetBits(word: number): number {
-  const pairs = word - ((word >>> 1) & 0x55555555);
-  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
-  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+/** Each group of four bits holds the number of its set bits. */
+function countBitsPerNibble(word: number): number {
+  const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
+  return (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
 }
 
 /** The number of differing bits between two descriptors of three words. */
@@ -17,11 +17,14 @@ export function getHammingDistance(
   second: Int32Array,
   secondOffset: number,
 ): number {
-  return (
-    countSetBits(first[firstOffset]! ^ second[secondOffset]!) +
-    countSetBits(first[firstOffset + 1]! ^ second[secondOffset + 1]!) +
-    countSetBits(first[firstOffset + 2]! ^ second[secondOffset + 2]!)
-  );
+  // A nibble of the sum is at most 12, so the three words share the last steps.
+  const nibbles =
+    (countBitsPerNibble(first[firstOffset]! ^ second[secondOffset]!) +
+      countBitsPerNibble(first[firstOffset + 1]! ^ second[secondOffset + 1]!) +
+      countBitsPerNibble(first[firstOffset + 2]! ^ second[secondOffset + 2]!)) |
+    0;
+  const bytes = (nibbles & 0x0f0f0f0f) + ((nibbles >>> 4) & 0x0f0f0f0f);
+  return Math.imul(bytes, 0x01010101) >>> 24;
 }
 
 /** Collects the descriptors nearest to `query` over any number of scans. */

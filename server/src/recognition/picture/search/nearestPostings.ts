@@ -3,7 +3,7 @@ import type { ExtractedFeatures } from '../features/extractFeatures';
 import { NeighborCollector, type Neighbor } from '../features/hamming';
 import { POSTING_WORDS, type PictureIndex } from './pictureIndex';
 
-const PROBE_COUNT = 64;
+const PROBE_COUNT = 32;
 const FLIPPABLE_BIT_COUNT = 10;
 const MAX_DISTANCE = 22;
 const NEIGHBOR_COUNT = 10;

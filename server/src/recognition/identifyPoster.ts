@@ -1,0 +1,162 @@
+import { MATCH_CONFIDENCE, MIN_CONFIDENCE } from '@foldline/contract';
+import { openPixels, readPixels } from './image';
+import { namePoster, type Naming } from './naming';
+import {
+  PictureSearch,
+  trimBackground,
+  type PictureCatalog,
+  type PictureMatch,
+} from './picture';
+import { estimateAspectRatio } from './sheet/aspectRatio';
+import {
+  isTextMirrored,
+  rankWorks,
+  readBorder,
+  readPoster,
+  type OcrModels,
+  type PosterReading,
+  type TextIndex,
+  type TextLine,
+} from './text';
+import type { RgbImage, WorkMatch } from './types';
+
+/** With less of the sheet in the photo, straightening would invent the rest. */
+const MIN_VISIBLE_SHARE = 0.9;
+
+export interface RecognitionContext extends PictureCatalog {
+  textIndex: TextIndex;
+  ocrModels: OcrModels;
+}
+
+export interface Identification extends PosterReading, Naming {
+  /** What the quads refer to: a mirrored photo is turned the right way round. */
+  photo: RgbImage;
+  /** Where the best work's reference lies in the photo, if it was found. */
+  pictureMatch: PictureMatch | null;
+}
+
+function describeSheet(photo: RgbImage, { quad, visibleShare }: PictureMatch) {
+  return visibleShare >= MIN_VISIBLE_SHARE
+    ? { sheet: quad, aspectRatio: estimateAspectRatio(quad, photo) }
+    : { sheet: null, aspectRatio: null };
+}
+
+function rankEvidence(
+  { textIndex }: RecognitionContext,
+  search: PictureSearch,
+  lines: TextLine[],
+): WorkMatch[] {
+  const pictureEvidence = search.matches.map(({ reference, confidence }) => ({
+    workId: reference.workId,
+    confidence,
+  }));
+  return rankWorks(textIndex, lines, pictureEvidence);
+}
+
+function getBestConfidence([best]: WorkMatch[]): number {
+  return best?.confidence ?? 0;
+}
+
+/** Null without a firm picture match. Only the border is read. */
+async function identifyByPicture(
+  search: PictureSearch,
+  context: RecognitionContext,
+): Promise<Identification | null> {
+  const { photo } = search;
+  const firmMatch = search.findFirmMatch();
+  if (!firmMatch) return null;
+  const pictureMatch = await trimBackground(photo, firmMatch);
+  return {
+    photo,
+    matches: rankEvidence(context, search, []),
+    name: null,
+    prefill: null,
+    pictureMatch,
+    lines: await readBorder(context.ocrModels, photo, pictureMatch.quad),
+    ...describeSheet(photo, pictureMatch),
+  };
+}
+
+/** The retry views are searched only when `reading` leaves the work in doubt. */
+async function identifyByReading(
+  search: PictureSearch,
+  reading: PosterReading,
+  context: RecognitionContext,
+): Promise<Identification> {
+  const { photo } = search;
+  let matches = rankEvidence(context, search, reading.lines);
+  if (getBestConfidence(matches) < MATCH_CONFIDENCE) {
+    await search.searchRetryViews(reading.aspectRatio ? reading.sheet : null);
+    const byPicture = await identifyByPicture(search, context);
+    if (byPicture) return byPicture;
+    if (search.matches.some(({ confidence }) => confidence >= MIN_CONFIDENCE))
+      matches = rankEvidence(context, search, reading.lines);
+  }
+  const naming = namePoster(
+    {
+      lines: reading.lines,
+      matches,
+      aspectRatio: reading.aspectRatio ?? photo.width / photo.height,
+      hasSheet: reading.sheet !== null,
+    },
+    context.textIndex,
+    new Date().getUTCFullYear(),
+  );
+  const pictureMatch = search.matches.find(
+    ({ reference, confidence }) =>
+      reference.workId === naming.matches[0]?.workId &&
+      confidence >= MIN_CONFIDENCE,
+  );
+  return {
+    photo,
+    pictureMatch: pictureMatch ?? null,
+    ...naming,
+    ...reading,
+    ...(pictureMatch && describeSheet(photo, pictureMatch)),
+  };
+}
+
+async function searchMirrorImage(
+  photo: RgbImage,
+  catalog: PictureCatalog,
+): Promise<PictureSearch> {
+  return PictureSearch.start(
+    await readPixels(openPixels(photo).flop()),
+    catalog,
+  );
+}
+
+/**
+ * Tries the cheapest evidence first: the artwork, then the text. A front camera
+ * may save a mirror image, which either of them can reveal.
+ */
+export async function identifyPoster(
+  photo: RgbImage,
+  context: RecognitionContext,
+): Promise<Identification> {
+  const { ocrModels } = context;
+  let search = await PictureSearch.start(photo, context);
+  if (search.mayBeMirrored()) {
+    const mirrorSearch = await searchMirrorImage(photo, context);
+    if (mirrorSearch.hasFoundArtwork()) search = mirrorSearch;
+  }
+  const byPicture = await identifyByPicture(search, context);
+  if (byPicture) return byPicture;
+
+  const reading = await readPoster(ocrModels, search.photo);
+  if (
+    search.hasFoundArtwork() ||
+    !(await isTextMirrored(ocrModels, photo, reading))
+  ) {
+    return identifyByReading(search, reading, context);
+  }
+  search = await searchMirrorImage(photo, context);
+  return (
+    (await identifyByPicture(search, context)) ??
+    identifyByReading(
+      search,
+      await readPoster(ocrModels, search.photo),
+      context,
+    )
+  );
+}
