@@ -2,6 +2,7 @@ import { reportFailure } from '../server/src/cli/runCommand';
 import { createLogger } from '../server/src/config/logger';
 import { connectDatabase } from '../server/src/db/connection';
 import { migrateDatabase } from '../server/src/db/migrate';
+import { seedCatalog } from '../server/src/services/catalog/seedCatalog';
 import { upgradeIdentities } from '../server/src/services/identity/upgradeIdentities';
 import { createDiskMediaStore } from '../server/src/services/images/mediaStore';
 import { createRecognizer } from '../server/src/services/recognition';
@@ -25,12 +26,12 @@ async function runDevServer(): Promise<void> {
   const database = await connectDatabase(databaseUrl);
   await migrateDatabase();
   await upgradeIdentities(new Date());
-  if (needsSeed) {
+  if (needsSeed)
     console.log(
-      'First start: drawing the sample posters and importing the catalog…',
+      'First start: loading the starter catalog and drawing the sample posters…',
     );
-    await seedMarket();
-  }
+  await seedCatalog();
+  if (needsSeed) await seedMarket();
 
   const mailbox = new Mailbox();
   const recognizer = await createRecognizer({

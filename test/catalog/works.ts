@@ -5,7 +5,7 @@ import type {
   CatalogWork,
 } from '../../server/src/catalog/types';
 import { createWork } from '../../server/src/catalog/works';
-import { mergeCatalogPrinting } from '../../server/src/imports/catalog/mergeCatalog';
+import { mergeCatalogPrinting } from '../../server/src/imports/catalog/applyRows';
 
 export interface WorkFields extends Partial<
   Pick<CatalogWork, 'kind' | 'year' | 'usYear' | 'credits' | 'aliases'>

@@ -10,6 +10,7 @@ import { createValuationTables } from './migrations/006-valuation';
 import { addStoredIdentities } from './migrations/007-identity';
 import { createSyncTables } from './migrations/008-sync';
 import { addSaleCorrections } from './migrations/011-sale-corrections';
+import { createOperatorTables } from './migrations/012-operator';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '007-identity': addStoredIdentities,
   '008-sync': createSyncTables,
   '011-sale-corrections': addSaleCorrections,
+  '012-operator': createOperatorTables,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

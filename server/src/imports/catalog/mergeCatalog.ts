@@ -1,28 +1,17 @@
 import { CatalogIndex } from '../../catalog/CatalogIndex';
-import { findNewCredits } from '../../catalog/credits';
-import {
-  parseDescription,
-  type ParsedDescription,
-} from '../../catalog/description';
-import { getNameKey, getNameKeys } from '../../catalog/nameKeys';
-import { isPlainOriginal } from '../../catalog/printings';
-import { mergePrinting } from '../../catalog/resolveIdentity';
+import type { ParsedDescription } from '../../catalog/description';
 import { resolveWork } from '../../catalog/resolveWork';
-import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
+import type { CatalogWork } from '../../catalog/types';
 import { createWork } from '../../catalog/works';
 import { recordRefusal, RowError, type ImportReport } from '../report';
-import type { CatalogRow } from './readCatalogFile';
+import { applyRow, describeRow, isDatedOriginal } from './applyRows';
+import type { CatalogRow } from './types';
 
 export interface MergedRow {
   row: CatalogRow;
   work: CatalogWork;
   outcome: 'added' | 'updated' | 'unchanged';
 }
-
-type PrintingDetails = Pick<
-  CatalogPrinting,
-  'edition' | 'sizeLabel' | 'rarity' | 'howToTell' | 'guidePriceCents'
->;
 
 function resolveRowWork(
   description: ParsedDescription,
@@ -43,45 +32,8 @@ function resolveRowWork(
   );
 }
 
-function mergeWorkDetails(work: CatalogWork, row: CatalogRow): void {
-  work.credits.push(...findNewCredits(row.credits, work.credits));
-  for (const alias of row.aliases) {
-    if (!getNameKeys(work).includes(getNameKey(alias)))
-      work.aliases.push(alias);
-  }
-  if (row.usYear === null) return;
-  work.usYear = row.usYear;
-  for (const printing of work.printings.filter(isPlainOriginal)) {
-    printing.year = row.usYear;
-  }
-}
-
-/** Adds or updates a printing as a catalog states it. A blank changes nothing. */
-export function mergeCatalogPrinting(
-  work: CatalogWork,
-  description: ParsedDescription,
-  details: PrintingDetails,
-): void {
-  const printing = mergePrinting(work, description);
-  if (!printing.isCatalogued && printing.type !== 'reproduction') {
-    printing.edition &&= details.edition ?? printing.edition;
-    printing.sizeLabel = details.sizeLabel ?? printing.sizeLabel;
-  }
-  printing.isCatalogued = true;
-  printing.rarity = details.rarity ?? printing.rarity;
-  printing.howToTell = details.howToTell ?? printing.howToTell;
-  printing.guidePriceCents =
-    details.guidePriceCents ?? printing.guidePriceCents;
-}
-
 function countCataloguedPrintings({ printings }: CatalogWork): number {
   return printings.filter(printing => printing.isCatalogued).length;
-}
-
-function isDatedOriginal({ type, variantKey, year }: ParsedDescription) {
-  return (
-    year !== null && variantKey === '' && (type ?? 'original') === 'original'
-  );
 }
 
 function mergeRow(
@@ -91,17 +43,7 @@ function mergeRow(
 ): MergedRow['outcome'] {
   const printingCount = countCataloguedPrintings(work);
   const snapshot = JSON.stringify(work);
-  if (work.source === 'sale') {
-    const { title, titleKey } = description;
-    Object.assign(work, { title, titleKey });
-  }
-  // Until its original arrives, a work has the year of some other printing.
-  if (isDatedOriginal(description) && !work.printings.some(isPlainOriginal)) {
-    work.year = description.year;
-  }
-  mergeWorkDetails(work, row);
-  mergeCatalogPrinting(work, description, row);
-  work.source = 'catalog';
+  applyRow(work, description, row);
   if (countCataloguedPrintings(work) > printingCount) return 'added';
   return JSON.stringify(work) === snapshot ? 'unchanged' : 'updated';
 }
@@ -132,7 +74,7 @@ export function mergeCatalog(
 
   const entries = rows.map(row => ({
     row,
-    description: parseDescription({ ...row, definesWork: true }),
+    description: describeRow(row),
   }));
   // Dated originals define the works, wherever they stand in the file.
   for (const { row, description } of entries) {

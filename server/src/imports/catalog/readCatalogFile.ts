@@ -1,14 +1,7 @@
 import path from 'node:path';
-import {
-  MAX_LENGTH,
-  parseMoney,
-  type Description,
-  type Kind,
-} from '@foldline/contract';
-import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
+import { MAX_LENGTH, parseMoney, type Kind } from '@foldline/contract';
 import { CellError, RowError, type ImportReport } from '../report';
 import { openTable, type TableOptions } from '../table/openTable';
-import type { TableRow } from '../table/Table';
 import {
   IDENTITY_ALIASES,
   isPlaceholder,
@@ -19,10 +12,11 @@ import {
   parseTextList,
   parseYear,
 } from '../values/fields';
+import type { CatalogRow, PrintingRow } from './types';
 
 const MAX_HOW_TO_TELL_LENGTH = 500;
 
-const CATALOG_ALIASES = {
+export const CATALOG_ALIASES = {
   title: ['title', 'poster title', 'film title', 'movie title', 'name', 'work'],
   ...IDENTITY_ALIASES,
   kind: [...IDENTITY_ALIASES.kind, 'type', 'category'],
@@ -38,16 +32,6 @@ const CATALOG_ALIASES = {
 export interface CatalogFileOptions extends TableOptions {
   /** The kind of rows that name none. */
   kind?: Kind;
-}
-
-/** One printing of a work. `year` is the year of the printing. */
-export interface CatalogRow
-  extends
-    Description,
-    Pick<CatalogWork, 'aliases' | 'usYear'>,
-    Pick<CatalogPrinting, 'rarity' | 'howToTell' | 'guidePriceCents'> {
-  line: number;
-  imagePath: string | null;
 }
 
 function resolveImagePath(text: string, filePath: string): string | null {
@@ -73,17 +57,15 @@ function parseGuidePrice(text: string): number | null {
   );
 }
 
-function parseCatalogRow(
-  { line, values }: TableRow<keyof typeof CATALOG_ALIASES>,
-  filePath: string,
+export function parsePrintingRow(
+  values: Record<keyof typeof CATALOG_ALIASES, string>,
   defaultKind?: Kind,
-): CatalogRow {
+): PrintingRow {
   const title = parseRequiredText('title', values.title, MAX_LENGTH.title);
   const fields = parseIdentityFields(values);
   const kind = fields.kind ?? defaultKind;
   if (!kind) throw new RowError('kind is blank; fill it in or pass --kind');
   return {
-    line,
     title,
     aliases: parseTextList(
       'a title in aliases',
@@ -103,7 +85,6 @@ function parseCatalogRow(
       values.how_to_tell,
       MAX_HOW_TO_TELL_LENGTH,
     ),
-    imagePath: resolveImagePath(values.image, filePath),
   };
 }
 
@@ -117,7 +98,11 @@ export async function readCatalogFile(
   table.requireColumn('title');
   if (!options.kind) table.requireColumn('kind', '--kind KIND');
   const parsedRows = table.parseRows(
-    row => parseCatalogRow(row, filePath, options.kind),
+    ({ line, values }) => ({
+      ...parsePrintingRow(values, options.kind),
+      line,
+      imagePath: resolveImagePath(values.image, filePath),
+    }),
     report,
   );
   const rows: CatalogRow[] = [];

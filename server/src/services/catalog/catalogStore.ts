@@ -91,6 +91,18 @@ export function loadWorksById(
   );
 }
 
+/** Includes the private printings of every user, so no reply may hold them. */
+export function loadUnrestrictedWorks(
+  workIds: string[],
+  transaction: Transaction,
+): Promise<CatalogWork[]> {
+  return queryRows(
+    `SELECT ${WORK_COLUMNS} FROM works WHERE id = ANY($workIds)`,
+    { workIds },
+    transaction,
+  );
+}
+
 /** The works that have one of `titles` as their title or alias. */
 export function loadNamesakes(
   titles: string[],

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { createTestDatabase } from '../../../../test/server/database';
 import { createImportFiles } from '../../../../test/server/importFiles';
 import { createJpeg } from '../../../../test/server/photos';
@@ -6,11 +5,6 @@ import { queryRows } from '../../db/connection';
 import { Work } from '../../db/models/Work';
 import { loadNamesakes } from './catalogStore';
 import { importCatalog } from './importCatalog';
-
-const STARTER_CATALOG_PATH = path.join(
-  __dirname,
-  '../../../data/starter-catalog.csv',
-);
 
 const files = createImportFiles();
 const jawsPath = files.writeCsv(
@@ -116,14 +110,4 @@ test('a missing or unreadable image refuses only its row', async () => {
     ],
   });
   expect(await Work.findAll({ raw: true })).toMatchObject([{ title: 'Jaws' }]);
-});
-
-test('every row of the starter catalog is a new printing', async () => {
-  const report = await importCatalog(STARTER_CATALOG_PATH, { isDryRun: true });
-  expect(report).toMatchObject({
-    refusals: [],
-    unchangedCount: 0,
-    updatedCount: 0,
-  });
-  expect(report.addedWorkCount).toBeGreaterThanOrEqual(1_300);
 });

@@ -1,14 +1,14 @@
+import path from 'node:path';
 import type { Transaction } from 'sequelize';
 import {
   mergeCatalog,
   type MergedRow,
 } from '../../imports/catalog/mergeCatalog';
-import { filterRowsByImage } from '../../imports/catalog/checkImages';
 import {
   readCatalogFile,
   type CatalogFileOptions,
-  type CatalogRow,
 } from '../../imports/catalog/readCatalogFile';
+import type { CatalogRow } from '../../imports/catalog/types';
 import {
   createReport,
   type ImportReport,
@@ -17,11 +17,13 @@ import {
 import { storeReferenceImages } from '../recognition/storeReferenceImages';
 import { relinkSales } from '../sales/relinkSales';
 import { applySalesChange } from '../valuation';
+import { recordCatalogImport, type ImportedRow } from './catalogImports';
 import {
   incrementCatalogRevision,
   loadPublicWorks,
   saveWorks,
 } from './catalogStore';
+import { filterRowsByImage } from './checkImages';
 import { runImportTransaction } from './importTransaction';
 
 interface CatalogImportOptions extends CatalogFileOptions {
@@ -38,6 +40,8 @@ interface CatalogImportReport extends ImportReport {
   addedWorkCount: number;
   addedImageCount: number;
   relinkedSaleCount: number;
+  /** Null when nothing was stored. */
+  importId: number | null;
 }
 
 async function storeRows(
@@ -58,60 +62,69 @@ async function storeRows(
   return mergedRows;
 }
 
-/** Returns the rows whose image was not stored before. */
+/** Sets `imageDigest`, and counts a row with a new image as added. */
 async function storeImages(
-  mergedRows: MergedRow[],
+  importedRows: ImportedRow[],
+  report: CatalogImportReport,
   { threadCount = 1, onProgress }: CatalogImportOptions,
   transaction: Transaction,
-): Promise<Set<CatalogRow>> {
-  const files = mergedRows.flatMap(({ row, work }) =>
-    row.imagePath ? { row, workId: work.id, filePath: row.imagePath } : [],
-  );
+): Promise<void> {
+  const files = importedRows.flatMap(importedRow => {
+    const { row, work } = importedRow;
+    return row.imagePath
+      ? { importedRow, workId: work.id, filePath: row.imagePath }
+      : [];
+  });
   const results = await storeReferenceImages(files, {
     threadCount,
     transaction,
     onProgress: (doneCount, totalCount) =>
       onProgress?.('Storing images', doneCount, totalCount),
   });
-  const addedRows = new Set<CatalogRow>();
-  for (const [index, { row }] of files.entries()) {
+  for (const [index, { importedRow }] of files.entries()) {
     const result = results[index];
     if (result?.status === 'failed') {
       throw new Error(
-        `The image on line ${row.line} became unreadable during the import: ${result.message}`,
+        `The image on line ${importedRow.row.line} became unreadable during the import: ${result.message}`,
       );
     }
-    if (result?.status === 'added') addedRows.add(row);
+    importedRow.imageDigest = result?.digest;
+    if (result?.status !== 'added') continue;
+    importedRow.outcome = 'added';
+    report.addedImageCount += 1;
   }
-  return addedRows;
 }
 
 export async function importCatalog(
   filePath: string,
   options: CatalogImportOptions = {},
 ): Promise<CatalogImportReport> {
-  const report = {
+  const report: CatalogImportReport = {
     ...createReport(),
     updatedCount: 0,
     addedWorkCount: 0,
     addedImageCount: 0,
     relinkedSaleCount: 0,
+    importId: null,
   };
   const parsedRows = await readCatalogFile(filePath, options, report);
   const rows = await filterRowsByImage(parsedRows, report, options.onProgress);
 
   await runImportTransaction(async transaction => {
     const mergedRows = await storeRows(rows, report, transaction);
-    const rowsWithNewImage = await storeImages(
-      mergedRows,
-      options,
-      transaction,
+    const hasChangedWorks = mergedRows.some(
+      ({ outcome }) => outcome !== 'unchanged',
     );
-    report.addedImageCount = rowsWithNewImage.size;
-    for (const { row, outcome } of mergedRows) {
-      report[`${rowsWithNewImage.has(row) ? 'added' : outcome}Count`] += 1;
+    await storeImages(mergedRows, report, options, transaction);
+    for (const { outcome } of mergedRows) report[`${outcome}Count`] += 1;
+    if (!options.isDryRun) {
+      report.importId = await recordCatalogImport(
+        path.basename(filePath),
+        mergedRows,
+        transaction,
+      );
     }
-    if (mergedRows.some(({ outcome }) => outcome !== 'unchanged')) {
+    if (hasChangedWorks) {
       report.relinkedSaleCount = await relinkSales(
         transaction,
         options.onProgress,

@@ -5,18 +5,30 @@ import { storeIdentities } from '../catalog/catalogStore';
 
 /** Every table with the columns work_id and printing_id. */
 const REFERRING_TABLES = ['posters', 'scans', 'sales'];
+/** Each has the column user_id. */
+const USER_TABLES = REFERRING_TABLES.filter(table => table !== 'sales');
 const TABLES_WITH_PREVIOUS_LABELS = ['posters', 'scans'];
 
 const MOVES_SQL = `json_to_recordset($rows) AS move (
-  "sourceWorkId" uuid, "sourceId" uuid, "targetWorkId" uuid, "targetId" uuid)`;
+  "userId" uuid, "sourceWorkId" uuid, "sourceId" uuid,
+  "targetWorkId" uuid, "targetId" uuid)`;
+
+function getMoveScopeSql(table: string): string {
+  return USER_TABLES.includes(table)
+    ? `("userId" IS NULL OR "userId" = ${table}.user_id)`
+    : '"userId" IS NULL';
+}
 
 const MOVE_STATEMENTS = [
+  // Without the lock, a record saved during the move would lose its printing.
+  `SELECT FROM printings WHERE id IN (SELECT "sourceId" FROM ${MOVES_SQL})
+   FOR UPDATE`,
   ...TABLES_WITH_PREVIOUS_LABELS.map(
     table => `
       UPDATE ${table} SET previous_labels = (
         SELECT jsonb_object_agg(coalesce("targetId"::text, key), value)
-        FROM jsonb_each(previous_labels)
-        LEFT JOIN ${MOVES_SQL} ON key = "sourceId"::text)
+        FROM jsonb_each(previous_labels) LEFT JOIN ${MOVES_SQL}
+          ON key = "sourceId"::text AND ${getMoveScopeSql(table)})
       WHERE previous_labels <> '{}'
         AND work_id IN (SELECT "sourceWorkId" FROM ${MOVES_SQL})`,
   ),
@@ -24,14 +36,18 @@ const MOVE_STATEMENTS = [
     table => `
       UPDATE ${table} SET work_id = "targetWorkId", printing_id = "targetId"
       FROM ${MOVES_SQL}
-      WHERE work_id = "sourceWorkId" AND printing_id = "sourceId"`,
+      WHERE work_id = "sourceWorkId" AND printing_id = "sourceId"
+        AND ${getMoveScopeSql(table)}`,
   ),
-  `DELETE FROM printings USING ${MOVES_SQL} WHERE id = "sourceId"`,
+  `DELETE FROM printings USING ${MOVES_SQL}
+   WHERE id = "sourceId" AND "userId" IS NULL`,
 ];
 
 export interface PrintingMove {
   source: Identity;
   target: Identity;
+  /** Moves only this user's records, and keeps the source. */
+  userId?: string;
 }
 
 /** Points every record of each move's source at its target, and removes the source. */
@@ -44,15 +60,29 @@ export async function movePrintingReferences(
     moves.map(move => move.target),
     transaction,
   );
-  const rows = moves.map(({ source, target }) => ({
-    sourceWorkId: source.work.id,
-    sourceId: source.printing.id,
-    targetWorkId: target.work.id,
-    targetId: target.printing.id,
-  }));
-  for (const sql of MOVE_STATEMENTS) {
-    await queryRows(sql, { rows: JSON.stringify(rows) }, transaction);
-  }
+  const rows = JSON.stringify(
+    moves.map(({ source, target, userId }) => ({
+      userId,
+      sourceWorkId: source.work.id,
+      sourceId: source.printing.id,
+      targetWorkId: target.work.id,
+      targetId: target.printing.id,
+    })),
+  );
+  for (const sql of MOVE_STATEMENTS)
+    await queryRows(sql, { rows }, transaction);
+}
+
+/** Each user who has any record of one of the works `workIds`. */
+export function listWorkUsers(
+  workIds: string[],
+  transaction: Transaction,
+): Promise<{ workId: string; userId: string }[]> {
+  const selections = USER_TABLES.map(
+    table => `SELECT work_id AS "workId", user_id AS "userId" FROM ${table}
+      WHERE work_id = ANY($workIds)`,
+  );
+  return queryRows(selections.join(' UNION '), { workIds }, transaction);
 }
 
 function getUnreferencedSql(

@@ -10,7 +10,7 @@ import { needsIdentityUpgrade } from '../../db/migrate';
 import { Poster } from '../../db/models/Poster';
 import { Scan } from '../../db/models/Scan';
 import { User } from '../../db/models/User';
-import { mergeCatalogPrinting } from '../../imports/catalog/mergeCatalog';
+import { mergeCatalogPrinting } from '../../imports/catalog/applyRows';
 import {
   incrementCatalogRevision,
   loadPublicWorks,

@@ -15,7 +15,8 @@ interface ReferenceFile {
 }
 
 type ReferenceResult =
-  { status: 'added' | 'unchanged' } | { status: 'failed'; message: string };
+  | { status: 'added' | 'unchanged'; digest: string }
+  | { status: 'failed'; message: string };
 
 interface StoreOptions {
   threadCount: number;
@@ -59,7 +60,9 @@ async function prepareReference(
       workId,
       digest: createHash('sha256').update(bytes).digest('hex'),
     };
-    if (storedKeys.has(formatKey(key))) return { status: 'unchanged' };
+    if (storedKeys.has(formatKey(key))) {
+      return { status: 'unchanged', digest: key.digest };
+    }
     return { ...key, ...(await pool.extractReference(bytes)) };
   } catch (error) {
     if (!(error instanceof ImageError)) throw error;
@@ -80,7 +83,7 @@ async function insertReference(
     { ...reference },
     transaction,
   );
-  return { status: inserted ? 'added' : 'unchanged' };
+  return { status: inserted ? 'added' : 'unchanged', digest: reference.digest };
 }
 
 /**

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type { CatalogRow } from '../../imports/catalog/types';
 import {
   decodeImage,
   ImageError,
@@ -10,8 +11,7 @@ import {
   RowError,
   type ImportReport,
   type ProgressListener,
-} from '../report';
-import type { CatalogRow } from './readCatalogFile';
+} from '../../imports/report';
 
 /** Decoding at a small size still reads the whole file, and is much faster. */
 const CHECK_EDGE_PIXELS = 64;

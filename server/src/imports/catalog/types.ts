@@ -1,0 +1,28 @@
+import type { Description } from '@foldline/contract';
+import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
+
+/** What a catalog states about one printing. `year` is that of the printing. */
+export interface PrintingRow
+  extends
+    Description,
+    Pick<CatalogWork, 'aliases' | 'usYear'>,
+    Pick<CatalogPrinting, 'rarity' | 'howToTell' | 'guidePriceCents'> {}
+
+export interface CatalogRow extends PrintingRow {
+  line: number;
+  imagePath: string | null;
+}
+
+/** What one import, the starter data or a merge states about one work. */
+export interface CatalogEntry {
+  rows: PrintingRow[];
+  /** True when the rows described a work that was merged into this one. */
+  isMerged?: boolean;
+}
+
+export interface StarterEntry extends CatalogEntry {
+  /** Identifies the work across versions of the starter data. */
+  starterKey: string;
+  /** The work's own row, then those of its further printings. */
+  rows: [PrintingRow, ...PrintingRow[]];
+}
