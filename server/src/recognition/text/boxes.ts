@@ -82,6 +82,6 @@ export function isStacked(upper: TextBox, lower: TextBox): boolean {
   return (
     offset.y >= height / 2 &&
     Math.abs(offset.x) < Math.max(upper.width, lower.width) / 2 &&
-    Math.min(upper.width, lower.width) > height
+    Math.min(upper.width, lower.width) > 1.3 * height
   );
 }

@@ -45,9 +45,10 @@ export function scoreTranscript({ distributions }: Transcript): number {
 
 /** Keeps only the best of several readings of one region. */
 export function selectDistinctLines(lines: TextLine[]): TextLine[] {
-  const ranked = lines.toSorted(
-    (a, b) => scoreTranscript(b) - scoreTranscript(a),
-  );
+  // A clean reading beats one that gained a doubtful letter from the artwork.
+  const getScore = (line: TextLine) =>
+    scoreTranscript(line) * line.confidence ** 4;
+  const ranked = lines.toSorted((a, b) => getScore(b) - getScore(a));
   const distinct: TextLine[] = [];
   for (const line of ranked) {
     const isRepeat = distinct.some(

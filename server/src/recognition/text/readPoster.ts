@@ -1,11 +1,6 @@
 import { partition } from 'es-toolkit';
 import { estimateAspectRatio } from '../sheet/aspectRatio';
-import {
-  cropQuad,
-  getImageQuad,
-  getQuadAngle,
-  orientQuad,
-} from '../sheet/quad';
+import { cropQuad, getImageQuad, rotateQuad } from '../sheet/quad';
 import type { Quad, RgbImage } from '../types';
 import { locateSheet } from './locateSheet';
 import {
@@ -16,10 +11,10 @@ import {
 } from './ocr/detectionPasses';
 import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
-import { readBoxes, readBoxesOnce } from './ocr/readBoxes';
+import { readAdjacentRows } from './ocr/readAdjacentRows';
+import { readBoxes, readBoxesOnce, rereadBoxes } from './ocr/readBoxes';
 import { MIN_HEADLINE_HEIGHT } from './ocr/readLine';
-import { findAdjacentRows } from './ocr/regroupBoxes';
-import { findTextAngle } from './ocr/textAngle';
+import { findQuarterTurnCount } from './ocr/textDirection';
 import type { View } from './ocr/view';
 import type { TextLine } from './types';
 
@@ -54,26 +49,24 @@ async function readLines(
     box => box.height >= MIN_HEADLINE_HEIGHT,
   );
   const [longBoxes, shortBoxes] = partition(smallBoxes, isLongLine);
-  const largeLines = await readBoxesOnce(recognizer, view, largeBoxes);
-  let lines = await readBoxes(recognizer, view, shortBoxes);
-  if (isSufficient([...largeLines, ...lines])) {
+  let lines = [
+    ...(await readBoxesOnce(recognizer, view, largeBoxes)),
+    ...(await readBoxes(recognizer, view, shortBoxes)),
+  ];
+  if (isSufficient(lines)) {
     // The border still has to tell the printing.
     const borderBoxes = longBoxes.filter(
       ({ center, height }) =>
         center.y > BORDER_TOP * view.height && height < MAX_BORDER_LINE_HEIGHT,
     );
-    return readBoxes(recognizer, view, borderBoxes, [...largeLines, ...lines]);
+    return readBoxes(recognizer, view, borderBoxes, lines);
   }
 
   recognizer.addBudget(COLUMN_BUDGETS.headlines);
   const headlines = await runHeadlinePasses(models, mainPass);
-  lines = await readBoxes(
-    recognizer,
-    view,
-    [...largeBoxes, ...headlines],
-    lines,
-  );
-  lines = await readBoxes(recognizer, view, findAdjacentRows(lines), lines);
+  lines = await rereadBoxes(recognizer, view, largeBoxes, lines);
+  lines = await readBoxes(recognizer, view, headlines, lines);
+  lines.push(...(await readAdjacentRows(recognizer, view, lines)));
   recognizer.addBudget(COLUMN_BUDGETS.longLines);
   return readBoxes(recognizer, view, longBoxes, lines);
 }
@@ -97,12 +90,10 @@ export async function readPoster(
     runMainPass(models, photo, outline ? cropQuad(quad, SHEET_MARGIN) : quad);
   const frame = outline ?? getImageQuad(photo);
   const firstPass = await detectText(frame);
-  const angle = await findTextAngle(
-    recognizer,
-    firstPass.view,
-    firstPass.boxes,
+  const upright = rotateQuad(
+    frame,
+    await findQuarterTurnCount(recognizer, firstPass.view, firstPass.boxes),
   );
-  const upright = orientQuad(frame, getQuadAngle(frame) + angle);
   const mainPass = upright === frame ? firstPass : await detectText(upright);
   return {
     sheet: outline || upright !== frame ? upright : null,

@@ -4,6 +4,8 @@ import type { TextBox } from '../types';
 
 /** The detector marks a shrunken core of each line. This factor restores it. */
 const UNCLIP_RATIO = 1.6;
+/** The first and the last letter need more room than that. */
+const SIDE_PADDING_SHARE = 0.7;
 /** A rounder region, such as one letter, has no reliable direction. */
 const MIN_ECCENTRICITY = 0.7;
 /** A line is arched when a parabola leaves this share of its height or less. */
@@ -67,7 +69,7 @@ export function fitBox(pixels: Point[]): TextBox {
   const padding = (width * height * UNCLIP_RATIO) / (width + height);
   return {
     center: rotatePoint({ x: along.middle, y: across.middle }, cos, sin),
-    width: width + padding,
+    width: width + padding * (1 + SIDE_PADDING_SHARE),
     height: height + padding,
     angle,
     curvature: isArched ? curvature : 0,

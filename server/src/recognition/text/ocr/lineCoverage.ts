@@ -11,6 +11,7 @@ import {
 
 /** The share of a box that each of two rows must cover for it to span them. */
 const MIN_SPANNED_ROW_SHARE = 0.17;
+const CONFIDENCE_TOLERANCE = 0.03;
 
 /** Small print is not worth a second reading, however doubtful the first. */
 function isFinalReading({ confidence, box, distributions }: TextLine): boolean {
@@ -57,7 +58,9 @@ function containsLine(line: TextLine, part: TextLine): boolean {
 /** Keeps differing readings of one region, but none that a better one contains. */
 export function mergeLine(lines: TextLine[], line: TextLine): TextLine[] {
   const isWorse = (a: TextLine, b: TextLine) =>
-    containsLine(b, a) && scoreReading(a) <= scoreReading(b);
+    containsLine(b, a) &&
+    scoreReading(a) <= scoreReading(b) &&
+    a.confidence <= b.confidence + CONFIDENCE_TOLERANCE;
   if (lines.some(other => isWorse(line, other))) return lines;
   return [...lines.filter(other => !isWorse(other, line)), line];
 }

@@ -1,7 +1,6 @@
-import { maxBy, pick, sumBy } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { getQuadSize } from '../../sheet/quad';
 import { isOverlapping } from '../boxes';
-import { isLegible } from '../layout';
 import type { TextBox, TextLine } from '../types';
 import {
   isAlreadyRead,
@@ -16,16 +15,14 @@ import {
   readLine,
   scoreReading,
   trimBox,
+  UNRIVALED_CONFIDENCE,
   type BoxReader,
 } from './readLine';
-import { splitBox } from './regroupBoxes';
+import { mayBeStack, readStack } from './readStack';
 import { getPhotoQuad, type View } from './view';
 
 const MIN_PIXEL_HEIGHT = 9;
 const MIN_LINE_CONFIDENCE = 0.55;
-const UNRIVALED_CONFIDENCE = 0.97;
-/** In long edges of the sheet. */
-const MIN_STACK_HEIGHT = 0.09;
 /** Of the tallest legible line's height. */
 const MIN_HEADLINE_SHARE = 0.45;
 
@@ -45,30 +42,6 @@ function isHeadline(box: TextBox, lines: TextLine[]): boolean {
     box.height >= MIN_HEADLINE_HEIGHT &&
     box.width < 10 * box.height &&
     words.every(word => box.height >= MIN_HEADLINE_SHARE * word.box.height)
-  );
-}
-
-/** The detector takes tightly stacked words for one illegible line. */
-function mayBeStack(box: TextBox, lines: TextLine[]): boolean {
-  return (
-    box.height >= MIN_STACK_HEIGHT &&
-    box.width < 2.5 * box.height &&
-    !lines.some(other => isLegible(other) && isOverlapping(other.box, box))
-  );
-}
-
-async function readStack(
-  readBox: BoxReader,
-  stack: TextBox,
-): Promise<BoxReading[]> {
-  const layouts: BoxReading[][] = [];
-  for (const rowCount of [2, 3]) {
-    const rows: BoxReading[] = [];
-    for (const box of splitBox(stack, rowCount)) rows.push(await readBox(box));
-    if (rows.some(isLegibleWord)) layouts.push(rows);
-  }
-  return (
-    maxBy(layouts, rows => sumBy(rows.filter(isLegible), scoreReading)) ?? []
   );
 }
 
@@ -92,6 +65,44 @@ export async function readBoxesOnce(
   return mergeReadings([], readings);
 }
 
+async function addBox(
+  recognizer: LineRecognizer,
+  view: View,
+  box: TextBox,
+  lines: TextLine[],
+): Promise<TextLine[]> {
+  const readBox: BoxReader = (crop, widthFactor) =>
+    recognizer.readBox(view, crop, widthFactor);
+  const obstacles = lines
+    .filter(line => line.confidence >= CERTAIN_CONFIDENCE)
+    .map(line => line.box)
+    .filter(other => !isOverlapping(other, box));
+  const readings = await readLine(readBox, box, {
+    isHeadline: isHeadline(box, lines),
+    obstacles,
+  });
+  const selected = selectReadings(readings);
+  const rows = mayBeStack(box, selected[0]!)
+    ? await readStack(readBox, box)
+    : [];
+  return mergeReadings(lines, [...rows, ...selected]);
+}
+
+/** Improves the lines that `readBoxesOnce` gave for `boxes`, with other crops. */
+export async function rereadBoxes(
+  recognizer: LineRecognizer,
+  view: View,
+  boxes: TextBox[],
+  previousLines: TextLine[],
+): Promise<TextLine[]> {
+  let lines = previousLines;
+  for (const box of boxes) {
+    if (recognizer.hasBudget())
+      lines = await addBox(recognizer, view, box, lines);
+  }
+  return lines;
+}
+
 /**
  * Reads those of `boxes` that `previousLines` do not cover, in order, until the
  * recognizer's budget is spent. Returns the previous and the new lines.
@@ -102,22 +113,14 @@ export async function readBoxes(
   boxes: TextBox[],
   previousLines: TextLine[] = [],
 ): Promise<TextLine[]> {
-  const readBox: BoxReader = (box, widthFactor) =>
-    recognizer.readBox(view, box, widthFactor);
   let lines = previousLines;
   for (const box of boxes) {
     if (!recognizer.hasBudget()) break;
-    const pixelHeight = getQuadSize(getPhotoQuad(view, box)).height;
-    if (
-      pixelHeight < MIN_PIXEL_HEIGHT ||
-      isAlreadyRead(box, lines) ||
-      spansRows(box, lines)
-    )
-      continue;
-    const readings = await readLine(readBox, box, isHeadline(box, lines));
-    lines = mergeReadings(lines, selectReadings(readings));
-    if (mayBeStack(box, lines))
-      lines = mergeReadings(lines, await readStack(readBox, box));
+    const isWorthReading =
+      getQuadSize(getPhotoQuad(view, box)).height >= MIN_PIXEL_HEIGHT &&
+      !isAlreadyRead(box, lines) &&
+      !spansRows(box, lines);
+    if (isWorthReading) lines = await addBox(recognizer, view, box, lines);
   }
   return lines.filter(
     line =>

@@ -1,5 +1,5 @@
 import { clamp, maxBy, sumBy } from 'es-toolkit';
-import { cropBox, reverseBox } from '../boxes';
+import { cropBox, getCoveredShare, reverseBox } from '../boxes';
 import type { TextBox, Transcript } from '../types';
 import type { BoxReading } from './LineRecognizer';
 
@@ -8,23 +8,31 @@ export type BoxReader = (
   widthFactor?: number,
 ) => Promise<BoxReading>;
 
+interface Surroundings {
+  isHeadline: boolean;
+  /** The other lines that were read with certainty. */
+  obstacles: TextBox[];
+}
+
 /** In long edges of the sheet. */
-export const MIN_HEADLINE_HEIGHT = 0.045;
+export const MIN_HEADLINE_HEIGHT = 0.042;
 export const CERTAIN_CONFIDENCE = 0.92;
+/** From this on, no other crop is likely to read better. */
+export const UNRIVALED_CONFIDENCE = 0.96;
 /** Below this, a first reading is of artwork, and no other crop will help. */
 const MIN_RETRY_CONFIDENCE = 0.4;
 /** A character less probable than this counts against its reading. */
 const BREAK_EVEN_PROBABILITY = 0.6;
 const MAX_EXTENSION_COUNT = 3;
 /** Widths are in line heights. */
-const EXTENSION_WIDTH = 0.9;
+const EXTENSION_WIDTH = 0.8;
 /** The recognizer reads best near this width of a character. */
 const IDEAL_PITCH = 0.45;
 const MAX_CONDENSED_PITCH = 0.36;
 const MAX_RETRIED_WIDTH = 12;
 const MIN_WIDTH_FACTOR = 0.7;
 const MAX_WIDTH_FACTOR = 1.8;
-const LOOSE_CROP = { top: -0.08, bottom: 1.08 };
+const LOOSE_CROP = { top: -0.06, bottom: 1.06 };
 const TIGHT_CROP = { top: 0.1, bottom: 0.9 };
 
 /** Grows with each clear character, and falls with each doubtful one. */
@@ -43,7 +51,7 @@ function getSpacing({ positions }: BoxReading): number {
     : (positions.at(-1)! - positions[0]!) / (positions.length - 1);
 }
 
-function getPitch(reading: BoxReading): number {
+export function getPitch(reading: BoxReading): number {
   return (getSpacing(reading) * reading.box.width) / reading.box.height;
 }
 
@@ -72,13 +80,23 @@ export function trimBox(reading: BoxReading): TextBox {
 async function readExtensions(
   readBox: BoxReader,
   first: BoxReading,
+  obstacles: TextBox[],
 ): Promise<BoxReading[]> {
+  const isFree = (margin: TextBox) =>
+    obstacles.every(obstacle => getCoveredShare(margin, obstacle) < 0.5);
   const readings = [];
   let [previous, box] = [first, cropBox(first.box, LOOSE_CROP)];
   while (readings.length < MAX_EXTENSION_COUNT) {
     const margin = (EXTENSION_WIDTH * box.height) / box.width;
+    const left = isFree(cropBox(box, { left: -margin, right: 0 }))
+      ? -margin
+      : 0;
+    const right = isFree(cropBox(box, { left: 1, right: 1 + margin }))
+      ? 1 + margin
+      : 1;
+    if (left === 0 && right === 1) break;
     const reading = await readBox(
-      cropBox(box, { left: -margin, right: 1 + margin }),
+      cropBox(box, { left, right }),
       getIdealWidthFactor(previous),
     );
     readings.push(reading);
@@ -95,7 +113,7 @@ async function readExtensions(
 export async function readLine(
   readBox: BoxReader,
   box: TextBox,
-  isHeadline: boolean,
+  { isHeadline, obstacles }: Surroundings,
 ): Promise<BoxReading[]> {
   const readings = [await readBox(box)];
   const getBest = () => maxBy(readings, scoreReading)!;
@@ -103,17 +121,17 @@ export async function readLine(
   if (Math.abs(box.angle) > Math.PI / 3)
     readings.push(await readBox(reverseBox(box)));
   if (getBest().confidence < MIN_RETRY_CONFIDENCE) return readings;
-  if (isHeadline) readings.push(...(await readExtensions(readBox, getBest())));
+  if (isHeadline)
+    readings.push(...(await readExtensions(readBox, getBest(), obstacles)));
 
   const best = getBest();
   const isCondensed =
     getPitch(best) < MAX_CONDENSED_PITCH &&
     box.width < MAX_RETRIED_WIDTH * box.height;
-  if (
-    best.confidence < CERTAIN_CONFIDENCE &&
-    best.positions.length > 1 &&
-    (isHeadline || isCondensed)
-  ) {
+  const needsTightCrop = isHeadline
+    ? best.confidence < UNRIVALED_CONFIDENCE
+    : isCondensed && best.confidence < CERTAIN_CONFIDENCE;
+  if (needsTightCrop && best.positions.length > 1) {
     const tightBox = cropBox(trimBox(best), TIGHT_CROP);
     readings.push(await readBox(tightBox, getIdealWidthFactor(best)));
   }

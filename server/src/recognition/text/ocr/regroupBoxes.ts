@@ -1,30 +1,10 @@
-import { sumBy } from 'es-toolkit';
-import { cropBox, getCoveredShare } from '../boxes';
-import { getLetterSize, isLegible, selectDistinctLines } from '../layout';
-import type { TextBox, TextLine } from '../types';
+import type { TextBox } from '../types';
 
 /** In line heights. */
-const MAX_FRAGMENT_WIDTH = 2.5;
+const MAX_FRAGMENT_WIDTH = 2.8;
 const MAX_LETTER_GAP = 3;
 /** Leaves room for a first or last letter that was not detected. */
 const ROW_MARGIN = 1.5;
-const MAX_PROBED_LINE_COUNT = 2;
-/** Rows overlap, since each box has a margin around its letters. */
-const ADJACENT_ROWS = [
-  { top: -0.8, bottom: 0.2 },
-  { top: 0.8, bottom: 1.8 },
-];
-const MAX_PROBE_COVERED_SHARE = 0.38;
-
-/** Divides a box that may hold `rowCount` lines with no space between them. */
-export function splitBox(box: TextBox, rowCount: number): TextBox[] {
-  return Array.from({ length: rowCount }, (_, row) =>
-    cropBox(box, {
-      top: (row - 0.1) / rowCount,
-      bottom: (row + 1.1) / rowCount,
-    }),
-  );
-}
 
 function continuesRow(previous: TextBox, next: TextBox): boolean {
   const height = Math.max(previous.height, next.height);
@@ -63,23 +43,4 @@ export function joinSpacedLetters(boxes: TextBox[]): TextBox[] {
     else rows.push([fragment]);
   }
   return rows.filter(row => row.length > 1).map(joinRow);
-}
-
-/**
- * The unread space above and below the largest lines. The detector often marks
- * only one row of a title that is set on several.
- */
-export function findAdjacentRows(lines: TextLine[]): TextBox[] {
-  const legibleLines = selectDistinctLines(lines.filter(isLegible));
-  return legibleLines
-    .filter(line => line.distributions.length >= 3)
-    .sort((a, b) => getLetterSize(b) - getLetterSize(a))
-    .slice(0, MAX_PROBED_LINE_COUNT)
-    .filter(({ box }) => box.width < 8 * box.height)
-    .flatMap(({ box }) => ADJACENT_ROWS.map(row => cropBox(box, row)))
-    .filter(
-      row =>
-        sumBy(legibleLines, ({ box }) => getCoveredShare(row, box)) <=
-        MAX_PROBE_COVERED_SHARE,
-    );
 }

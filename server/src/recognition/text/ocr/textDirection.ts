@@ -7,15 +7,15 @@ import type { View } from './view';
 const MAX_PROBE_COUNT = 5;
 /** Only the start of a long line is read. In line heights. */
 const MAX_PROBE_LENGTH = 4;
-const MIN_ELONGATION = 1.5;
+const MIN_ELONGATION = 1.8;
 /** Votes are in legible characters. */
 const MAX_VOTE = 6;
 /** Most photos are upright, so that direction starts ahead. */
-const UPRIGHT_VOTE = { angle: 0, weight: 2.5 };
+const UPRIGHT_VOTE = 4;
 /** Upside-down text rarely reads this well, so the second reading is saved. */
 const UNMISTAKABLE_CONFIDENCE = 0.96;
 const MIN_UNMISTAKABLE_SCORE = 4.5;
-const DECISIVE_SUPPORT = 7;
+const DECISIVE_SUPPORT = 8;
 
 interface Vote {
   angle: number;
@@ -48,10 +48,10 @@ async function probeBox(
 }
 
 /**
- * The reading direction in the view, in radians. The largest lines are read
- * both ways, and each votes for the way in which it is more legible.
+ * The quarter turns that make the view upright. The largest lines are read both
+ * ways, and each votes for the way in which it is more legible.
  */
-export async function findTextAngle(
+export async function findQuarterTurnCount(
   recognizer: LineRecognizer,
   view: View,
   boxes: TextBox[],
@@ -60,15 +60,14 @@ export async function findTextAngle(
     .filter(box => box.width >= MIN_ELONGATION * box.height)
     .sort((a, b) => b.width * b.height ** 2 - a.width * a.height ** 2)
     .slice(0, MAX_PROBE_COUNT);
-  const votes = [UPRIGHT_VOTE];
-  const getSupport = ({ angle }: Vote) =>
-    votes.reduce(
-      (sum, vote) => sum + vote.weight * Math.cos(vote.angle - angle),
-      0,
-    );
+  let supports = [UPRIGHT_VOTE, 0, 0, 0];
   for (const box of probes) {
-    votes.push(await probeBox(recognizer, view, box));
-    if (votes.some(vote => getSupport(vote) >= DECISIVE_SUPPORT)) break;
+    const { angle, weight } = await probeBox(recognizer, view, box);
+    supports = supports.map(
+      (support, turnCount) =>
+        support + weight * Math.cos(angle - (turnCount * Math.PI) / 2),
+    );
+    if (Math.max(...supports) >= DECISIVE_SUPPORT) break;
   }
-  return votes.reduce((a, b) => (getSupport(b) > getSupport(a) ? b : a)).angle;
+  return supports.indexOf(Math.max(...supports));
 }
