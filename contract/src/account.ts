@@ -55,4 +55,10 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const submitPurchaseSchema = z.object({
   proof: z.string().min(1).max(20_000),
+  /**
+   * "purchase" claims a purchase that no other account holds. "restore" also
+   * moves it from another account. "renewal" only updates the caller's own.
+   */
+  intent: z.enum(['purchase', 'restore', 'renewal']).default('purchase'),
 });
+export type PurchaseSubmission = z.infer<typeof submitPurchaseSchema>;

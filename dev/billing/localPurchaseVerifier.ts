@@ -1,6 +1,6 @@
 import { entitlementSchema } from '@foldline/contract';
 import { z } from 'zod';
-import type { PurchaseVerifier } from '../../server/src/services/accounts/purchases';
+import type { PurchaseVerifier } from '../../server/src/services/accounts/PurchaseVerifier';
 
 const localPurchaseSchema = entitlementSchema.extend({
   purchaseId: z.string().min(1),

@@ -7,7 +7,7 @@ import { datePicker } from './device/datePicker';
 import { imageLoader, photoFiles } from './device/files';
 import { network } from './device/network';
 import { photoPicker, photoResizer } from './device/photos';
-import { storage, tokenStore } from './device/storage';
+import { revocationStore, storage, tokenStore } from './device/storage';
 import { sharing, uploader } from './device/transfers';
 
 const services: AppServices = {
@@ -24,6 +24,7 @@ const services: AppServices = {
   uploader,
   imageLoader,
   tokenStore,
+  revocationStore,
   storage,
   network,
   datePicker,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { NAME_TAKEN_MESSAGE } from '@foldline/contract';
 import { runNightlyValuation } from '../../server/src/services/valuation';
 import { FOUR_SALES, insertSales } from '../server/market';
@@ -85,7 +86,7 @@ describe('queued edits', () => {
 
   test('a list response older than a confirmed edit does not revert it', async () => {
     const { phone, id } = await fixture.createPhoneWithTwoPosters();
-    const heldResponse = phone.proxy.holdResponse('GET /posters');
+    const heldResponse = phone.proxy.holdResponse('GET /sync/posters');
     const refetch = phone.app.serverData.refetchAll();
     const releaseResponse = await heldResponse;
     await phone.editPoster(id, { notes: 'Confirmed' });
@@ -183,7 +184,10 @@ describe('a response lost after the server committed', () => {
       'collection rename',
       'PATCH /collections',
       (phone, _id, collectionId) =>
-        phone.app.collections.renameCollection(collectionId, { name: 'New' }),
+        phone.app.collections.renameCollection(
+          { id: collectionId, name: 'Noir' },
+          { name: 'New' },
+        ),
     ],
     [
       'collection delete',
@@ -261,6 +265,26 @@ describe('collections', () => {
     expect(phone.records.collections).toMatchObject([
       { isUnsorted: true, posterCount: 2 },
     ]);
+  });
+
+  test('a rename keeps the theme that another phone set', async () => {
+    const { phone, user } = await fixture.createSignedInPhone();
+    const original = await user.createCollection('Noir', 'Crime');
+    await user.requestOk('PATCH', `/collections/${original.id}`, {
+      editId: randomUUID(),
+      changes: { theme: 'Shadows' },
+    });
+
+    await phone.app.collections.renameCollection(original, {
+      name: 'Film Noir',
+      theme: 'Crime',
+    });
+    await phone.syncEdits();
+
+    expect((await user.listCollections())[0]).toMatchObject({
+      name: 'Film Noir',
+      theme: 'Shadows',
+    });
   });
 
   test('a duplicate name is refused at once, also offline', async () => {

@@ -52,20 +52,83 @@ test('a build without billing says that subscriptions are not available', async 
   });
 });
 
-test("another account's purchase is refused and not sent again", async () => {
-  const owner = await fixture.server.signIn();
-  await owner.setEntitlement({ purchaseId: owner.id });
-  const { phone } = await fixture.createSignedInPhone();
-  await phone.device.billing.updateStoreAccount({
-    purchaseId: owner.id,
-    status: 'active',
+describe('a second account on the same phone', () => {
+  async function setUpUndeliveredPurchase(other) {
+    const { phone, user: buyer } = await fixture.createSignedInPhone();
+    phone.goOffline();
+    await phone.app.purchases.subscribeToPlan(PLAN_ID);
+    await phone.session.signOut();
+    await phone.goOnline();
+    await phone.signIn(other.email);
+    await phone.app.runSyncTasks();
+    return { phone, buyer };
+  }
+
+  test.each(['none', 'expired'])(
+    'with the entitlement "%s" does not get an undelivered purchase',
+    async status => {
+      const other = await fixture.server.signIn();
+      await other.setEntitlement({ status });
+
+      await setUpUndeliveredPurchase(other);
+
+      expect((await other.getAccount()).plan).toBe('free');
+    },
+  );
+
+  test('leaves an undelivered purchase for its buyer', async () => {
+    const { phone, buyer } = await setUpUndeliveredPurchase(
+      await fixture.server.signIn(),
+    );
+    await phone.session.signOut();
+
+    await phone.signIn(buyer.email);
+    await phone.app.runSyncTasks();
+
+    expect((await buyer.getAccount()).plan).toBe('premium');
   });
 
-  expect(await phone.app.purchases.restorePurchases()).toEqual({
-    status: 'refused',
-    message: expect.stringContaining('another Foldline account'),
+  test('takes the purchase from its holder by Restore', async () => {
+    const holder = await fixture.server.signIn();
+    await holder.setEntitlement({ purchaseId: holder.id });
+    const { phone } = await fixture.createSignedInPhone();
+    await phone.device.billing.updateStoreAccount({
+      purchaseId: holder.id,
+      status: 'active',
+    });
+
+    await phone.app.purchases.restorePurchases();
+
+    expect(getPlan(phone)).toBe('premium');
+    expect((await holder.getAccount()).plan).toBe('free');
   });
+});
+
+test('Restore while offline needs a connection and promises nothing', async () => {
+  const { phone } = await fixture.createSignedInPhone();
+  await phone.device.billing.updateStoreAccount({ status: 'expired' });
+  phone.goOffline();
+
+  await expect(phone.app.purchases.restorePurchases()).rejects.toMatchObject({
+    code: 'offline',
+  });
+
   expect(phone.app.purchases.outboxStore.getState().items).toEqual([]);
+});
+
+test('a purchase during which the app was closed is sent at the next start', async () => {
+  const { phone, user } = await fixture.createSignedInPhone();
+  const purchase = jest
+    .spyOn(phone.device.billing, 'purchase')
+    .mockReturnValue(new Promise(() => {}));
+  void phone.app.purchases.subscribeToPlan(PLAN_ID);
+  await waitUntil(() => purchase.mock.lastCall);
+  await phone.device.billing.updateStoreAccount({ status: 'active' });
+
+  await phone.restartApp();
+  await phone.app.runSyncTasks();
+
+  expect((await user.getAccount()).plan).toBe('premium');
 });
 
 test('an undelivered proof is kept and sent after a restart', async () => {

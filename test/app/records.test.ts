@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from '@foldline/contract';
 import { refreshValue } from '../../app/src/hooks/useValuation';
+import { MAX_FILE_COUNTS } from '../../app/src/services/imageFiles';
 import { getPhotoSource } from '../../app/src/services/images';
 import { MARKET_QUERY_KEY } from '../../app/src/services/queryClient';
 import { waitUntil } from '../server/waitUntil';
@@ -40,7 +41,23 @@ describe('the cache', () => {
 
     await phone.restartApp();
 
-    expect(await phone.device.imageLoader.listImages(user.id)).toEqual({});
+    expect(await phone.device.imageLoader.listImages(user.id)).toEqual([]);
+  });
+
+  test('past the limit, the least recently used full photo is deleted', async () => {
+    const { phone, user } = await fixture.createSignedInPhone();
+    phone.proxy.injectFault('GET /images', { type: 'respond', status: 200 });
+    const openPhoto = index =>
+      phone.app.images.loadImage(getPhotoSource(`photo${index}`, 'full'));
+    for (let index = 0; index < MAX_FILE_COUNTS.full; index += 1)
+      await openPhoto(index);
+    await openPhoto(0);
+
+    await openPhoto(MAX_FILE_COUNTS.full);
+
+    const fileNames = await phone.device.imageLoader.listImages(user.id);
+    expect(fileNames).toHaveLength(MAX_FILE_COUNTS.full);
+    expect(fileNames).not.toContain('photo1-full.jpg');
   });
 
   test('5,000 posters with full notes fit a store that refuses values over 2 MB', async () => {

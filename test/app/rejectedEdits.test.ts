@@ -56,17 +56,56 @@ test('the text that lost is still shown after a restart', async () => {
 test('applying again overwrites the version that won', async () => {
   const { phone, user, id } = await setUpConflict();
 
-  await phone.app.rejectedEdits.applyEditAgain(phone.rejectedEdits[0].id);
+  await phone.app.rejectedEdits.applyEditsAgain(phone.rejectedEdits[0].editIds);
   await phone.syncEdits();
 
   expect((await user.getPoster(id)).notes).toBe('Mine');
   expect(phone.rejectedEdits).toEqual([]);
 });
 
+describe('several lost edits of one poster', () => {
+  async function setUpLostEdits() {
+    const { phone, user, id } = await fixture.createPhoneWithTwoPosters();
+    phone.goOffline();
+    await phone.editPoster(id, { notes: 'Older', seller: 'Ada' });
+    await phone.editPoster(id, { notes: 'Newer' });
+    await user.editPoster(await user.getPoster(id), { notes: 'Theirs' });
+    await phone.syncEdits();
+    return { phone, user, id };
+  }
+
+  test('are one entry with the newest text beside the text that won', async () => {
+    const { phone } = await setUpLostEdits();
+
+    expect(phone.rejectedEdits).toMatchObject([
+      {
+        changes: [
+          { label: 'Seller', text: 'Ada', currentText: 'Left blank' },
+          { label: 'Notes', text: 'Newer', currentText: 'Theirs' },
+        ],
+      },
+    ]);
+  });
+
+  test('are applied again in their order', async () => {
+    const { phone, user, id } = await setUpLostEdits();
+
+    await phone.app.rejectedEdits.applyEditsAgain(
+      phone.rejectedEdits[0].editIds,
+    );
+    await phone.syncEdits();
+
+    expect(await user.getPoster(id)).toMatchObject({
+      notes: 'Newer',
+      seller: 'Ada',
+    });
+  });
+});
+
 test('a dismissed edit does not return', async () => {
   const { phone } = await setUpConflict();
 
-  await phone.app.rejectedEdits.dismissEdit(phone.rejectedEdits[0].id);
+  await phone.app.rejectedEdits.dismissEdits(phone.rejectedEdits[0].editIds);
   await phone.restartApp();
 
   expect(phone.rejectedEdits).toEqual([]);

@@ -149,6 +149,20 @@ describe('sign-out', () => {
     expect((await client.request('GET', '/me')).status).toBe(401);
   });
 
+  test('offline, revokes the token on reconnect, even after a restart', async () => {
+    const { phone } = await fixture.createSignedInPhone();
+    const client = createTokenClient(phone);
+    phone.goOffline();
+    await phone.session.signOut();
+    await phone.restartApp();
+
+    await phone.goOnline();
+    await waitUntil(() => phone.device.revocationStore.token === null);
+
+    expect((await client.request('GET', '/me')).status).toBe(401);
+    expect(phone.state.status).toBe('signedOut');
+  });
+
   test('offline, clears the cache and keeps unsent edits', async () => {
     const { phone, posterIds } = await fixture.createSignedInPhone([{}]);
     phone.goOffline();
@@ -208,6 +222,22 @@ describe('account deletion', () => {
       status: 'signedOut',
       endReason: 'deleted',
     });
+    expectEmptyDevice(phone);
+  });
+
+  test("erases the user's other phone, with its unsent work", async () => {
+    const { phone, user } = await fixture.createSignedInPhone();
+    const poster = await user.createPoster();
+    await phone.app.serverData.refetchAll();
+    await phone.app.images.prefetchThumbnails();
+    phone.goOffline();
+    await phone.editPoster(poster.id, { notes: 'Unsent' });
+    await phone.startScan();
+    await user.requestOk('DELETE', '/account');
+
+    await phone.goOnline();
+    await waitUntil(() => phone.state.endReason === 'deleted');
+
     expectEmptyDevice(phone);
   });
 

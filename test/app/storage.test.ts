@@ -50,17 +50,17 @@ describe('the poster cache', () => {
   test('rewrites one chunk for one deleted poster', async () => {
     const { store, storage } = setUpStorage();
     const cache = createPosterCache(storage);
-    await cache.writeData(posters);
+    await cache.writeData({ posters });
     const setMany = jest.spyOn(store, 'setMany');
 
-    await cache.writeData(posters.slice(1));
+    await cache.writeData({ posters: posters.slice(1) });
 
     expect(Object.keys(setMany.mock.calls[0][0])).toHaveLength(1);
   });
 
   test('is ignored as a whole when one chunk is corrupt', async () => {
     const { store, storage } = setUpStorage();
-    await createPosterCache(storage).writeData(posters);
+    await createPosterCache(storage).writeData({ posters });
     store.values.set('user/ada/posters/7', '{"vers');
 
     expect(await createPosterCache(storage).readData()).toBeUndefined();

@@ -43,7 +43,7 @@ const STEPS = {
   async renameCollection(phone, index, stepNumber) {
     const collection = pickCollection(phone, index);
     if (!collection) return;
-    await phone.app.collections.renameCollection(collection.id, {
+    await phone.app.collections.renameCollection(collection, {
       name: `Renamed ${stepNumber}`,
     });
   },
@@ -136,7 +136,7 @@ async function runScenario(steps, faults) {
   const allEdits = [...editsById.values()];
   const reportedIds = phones
     .flatMap(phone => phone.rejectedEdits)
-    .map(({ id }) => id);
+    .flatMap(({ editIds }) => editIds);
   for (const edit of allEdits.filter(({ id }) => !reportedIds.includes(id))) {
     expect({
       edit,

@@ -157,3 +157,50 @@ test('an offline scan survives a restart and uploads on reconnect', async () => 
 
   await phone.waitForScanStage(result.scanId, 'identified');
 });
+
+test('a full scan queue on the server uses no retries', async () => {
+  const { phone } = await fixture.createSignedInPhone();
+  const body = JSON.stringify({
+    error: { code: 'rate_limited', message: 'Too many scans are waiting.' },
+  });
+  phone.proxy.injectFault(
+    'POST /scans',
+    { type: 'respond', status: 429, body },
+    8,
+  );
+
+  await phone.waitForScanStage(await phone.startScan(), 'identified');
+
+  expect(phone.device.uploader.attemptedUris).toHaveLength(1);
+});
+
+test('a scan discarded offline after its start was lost does not come back', async () => {
+  const { phone, user } = await fixture.createSignedInPhone();
+  const heldResponse = phone.proxy.holdResponse('POST /scans');
+  const id = await phone.startScan();
+  await heldResponse;
+  phone.goOffline();
+  await phone.restartApp();
+  await phone.app.scans.discardScan(id);
+  await phone.restartApp();
+
+  await phone.goOnline();
+  await phone.app.runSyncTasks();
+  await phone.app.serverData.refetchAll();
+
+  expect(phone.scansToReview).toEqual([]);
+  expect((await user.requestOk('GET', '/scans')).scans).toEqual([]);
+});
+
+test('offline photos past the free limit are not promised', async () => {
+  const { phone, user } = await fixture.createSignedInPhone();
+  await user.setScanCount(4);
+  await phone.app.serverData.refetchAll();
+  phone.goOffline();
+
+  const ids = [await phone.startScan(), await phone.startScan()];
+
+  expect(
+    ids.map(id => phone.scansToReview.find(scan => scan.id === id).stage),
+  ).toEqual(['offline', 'limit']);
+});

@@ -59,6 +59,7 @@ export const blobUtilModule = {
   cancelRequest: jest.fn(),
   fetchBlob: startRequest,
   fetchBlobForm: jest.fn(startRequest),
+  df: jest.fn(callback => callback(null, { free: 2 ** 30 })),
   ls: fs.promises.readdir,
   readFile: filePath => fs.promises.readFile(filePath, 'utf8'),
   stat: (filePath, callback) =>
@@ -87,6 +88,11 @@ beforeEach(() => {
 });
 
 afterEach(() => fs.rmSync(deviceDirectory, { recursive: true }));
+
+/** Passes every later HTTP request to `handler`, asynchronously. */
+export function setRequestHandler(handler) {
+  handleRequest = request => Promise.resolve(request).then(handler);
+}
 
 /** Starts `operation` and resolves with its HTTP request and pending result. */
 export async function captureRequest(operation) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { posterPageSchema } from '@foldline/contract';
+import { posterSyncPageSchema } from '@foldline/contract';
 import { remove } from 'es-toolkit';
 import {
   createCollection,
@@ -41,7 +41,8 @@ export function createDefaultRoutes(records) {
     'DELETE /collections/:id': ({ params }) =>
       removeRecord(collections, params.id),
 
-    'GET /posters': () => completeRecord(posterPageSchema, { posters }),
+    'GET /sync/posters': () =>
+      completeRecord(posterSyncPageSchema, { isReset: true, posters }),
     'GET /posters/:id': ({ params }) => findRecord(posters, params.id),
     'POST /posters': ({ body }) => {
       const { identity, estimate } = updateRecord(scans, body.scanId, {

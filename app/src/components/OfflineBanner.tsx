@@ -1,11 +1,12 @@
 import { formatCount } from '@foldline/contract';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsOnline, useReconnect } from '../hooks/useIsOnline';
 import { useUnsentWork } from '../hooks/useSession';
 import { Banner } from './Banner';
 
 export function OfflineBanner() {
   const isOnline = useIsOnline();
   const { editCount } = useUnsentWork();
+  const reconnect = useReconnect();
   if (isOnline) return null;
   const message =
     editCount > 0
@@ -17,6 +18,10 @@ export function OfflineBanner() {
       icon="wifi"
       title="You are offline"
       message={message}
+      action={{
+        label: reconnect.isPending ? 'Trying…' : 'Retry',
+        onPress: () => reconnect.mutate(),
+      }}
     />
   );
 }

@@ -1,54 +1,27 @@
-import { View } from 'react-native';
-import {
-  useApplyEditAgain,
-  useDismissEdit,
-  useRejectedEdits,
-} from '../hooks/useRejectedEdits';
-import { layout } from '../styles/layout';
+import { formatCount } from '@foldline/contract';
+import { useRejectedEdits } from '../hooks/useRejectedEdits';
 import { AppText } from './AppText';
-import { FeatureRow } from './FeatureRow';
-import { Panel } from './Panel';
-import { Pill } from './Pill';
-import { showErrorToast } from './Toast';
+import { RejectedEditCard } from './RejectedEditCard';
 
-/** Edits that the server did not take, with the text that would be lost. */
+/** Moving many posters at once can be rejected for each of them. */
+const MAX_CARD_COUNT = 3;
+
+/** One card for each record with edits that the server did not take. */
 export function RejectedEdits({ targetId }: { targetId?: string }) {
   const edits = useRejectedEdits().filter(
     edit => targetId === undefined || edit.targetId === targetId,
   );
-  const applyAgain = useApplyEditAgain();
-  const dismiss = useDismissEdit();
-  const callbacks = { onError: showErrorToast };
-
-  return edits.map(edit => (
-    <Panel key={edit.id} role="alert" style={layout.stack}>
-      <FeatureRow
-        icon="triangle-exclamation"
-        background="cautionTint"
-        title={`Your change to “${edit.targetName}” was not saved`}
-        description={edit.reason}
-      />
-      {edit.changes.map(({ label, text }) => (
-        <View key={label}>
-          <AppText variant="caption" color="secondary">
-            {label}
-          </AppText>
-          <AppText selectable>{text}</AppText>
-        </View>
+  const hiddenCount = edits.length - MAX_CARD_COUNT;
+  return (
+    <>
+      {edits.slice(0, MAX_CARD_COUNT).map(edit => (
+        <RejectedEditCard key={edit.targetId} edit={edit} />
       ))}
-      <View style={layout.wrapRow}>
-        {edit.canApplyAgain && (
-          <Pill
-            icon="rotate-right"
-            label="Apply again"
-            onPress={() => applyAgain.mutate(edit.id, callbacks)}
-          />
-        )}
-        <Pill
-          label="Dismiss"
-          onPress={() => dismiss.mutate(edit.id, callbacks)}
-        />
-      </View>
-    </Panel>
-  ));
+      {hiddenCount > 0 && (
+        <AppText variant="detail" color="secondary" align="center">
+          {`${formatCount(hiddenCount, 'more change')} to review after these`}
+        </AppText>
+      )}
+    </>
+  );
 }

@@ -10,6 +10,8 @@ export const TIMING = {
   scanListPollIntervalMs: 5_000,
   probeTimeoutMs: 8_000,
   probeIntervalMs: 3_000,
+  /** While the device reports no network, which may be stale. */
+  disconnectedProbeIntervalMs: 30_000,
   /** Doubles with each consecutive failure, up to `maxRetryDelayMs`. */
   retryDelayMs: 500,
   maxRetryDelayMs: 30_000,

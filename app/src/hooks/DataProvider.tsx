@@ -20,8 +20,7 @@ export function DataProvider({ services, children }: DataProviderProps) {
     const newSession = createSession(services);
     const subscription = AppState.addEventListener('change', state => {
       focusManager.setFocused(state === 'active');
-      if (state === 'active')
-        void newSession.store.getState().user?.runSyncTasks();
+      if (state === 'active') void newSession.handleForeground();
     });
     void newSession.restoreSession();
     setSession(newSession);

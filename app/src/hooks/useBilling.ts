@@ -19,7 +19,7 @@ export function useSubscribe() {
   return useMutation({ mutationFn: purchases.subscribeToPlan });
 }
 
-/** Resolves and rejects as `useSubscribe` does. */
+/** Resolves with a BillingOutcome. Rejects when the store or server is unreachable. */
 export function useRestorePurchases() {
   const { purchases } = useUserServices();
   return useMutation({ mutationFn: purchases.restorePurchases });

@@ -18,12 +18,18 @@ export function useCreateCollection() {
   return useMutation({ mutationFn: collections.createCollection });
 }
 
+interface RenameCollectionInput {
+  /** The collection as it was when the form opened. */
+  original: CollectionFields & { id: string };
+  values: CollectionFields;
+}
+
 /** Works offline, and validates as `useCreateCollection` does. */
 export function useRenameCollection() {
   const { collections } = useUserServices();
   return useMutation({
-    mutationFn: ({ id, ...fields }: CollectionFields & { id: string }) =>
-      collections.renameCollection(id, fields),
+    mutationFn: ({ original, values }: RenameCollectionInput) =>
+      collections.renameCollection(original, values),
   });
 }
 

@@ -1,9 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import {
-  getCatalogSource,
-  getPhotoSource,
-  type ImageSource,
-} from '../services/images';
+import type { ImageSource } from '../services/imageFiles';
+import { getCatalogSource, getPhotoSource } from '../services/images';
+import { getImageQueryKey } from '../services/queryClient';
 import { useUserServices } from './contexts';
 import { useResource, type Resource } from './useResource';
 
@@ -11,7 +9,7 @@ function useCachedImage(source: ImageSource | null) {
   const { images } = useUserServices();
   const cachedUri = source ? images.getCachedUri(source) : undefined;
   const { data, error, refetch } = useQuery({
-    queryKey: ['image', source?.fileName],
+    queryKey: getImageQueryKey(source?.fileName),
     queryFn: source && !cachedUri ? () => images.loadImage(source) : skipToken,
   });
   return { uri: cachedUri ?? data ?? null, error, refetch };

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useDataContext } from './contexts';
 
@@ -5,4 +6,10 @@ import { useDataContext } from './contexts';
 export function useIsOnline(): boolean {
   const { connectivity } = useDataContext().session;
   return useStore(connectivity.store, state => state.isOnline);
+}
+
+/** Probes the server now, instead of at the next interval. */
+export function useReconnect() {
+  const { connectivity } = useDataContext().session;
+  return useMutation({ mutationFn: connectivity.probeServer });
 }

@@ -8,7 +8,7 @@ import {
 import { useUserServices } from './contexts';
 import { useRecords } from './useRecords';
 
-/** Edits that lost a conflict or were refused, oldest first. */
+/** One entry for each record with edits that were not applied, oldest first. */
 export function useRejectedEdits(): RejectedEdit[] {
   const { editQueue } = useUserServices();
   const edits = useStore(editQueue.store, state => state.items);
@@ -28,14 +28,14 @@ export function useRejectionListener(listener: (targetName: string) => void) {
   );
 }
 
-/** Takes the edit's id, and queues it over the version that won. */
-export function useApplyEditAgain() {
+/** Takes `editIds`, and queues those edits over the version that won. */
+export function useApplyEditsAgain() {
   const { rejectedEdits } = useUserServices();
-  return useMutation({ mutationFn: rejectedEdits.applyEditAgain });
+  return useMutation({ mutationFn: rejectedEdits.applyEditsAgain });
 }
 
-/** Takes the edit's id, and deletes the edit. */
-export function useDismissEdit() {
+/** Takes `editIds`, and deletes those edits. */
+export function useDismissEdits() {
   const { rejectedEdits } = useUserServices();
-  return useMutation({ mutationFn: rejectedEdits.dismissEdit });
+  return useMutation({ mutationFn: rejectedEdits.dismissEdits });
 }

@@ -6,6 +6,7 @@ import {
   type ScanProgress,
 } from '../services/scans/scanProgress';
 import { useUserServices } from './contexts';
+import { useAccount } from './useAccount';
 import { useFullPhoto } from './useImages';
 import { useIsOnline } from './useIsOnline';
 
@@ -32,6 +33,8 @@ export function useScansToReview(): ScanProgress[] {
   const serverScans = useQuery(serverData.scans.options).data;
   const pendingScans = useStore(scans.pendingStore).items;
   const pollFailures = useStore(scans.failureStore);
+  const discardedScans = useStore(scans.discardStore).items;
+  const { scansLeft } = useAccount();
   const isOnline = useIsOnline();
   return useMemo(
     () =>
@@ -39,10 +42,20 @@ export function useScansToReview(): ScanProgress[] {
         pendingScans,
         serverScans: serverScans ?? [],
         pollFailures,
+        discardedScans,
+        scansLeft,
         isOnline,
         getPhotoUri: scans.getPhotoUri,
       }),
-    [pendingScans, serverScans, pollFailures, isOnline, scans],
+    [
+      pendingScans,
+      serverScans,
+      pollFailures,
+      discardedScans,
+      scansLeft,
+      isOnline,
+      scans,
+    ],
   );
 }
 

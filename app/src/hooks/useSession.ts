@@ -8,9 +8,18 @@ import { useScansToReview } from './useScans';
  * Sign-in whether the last session expired or its account was deleted.
  */
 export function useSession() {
-  const { status, endReason, session } = useDataContext();
+  const { status, endReason, session, user } = useDataContext();
   const { requestCode, verifyCode, signOut, deleteAccount } = session;
-  return { status, endReason, requestCode, verifyCode, signOut, deleteAccount };
+  return {
+    status,
+    endReason,
+    /** True while signed in, and after a session has expired. */
+    hasUser: user !== null,
+    requestCode,
+    verifyCode,
+    signOut,
+    deleteAccount,
+  };
 }
 
 /**
@@ -26,7 +35,7 @@ export function useUnsentWork() {
   const scanCount = useScansToReview().filter(scan => !scan.imageKey).length;
   const purchaseCount = useStore(
     purchases.outboxStore,
-    state => state.items.length,
+    state => state.items.filter(entry => entry.proof).length,
   );
   return { editCount, scanCount, purchaseCount };
 }

@@ -5,7 +5,10 @@ import { isSuccess } from './api/responses';
 import type { AppServices } from './device';
 import type { Lifecycle } from './tasks/lifecycle';
 
-/** Online means that the device is connected and the server answers. */
+/**
+ * Online means that the server answers. The device's network status is only a
+ * hint, because it can stay false after the network has returned.
+ */
 export function createConnectivity(
   { config, network }: AppServices,
   timing: Timing,
@@ -16,18 +19,21 @@ export function createConnectivity(
   let activeProbe: Promise<void> | null = null;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function setReachable(isReachable: boolean) {
+  function setOnline(isOnline: boolean) {
     clearTimeout(probeTimer);
     if (lifecycle.isStopped()) return;
-    if (isConnected && !isReachable) {
-      probeTimer = setTimeout(probeServer, timing.probeIntervalMs);
+    if (!isOnline) {
+      probeTimer = setTimeout(
+        probeServer,
+        isConnected
+          ? timing.probeIntervalMs
+          : timing.disconnectedProbeIntervalMs,
+      );
     }
-    const isOnline = isConnected && isReachable;
     if (isOnline !== store.getState().isOnline) store.setState({ isOnline });
   }
 
   async function requestHealth(): Promise<boolean> {
-    if (!isConnected) return false;
     try {
       const { status, data } = await axios.get<string>(
         `${config.apiUrl}/health`,
@@ -41,17 +47,22 @@ export function createConnectivity(
 
   /** Updates the status from GET /health, and repeats while that fails. */
   function probeServer(): Promise<void> {
-    activeProbe ??= requestHealth().then(isReachable => {
+    if (activeProbe) return activeProbe;
+    const probe = requestHealth().then(isReachable => {
+      // The network changed while this probe was in flight.
+      if (probe !== activeProbe) return;
       activeProbe = null;
-      setReachable(isReachable);
+      setOnline(isReachable);
     });
-    return activeProbe;
+    activeProbe = probe;
+    return probe;
   }
 
   function handleNetworkChange(isNowConnected: boolean) {
     isConnected = isNowConnected;
+    activeProbe = null;
     if (isConnected) void probeServer();
-    else setReachable(false);
+    else setOnline(false);
   }
 
   lifecycle.addCleanup(network.subscribe(handleNetworkChange));
@@ -60,9 +71,11 @@ export function createConnectivity(
   return {
     store,
     probeServer,
-    isConnected: () => isConnected,
     isOnline: () => store.getState().isOnline,
-    markReachable: () => setReachable(true),
+    /** Call after a response, which may predate the loss of the network. */
+    confirmReachable() {
+      if (!store.getState().isOnline) void probeServer();
+    },
     /** Returns the function that unsubscribes. */
     onReconnect: (listener: () => void) =>
       store.subscribe(({ isOnline }) => {

@@ -11,6 +11,8 @@ export interface AppServices {
   uploader: Uploader;
   imageLoader: ImageLoader;
   tokenStore: TokenStore;
+  /** Holds the tokens of sign-outs that have not reached the server. */
+  revocationStore: TokenStore;
   storage: KeyValueStore;
   network: NetworkStatus;
   datePicker: DatePicker;
@@ -114,8 +116,10 @@ export interface ImageRequest extends AuthorizedRequest {
 
 /** A persistent image cache with one directory for each user. */
 export interface ImageLoader {
-  /** Maps the file name of each cached image to its local URI. */
-  listImages(userId: string): Promise<Record<string, string>>;
+  /** Resolves with the file names. */
+  listImages(userId: string): Promise<string[]>;
+  /** The local URI of an image that has been listed or downloaded. */
+  getImageUri(userId: string, fileName: string): string;
   /**
    * Resolves with the local URI. Rejects, leaving no file, on a network
    * failure, a timeout or a status other than 200.
@@ -172,7 +176,8 @@ export interface Sharing {
   /**
    * Downloads the file and, on status 200, opens the share sheet. Resolves for
    * every HTTP status (`body` is empty for 200) and when the user closes the
-   * sheet. Rejects on a network failure.
+   * sheet. Rejects with an AppError when the device is the cause, and with any
+   * other error on a network failure.
    */
   shareDownload(request: ShareRequest): Promise<HttpResponse>;
 }

@@ -2,6 +2,7 @@ import type { ErrorCode, ScanErrorCode } from '@foldline/contract';
 
 const MESSAGES = {
   offline: 'This needs a connection. Try again when you are online.',
+  interrupted: 'The connection was interrupted. Try again.',
   timeout: 'This is taking too long. Try again.',
   unavailable: 'Foldline is not available right now. Try again in a moment.',
   unauthorized: 'You have been signed out. Sign in again.',
@@ -9,6 +10,7 @@ const MESSAGES = {
   storage_full:
     'This could not be saved on your phone. Free up some space and try again.',
   photo_unreadable: 'This photo could not be opened. Take or choose another.',
+  share_failed: 'Your phone could not share this file. Try again.',
   store_unavailable: 'The store could not be reached. Try again in a moment.',
   scan_limit: 'You have used all of your free scans this month.',
   blurred: 'This photo is too blurred to read. Hold still and take it again.',
@@ -72,16 +74,18 @@ export function hasErrorCode(error: unknown, ...codes: AppErrorCode[]) {
   return error instanceof AppError && codes.includes(error.code);
 }
 
-/** True when the same request may succeed later, or after a new sign-in. */
+/** True when the error is about the network, server or session, not the request. */
 export function isTransientError(error: unknown): boolean {
   return hasErrorCode(
     error,
     'offline',
+    'interrupted',
     'timeout',
     'unavailable',
     'internal',
     'rate_limited',
     'unauthorized',
+    'account_deleted',
   );
 }
 

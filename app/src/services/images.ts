@@ -1,16 +1,11 @@
 import type { ImageSize } from '@foldline/contract';
-import { createError, ignoreError } from './errors';
+import { createImageFiles, type ImageSource } from './imageFiles';
 import type { ServerData } from './records/serverData';
 import type { UserContext } from './session/userContext';
 import { canSync, createSyncTask } from './tasks/syncTask';
 
 /** Leaves connections free for the images and calls of the visible screen. */
 const PREFETCH_CONCURRENCY = 2;
-
-export interface ImageSource {
-  path: string;
-  fileName: string;
-}
 
 export function getPhotoSource(imageKey: string, size: ImageSize): ImageSource {
   return {
@@ -26,44 +21,10 @@ export function getCatalogSource(workId: string): ImageSource {
   };
 }
 
-/** Downloads each image once, and keeps every thumbnail for offline use. */
-export async function loadImageCache(
-  context: UserContext,
-  serverData: ServerData,
-) {
-  const { userId, http, services } = context;
-  const { imageLoader } = services;
-  const uris = new Map(Object.entries(await imageLoader.listImages(userId)));
-  const downloads = new Map<string, Promise<string>>();
+/** Keeps the thumbnails of the user's records for offline use, and no others. */
+export function createImageCache(context: UserContext, serverData: ServerData) {
+  const files = createImageFiles(context);
   const failedPrefetches = new Set<string>();
-
-  async function downloadImage({ path, fileName }: ImageSource) {
-    if (!canSync(context)) throw createError('offline');
-    const request = { ...http.authorizeRequest(path), userId, fileName };
-    const uri = await imageLoader.downloadImage(request).catch(error => {
-      void context.connectivity.probeServer();
-      throw createError('unavailable', error);
-    });
-    uris.set(fileName, uri);
-    return uri;
-  }
-
-  /** Resolves with the local URI. */
-  async function loadImage(source: ImageSource): Promise<string> {
-    const { fileName } = source;
-    const existing = uris.get(fileName) ?? downloads.get(fileName);
-    if (existing) return existing;
-    const download = downloadImage(source).finally(() =>
-      downloads.delete(fileName),
-    );
-    downloads.set(fileName, download);
-    return download;
-  }
-
-  function deleteImage(fileName: string) {
-    uris.delete(fileName);
-    imageLoader.deleteImage(userId, fileName).catch(ignoreError);
-  }
 
   const getImageOwners = () => [
     ...(serverData.getPosters() ?? []),
@@ -71,20 +32,21 @@ export async function loadImageCache(
   ];
 
   const prefetchThumbnails = createSyncTask(context, async () => {
+    await files.listing;
     const sources = getImageOwners()
       .map(owner => getPhotoSource(owner.displayImageKey, 'thumbnail'))
       .filter(
         ({ fileName }) =>
-          !uris.has(fileName) && !failedPrefetches.has(fileName),
+          !files.hasFile(fileName) && !failedPrefetches.has(fileName),
       );
 
     async function runWorker() {
-      while (canSync(context)) {
+      while (canSync(context) && files.hasRoomForThumbnail()) {
         const source = sources.pop();
         if (!source) return;
-        await loadImage(source).catch(() =>
-          failedPrefetches.add(source.fileName),
-        );
+        await files
+          .loadImage(source)
+          .catch(() => failedPrefetches.add(source.fileName));
       }
     }
     await Promise.all(Array.from({ length: PREFETCH_CONCURRENCY }, runWorker));
@@ -98,28 +60,21 @@ export async function loadImageCache(
         getPhotoSource(imageKey, 'full').fileName,
       ]),
     );
-    [...uris.keys()].filter(name => !referenced.has(name)).forEach(deleteImage);
+    files
+      .listFileNames()
+      .filter(name => !referenced.has(name))
+      .forEach(files.deleteFile);
   }
 
   // Runs only at startup, when no screen is showing one of these files.
-  if (serverData.getPosters()) deleteUnreferencedImages();
+  if (serverData.getPosters())
+    void files.listing.then(deleteUnreferencedImages);
   serverData.posters.onChange(prefetchThumbnails);
   serverData.scans.onChange(prefetchThumbnails);
   context.lifecycle.addCleanup(
     context.connectivity.onReconnect(() => failedPrefetches.clear()),
   );
 
-  return {
-    loadImage,
-    prefetchThumbnails,
-    getCachedUri: (source: ImageSource) => uris.get(source.fileName),
-
-    /** Also deletes the files of downloads that are still in flight. */
-    async deleteAllImages() {
-      downloads.forEach((download, fileName) => {
-        download.then(() => deleteImage(fileName), ignoreError);
-      });
-      await imageLoader.deleteAllImages(userId);
-    },
-  };
+  const { loadImage, getCachedUri, deleteAllImages } = files;
+  return { loadImage, getCachedUri, deleteAllImages, prefetchThumbnails };
 }

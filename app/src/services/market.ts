@@ -30,8 +30,8 @@ export function watchMarketInputs(
 ) {
   const filter = { queryKey: MARKET_QUERY_KEY };
 
-  serverData.posters.onChange((posters, previous) => {
-    if (previous && hasValuationChange(previous, posters)) {
+  serverData.posters.onChange(({ posters }, previous) => {
+    if (previous && hasValuationChange(previous.posters, posters)) {
       void queryClient.invalidateQueries(filter);
     }
   });

@@ -17,6 +17,9 @@ export const MARKET_QUERY_KEY = ['market'] as const;
 
 export const getScanQueryKey = (id: string) => ['scan', id] as const;
 
+export const getImageQueryKey = (fileName?: string) =>
+  ['image', fileName] as const;
+
 export function createQueryClient(connectivity: Connectivity, timing: Timing) {
   // With "always", a call made offline fails at once with a message for the
   // user. The default would pause it behind a spinner.
@@ -30,7 +33,7 @@ export function createQueryClient(connectivity: Connectivity, timing: Timing) {
         retry: (retryIndex, error) =>
           retryIndex < MAX_QUERY_RETRY_COUNT &&
           connectivity.isOnline() &&
-          hasErrorCode(error, 'offline', 'unavailable', 'internal'),
+          hasErrorCode(error, 'interrupted', 'unavailable', 'internal'),
         retryDelay: (retryIndex, error) =>
           getRetryDelayMs(timing, retryIndex, error),
       },

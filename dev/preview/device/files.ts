@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import {
   clear,
   createStore,
@@ -31,17 +32,21 @@ function getImageStore(userId: string): UseStore {
   ));
 }
 
+const blobsByName = new Map<string, Blob>();
+const getObjectUrl = memoize((blob: Blob) => URL.createObjectURL(blob));
+
 export const imageLoader: ImageLoader = {
   async listImages(userId) {
     const files = await entries<string, Blob>(getImageStore(userId));
-    return Object.fromEntries(
-      files.map(([fileName, blob]) => [fileName, URL.createObjectURL(blob)]),
-    );
+    files.forEach(([fileName, blob]) => blobsByName.set(fileName, blob));
+    return files.map(([fileName]) => fileName);
   },
+  getImageUri: (_userId, fileName) => getObjectUrl(blobsByName.get(fileName)!),
   async downloadImage({ url, headers, userId, fileName }) {
     const blob = await fetchBlob(url, headers);
     await set(fileName, blob, getImageStore(userId));
-    return URL.createObjectURL(blob);
+    blobsByName.set(fileName, blob);
+    return getObjectUrl(blob);
   },
   deleteImage: (userId, fileName) => del(fileName, getImageStore(userId)),
   deleteAllImages: userId => clear(getImageStore(userId)),

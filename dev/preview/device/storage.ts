@@ -4,8 +4,13 @@ import { TOKEN_KEY } from '../storageKeys';
 
 export const storage = createAsyncStorage('foldline');
 
-export const tokenStore: TokenStore = {
-  getToken: async () => localStorage.getItem(TOKEN_KEY),
-  setToken: async token => localStorage.setItem(TOKEN_KEY, token),
-  clearToken: async () => localStorage.removeItem(TOKEN_KEY),
-};
+function createTokenStore(key: string): TokenStore {
+  return {
+    getToken: async () => localStorage.getItem(key),
+    setToken: async token => localStorage.setItem(key, token),
+    clearToken: async () => localStorage.removeItem(key),
+  };
+}
+
+export const tokenStore = createTokenStore(TOKEN_KEY);
+export const revocationStore = createTokenStore('foldline-revocations');

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import type { Sharing, Uploader } from '../../../app/src/services/device';
 import { fetchBlob } from './blobs';
+import { assertSwitchedOnline } from './network';
 
 export const uploader: Uploader = {
   async uploadFile({ url, headers, fieldName, fileUri, signal, onProgress }) {
@@ -20,6 +21,7 @@ export const uploader: Uploader = {
 /** A browser download stands in for the share sheet. */
 export const sharing: Sharing = {
   async shareDownload({ url, headers, fileName }) {
+    assertSwitchedOnline();
     const response = await fetch(url, { headers });
     if (!response.ok)
       return { status: response.status, body: await response.text() };

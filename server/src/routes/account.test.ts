@@ -147,11 +147,11 @@ describe('account deletion', () => {
     expect(server.mediaStore.hasImage(poster.imageKey)).toBe(false);
   });
 
-  test('ends the tokens of every phone', async () => {
+  test('tells every other phone that the account is gone', async () => {
     const firstPhone = await server.signIn();
     const secondPhone = await server.signIn(firstPhone.email);
     await firstPhone.requestOk('DELETE', '/account');
-    expectError(await secondPhone.request('GET', '/me'), 'unauthorized');
+    expectError(await secondPhone.request('GET', '/me'), 'account_deleted');
   });
 
   test('leaves nothing of a running and a queued scan', async () => {
@@ -195,7 +195,7 @@ describe('account deletion', () => {
     await waitForImageCleanUp();
     server.mediaStore.release();
 
-    expectError(await upload, 'unauthorized');
+    expectError(await upload, 'account_deleted');
     expect(server.mediaStore.files.size).toBe(fileCount);
   });
 

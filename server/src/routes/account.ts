@@ -19,7 +19,7 @@ export const accountRoutes = [
     response: accountSchema,
     errors: ['purchase_refused', 'purchase_in_use', 'unavailable'],
     handle: ({ context, caller, body }) =>
-      submitPurchase(context, caller, body.proof),
+      submitPurchase(context, caller, body),
   }),
   defineRoute({
     method: 'delete',

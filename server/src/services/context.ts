@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type { JobQueue } from '../jobs/jobQueue';
-import type { PurchaseVerifier } from './accounts/purchases';
+import type { PurchaseVerifier } from './accounts/PurchaseVerifier';
 import type { MediaStore } from './images/mediaStore';
 import type { Mailer } from './mailer';
 import type { RateLimiter } from './rateLimiter';

@@ -1,6 +1,7 @@
 import type { PosterChanges } from '@foldline/contract';
 import { TIMING, type Timing } from '../../../app/src/config/timing';
 import { listRejectedEdits } from '../../../app/src/services/edits/rejectedEdits';
+import { getScansLeft } from '../../../app/src/services/scans/allowance';
 import {
   listScanProgress,
   type ScanStage,
@@ -70,6 +71,8 @@ export class TestPhone {
       pendingScans: scans.pendingStore.getState().items,
       serverScans: serverData.scans.getData(),
       pollFailures: scans.failureStore.getState(),
+      discardedScans: scans.discardStore.getState().items,
+      scansLeft: getScansLeft(serverData.getAccount()),
       isOnline: this.session.connectivity.isOnline(),
       getPhotoUri: scans.getPhotoUri,
     });
@@ -92,10 +95,12 @@ export class TestPhone {
   }
 
   goOffline() {
+    this.proxy.setReachable(false);
     this.device.network.setConnected(false);
   }
 
   async goOnline() {
+    this.proxy.setReachable(true);
     this.device.network.setConnected(true);
     await waitUntil(this.session.connectivity.isOnline);
   }

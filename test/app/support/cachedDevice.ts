@@ -19,7 +19,7 @@ export async function storeSession(
   await createSingleValueCache(storage, 'account').writeData(account);
   await createSingleValueCache(storage, 'collections').writeData(collections);
   await createSingleValueCache(storage, 'scans').writeData(scans);
-  await createPosterCache(storage).writeData(posters);
+  await createPosterCache(storage).writeData({ posters });
 }
 
 /** An offline device with a stored session, for tests that need no server. */

@@ -34,12 +34,15 @@ async function forwardRequest(targetUrl: string, request: IncomingMessage) {
 /** A loopback proxy between one phone and the server that injects faults. */
 export async function startFaultProxy(targetUrl: string) {
   const requests: string[] = [];
+  let isReachable = true;
+  let responseByteCount = 0;
   let selectFault: FaultSelector = () => undefined;
 
   async function handleRequest(
     request: IncomingMessage,
     response: ServerResponse,
   ) {
+    if (!isReachable) return response.destroy();
     const requestLine = `${request.method} ${request.url}`;
     requests.push(requestLine);
     const fault = selectFault(requestLine);
@@ -49,6 +52,7 @@ export async function startFaultProxy(targetUrl: string) {
       return response.writeHead(fault.status).end(fault.body);
 
     const { status, headers, body } = await forwardRequest(targetUrl, request);
+    responseByteCount += body.length;
     if (fault?.type === 'dropResponse') return response.destroy();
     if (fault?.type === 'delayResponse') await fault.wait();
     return response.writeHead(status, headers).end(body);
@@ -69,6 +73,10 @@ export async function startFaultProxy(targetUrl: string) {
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     injectFault,
+    getResponseByteCount: () => responseByteCount,
+    setReachable(isNowReachable: boolean) {
+      isReachable = isNowReachable;
+    },
     setFaultSelector(selector: FaultSelector) {
       selectFault = selector;
     },

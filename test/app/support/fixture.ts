@@ -1,5 +1,7 @@
 import { environmentManager } from '@tanstack/react-query';
+import { insertWork } from '../../server/market';
 import { insertPosters, type PosterFields } from '../../server/records';
+import { createMatch } from '../../server/ScriptedRecognizer';
 import { startTestServer, type TestServer } from '../../server/testServer';
 import { startFaultProxy } from './faultProxy';
 import { TestPhone } from './TestPhone';
@@ -11,9 +13,14 @@ environmentManager.setIsServer(() => false);
 export function setUpFixture() {
   const phones: TestPhone[] = [];
   let server: TestServer;
+  let scannedWork;
 
   beforeAll(async () => {
     server = await startTestServer();
+    scannedWork = await insertWork({ title: 'The Marrowgate Cipher' });
+  });
+  beforeEach(() => {
+    server.recognizer.defaultResult = { matches: [createMatch(scannedWork)] };
   });
   afterEach(() => {
     phones.splice(0).forEach(phone => phone.close());

@@ -41,6 +41,7 @@ export function createMemoryDevice(apiUrl: string) {
     uploader: new TestUploader(),
     imageLoader: new MemoryImageLoader(),
     tokenStore: new MemoryTokenStore(),
+    revocationStore: new MemoryTokenStore(),
     storage: new MemoryStorage(),
     network: new MemoryNetwork(),
     datePicker: { Picker: () => null },

@@ -64,7 +64,11 @@ export class MemoryImageLoader implements ImageLoader {
   readonly imagesByUser = new Map<string, Map<string, string>>();
 
   async listImages(userId: string) {
-    return Object.fromEntries(this.imagesByUser.get(userId) ?? []);
+    return [...(this.imagesByUser.get(userId)?.keys() ?? [])];
+  }
+
+  getImageUri(userId: string, fileName: string) {
+    return this.imagesByUser.get(userId).get(fileName);
   }
 
   async downloadImage({ url, headers, userId, fileName }: ImageRequest) {

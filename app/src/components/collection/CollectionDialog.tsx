@@ -17,15 +17,16 @@ interface CollectionDialogProps {
 function CollectionForm({ collection, onClose }: CollectionDialogProps) {
   const createCollection = useCreateCollection();
   const renameCollection = useRenameCollection();
+  const [original] = useState(collection);
   const [name, setName] = useState(collection?.name ?? '');
   const [theme, setTheme] = useState(collection?.theme ?? '');
   const { error, isPending } = collection ? renameCollection : createCollection;
 
   function submitForm() {
     if (isPending) return;
-    if (collection)
+    if (original)
       renameCollection.mutate(
-        { id: collection.id, name, theme },
+        { original, values: { name, theme } },
         { onSuccess: onClose },
       );
     else createCollection.mutate({ name, theme }, { onSuccess: onClose });

@@ -1,6 +1,7 @@
 import { FREE_SCANS_PER_MONTH } from '@foldline/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
+import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -25,6 +26,7 @@ import {
   getAccountOutcome,
   type BillingOutcome,
 } from '../../services/billing/outcomes';
+import { AppError } from '../../services/errors';
 import { layout } from '../../styles/layout';
 import { radius } from '../../styles/tokens';
 import { PaywallHeader } from './PaywallHeader';
@@ -38,7 +40,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const subscribe = useSubscribe();
   const restore = useRestorePurchases();
   const [requestedPlanId, setRequestedPlanId] = useState<string>();
-  const [notice, setNotice] = useState<{ message: string } | null>(
+  const [notice, setNotice] = useState<BillingOutcome | AppError | null>(
     account.entitlement.status === 'expired' ? createOutcome('expired') : null,
   );
   const plan =
@@ -52,7 +54,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     : notice;
   const callbacks = {
     onSuccess: (outcome: BillingOutcome) => setNotice(outcome),
-    onError: (error: Error) => setNotice(error),
+    onError: (error: AppError) => setNotice(error),
   };
 
   const leavePaywall = useEffectEvent(() => {
@@ -68,12 +70,16 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
   const footer = plans.isAvailable && (
     <>
-      {visibleNotice && (
-        <Banner
-          tone="caution"
-          icon="circle-exclamation"
-          message={visibleNotice.message}
-        />
+      {visibleNotice instanceof AppError ? (
+        <ActionError error={visibleNotice} />
+      ) : (
+        visibleNotice && (
+          <Banner
+            tone="caution"
+            icon="circle-exclamation"
+            message={visibleNotice.message}
+          />
+        )
       )}
       <Button
         label="Subscribe"

@@ -10,7 +10,7 @@ import { LightStatusBar } from '../../components/LightStatusBar';
 import { showErrorToast } from '../../components/Toast';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../hooks/useAccount';
-import { useStartScan } from '../../hooks/useScans';
+import { useScansToReview, useStartScan } from '../../hooks/useScans';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
@@ -25,6 +25,9 @@ import { useIsAppActive } from './useIsAppActive';
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { camera, photoPicker } = useServices();
   const { scansLeft } = useAccount();
+  const waitingCount = useScansToReview().filter(
+    scan => scan.stage === 'offline',
+  ).length;
   const startScan = useStartScan();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
@@ -97,7 +100,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
           scansLeft !== null && (
             <Badge
               tone="ink"
-              label={`${scansLeft} of ${FREE_SCANS_PER_MONTH} free scans left`}
+              label={`${Math.max(0, scansLeft - waitingCount)} of ${FREE_SCANS_PER_MONTH} free scans left`}
             />
           )
         }

@@ -39,7 +39,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       {endReason === 'expired' && (
         <Banner
           icon="lock"
-          message="You were signed out. Sign in again, and anything not yet sent will go through."
+          message="You were signed out. Sign in again to pick up where you left off. Nothing is lost."
         />
       )}
       {endReason === 'deleted' && (

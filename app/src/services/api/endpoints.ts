@@ -2,8 +2,8 @@ import {
   accountSchema,
   collectionListSchema,
   collectionSchema,
-  posterPageSchema,
   posterSchema,
+  posterSyncPageSchema,
   scanListSchema,
   scanSchema,
   sessionSchema,
@@ -13,6 +13,7 @@ import {
   workListSchema,
   type CollectionFields,
   type PosterEdit,
+  type PurchaseSubmission,
   type SavePosterInput,
   type ScanChanges,
   type TrendWindow,
@@ -47,20 +48,23 @@ export function createApi({ sendRequest }: HttpClient) {
 
     getAccount: () => getJson(accountSchema, '/me'),
     deleteAccount: () => deleteResource('/account'),
-    submitProof: (proof: string) =>
-      postJson(accountSchema, '/entitlement', { proof }),
+    submitProof: (submission: PurchaseSubmission) =>
+      postJson(accountSchema, '/entitlement', submission),
 
     listCollections: async () =>
       (await getJson(collectionListSchema, '/collections')).collections,
     createCollection: (id: string, fields: CollectionFields) =>
       postJson(collectionSchema, '/collections', { id, ...fields }),
-    updateCollection: (id: string, editId: string, changes: CollectionFields) =>
-      patchJson(collectionSchema, `/collections/${id}`, { editId, changes }),
+    updateCollection: (
+      id: string,
+      editId: string,
+      changes: Partial<CollectionFields>,
+    ) => patchJson(collectionSchema, `/collections/${id}`, { editId, changes }),
     deleteCollection: (id: string, editId: string) =>
       deleteResource(`/collections/${id}`, { editId }),
 
-    getPosterPage: (cursor?: string) =>
-      getJson(posterPageSchema, '/posters', { cursor }),
+    getPosterChanges: (cursor?: string) =>
+      getJson(posterSyncPageSchema, '/sync/posters', { cursor }),
     getPoster: (id: string) => getJson(posterSchema, `/posters/${id}`),
     savePoster: (input: SavePosterInput) =>
       postJson(posterSchema, '/posters', input),

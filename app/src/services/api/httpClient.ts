@@ -1,13 +1,21 @@
 import axios, { AxiosError, isAxiosError, type Method } from 'axios';
 import { TimeoutError } from 'es-toolkit';
-import type { AuthorizedRequest } from '../device';
+import type { Timing } from '../../config/timing';
+import type { Connectivity } from '../connectivity';
+import type { AppServices, AuthorizedRequest } from '../device';
 import { AppError, createError, hasErrorCode } from '../errors';
-import type { AppContext } from '../session/userContext';
 import { isSuccess, parseError, type ApiResponse } from './responses';
+
+interface HttpDependencies {
+  services: Pick<AppServices, 'config'>;
+  timing: Timing;
+  connectivity: Connectivity;
+}
 
 interface Authorization {
   token: string;
-  onUnauthorized(): void;
+  /** Called when the server answers a request that carried `token` with 401. */
+  onRefusal(token: string, error: AppError): void;
 }
 
 interface RequestOptions {
@@ -25,16 +33,27 @@ function toTransportError(error: unknown): AppError {
 }
 
 export function createHttpClient(
-  { services, timing, connectivity }: AppContext,
+  { services, timing, connectivity }: HttpDependencies,
   authorization?: Authorization,
 ) {
+  let token = authorization?.token ?? null;
+
   function authorizeRequest(path: string): AuthorizedRequest {
     return {
       url: services.config.apiUrl + path,
-      headers: authorization
-        ? { Authorization: `Bearer ${authorization.token}` }
-        : {},
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
     };
+  }
+
+  /** Tells a lost network from one dropped connection, and updates the status. */
+  async function diagnoseError(error: AppError): Promise<AppError> {
+    if (error.code === 'offline' && connectivity.isOnline()) {
+      await connectivity.probeServer();
+      if (connectivity.isOnline()) return createError('interrupted');
+    } else if (hasErrorCode(error, 'timeout', 'unavailable', 'internal')) {
+      void connectivity.probeServer();
+    }
+    return error;
   }
 
   /**
@@ -45,21 +64,19 @@ export function createHttpClient(
     path: string,
     transport: (request: AuthorizedRequest) => Promise<ApiResponse>,
   ): Promise<string> {
-    if (!connectivity.isConnected()) throw createError('offline');
+    const sentToken = token;
+    if (authorization && !sentToken) throw createError('unauthorized');
     try {
       const response = await transport(authorizeRequest(path));
       if (!isSuccess(response)) throw parseError(response);
-      connectivity.markReachable();
+      connectivity.confirmReachable();
       return response.body;
     } catch (cause) {
       const error = toTransportError(cause);
-      if (error.code === 'unauthorized') authorization?.onUnauthorized();
-      if (
-        hasErrorCode(error, 'offline', 'timeout', 'unavailable', 'internal')
-      ) {
-        void connectivity.probeServer();
+      if (sentToken && hasErrorCode(error, 'unauthorized', 'account_deleted')) {
+        authorization?.onRefusal(sentToken, error);
       }
-      throw error;
+      throw await diagnoseError(error);
     }
   }
 
@@ -79,7 +96,16 @@ export function createHttpClient(
     });
   }
 
-  return { authorizeRequest, sendWithTransport, sendRequest };
+  return {
+    authorizeRequest,
+    sendWithTransport,
+    sendRequest,
+    hasToken: () => token !== null,
+    /** Null makes every request fail with "unauthorized". */
+    setToken(newToken: string | null) {
+      token = newToken;
+    },
+  };
 }
 
 export type HttpClient = ReturnType<typeof createHttpClient>;

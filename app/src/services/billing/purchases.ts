@@ -1,9 +1,4 @@
-import {
-  createError,
-  ignoreError,
-  isTransientError,
-  toAppError,
-} from '../errors';
+import { createError, isTransientError, toAppError } from '../errors';
 import type { ServerData } from '../records/serverData';
 import type { UserContext } from '../session/userContext';
 import { loadDurableList } from '../storage/durableList';
@@ -17,14 +12,18 @@ import {
 /** Persisted: a change to this type needs a migration in storage/format.ts. */
 interface OutboxEntry {
   id: string;
-  proof: string;
+  /** Null from the start of a purchase until the store answers. */
+  proof: string | null;
 }
 
 function throwStoreError(error: unknown): never {
   throw createError('store_unavailable', error);
 }
 
-/** Buys and restores. A proof stays in an outbox until the server answers it. */
+/**
+ * Buys and restores. A proof stays in its buyer's outbox until the server
+ * answers it. No background task claims a purchase for any other account.
+ */
 export async function loadPurchases(
   context: UserContext,
   serverData: ServerData,
@@ -32,14 +31,13 @@ export async function loadPurchases(
   const { api, services, storage } = context;
   const { billing } = services;
   const outbox = await loadDurableList<OutboxEntry>(storage, 'proofs');
+  // Purchases during which the app was closed.
+  const interruptedEntries = outbox.getItems().filter(entry => !entry.proof);
 
   /** Rejects, keeping the entry, on a transient error. */
-  async function sendEntry({
-    id,
-    proof,
-  }: OutboxEntry): Promise<BillingOutcome> {
+  async function sendProof(id: string, proof: string): Promise<BillingOutcome> {
     try {
-      const account = await api.submitProof(proof);
+      const account = await api.submitProof({ proof, intent: 'purchase' });
       await serverData.storeAccount(account);
       await outbox.removeItem(id);
       return getAccountOutcome(account);
@@ -50,32 +48,39 @@ export async function loadPurchases(
     }
   }
 
-  /** Reports renewals and lapses, and a purchase that was never stored. */
-  async function sendStoreEntitlement() {
+  async function resolveInterruptedPurchases() {
+    if (interruptedEntries.length === 0) return;
     const entitlement = await billing?.getEntitlement();
-    const serverStatus = serverData.getAccount().entitlement.status;
-    if (entitlement?.proof && entitlement.status !== serverStatus) {
-      await sendEntry({ id: services.createId(), proof: entitlement.proof });
+    for (const { id } of interruptedEntries.splice(0)) {
+      if (entitlement?.status === 'active')
+        await outbox.updateItem(id, { proof: entitlement.proof });
+      else await outbox.removeItem(id);
     }
   }
 
-  const sendProofs = createSyncTask(context, async () => {
-    for (const entry of outbox.getItems()) await sendEntry(entry);
-    await sendStoreEntitlement();
-  });
-
-  async function storeProof(proof: string): Promise<OutboxEntry> {
-    const existing = outbox.getItems().find(entry => entry.proof === proof);
-    if (existing) return existing;
-    const entry = { id: services.createId(), proof };
-    // Full storage must not block a paid purchase.
-    await outbox.addItems([entry]).catch(ignoreError);
-    return entry;
+  /** Reports the renewal or lapse of a purchase that this account holds. */
+  async function sendRenewal() {
+    const serverStatus = serverData.getAccount().entitlement.status;
+    if (!billing || serverStatus === 'none') return;
+    const { proof, status } = await billing.getEntitlement();
+    if (!proof || status === serverStatus) return;
+    await serverData.storeAccount(
+      await api.submitProof({ proof, intent: 'renewal' }),
+    );
   }
 
-  async function deliverProof(proof: string): Promise<BillingOutcome> {
+  const sendProofs = createSyncTask(context, async () => {
+    await resolveInterruptedPurchases();
+    for (const { id, proof } of outbox.getItems()) {
+      if (proof) await sendProof(id, proof);
+    }
+    await sendRenewal();
+  });
+
+  async function deliverProof(id: string, proof: string) {
+    await outbox.updateItem(id, { proof });
     try {
-      return await sendEntry(await storeProof(proof));
+      return await sendProof(id, proof);
     } catch {
       void sendProofs();
       return createOutcome('undelivered');
@@ -97,16 +102,25 @@ export async function loadPurchases(
 
     async subscribeToPlan(planId: string): Promise<BillingOutcome> {
       if (!billing) return createOutcome('unavailable');
-      const result = await billing.purchase(planId).catch(throwStoreError);
-      return result.status === 'purchased'
-        ? deliverProof(result.proof)
-        : createOutcome(result.status);
+      const id = services.createId();
+      await outbox.forceAddItem({ id, proof: null });
+      const result = await billing.purchase(planId).catch(async error => {
+        await outbox.removeItem(id);
+        return throwStoreError(error);
+      });
+      if (result.status === 'purchased') return deliverProof(id, result.proof);
+      await outbox.removeItem(id);
+      return createOutcome(result.status);
     },
 
+    /** Needs a connection, because only the server knows what a proof is worth. */
     async restorePurchases(): Promise<BillingOutcome> {
       if (!billing) return createOutcome('unavailable');
       const { proof } = await billing.restore().catch(throwStoreError);
-      return proof ? deliverProof(proof) : createOutcome('nothing_to_restore');
+      if (!proof) return createOutcome('nothing_to_restore');
+      const account = await api.submitProof({ proof, intent: 'restore' });
+      await serverData.storeAccount(account);
+      return getAccountOutcome(account);
     },
   };
 }

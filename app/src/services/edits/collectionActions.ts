@@ -5,6 +5,7 @@ import {
   NAME_TAKEN_MESSAGE,
   type CollectionFields,
 } from '@foldline/contract';
+import { pickBy } from 'es-toolkit';
 import { AppError } from '../errors';
 import type { RecordsView } from '../records/recordsView';
 import type { UserContext } from '../session/userContext';
@@ -64,11 +65,23 @@ export function createCollectionActions(
     createCollection: (input: CollectionFields) =>
       runExclusive(() => createCollection(input)),
 
-    async renameCollection(targetId: string, input: CollectionFields) {
-      const fields = validateFields(targetId, input);
-      const targetName = getName(targetId) ?? fields.name;
+    /** Queues only the fields of `input` that differ from `original`. */
+    async renameCollection(
+      original: CollectionFields & { id: string },
+      input: CollectionFields,
+    ) {
+      const fields = pickBy(
+        validateFields(original.id, input),
+        (value, field) => value !== undefined && value !== original[field],
+      );
+      if (Object.keys(fields).length === 0) return;
       await enqueueEdits([
-        { type: 'updateCollection', targetId, targetName, fields },
+        {
+          type: 'updateCollection',
+          targetId: original.id,
+          targetName: original.name,
+          fields,
+        },
       ]);
     },
 

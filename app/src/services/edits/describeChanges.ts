@@ -48,8 +48,12 @@ export function describeChanges(
   records: Records,
 ): ChangeDescription[] {
   switch (edit.type) {
-    case 'createCollection':
     case 'updateCollection':
+      return [
+        ...describeField('Name', edit.fields.name),
+        ...describeField('Theme', edit.fields.theme),
+      ];
+    case 'createCollection':
       return [
         ...describeField('Name', edit.fields.name),
         ...describeField('Theme', edit.fields.theme ?? undefined),

@@ -1,21 +1,25 @@
 import { getCollectionNameKey } from '@foldline/contract';
+import { groupBy } from 'es-toolkit';
 import type { Failure } from '../errors';
 import type { Records, RecordsView } from '../records/recordsView';
 import { createMutex } from '../tasks/scheduling';
-import { describeChanges, type ChangeDescription } from './describeChanges';
 import type { EditQueue } from './editQueue';
+import { listLostChanges, type LostChange } from './lostChanges';
 import { isPosterEdit, type Edit } from './types';
 
-/** An edit that lost a conflict or that the server refused. */
+/** The edits of one record that lost a conflict or that the server refused. */
 export interface RejectedEdit {
-  id: string;
+  /** Oldest first. */
+  editIds: string[];
   /** The id of the poster or collection. */
   targetId: string;
   /** Its title or name. */
   targetName: string;
   /** Why the edit was not applied, written for the app's user. */
   reason: string;
-  changes: ChangeDescription[];
+  changes: LostChange[];
+  /** True when applying again deletes a poster for good. */
+  deletesPoster: boolean;
   canApplyAgain: boolean;
 }
 
@@ -34,7 +38,7 @@ function describeRejection(edit: Edit, { code, message }: Failure): string {
 }
 
 function canApplyAgain(edit: Edit, { code }: Failure, records: Records) {
-  if (code === 'name_taken' && 'fields' in edit) {
+  if (code === 'name_taken' && 'fields' in edit && edit.fields.name) {
     const nameKey = getCollectionNameKey(edit.fields.name);
     return records.collections.every(
       ({ name }) => getCollectionNameKey(name) !== nameKey,
@@ -47,22 +51,27 @@ export function listRejectedEdits(
   edits: Edit[],
   records: Records,
 ): RejectedEdit[] {
-  return edits.flatMap(edit => {
-    const { id, targetId, targetName, rejection } = edit;
-    if (!rejection) return [];
+  const rejectedEdits = edits.filter(edit => edit.rejection);
+  const groups = Object.values(groupBy(rejectedEdits, edit => edit.targetId));
+  return groups.flatMap(group => {
+    // A collection that was not created is the cause of its later rejections.
+    const mainEdit =
+      group.find(edit => edit.type === 'createCollection') ?? group.at(-1);
+    if (!mainEdit?.rejection) return [];
     return {
-      id,
-      targetId,
-      targetName,
-      reason: describeRejection(edit, rejection),
-      changes: describeChanges(edit, records),
-      canApplyAgain: canApplyAgain(edit, rejection, records),
+      editIds: group.map(edit => edit.id),
+      targetId: mainEdit.targetId,
+      targetName: mainEdit.targetName,
+      reason: describeRejection(mainEdit, mainEdit.rejection),
+      changes: listLostChanges(group, records),
+      deletesPoster: group.some(edit => edit.type === 'deletePoster'),
+      canApplyAgain: canApplyAgain(mainEdit, mainEdit.rejection, records),
     };
   });
 }
 
 export function createRejectedEditActions(view: RecordsView, queue: EditQueue) {
-  // Keeps a double tap from queuing the same edit twice.
+  // Keeps two concurrent calls from queuing the same edit twice.
   const runExclusive = createMutex();
 
   function rebaseEdit(edit: Edit): Edit {
@@ -72,8 +81,12 @@ export function createRejectedEditActions(view: RecordsView, queue: EditQueue) {
       : edit;
   }
 
+  async function dismissEdits(editIds: string[]) {
+    await Promise.all(editIds.map(queue.dismissEdit));
+  }
+
   return {
-    dismissEdit: queue.dismissEdit,
+    dismissEdits,
 
     /** Returns the function that unsubscribes. */
     onRejection: (listener: (targetName: string) => void) =>
@@ -84,13 +97,12 @@ export function createRejectedEditActions(view: RecordsView, queue: EditQueue) {
         if (edit) listener(edit.targetName);
       }),
 
-    /** Queues the edit under a new id, based on the current version. */
-    applyEditAgain: (id: string) =>
+    /** Queues the edits in order under new ids, based on the current version. */
+    applyEditsAgain: (editIds: string[]) =>
       runExclusive(async () => {
-        const edit = queue.findEdit(id);
-        if (!edit) return;
-        await queue.enqueueEdits([rebaseEdit(edit)]);
-        await queue.dismissEdit(id);
+        const edits = editIds.flatMap(id => queue.findEdit(id) ?? []);
+        await queue.enqueueEdits(edits.map(rebaseEdit));
+        await dismissEdits(editIds);
       }),
   };
 }

@@ -8,7 +8,7 @@ export type EditRequest = {
   targetName: string;
 } & (
   | { type: 'createCollection'; fields: CollectionFields; createdAt: string }
-  | { type: 'updateCollection'; fields: CollectionFields }
+  | { type: 'updateCollection'; fields: Partial<CollectionFields> }
   | { type: 'deleteCollection' }
   | { type: 'updatePoster'; baseUpdatedAt: string; changes: PosterChanges }
   | { type: 'deletePoster'; baseUpdatedAt: string }

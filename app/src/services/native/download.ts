@@ -1,11 +1,14 @@
 import { TimeoutError, withTimeout } from 'es-toolkit';
 import BlobUtil from 'react-native-blob-util';
 import type { AuthorizedRequest, HttpResponse } from '../device';
+import { createError } from '../errors';
 import { createId } from './createId';
 import { deletePath, moveFile } from './fileSystem';
 
 /** Holds partial downloads and the most recent export. */
 export const DOWNLOAD_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
+
+const MIN_FREE_BYTES = 1024 * 1024;
 
 interface DownloadRequest extends AuthorizedRequest {
   /** Its directory must exist. */
@@ -34,9 +37,16 @@ async function verifyFileSize(path: string, responseHeaders: Headers) {
   }
 }
 
+/** The library reports a failed write as it reports a dropped connection. */
+async function isStorageFull(): Promise<boolean> {
+  const space = await BlobUtil.fs.df();
+  return Number(space.free ?? space.internal_free) < MIN_FREE_BYTES;
+}
+
 /**
  * Writes `request.path` only for a complete response with status 200. Resolves
- * with the body of any other status. Rejects on a network failure or timeout.
+ * with the body of any other status. Rejects on a network failure, a timeout
+ * or full storage.
  */
 export async function downloadFile(
   request: DownloadRequest,
@@ -53,6 +63,8 @@ export async function downloadFile(
     await verifyFileSize(partialPath, new Headers(headers));
     await moveFile(partialPath, request.path);
     return { status, body: '' };
+  } catch (error) {
+    throw (await isStorageFull()) ? createError('storage_full', error) : error;
   } finally {
     await deletePath(partialPath);
   }

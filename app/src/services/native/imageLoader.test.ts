@@ -30,13 +30,16 @@ test('sends the Authorization header', async () => {
 });
 
 test('a downloaded image is readable at its URI', async () => {
-  expect(readFileAtUri(await completeDownload('alice'))).toBe('pixels');
+  await completeDownload('alice');
+  expect(readFileAtUri(imageLoader.getImageUri('alice', 'poster.jpg'))).toBe(
+    'pixels',
+  );
 });
 
 test('lists an image only for the user who downloaded it', async () => {
-  const uri = await completeDownload('alice');
-  expect(await imageLoader.listImages('alice')).toEqual({ 'poster.jpg': uri });
-  expect(await imageLoader.listImages('bob')).toEqual({});
+  await completeDownload('alice');
+  expect(await imageLoader.listImages('alice')).toEqual(['poster.jpg']);
+  expect(await imageLoader.listImages('bob')).toEqual([]);
 });
 
 test('deletes one image', async () => {
@@ -47,10 +50,10 @@ test('deletes one image', async () => {
 
 test("deleting one user's images keeps another user's", async () => {
   await completeDownload('alice');
-  const uri = await completeDownload('bob');
+  await completeDownload('bob');
   await imageLoader.deleteAllImages('alice');
-  expect(await imageLoader.listImages('alice')).toEqual({});
-  expect(await imageLoader.listImages('bob')).toEqual({ 'poster.jpg': uri });
+  expect(await imageLoader.listImages('alice')).toEqual([]);
+  expect(await imageLoader.listImages('bob')).toEqual(['poster.jpg']);
 });
 
 describe('rejects and leaves no file', () => {

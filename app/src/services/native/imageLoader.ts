@@ -13,15 +13,13 @@ function getImageDirectory(userId: string): string {
 export const imageLoader: ImageLoader = {
   async listImages(userId) {
     const directory = getImageDirectory(userId);
-    if (!(await BlobUtil.fs.exists(directory))) return {};
-    const fileNames = await BlobUtil.fs.ls(directory);
-    return Object.fromEntries(
-      fileNames.map(fileName => [
-        fileName,
-        toFileUri(`${directory}/${fileName}`),
-      ]),
-    );
+    return (await BlobUtil.fs.exists(directory))
+      ? BlobUtil.fs.ls(directory)
+      : [];
   },
+
+  getImageUri: (userId, fileName) =>
+    toFileUri(`${getImageDirectory(userId)}/${fileName}`),
 
   async downloadImage({ url, headers, userId, fileName }) {
     const directory = getImageDirectory(userId);

@@ -9,7 +9,7 @@ import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { photoResizer } from './photoResizer';
 import { sharing } from './sharing';
-import { tokenStore } from './tokenStore';
+import { revocationStore, tokenStore } from './tokenStore';
 import { uploader } from './uploader';
 
 export function createNativeServices({
@@ -25,6 +25,7 @@ export function createNativeServices({
     uploader,
     imageLoader,
     tokenStore,
+    revocationStore,
     storage: createAsyncStorage('foldline'),
     network,
     datePicker,

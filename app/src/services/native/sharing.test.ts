@@ -1,17 +1,19 @@
 import Share from 'react-native-share';
 import {
+  blobUtilModule,
   captureRequest,
   listDeviceFiles,
 } from '../../../../test/native/blobUtilModule';
 import { imageLoader } from './imageLoader';
 import { sharing } from './sharing';
 
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => {}) }));
 
 async function shareExport({
   fileName = 'posters.csv',
   status = 200,
   body = 'title',
+  headers = {},
 } = {}) {
   const { request, result } = await captureRequest(() =>
     sharing.shareDownload({
@@ -21,7 +23,7 @@ async function shareExport({
       mimeType: 'text/csv',
     }),
   );
-  request.sendResponse(status, body);
+  request.sendResponse(status, body, headers);
   return result;
 }
 
@@ -53,3 +55,18 @@ test("the export is deleted with the user's images", async () => {
   await imageLoader.deleteAllImages('alice');
   expect(listDeviceFiles()).toEqual([]);
 });
+
+test('a failure of the share sheet has its own error', async () => {
+  Share.open.mockRejectedValueOnce(new Error('No activity found'));
+  await expect(shareExport()).rejects.toMatchObject({ code: 'share_failed' });
+});
+
+test.each([{ free: 0 }, { internal_free: '0' }])(
+  'a truncated download with the free space %j reports full storage',
+  async space => {
+    blobUtilModule.df.mockImplementationOnce(callback => callback(null, space));
+    await expect(
+      shareExport({ headers: { 'Content-Length': '900' } }),
+    ).rejects.toMatchObject({ code: 'storage_full' });
+  },
+);

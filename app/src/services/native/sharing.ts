@@ -1,5 +1,6 @@
 import Share from 'react-native-share';
 import type { Sharing } from '../device';
+import { createError } from '../errors';
 import { DOWNLOAD_DIRECTORY, downloadFile } from './download';
 import { deletePath, ensureDirectory, toFileUri } from './fileSystem';
 
@@ -13,7 +14,9 @@ export const sharing: Sharing = {
     // A file stays until the next export, because the receiving Android app may
     // read it after Share.open resolves.
     await deletePath(EXPORT_DIRECTORY);
-    await ensureDirectory(EXPORT_DIRECTORY);
+    await ensureDirectory(EXPORT_DIRECTORY).catch(error => {
+      throw createError('storage_full', error);
+    });
 
     const path = `${EXPORT_DIRECTORY}/${fileName}`;
     const response = await downloadFile({
@@ -27,6 +30,8 @@ export const sharing: Sharing = {
         url: toFileUri(path),
         type: mimeType,
         failOnCancel: false,
+      }).catch(error => {
+        throw createError('share_failed', error);
       });
     }
     return response;

@@ -1,19 +1,6 @@
+import { keychain, mockNativeModule } from '../../../../test/native/keychain';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { tokenStore } from './tokenStore';
-
-const keychain = new Map();
-const mockNativeModule = {
-  getItem: jest.fn(async ({ key }) => keychain.get(key) ?? null),
-  setItem: async item => keychain.set(item.key, item),
-  deleteItem: async ({ key }) => keychain.delete(key),
-};
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest'),
-);
-jest.mock('react-native-nitro-modules', () => ({
-  getHybridObjectConstructor: () => jest.fn(() => mockNativeModule),
-}));
 
 /** iOS deletes the app's databases and keeps its keychain items. */
 const reinstallApp = () => createAsyncStorage('foldline-installation').clear();

@@ -4,29 +4,16 @@ import type {
   Poster,
   ScanSummary,
 } from '@foldline/contract';
-import type { Api } from '../api/endpoints';
 import { ignoreNotFound } from '../errors';
 import type { UserContext } from '../session/userContext';
-import { createPosterCache, createSingleValueCache } from '../storage/caches';
+import {
+  createPosterCache,
+  createSingleValueCache,
+  type SyncedPosters,
+} from '../storage/caches';
 import { loadCachedQuery } from './cachedQuery';
-import { removeById, shareById, upsertById } from './lists';
-
-async function fetchAllPosters(api: Api): Promise<Poster[]> {
-  const posters: Poster[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.getPosterPage(cursor);
-    posters.push(...page.posters);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return posters;
-}
-
-function upsertUnlessOlder(posters: Poster[], poster: Poster): Poster[] {
-  const current = posters.find(({ id }) => id === poster.id);
-  const isOlder = current && poster.updatedAt < current.updatedAt;
-  return isOlder ? posters : upsertById(posters, poster);
-}
+import { removeById } from './lists';
+import { sharePosters, syncPosters, upsertUnlessOlder } from './posterSync';
 
 /** The last known server state, without queued edits. */
 export async function loadServerData(
@@ -46,11 +33,11 @@ export async function loadServerData(
       cache: createSingleValueCache(storage, 'collections'),
       fetchData: api.listCollections,
     }),
-    loadCachedQuery<Poster[]>(context, {
+    loadCachedQuery<SyncedPosters>(context, {
       name: 'posters',
       cache: createPosterCache(storage),
-      fetchData: () => fetchAllPosters(api),
-      shareData: shareById,
+      fetchData: current => syncPosters(api, current),
+      shareData: sharePosters,
     }),
     loadCachedQuery<ScanSummary[]>(context, {
       name: 'scans',
@@ -66,10 +53,12 @@ export async function loadServerData(
   const [account, collections, posters, scans] = queries;
 
   const storeAccount = (latest: Account) => account.updateData(() => latest);
+  const updatePosters = (update: (items: Poster[]) => Poster[]) =>
+    posters.updateData(data => ({ ...data, posters: update(data.posters) }));
   const storePoster = (poster: Poster) =>
-    posters.updateData(items => upsertUnlessOlder(items, poster));
+    updatePosters(items => upsertUnlessOlder(items, poster));
   const removePoster = (id: string) =>
-    posters.updateData(items => removeById(items, id));
+    updatePosters(items => removeById(items, id));
 
   return {
     account,
@@ -80,7 +69,7 @@ export async function loadServerData(
     storePoster,
     removePoster,
     getAccount: () => account.getData() ?? knownAccount,
-    getPosters: posters.getData,
+    getPosters: () => posters.getData()?.posters,
     startFetching: () => queries.forEach(query => query.startFetching()),
 
     async refetchAll() {

@@ -1,4 +1,5 @@
 import { isScanReviewable, type ScanSummary } from '@foldline/contract';
+import { differenceBy, uniq } from 'es-toolkit';
 import { createFailure, type AppErrorCode, type Failure } from '../errors';
 import { compareNewestFirst, indexById } from '../records/lists';
 import type { PendingScan } from './pendingScans';
@@ -36,6 +37,11 @@ const PHOTO_ERROR_CODES: AppErrorCode[] = [
   'dark',
 ];
 
+const PAST_LIMIT_FAILURE: Failure = {
+  code: 'scan_limit',
+  message: 'Your earlier photos need the rest of your free scans this month.',
+};
+
 function createActiveState(stage: ScanStage): ScanState {
   return { stage, error: null, canRetry: false };
 }
@@ -51,6 +57,9 @@ interface ScanSources {
   pendingScans: PendingScan[];
   serverScans: ScanSummary[];
   pollFailures: Record<string, Failure | undefined>;
+  discardedScans: { id: string }[];
+  /** Null means unlimited. */
+  scansLeft: number | null;
   isOnline: boolean;
   getPhotoUri(id: string): string | null;
 }
@@ -66,9 +75,24 @@ function getServerState(scan: ScanSummary, sources: ScanSources): ScanState {
   return createActiveState(sources.isOnline ? 'identifying' : 'offline');
 }
 
+/** True when the scans that are sent before `scan` need all that are left. */
+function isPastLimit(scan: PendingScan, sources: ScanSources): boolean {
+  const { pendingScans, serverScans, scansLeft } = sources;
+  const uncountedIds = uniq(
+    [
+      ...serverScans.filter(({ status }) => status === 'identifying'),
+      ...pendingScans.filter(({ failure }) => !failure),
+    ].map(({ id }) => id),
+  );
+  return scansLeft !== null && uncountedIds.indexOf(scan.id) >= scansLeft;
+}
+
 function getPendingState(scan: PendingScan, sources: ScanSources): ScanState {
   if (scan.failure) return createFailedState(scan.failure);
-  return createActiveState(sources.isOnline ? 'uploading' : 'offline');
+  if (sources.isOnline) return createActiveState('uploading');
+  return isPastLimit(scan, sources)
+    ? createFailedState(PAST_LIMIT_FAILURE)
+    : createActiveState('offline');
 }
 
 /** Merges the phone's scans with the server's, newest first. */
@@ -85,7 +109,11 @@ export function listScanProgress(sources: ScanSources): ScanProgress[] {
       title: null,
       ...getPendingState(scan, sources),
     }));
-  const serverProgress = sources.serverScans.map(scan => ({
+  const serverProgress = differenceBy(
+    sources.serverScans,
+    sources.discardedScans,
+    ({ id }) => id,
+  ).map(scan => ({
     id: scan.id,
     createdAt: scan.createdAt,
     photoUri: pendingById.has(scan.id) ? sources.getPhotoUri(scan.id) : null,

@@ -1,6 +1,7 @@
 import { MAX_RETRY_COUNT, type Scan } from '@foldline/contract';
 import {
   createError,
+  hasErrorCode,
   ignoreNotFound,
   isTransientError,
   toFailure,
@@ -9,6 +10,7 @@ import type { ServerData } from '../records/serverData';
 import type { UserContext } from '../session/userContext';
 import { canSync, createSyncTask } from '../tasks/syncTask';
 import { hasScansLeft } from './allowance';
+import type { Discards } from './discards';
 import type { Identification } from './identification';
 import type { PendingScan, PendingScans } from './pendingScans';
 import { createPhotoUpload } from './photoUpload';
@@ -22,6 +24,7 @@ export function createScanQueue(
   serverData: ServerData,
   pendingScans: PendingScans,
   identification: Identification,
+  discards: Discards,
 ) {
   const { api, connectivity } = context;
   const upload = createPhotoUpload(context);
@@ -49,13 +52,12 @@ export function createScanQueue(
   }
 
   async function processScan(pending: PendingScan) {
-    const scan = await submitScan(pending);
-    if (!scan) return;
-    if (!pendingScans.findScan(scan.id)) {
+    const scan = await submitScan(pending).finally(async () => {
       // The user discarded the scan while the request was in flight.
-      await api.discardScan(scan.id);
-      return;
-    }
+      if (!pendingScans.findScan(pending.id))
+        await discards.addDiscard(pending.id);
+    });
+    if (!scan || !pendingScans.findScan(scan.id)) return;
     await identification.storeScan(scan);
     await identification.pollScan(scan.id);
     if (canSync(context)) await pendingScans.removeScan(scan.id);
@@ -63,9 +65,10 @@ export function createScanQueue(
 
   /** Rethrows `error` to make the sync task retry with backoff. */
   async function handleFailure(id: string, error: unknown) {
+    // Neither an outage nor a full queue on the server uses a retry.
+    if (hasErrorCode(error, 'offline', 'rate_limited')) throw error;
     if (isTransientError(error)) {
       await connectivity.probeServer();
-      // Time offline uses no retries.
       if (!canSync(context) || !pendingScans.findScan(id)) return;
       const retryCount = retryCounts.get(id) ?? 0;
       if (retryCount < MAX_RETRY_COUNT) {

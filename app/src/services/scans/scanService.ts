@@ -1,9 +1,10 @@
-import { ignoreError, ignoreNotFound } from '../errors';
+import { ignoreNotFound, isTransientError } from '../errors';
 import { removeById } from '../records/lists';
 import type { ServerData } from '../records/serverData';
 import type { UserContext } from '../session/userContext';
 import { createSyncTask } from '../tasks/syncTask';
 import { applyMonthRollover, hasScansLeft } from './allowance';
+import { loadDiscards } from './discards';
 import { createIdentification } from './identification';
 import { loadPendingScans } from './pendingScans';
 import { createScanQueue } from './scanQueue';
@@ -17,13 +18,17 @@ export async function loadScanService(
   serverData: ServerData,
 ) {
   const { api, connectivity } = context;
-  const pendingScans = await loadPendingScans(context);
+  const [pendingScans, discards] = await Promise.all([
+    loadPendingScans(context),
+    loadDiscards(context, serverData),
+  ]);
   const identification = createIdentification(context, serverData);
   const queue = createScanQueue(
     context,
     serverData,
     pendingScans,
     identification,
+    discards,
   );
   const getServerScans = () => serverData.scans.getData() ?? [];
   const isOnServer = (id: string) =>
@@ -39,7 +44,9 @@ export async function loadScanService(
     }
     for (const { id, errorCode } of getServerScans()) {
       if (errorCode === 'scan_limit') {
-        await identification.retryIdentification(id).catch(ignoreError);
+        await identification.retryIdentification(id).catch(error => {
+          if (isTransientError(error)) throw error;
+        });
       }
     }
   });
@@ -56,6 +63,7 @@ export async function loadScanService(
 
   return {
     pendingStore: pendingScans.store,
+    discardStore: discards.store,
     failureStore: identification.failureStore,
     uploadStore: queue.uploadStore,
     getPhotoUri: pendingScans.getPhotoUri,
@@ -65,6 +73,7 @@ export async function loadScanService(
     canStartScan,
 
     async sendScans() {
+      await discards.sendDiscards();
       await resumeLimitedScans();
       await queue.sendScans();
     },
@@ -89,8 +98,7 @@ export async function loadScanService(
       if (isOnServer(id) || !pending) {
         await api.discardScan(id).catch(ignoreNotFound);
       } else if (pending.imageKey) {
-        // The scan may have started although no response arrived.
-        api.discardScan(id).catch(ignoreError);
+        await discards.addDiscard(id);
       }
       await pendingScans.removeScan(id);
       queue.abortUpload(id);

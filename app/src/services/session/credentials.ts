@@ -5,22 +5,20 @@ import { createUserStorage } from '../storage/userStorage';
 import type { Lifecycle } from '../tasks/lifecycle';
 
 const USER_ID_KEY = 'session/userId';
-const DELETION_KEY = 'session/deletionUnconfirmed';
 
 /** The token, and what is needed to resume its session without a network. */
 export function createCredentials(
   { storage, tokenStore }: Pick<AppServices, 'storage' | 'tokenStore'>,
   lifecycle: Lifecycle,
 ) {
-  const readValue = async (key: string) => (await storage.getMany([key]))[key];
-  const clearValues = () => storage.removeMany([USER_ID_KEY, DELETION_KEY]);
+  const clearUserId = () => storage.removeMany([USER_ID_KEY]);
 
   return {
     readToken: () => tokenStore.getToken(),
 
     /** Undefined when only the token is stored. */
     async readCachedAccount(): Promise<Account | undefined> {
-      const userId = await readValue(USER_ID_KEY);
+      const userId = (await storage.getMany([USER_ID_KEY]))[USER_ID_KEY];
       if (!userId) return undefined;
       const userStorage = createUserStorage(storage, userId, lifecycle);
       return (await userStorage.readValues<Account>('account'))[0];
@@ -28,22 +26,13 @@ export function createCredentials(
 
     async saveSession(token: string, userId: string) {
       // In this order, no failure can pair the token with another user's id.
-      await clearValues();
+      await clearUserId();
       await tokenStore.setToken(token);
       await storage.setMany({ [USER_ID_KEY]: userId }).catch(ignoreError);
     },
 
     async clearSession() {
-      await Promise.all([tokenStore.clearToken(), clearValues()]);
+      await Promise.all([tokenStore.clearToken(), clearUserId()]);
     },
-
-    /** True when a request to delete the account got no response. */
-    isDeletionUnconfirmed: async () =>
-      (await readValue(DELETION_KEY)) === 'true',
-
-    setDeletionUnconfirmed: (isUnconfirmed: boolean) =>
-      storage
-        .setMany({ [DELETION_KEY]: String(isUnconfirmed) })
-        .catch(ignoreError),
   };
 }

@@ -5,17 +5,18 @@ import { createApi } from '../api/endpoints';
 import { createHttpClient } from '../api/httpClient';
 import { createConnectivity } from '../connectivity';
 import type { AppServices } from '../device';
-import { createError, hasErrorCode, ignoreError, toAppError } from '../errors';
+import { ignoreError, toAppError, type AppError } from '../errors';
 import { createLifecycle } from '../tasks/lifecycle';
 import { createMutex } from '../tasks/scheduling';
 import { createCredentials } from './credentials';
+import { createRevocations } from './revocations';
 import { loadUserServices, type UserServices } from './userServices';
 
 type EndReason = 'signedOut' | 'expired' | 'deleted';
 
 export interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
-  /** Set while `status` is "signedIn". */
+  /** Set while signed in, and after an expiry, so that screens keep their state. */
   user: UserServices | null;
   /** Why the previous session ended, if one ended since the app started. */
   endReason: EndReason | null;
@@ -28,6 +29,7 @@ export function createSession(services: AppServices, timing = TIMING) {
   const credentials = createCredentials(services, lifecycle);
   const app = { services, timing, connectivity };
   const publicApi = createApi(createHttpClient(app));
+  const revocations = createRevocations(app);
   const store = createStore<SessionState>(() => ({
     status: 'restoring',
     user: null,
@@ -38,9 +40,11 @@ export function createSession(services: AppServices, timing = TIMING) {
   let currentToken: string | null = null;
 
   function createAuthorizedClient(token: string) {
-    const onUnauthorized = () =>
-      runExclusive(() => expireToken(token)).catch(ignoreError);
-    return createHttpClient(app, { token, onUnauthorized });
+    return createHttpClient(app, {
+      token,
+      onRefusal: (refusedToken, error) =>
+        void runExclusive(() => handleRefusal(refusedToken, error)),
+    });
   }
 
   async function openSession(token: string, account: Account) {
@@ -56,24 +60,33 @@ export function createSession(services: AppServices, timing = TIMING) {
     store.setState({ status: 'signedIn', user, endReason: null });
   }
 
+  function resumeSession(token: string, user: UserServices) {
+    currentToken = token;
+    user.resumeSync(token);
+    store.setState({ status: 'signedIn', endReason: null });
+  }
+
   async function closeSession(
-    endReason: EndReason,
+    endReason: 'signedOut' | 'deleted',
     user = store.getState().user,
   ) {
     currentToken = null;
     user?.stopSync();
     await Promise.allSettled([
       credentials.clearSession(),
-      endReason !== 'expired' && user?.clearCache(),
+      user?.clearCache(),
       endReason === 'deleted' && user?.clearUnsentWork(),
     ]);
     store.setState({ status: 'signedOut', user: null, endReason });
   }
 
-  async function expireToken(token: string) {
+  async function handleRefusal(token: string, { code }: AppError) {
     if (token !== currentToken) return;
-    const isDeleted = await credentials.isDeletionUnconfirmed();
-    await closeSession(isDeleted ? 'deleted' : 'expired');
+    if (code === 'account_deleted') return closeSession('deleted');
+    currentToken = null;
+    store.getState().user?.pauseSync();
+    await credentials.clearSession().catch(ignoreError);
+    store.setState({ status: 'signedOut', endReason: 'expired' });
   }
 
   async function openStoredSession() {
@@ -89,20 +102,12 @@ export function createSession(services: AppServices, timing = TIMING) {
     await openSession(token, account);
   }
 
-  /** A 401 confirms the deletion through `expireToken`. A 200 disproves it. */
-  async function resolveUnconfirmedDeletion() {
-    const { user } = store.getState();
-    if (!user || !(await credentials.isDeletionUnconfirmed())) return;
-    await user.api.getAccount();
-    await credentials.setDeletionUnconfirmed(false);
-  }
-
   async function restoreSession() {
     // After a failure the token is kept, and tried again on reconnect.
     await runExclusive(openStoredSession).catch(ignoreError);
     if (store.getState().status === 'restoring')
       store.setState({ status: 'signedOut' });
-    await resolveUnconfirmedDeletion().catch(ignoreError);
+    await revocations.sendRevocations();
   }
 
   connectivity.onReconnect(restoreSession);
@@ -115,6 +120,12 @@ export function createSession(services: AppServices, timing = TIMING) {
     /** Ends all background work without changing stored data. */
     stopSession: lifecycle.stop,
 
+    async handleForeground() {
+      if (!connectivity.isOnline()) await connectivity.probeServer();
+      void revocations.sendRevocations();
+      await store.getState().user?.runSyncTasks();
+    },
+
     async requestCode(email: string) {
       await publicApi.requestCode(email);
     },
@@ -123,7 +134,9 @@ export function createSession(services: AppServices, timing = TIMING) {
       const { token, account } = await publicApi.createSession(email, code);
       await runExclusive(async () => {
         await credentials.saveSession(token, account.id);
-        await openSession(token, account);
+        const { user } = store.getState();
+        if (user?.userId === account.id) resumeSession(token, user);
+        else await openSession(token, account);
       }).catch(error => {
         throw toAppError(error);
       });
@@ -131,25 +144,22 @@ export function createSession(services: AppServices, timing = TIMING) {
 
     /** Works offline. Unsent work stays stored for the user's next sign-in. */
     async signOut() {
-      const { user } = store.getState();
-      await runExclusive(() => closeSession('signedOut'));
-      await user?.api.deleteSession().catch(ignoreError);
+      await runExclusive(async () => {
+        if (currentToken) await revocations.addToken(currentToken);
+        await closeSession('signedOut');
+      });
+      await revocations.sendRevocations();
     },
 
     async deleteAccount() {
       // Read first: a concurrent request may get its 401 before this one returns.
       const { user } = store.getState();
       if (!user) return;
-      if (!connectivity.isOnline()) throw createError('offline');
-      try {
-        await user.api.deleteAccount();
-      } catch (error) {
-        if (hasErrorCode(error, 'offline', 'timeout', 'unavailable')) {
-          await credentials.setDeletionUnconfirmed(true);
-          resolveUnconfirmedDeletion().catch(ignoreError);
-        }
+      await user.api.deleteAccount().catch(error => {
+        // If only the response was lost, this request gets "account_deleted".
+        void user.serverData.account.refetchData();
         throw error;
-      }
+      });
       await runExclusive(() => closeSession('deleted', user));
     },
   };

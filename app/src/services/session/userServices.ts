@@ -7,7 +7,7 @@ import { loadEditQueue } from '../edits/editQueue';
 import { createPosterActions } from '../edits/posterActions';
 import { createRejectedEditActions } from '../edits/rejectedEdits';
 import { shareExport, type ExportRequest } from '../exports';
-import { loadImageCache } from '../images';
+import { createImageCache } from '../images';
 import { watchMarketInputs } from '../market';
 import { createQueryClient } from '../queryClient';
 import { createRecordsView } from '../records/recordsView';
@@ -49,12 +49,12 @@ export async function loadUserServices(
   const context = createUserContext(app, http, account.id);
   const { storage } = context;
   const serverData = await loadServerData(context, account);
-  const [editQueue, scans, images, purchases] = await Promise.all([
+  const [editQueue, scans, purchases] = await Promise.all([
     loadEditQueue(context, serverData),
     loadScanService(context, serverData),
-    loadImageCache(context, serverData),
     loadPurchases(context, serverData),
   ]);
+  const images = createImageCache(context, serverData);
   const recordsView = createRecordsView(serverData, editQueue);
   watchMarketInputs(context, serverData);
 
@@ -87,6 +87,13 @@ export async function loadUserServices(
 
     startSync() {
       serverData.startFetching();
+      void runSyncTasks();
+    },
+    /** Makes every request fail until `resumeSync` supplies a new token. */
+    pauseSync: () => http.setToken(null),
+    resumeSync(token: string) {
+      http.setToken(token);
+      void context.queryClient.invalidateQueries();
       void runSyncTasks();
     },
     stopSync: context.lifecycle.stop,

@@ -19,6 +19,12 @@ export function createSingleValueCache<T>(
   };
 }
 
+export interface SyncedPosters {
+  posters: Poster[];
+  /** Where the next sync continues. Without it, the server sends every poster. */
+  cursor?: string;
+}
+
 const CHUNK_COUNT = 256;
 
 /** Partitions by the last byte of the id, so a poster never changes chunk. */
@@ -34,7 +40,11 @@ function splitIntoChunks(posters: Poster[]): Poster[][] {
  * Android cannot read a value over about 2 MB, so posters are stored in chunks.
  * A write covers only the chunks that changed.
  */
-export function createPosterCache(storage: UserStorage): Cache<Poster[]> {
+export function createPosterCache(storage: UserStorage): Cache<SyncedPosters> {
+  const cursorCache = createSingleValueCache<string | undefined>(
+    storage,
+    'posterCursor',
+  );
   let storedChunks: Poster[][] = [];
 
   return {
@@ -47,10 +57,10 @@ export function createPosterCache(storage: UserStorage): Cache<Poster[]> {
         .flat()
         .sort((first, second) => (first.id < second.id ? -1 : 1));
       storedChunks = splitIntoChunks(posters);
-      return posters;
+      return { posters, cursor: await cursorCache.readData() };
     },
 
-    async writeData(posters) {
+    async writeData({ posters, cursor }) {
       const chunks = splitIntoChunks(posters);
       const changedChunks = [...chunks.entries()].filter(
         ([index, chunk]) => !shallow(chunk, storedChunks[index]),
@@ -60,6 +70,8 @@ export function createPosterCache(storage: UserStorage): Cache<Poster[]> {
         changedChunks.map(([index, chunk]) => [String(index), chunk]),
       );
       storedChunks = chunks;
+      // Last: a cursor that is newer than the stored posters would skip changes.
+      await cursorCache.writeData(cursor);
     },
   };
 }

@@ -37,6 +37,13 @@ export async function loadDurableList<T extends { id: string }>(
       store.setState({ items: [...getItems(), ...items] });
     },
 
+    /** Like `addItems`, but a failed write leaves the item in memory. */
+    async forceAddItem(value: T) {
+      const item = { ...value, sequence: nextSequence++ };
+      store.setState({ items: [...getItems(), item] });
+      await writeItems([item]).catch(ignoreError);
+    },
+
     // Updates and removals tolerate a failed write. The stale item is sent again
     // after a restart, and the server applies each id only once.
 

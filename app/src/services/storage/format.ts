@@ -10,9 +10,15 @@ export const CACHE_TABLES = [
   'account',
   'collections',
   'posters',
+  'posterCursor',
   'scans',
 ] as const;
-export const UNSENT_TABLES = ['edits', 'pendingScans', 'proofs'] as const;
+export const UNSENT_TABLES = [
+  'edits',
+  'pendingScans',
+  'discardedScans',
+  'proofs',
+] as const;
 export type Table = (typeof CACHE_TABLES | typeof UNSENT_TABLES)[number];
 
 /** Converts one stored value of `table` to the next version. */
@@ -25,9 +31,14 @@ const CONTRACT_SCHEMAS: Partial<Record<Table, z.ZodType>> = {
   scans: scanSummarySchema.array(),
 };
 
-/** Gives cached records the defaults of the fields that the contract gained. */
+/**
+ * Gives cached records the defaults of the fields that the contract gained.
+ * Without its cursor, the next sync loads their real values.
+ */
 const applyContractDefaults: Migration = (table, data) =>
-  CONTRACT_SCHEMAS[table]?.parse(data) ?? data;
+  table === 'posterCursor'
+    ? undefined
+    : (CONTRACT_SCHEMAS[table]?.parse(data) ?? data);
 
 /** The entry at index N converts version N + 1 to N + 2. Append only. */
 const MIGRATIONS: Migration[] = [applyContractDefaults];

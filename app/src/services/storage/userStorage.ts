@@ -49,11 +49,12 @@ export function createUserStorage(
         .filter(value => value !== undefined) as T[];
     },
 
-    writeValues(table: Table, values: [id: string, value: unknown][]) {
+    async writeValues(table: Table, values: [id: string, value: unknown][]) {
+      if (values.length === 0) return;
       const entries = Object.fromEntries(
         values.map(([id, value]) => [getKey(table, id), encodeValue(value)]),
       );
-      return runWrite(() => store.setMany(entries));
+      await runWrite(() => store.setMany(entries));
     },
 
     removeValues(table: Table, ids: string[]) {

@@ -1,8 +1,12 @@
 import type { UserContext } from '../session/userContext';
 import { coalesceCalls, getRetryDelayMs } from './scheduling';
 
-export function canSync({ lifecycle, connectivity }: UserContext): boolean {
-  return !lifecycle.isStopped() && connectivity.isOnline();
+export function canSync({
+  lifecycle,
+  connectivity,
+  http,
+}: UserContext): boolean {
+  return !lifecycle.isStopped() && connectivity.isOnline() && http.hasToken();
 }
 
 /**

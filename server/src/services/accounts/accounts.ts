@@ -13,11 +13,11 @@ import {
   getNextMonthStart,
   toUtcMonth,
 } from './scanAllowance';
-import { createUnauthorizedError, withUserLock } from './users';
+import { createAccountDeletedError, withUserLock } from './users';
 
 export async function getAccount(userId: string, now: Date): Promise<Account> {
   const [user] = await queryModels(User, 'WHERE id = $userId', { userId });
-  if (!user) throw createUnauthorizedError();
+  if (!user) throw createAccountDeletedError();
   return {
     id: user.id,
     email: user.email,

@@ -1,27 +1,12 @@
-import type { Account } from '@foldline/contract';
+import type { Account, PurchaseSubmission } from '@foldline/contract';
 import { queryRows } from '../../db/connection';
+import { Entitlement } from '../../db/models/Entitlement';
 import { ApiError } from '../ApiError';
 import type { ServiceContext } from '../context';
 import { getAccount } from './accounts';
 import type { Caller } from './caller';
+import type { PurchaseVerifier, VerifiedPurchase } from './PurchaseVerifier';
 import { withUserLock } from './users';
-
-interface VerifiedPurchase {
-  /** The store's id for the subscription. It stays the same across renewals. */
-  purchaseId: string;
-  productId: string;
-  status: Account['entitlement']['status'];
-  /** In a grace period, the end of that period. Null means no end. */
-  expiresAt: Date | null;
-}
-
-export interface PurchaseVerifier {
-  /**
-   * Resolves with the purchase's current state, or null when the store rejects
-   * `proof`. Rejects when the store cannot be reached.
-   */
-  verify(proof: string): Promise<VerifiedPurchase | null>;
-}
 
 async function verifyProof(
   verifier: PurchaseVerifier | undefined,
@@ -49,29 +34,44 @@ async function verifyProof(
   return purchase;
 }
 
-export async function submitPurchase(
-  context: ServiceContext,
-  caller: Caller,
-  proof: string,
-): Promise<Account> {
-  const purchase = await verifyProof(context.purchaseVerifier, proof);
-  const storedRows = await withUserLock(caller.id, transaction =>
+async function claimPurchase(
+  userId: string,
+  purchase: VerifiedPurchase,
+  canTransfer: boolean,
+): Promise<void> {
+  const storedRows = await withUserLock(userId, transaction =>
     queryRows(
       `INSERT INTO entitlements (purchase_id, user_id, product_id, status, expires_at)
        VALUES ($purchaseId, $userId, $productId, $status, $expiresAt)
        ON CONFLICT (purchase_id) DO UPDATE
-         SET product_id = $productId, status = $status, expires_at = $expiresAt
-         WHERE entitlements.user_id = $userId
+         SET user_id = $userId, product_id = $productId, status = $status,
+           expires_at = $expiresAt
+         WHERE entitlements.user_id = $userId OR $canTransfer
        RETURNING purchase_id`,
-      { ...purchase, userId: caller.id },
+      { ...purchase, userId, canTransfer },
       transaction,
     ),
   );
   if (storedRows.length === 0) {
     throw new ApiError(
       'purchase_in_use',
-      'This subscription belongs to another Foldline account.',
+      'This subscription belongs to another Foldline account. Tap Restore to move it here.',
     );
+  }
+}
+
+export async function submitPurchase(
+  context: ServiceContext,
+  caller: Caller,
+  { proof, intent }: PurchaseSubmission,
+): Promise<Account> {
+  const purchase = await verifyProof(context.purchaseVerifier, proof);
+  if (intent === 'renewal') {
+    await Entitlement.update(purchase, {
+      where: { purchaseId: purchase.purchaseId, userId: caller.id },
+    });
+  } else {
+    await claimPurchase(caller.id, purchase, intent === 'restore');
   }
   return getAccount(caller.id, context.clock.now());
 }

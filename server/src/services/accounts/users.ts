@@ -15,6 +15,10 @@ export function createUnauthorizedError(): ApiError {
   return new ApiError('unauthorized', 'Please sign in again.');
 }
 
+export function createAccountDeletedError(): ApiError {
+  return new ApiError('account_deleted', 'This account has been deleted.');
+}
+
 /** `email` must be normalized. A new user also gets an Unsorted collection. */
 export function findOrCreateUser(email: string, now: Date): Promise<User> {
   return getDatabase().transaction(async transaction => {
@@ -59,7 +63,7 @@ export function withUserLock<Result>(
       transaction,
       lock: transaction.LOCK.NO_KEY_UPDATE,
     });
-    if (!user) throw createUnauthorizedError();
+    if (!user) throw createAccountDeletedError();
     return action(transaction, user);
   });
 }

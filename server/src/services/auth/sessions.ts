@@ -7,8 +7,13 @@ import { Session } from '../../db/models/Session';
 import { getAccount } from '../accounts/accounts';
 import type { Caller } from '../accounts/caller';
 import { isInForce, type EntitlementState } from '../accounts/entitlements';
-import { createUnauthorizedError, findOrCreateUser } from '../accounts/users';
+import {
+  createAccountDeletedError,
+  createUnauthorizedError,
+  findOrCreateUser,
+} from '../accounts/users';
 import type { ServiceContext } from '../context';
+import { isDeletedAccountToken } from './deletedAccountTokens';
 import { redeemSignInCode, type CodeAttempt } from './signInCodes';
 
 const TOKEN_BYTES = 32;
@@ -55,7 +60,11 @@ export async function authenticateToken(
     { tokenHash, cutoff: getSessionCutoff(now) },
   );
   const [session] = rows;
-  if (!session) throw createUnauthorizedError();
+  if (!session) {
+    throw (await isDeletedAccountToken(tokenHash))
+      ? createAccountDeletedError()
+      : createUnauthorizedError();
+  }
   // Limits the writes to one a minute per session.
   if (session.lastUsedAt < subMinutes(now, 1)) {
     await Session.update({ lastUsedAt: now }, { where: { tokenHash } });

@@ -6,7 +6,7 @@ import { queryModels } from '../../db/queryModels';
 import { ImageError, unwrapOutcome } from '../../recognition/image';
 import type { Caller } from '../accounts/caller';
 import { assertStorageQuota } from '../accounts/quotas';
-import { createUnauthorizedError, withUserLock } from '../accounts/users';
+import { createAccountDeletedError, withUserLock } from '../accounts/users';
 import { ApiError, createNotFoundError } from '../ApiError';
 import type { ServiceContext } from '../context';
 import { removeImageFiles } from './removeImages';
@@ -68,7 +68,7 @@ export async function storeImage(
   // The account may have been deleted, and cleaned up, during the write.
   if (!(await Image.findOne({ where: { key, userId } }))) {
     await removeImageFiles(mediaStore, key);
-    throw createUnauthorizedError();
+    throw createAccountDeletedError();
   }
   return key;
 }
