@@ -1,6 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { cloneDeep } from 'es-toolkit';
+import { AppState } from 'react-native';
 import { App } from '../../app/App';
 import { createAccount, UNSORTED } from '../app/support/builders';
 import { storeSession } from '../app/support/cachedDevice';
@@ -8,6 +9,7 @@ import { createMemoryDevice } from '../app/support/memoryDevice';
 import { createDefaultRoutes } from './defaultRoutes';
 import { installStubApi, STUB_API_URL } from './StubApi';
 
+AppState.currentState = 'active';
 beforeEach(() => jest.useFakeTimers());
 
 /** Lets `durationMs` of fake time pass, with the requests and renders it causes. */
@@ -76,5 +78,24 @@ export async function press(name: string | RegExp, role = 'button') {
 
 export async function fillField(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+let touchTimeMs = 0;
+
+/** Taps one position twice. The second tap hits what is named `name` by then. */
+export async function doubleTap(
+  name: string | RegExp,
+  { rendersBetweenTaps = false } = {},
+) {
+  const tapControl = () =>
+    fireEvent.press(screen.getAllByRole('button', { name })[0], {
+      nativeEvent: { pageX: 100, pageY: 100 },
+      timeStamp: (touchTimeMs += 150),
+    });
+  touchTimeMs += 10_000;
+  tapControl();
+  if (rendersBetweenTaps) await advanceTime();
+  tapControl();
   await advanceTime();
 }

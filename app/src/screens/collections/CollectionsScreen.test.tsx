@@ -2,6 +2,7 @@ import {
   createCollection,
   createEstimate,
   createPoster,
+  createScan,
   fillField,
   press,
   renderScreen,
@@ -44,4 +45,32 @@ test('a collection created offline is sent on reconnect', async () => {
   expect(api.listRequests('POST /collections')).toMatchObject([
     { body: { name: 'Travel' } },
   ]);
+});
+
+test('Retry on the offline banner ends a stale network report', async () => {
+  const { api } = await renderScreen('Collections', { isOnline: false });
+  api.isReachable = true;
+
+  await press('Retry');
+
+  expect(screen.queryByText('You are offline')).toBeNull();
+});
+
+test('only the first of 300 collections are mounted', async () => {
+  const collections = Array.from({ length: 300 }, (_, index) =>
+    createCollection({ name: `Shelf ${index}` }),
+  );
+
+  await renderScreen('Collections', { collections });
+
+  expect(screen.getAllByText(/^Shelf/).length).toBeLessThan(30);
+});
+
+test('only the first of 100 scans to review are mounted', async () => {
+  const scans = Array.from({ length: 100 }, () => createScan());
+  await renderScreen('Collections', { scans, isOnline: false });
+
+  await press('Show all 100');
+
+  expect(screen.getAllByText('Ready to review')).toHaveLength(10);
 });
