@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Session as SessionReply } from '@foldline/contract';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import { Session } from '../../db/models/Session';
 import { getAccount } from '../accounts/accounts';
 import type { Caller } from '../accounts/caller';
@@ -52,7 +52,7 @@ export async function authenticateToken(
 ): Promise<Caller> {
   const tokenHash = hashToken(token);
   // One query for the session and the plan, because every request needs both.
-  const rows = await queryRows<SessionRow>(
+  const rows = await queryPreparedRows<SessionRow>(
     `SELECT user_id AS "userId", last_used_at AS "lastUsedAt",
        status, expires_at AS "expiresAt"
      FROM sessions LEFT JOIN entitlements USING (user_id)
