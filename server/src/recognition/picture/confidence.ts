@@ -112,8 +112,8 @@ function scoreDetection(
 }
 
 function getSameSheetOdds(own: Detection, rival: Detection): number {
-  if (own.printSimilarities && rival.printSimilarities) {
-    return getVariantOdds(own.printSimilarities, rival.printSimilarities);
+  if (own.printCells && rival.printCells) {
+    return getVariantOdds(own.printCells, rival.printCells);
   }
   const getFit = (detection: Detection) =>
     detection.inlierCount * getAgreement(detection);

@@ -1,11 +1,11 @@
 import type { Appearance } from './verification/appearance';
-import type { PrintSimilarities } from './verification/finePrint';
+import type { PrintCells } from './verification/finePrint';
 import type { Placement } from './verification/locateReference';
 
 /** One reference, placed in the photo and compared with it. */
 export interface Detection extends Placement, Appearance {
   /** Measured only when another work shares most of the design. */
-  printSimilarities?: PrintSimilarities;
+  printCells?: PrintCells;
 }
 
 export interface PictureMatch extends Detection {

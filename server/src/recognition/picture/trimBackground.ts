@@ -8,7 +8,6 @@ import {
   projectQuad,
 } from '../sheet/quad';
 import { straightenSheet } from '../sheet/warp';
-import { getShare } from '../statistics';
 import type { Quad, RgbImage } from '../types';
 import type { PictureMatch } from './detection';
 import {
@@ -17,8 +16,9 @@ import {
 } from './verification/finePrint';
 
 /** Takes in the cells on the outline itself, which any two photos share. */
-const OUTLINE_ZONE = { left: -0.04, top: -0.03, right: 1.04, bottom: 1.03 };
+const OUTLINE_ZONE = { left: -0.06, top: -0.04, right: 1.06, bottom: 1.04 };
 const MAX_AGREEING_SHARE = 0.08;
+const MAX_STRAY_CELL_COUNT = 2;
 const MIN_TEXTURED_CELL_COUNT = 15;
 /** A plain area around a larger outline is taken for the paper's margin. */
 const MAX_AREA_SHARE_ON_PLAIN = 0.7;
@@ -43,11 +43,12 @@ async function isOnBackground(
         y: Math.floor(index / grid.width) + 0.5,
       }),
   );
+  const agreeingCells = outerCells.filter(
+    ([, { similarity }]) => similarity >= MIN_PRINT_SIMILARITY,
+  );
   return (
-    getShare(
-      outerCells,
-      ([, similarity]) => similarity >= MIN_PRINT_SIMILARITY,
-    ) <= MAX_AGREEING_SHARE &&
+    agreeingCells.length <=
+      Math.max(MAX_STRAY_CELL_COUNT, MAX_AGREEING_SHARE * outerCells.length) &&
     (outerCells.length >= MIN_TEXTURED_CELL_COUNT ||
       getQuadArea(outline) <=
         MAX_AREA_SHARE_ON_PLAIN * image.width * image.height)

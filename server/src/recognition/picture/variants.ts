@@ -1,11 +1,10 @@
-import { sumBy } from 'es-toolkit';
 import { containsPoint, getQuadCenter } from '../sheet/quad';
 import type { Quad, RgbImage } from '../types';
 import type { Detection } from './detection';
 import {
   createPrintComparer,
   MIN_PRINT_SIMILARITY,
-  type PrintSimilarities,
+  type PrintCells,
 } from './verification/finePrint';
 
 /*
@@ -17,11 +16,14 @@ import {
 /** Of the best match's agreeing cells. */
 const MIN_SHARED_CELL_SHARE = 0.7;
 const MIN_AGREEING_CELL_COUNT = 12;
-const MIN_SIMILARITY_GAP = 0.3;
+/** Other letters of one typeface, on one baseline, can be this similar. */
+const MAX_DIFFERING_SIMILARITY = 0.75;
+const CHANCE_MISMATCH = 0.4;
 /** Print that a rival merely lacks may be a signature, or lost in its image. */
-const UNOPPOSED_CELL_WEIGHT = 0.25;
+const UNOPPOSED_CELL_SUPPORT = 0.1;
+const MAX_UNOPPOSED_SUPPORT = 1.5;
 /** The support that misaligned cells can give by chance. */
-const CHANCE_SUPPORT = 2;
+const CHANCE_SUPPORT = 1.5;
 const SUPPORT_EXPONENT = 3;
 
 export function isSameSheet(first: Quad, second: Quad): boolean {
@@ -31,21 +33,25 @@ export function isSameSheet(first: Quad, second: Quad): boolean {
   );
 }
 
-/** Counts the cells in which the photo shows `own` and not `rival`. */
-function getSupport(own: PrintSimilarities, rival: PrintSimilarities): number {
-  return sumBy([...own], ([index, similarity]) => {
-    if (similarity < MIN_PRINT_SIMILARITY) return 0;
-    const rivalSimilarity = rival.get(index);
-    if (rivalSimilarity === undefined) return UNOPPOSED_CELL_WEIGHT;
-    return Number(similarity - rivalSimilarity >= MIN_SIMILARITY_GAP);
-  });
+/** The evidence of the cells in which the photo shows `own` and not `rival`. */
+function getSupport(own: PrintCells, rival: PrintCells): number {
+  let opposedSupport = 0;
+  let unopposedSupport = 0;
+  for (const [index, cell] of own) {
+    if (!cell.isBold || cell.similarity < MIN_PRINT_SIMILARITY) continue;
+    const rivalCell = rival.get(index);
+    if (rivalCell && rivalCell.similarity > MAX_DIFFERING_SIMILARITY) continue;
+    const gap =
+      (rivalCell?.mismatch ?? Infinity) - cell.mismatch - CHANCE_MISMATCH;
+    if (gap <= 0) continue;
+    if (rivalCell?.isBold) opposedSupport += gap;
+    else unopposedSupport += UNOPPOSED_CELL_SUPPORT;
+  }
+  return opposedSupport + Math.min(MAX_UNOPPOSED_SUPPORT, unopposedSupport);
 }
 
 /** How many times likelier the variant `rival` is than `own`. */
-export function getVariantOdds(
-  own: PrintSimilarities,
-  rival: PrintSimilarities,
-): number {
+export function getVariantOdds(own: PrintCells, rival: PrintCells): number {
   return (
     ((getSupport(rival, own) + CHANCE_SUPPORT) /
       (getSupport(own, rival) + CHANCE_SUPPORT)) **
@@ -53,7 +59,7 @@ export function getVariantOdds(
   );
 }
 
-/** Adds `printSimilarities` to the first of `detections` and to its variants. */
+/** Adds `printCells` to the first of `detections` and to its variants. */
 export async function compareVariants(
   photo: RgbImage,
   detections: Detection[],
@@ -73,7 +79,7 @@ export async function compareVariants(
   return Promise.all(
     detections.map(async detection =>
       variants.includes(detection)
-        ? { ...detection, printSimilarities: await comparePrint(detection) }
+        ? { ...detection, printCells: await comparePrint(detection) }
         : detection,
     ),
   );

@@ -6,7 +6,6 @@ import { POSTING_WORDS, type PictureIndex } from './pictureIndex';
 const PROBE_COUNT = 32;
 const FLIPPABLE_BIT_COUNT = 10;
 const MAX_DISTANCE = 22;
-const NEIGHBOR_COUNT = 10;
 /** A larger bucket holds a shape too common to tell references apart. */
 const MAX_BUCKET_SIZE = 400;
 
@@ -70,15 +69,12 @@ export function findNearestPostings(
   { keyBitCount, bucketStarts, postings }: PictureIndex,
   features: ExtractedFeatures,
   featureIndex: number,
+  maxCount: number,
 ): Neighbor[] {
   const descriptor = features.descriptors.subarray(
     featureIndex * DESCRIPTOR_WORDS,
   );
-  const collector = new NeighborCollector(
-    descriptor,
-    NEIGHBOR_COUNT,
-    MAX_DISTANCE,
-  );
+  const collector = new NeighborCollector(descriptor, maxCount, MAX_DISTANCE);
   const stride = POSTING_WORDS;
   for (const key of listProbeKeys(features, featureIndex, keyBitCount)) {
     const start = bucketStarts[key]!;

@@ -6,7 +6,10 @@ import { findNearestPostings } from './nearestPostings';
 import type { PictureIndex } from './pictureIndex';
 
 const MIN_GROUP_SIZE = 3;
-const MAX_CANDIDATE_COUNT = 8;
+const LIMITS = { neighborCount: 10, candidateCount: 8 };
+/** For a design that many references share, such as every date of a tour. */
+const SERIES_LIMITS = { neighborCount: 48, candidateCount: 40 };
+const MIN_SERIES_GROUP_SIZE = 25;
 /** Smaller groups often arise by chance, from letters in a common typeface. */
 const STRONG_GROUP_SIZE = 10;
 const MIN_SHARE_OF_LARGEST_GROUP = 0.15;
@@ -20,6 +23,7 @@ export interface Candidate {
 function collectCorrespondences(
   index: PictureIndex,
   features: ExtractedFeatures,
+  neighborCount: number,
 ) {
   const byReference = new Map<number, Correspondence[]>();
   features.keypoints.forEach((photo, featureIndex) => {
@@ -27,6 +31,7 @@ function collectCorrespondences(
       index,
       features,
       featureIndex,
+      neighborCount,
     )) {
       const referenceId = index.postings[offset + RECORD_WORDS]!;
       const correspondences = byReference.get(referenceId) ?? [];
@@ -54,12 +59,12 @@ function dropWeakCandidates(candidates: Candidate[]): Candidate[] {
   );
 }
 
-/** The references worth verifying, most promising first. */
-export function searchIndex(
+function listCandidates(
   index: PictureIndex,
   features: ExtractedFeatures,
+  { neighborCount, candidateCount }: typeof LIMITS,
 ): Candidate[] {
-  const candidates = [...collectCorrespondences(index, features)]
+  return [...collectCorrespondences(index, features, neighborCount)]
     .filter(([, correspondences]) => correspondences.length >= MIN_GROUP_SIZE)
     .map(([referenceId, correspondences]) => ({
       referenceId,
@@ -70,6 +75,20 @@ export function searchIndex(
       (first, second) =>
         second.correspondences.length - first.correspondences.length,
     )
-    .slice(0, MAX_CANDIDATE_COUNT);
-  return dropWeakCandidates(candidates);
+    .slice(0, candidateCount);
+}
+
+function isSeriesMember({ correspondences }: Candidate): boolean {
+  return correspondences.length >= MIN_SERIES_GROUP_SIZE;
+}
+
+/** The references worth verifying, most promising first. */
+export function searchIndex(
+  index: PictureIndex,
+  features: ExtractedFeatures,
+): Candidate[] {
+  const candidates = listCandidates(index, features, LIMITS);
+  return candidates.filter(isSeriesMember).length === LIMITS.candidateCount
+    ? listCandidates(index, features, SERIES_LIMITS).filter(isSeriesMember)
+    : dropWeakCandidates(candidates);
 }

@@ -1,21 +1,63 @@
 import { decodeImage } from '../../image';
 import { unprojectQuad } from '../../sheet/quad';
 import { warpQuad } from '../../sheet/warp';
+import { getMedian } from '../../statistics';
 import type { RgbImage } from '../../types';
 import { extractDetail } from '../features/blur';
 import { convertToGray, rectifyQuad } from '../grayImage';
-import { compareCells, computeDirections } from './compareCells';
-import { listEdgeCells, type CellGrid } from './edgeCells';
+import {
+  compareCells,
+  computeDirections,
+  type CellMatch,
+} from './compareCells';
+import { listEdgeCells, type CellGrid, type EdgeCell } from './edgeCells';
 import type { Placement } from './locateReference';
 
 /** In pixels of the reference: about two letters of a date or a venue. */
 const CELL_SIZE = 16;
-/** High enough to leave out paper texture, which differs between copies. */
-const MIN_GRADIENT = 8;
+const MIN_GRADIENT = 3;
+/** A mean gradient below this is paper texture, which differs between copies. */
+const MIN_BOLD_GRADIENT = 7;
 export const MIN_PRINT_SIMILARITY = 0.55;
+/** Keeps the ratio of two nearly perfect cells near 1. */
+const MIN_DISSIMILARITY = 0.05;
 
-/** The similarity to the photo of each grid cell in which a reference has print. */
-export type PrintSimilarities = Map<number, number>;
+interface PrintCell {
+  /** To the photo. */
+  similarity: number;
+  /**
+   * The logarithm of the dissimilarity over that of the reference's typical
+   * cell, so that a blurred reference is at no disadvantage.
+   */
+  mismatch: number;
+  isBold: boolean;
+}
+
+/** The grid cells in which a reference has print, by index. */
+export type PrintCells = Map<number, PrintCell>;
+
+function isBold({ totalWeight, offsets }: EdgeCell): boolean {
+  return totalWeight >= MIN_BOLD_GRADIENT * offsets.length;
+}
+
+function describeCells(matches: CellMatch[]): PrintCells {
+  const getDissimilarity = ({ similarity }: CellMatch) =>
+    1 + MIN_DISSIMILARITY - similarity;
+  const typicalDissimilarity =
+    getMedian(
+      matches.filter(({ cell }) => isBold(cell)).map(getDissimilarity),
+    ) || 1;
+  return new Map(
+    matches.map(match => [
+      match.cell.index,
+      {
+        similarity: match.similarity,
+        mismatch: Math.log(getDissimilarity(match) / typicalDissimilarity),
+        isBold: isBold(match.cell),
+      },
+    ]),
+  );
+}
 
 /**
  * Straightens the photo to the reference of `frame`, and compares references
@@ -38,19 +80,13 @@ export async function createPrintComparer(photo: RgbImage, frame: Placement) {
   async function comparePrint({
     reference,
     quad,
-  }: Placement): Promise<PrintSimilarities> {
+  }: Placement): Promise<PrintCells> {
     const image = convertToGray(await decodeImage(reference.thumbnail));
     const expected = extractDetail(
       rectifyQuad(image, unprojectQuad(frame.quad, quad, image), size),
     );
-    const matches = compareCells(
-      listEdgeCells(expected, expected, grid),
-      directions,
-      grid,
-    );
-    return new Map(
-      matches.map(({ cell, similarity }) => [cell.index, similarity]),
-    );
+    const cells = listEdgeCells(expected, expected, grid);
+    return describeCells(compareCells(cells, directions, grid));
   }
 
   return { grid, comparePrint };
