@@ -1,9 +1,9 @@
 import { clamp, meanBy } from 'es-toolkit';
-import { countLetters, getBlockSize } from './blocks';
+import { countLetters, getBlockSize, getKnownShare } from './layout/blocks';
 import { getMargin } from './cues';
-import { getKnownShare, type Headline } from './headline';
+import type { Headline } from './layout/headline';
 import type { PosterText } from './posterText';
-import type { Region } from './spans';
+import type { Region } from './names/spans';
 import type { ComposedTitle } from './subjects/composeTitle';
 
 /** What each feature of a headline adds to the log odds that it is the title. */

@@ -35,7 +35,7 @@ export const MIN_SUBJECT_SCORE = 2;
 const CUES: Record<Subject, { strong: RegExp; weak: RegExp }> = {
   film: {
     strong:
-      /directed ?by|screen ?play|a ?film ?by|(?:techni|eastman ?|metro)colou?r|(?:pana|vista)vision|cinemascope|in ?(?:theaters|theatres|cinemas)|motion ?picture|photoplay|all[ -]?talking|pictures? ?(?:present|release)|warner ?bro|goldwyn|(?:paramount|columbia|universal|radio) ?(?:pict|release)|united ?artists|century[ -]?fox|\b(?:un|ein|en) ?film|\bregi[ae]?\b/g,
+      /directed ?by|screen ?play|a ?film ?by|(?:techni|eastman ?|metro)colou?r|(?:pana|vista)vision|cinemascope|in ?(?:theaters|theatres|cinemas)|motion ?picture|photoplay|all[ -]?talking|pictures? ?(?:present|release)|warner ?bro|goldwyn|(?:paramount|columbia|universal|radio) ?(?:pict|release)|united ?artists|century[ -]?fox|\b(?:un|ein|en) ?film|\bregi[ae]?\b|\ban? \w+ picture\b/g,
     weak: /starring|produc(?:ed|er|tion)|\bpictures?\b|\bfilms?\b|\bmovie|coming ?soon|(?:written|story|music|color) ?by|based ?on|release|\bimax|\bdolby/g,
   },
   sports: {
@@ -61,13 +61,14 @@ const CUES: Record<Subject, { strong: RegExp; weak: RegExp }> = {
   concert: {
     strong:
       /concert|(?:his|her|symphony) ?orchestra|quartet|quintet|(?:music|folk|rock|pop|blues|jazz) ?festival|(?:world|spring|summer|fall|winter|american?|stadium|\d) ?tour\b|\btour ?\W?\d\d|special ?guests?|new ?album|live ?nation|bill ?graham|all ?ages/g,
-    weak: /\btour\b|\blive\b|\bjazz|\bband\b|\btrio\b|\bdance\b|\balbum|\brecords\b|in ?person|festival/g,
+    weak: /\btour\b|\blive\b|\bjazz|\bband\b|\btrio\b|\bdance\b|\balbum|\brecords\b|in ?person|\bclub\b|festival/g,
   },
 };
 
 export const VENUE_WORD =
   /ballroom|auditorium|\bhall\b|\barena\b|coliseum|amphitheat|theat(?:er|re)\b|play ?house|opera ?house|lounge|pavilion|stadium|armory|fairgrounds|civic ?cent/;
-const ADMISSION = /tickets|\bdoors ?(?:open|at|\d)|admission|\d ?p\.? ?m\b/;
+const ADMISSION =
+  /tickets|\bdoors ?(?:open|at|\d)|admission|no ?cover|\$\d|\d ?p\.? ?m\b/;
 
 const MIN_BILLING_ELONGATION = 15;
 const MAX_BILLING_LINE_HEIGHT = 0.035;

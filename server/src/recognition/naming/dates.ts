@@ -11,7 +11,7 @@ const MONTH =
   '(?<month>jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 const ORDINAL = '(?:st|nd|rd|th)?';
 const DAY = `(?<day>[0-3]?\\d)(?![\\d:]| ?[ap]\\.?m\\b)${ORDINAL}`;
-const FURTHER_DAYS = `(?:(?: ?(?:[-–&+,]|and) ?)(?<lastDay>[0-3]?\\d)(?![\\d:]| ?[ap]\\.?m\\b)${ORDINAL})*`;
+const FURTHER_DAYS = `(?:(?: ?(?:[-–&+,]|and|to|thru) ?)(?<lastDay>[0-3]?\\d)(?![\\d:]| ?[ap]\\.?m\\b)${ORDINAL})*`;
 const YEAR = `(?:[., ]*(?<year>(?:18|19|20)\\d\\d|['’]\\d\\d)(?!\\d))?`;
 const DATE_PATTERNS = [
   `(?<![\\d:])${DAY}${FURTHER_DAYS}\\.? ?(?:of )?${MONTH}(?![a-z]|[. ]*\\d\\d?\\b)${YEAR}`,

@@ -4,9 +4,9 @@ import { getQuantile } from '../statistics';
 import { findYears } from '../text/years';
 import type { EventDate } from './dates';
 import { ERA_CUES, WPA_YEARS, type YearRange } from './eraCues';
-import type { Cast } from './findCast';
+import type { Cast } from './names/findCast';
 import type { PosterText } from './posterText';
-import type { Row } from './rows';
+import type { Row } from './layout/rows';
 
 /** Years that date something else: a founding, or an artist's life or works. */
 const HISTORICAL_YEARS =

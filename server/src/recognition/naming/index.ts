@@ -1,4 +1,4 @@
-import { loadNameLists } from './nameLists';
+import { loadNameLists } from './names/nameLists';
 import { loadWordRanks } from './words/vocabulary';
 
 export { namePoster, type Naming } from './namePoster';

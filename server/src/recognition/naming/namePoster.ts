@@ -46,7 +46,7 @@ export function namePoster(
   currentYear: number,
 ): Naming {
   const poster = parsePosterText(input.lines, index, currentYear);
-  const composed = composeTitle(poster);
+  const composed = composeTitle(poster, index);
   const { subject, lead, quotes } = composed;
   const title = titleSchema.safeParse(composed.title).data ?? null;
   const kind = subject && SUBJECT_KINDS[subject];

@@ -10,11 +10,11 @@ import { toSearchKey } from '../text/searchKey';
 import type { TextLine } from '../text/types';
 import { findCues, type Cues } from './cues';
 import { findDates, type EventDate } from './dates';
-import { findCast, type Cast } from './findCast';
-import { findNames, type NameMatch } from './findNames';
-import type { NameList } from './nameLists';
-import { findRows, type Row } from './rows';
-import { isSpannedBy, type Span } from './spans';
+import { findCast, type Cast } from './names/findCast';
+import { findNames, type NameMatch } from './names/findNames';
+import type { NameList } from './names/nameLists';
+import { findRows, type Row } from './layout/rows';
+import { isSpannedBy, type Span } from './names/spans';
 
 const WPA_INITIALS =
   /(?<![a-z])w[.·, ]{0,2}p[.·, ]{0,2}a(?![a-z])|\bw\.[rb][. ]+a\.|wpa.?(art|fed)/i;
@@ -96,10 +96,10 @@ export function parsePosterText(
   currentYear: number,
 ): PosterText {
   const rows = findRows(lines);
-  const glyphs = createGlyphs([
-    ...lines,
-    ...rows.filter(row => lines.every(line => line.box !== row.box)),
-  ]);
+  const joinedLines = rows
+    .filter(row => lines.every(line => line.box !== row.box))
+    .map(row => ({ ...row, text: row.quote }));
+  const glyphs = createGlyphs([...lines, ...joinedLines]);
   const align = createAligner(glyphs);
   const names = findNames(glyphs, align);
   const cast = findCast(index, glyphs, align);

@@ -1,8 +1,10 @@
 import { maxBy, uniq } from 'es-toolkit';
 import { findBestSubject, getMargin, SUBJECTS, type Subject } from '../cues';
-import { findHeadline, getKnownShare, type Headline } from '../headline';
+import { getKnownShare } from '../layout/blocks';
+import { findCatalogSpelling } from '../names/catalogSpelling';
+import { findHeadline, type Headline } from '../layout/headline';
 import type { PosterText } from '../posterText';
-import { getSpannedShare, isSpannedBy } from '../spans';
+import { getSpannedShare, isSpannedBy } from '../names/spans';
 import { CONCERT_RULES } from './concert';
 import { EXHIBITION_RULES } from './exhibition';
 import { SPORTS_RULES } from './sports';
@@ -62,13 +64,21 @@ function removeRepeats(parts: TitlePart[]): TitlePart[] {
   );
 }
 
-export function composeTitle(poster: PosterText): ComposedTitle {
+function describeHeadline({ rows }: Headline, index: TextIndex): TitlePart {
+  const part = describeRows(rows);
+  return { ...part, text: findCatalogSpelling(rows, index) ?? part.text };
+}
+
+export function composeTitle(
+  poster: PosterText,
+  index: TextIndex,
+): ComposedTitle {
   const named = findLead(poster, findHeadline(poster, 'concert'));
   const subject = named?.subject ?? findBestSubject(poster.cues);
   const headline = findHeadline(poster, subject);
   const parts: TitlePart[] = named ? [named.lead] : [];
   if (headline && (!named || isSubtitle(headline, poster)))
-    parts.push(describeRows(headline.rows));
+    parts.push(describeHeadline(headline, index));
   if (subject && parts.length > 0) {
     const names = poster.names.filter(
       name => !isSpannedBy(name.spans, parts[0]!.spans),

@@ -1,6 +1,6 @@
 import type { PosterText } from '../posterText';
-import type { Row } from '../rows';
-import { getSpannedShare } from '../spans';
+import type { Row } from '../layout/rows';
+import { getSpannedShare } from '../names/spans';
 import { findPhrase, isTour, listEventDetails } from './eventDetails';
 import {
   findLeads,

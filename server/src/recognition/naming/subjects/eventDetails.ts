@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { VENUE_WORD } from '../cues';
 import { formatDate } from '../dates';
 import { selectPlaces, type PosterText } from '../posterText';
-import type { Row } from '../rows';
+import type { Row } from '../layout/rows';
 import { formatTitle } from '../words/letterCase';
 import { describeName, type TitlePart } from './titlePart';
 

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { PosterText } from '../posterText';
-import type { Row } from '../rows';
+import type { Row } from '../layout/rows';
 import { listEventDetails } from './eventDetails';
 import { findLeads, type Lead, type SubjectRules } from './titlePart';
 

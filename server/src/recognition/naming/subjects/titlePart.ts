@@ -1,17 +1,20 @@
 import { uniqBy } from 'es-toolkit';
-import type { NameMatch } from '../findNames';
-import type { NameList } from '../nameLists';
+import type { NameMatch } from '../names/findNames';
+import type { NameList } from '../names/nameLists';
 import { selectNames, type PosterText } from '../posterText';
-import type { Row } from '../rows';
-import { getSpannedShare, isSpannedBy, type Region } from '../spans';
-import { getBlockText } from '../blocks';
+import { getConfidence } from '../layout/joinLines';
+import type { Row } from '../layout/rows';
+import { getSpannedShare, isSpannedBy, type Region } from '../names/spans';
+import { getBlockText } from '../layout/blocks';
 import { formatTitle } from '../words/letterCase';
+import { isKnownWord } from '../words/vocabulary';
 
 /** The evidence at which a headline is as likely a name as ordinary words. */
 const NEUTRAL_EVIDENCE = 11;
 /** An exactly read name such as Yes or Love needs this much from other cues. */
 const MIN_EXACT_LOG_ODDS = -1.9;
 const MAX_NAME_LOG_ODDS = 5;
+const MIN_UNKNOWN_WORD_CONFIDENCE = 0.85;
 const EMBEDDED_NAME_COST = 4;
 const SMALL_TYPE_COST = 2;
 const NAME_START =
@@ -42,9 +45,19 @@ export function describeName({ name, spans }: NameMatch): TitlePart {
   };
 }
 
+/** A slogan reads better one word short than with nonsense at its end. */
+function trimIllegibleEnd(text: string, { words, distributions }: Row): string {
+  const lastWord = words.at(-1) ?? '';
+  const isIllegible =
+    !isKnownWord(lastWord) &&
+    getConfidence(distributions.slice(-lastWord.length)) <
+      MIN_UNKNOWN_WORD_CONFIDENCE;
+  return isIllegible ? text.replace(/(?<= \S+ \S+) \D\S*$/, '') : text;
+}
+
 export function describeRows(rows: Row[]): TitlePart {
   return {
-    text: formatTitle(getBlockText(rows)),
+    text: formatTitle(trimIllegibleEnd(getBlockText(rows), rows.at(-1)!)),
     quotes: [rows.map(row => row.quote).join(' ')],
     spans: rows,
   };

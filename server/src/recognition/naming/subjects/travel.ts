@@ -1,5 +1,5 @@
 import { selectNames, type PosterText } from '../posterText';
-import type { Row } from '../rows';
+import type { Row } from '../layout/rows';
 import {
   describeName,
   findLeads,

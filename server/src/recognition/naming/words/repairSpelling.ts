@@ -7,15 +7,17 @@ import { getWordCost, isCommonWord, isKnownWord } from './vocabulary';
 const LOST_SPACE_COST = 3;
 const STRAY_SPACE_COST = 2;
 const MISREAD_LETTER_COST = 1;
+const CUT_LETTER_COST = 6.5;
 /** Assumed where OCR did not consider a letter that looks like the one it read. */
 const LOOKALIKE_PROBABILITY = 0.02;
 const LOOKALIKE_GROUPS = 'ef il it odq cg ce uv vy rp ar hn mn uw'.split(' ');
 const MIN_REPAIRED_LENGTH = 3;
 const MAX_WORD_LENGTH = 16;
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
-/** Plain words in a row. Initials and words with an apostrophe stay as read. */
+/** Plain words in a row. Initials and contractions stay as read. */
 const WORD_RUN =
-  /(?<![\p{L}\d'’])[a-z]+(?: (?![a-z]\.)[a-z]+)*(?![\p{L}\d'’])/giu;
+  /(?<![\p{L}\d'’])[a-z]+(?: (?![a-z]\.)[a-z]+)*(?![\p{L}\d]|['’](?!s\b))/giu;
 
 type Distributions = Transcript['distributions'];
 
@@ -75,8 +77,8 @@ function repairRun(run: string, distributions: Distributions): string {
     const [from, to] = [offsets[start]!, offsets[end - 1]! + 1];
     const parts = run.slice(from, to).split(' ');
     const isWordStart = from === 0 || run[from - 1] === ' ';
-    const isAsRead =
-      parts.length === 1 && isWordStart && (run[to] ?? ' ') === ' ';
+    const isSplit = !isWordStart || (run[to] ?? ' ') !== ' ';
+    const isAsRead = parts.length === 1 && !isSplit;
     if (!isAsRead && end - start > MAX_WORD_LENGTH) return [];
     // "Iron Man" and "a way" are no misreadings of "ironman" and "away".
     if (
@@ -85,9 +87,10 @@ function repairRun(run: string, distributions: Distributions): string {
     ) {
       return [];
     }
+    // A split and a replaced letter together would turn any name into words.
     const { words, cost } = spellWord(
       parts.join(''),
-      distributions.slice(start, end),
+      isSplit ? [] : distributions.slice(start, end),
     );
     if (!isAsRead && !isKnownWord(words[0]!.toLowerCase())) return [];
     const previous = spellings[start]!;
@@ -108,23 +111,50 @@ function repairRun(run: string, distributions: Distributions): string {
       minBy(options, ({ cost }) => cost) ?? { words: [], cost: Infinity },
     );
   }
-  return spellings.at(-1)!.words.join(' ');
+  const { words } = spellings.at(-1)!;
+  const knownLetters = words
+    .filter(word => isKnownWord(word.toLowerCase()))
+    .join('');
+  // Mostly unknown words are names or another language, which English cannot repair.
+  return knownLetters.length >= offsets.length / 2 ? words.join(' ') : run;
 }
 
 /** "OCT0BER 2O22" becomes "OCTOBER 2022". */
 function repairDigits(text: string): string {
   return text
-    .replace(/(?<=[a-z])0(?=[a-z])/gi, 'O')
+    .replace(/(?<=[a-z])0(?=[a-z])|\b0(?=[a-z]{2})/gi, 'O')
     .replace(/(?<=\d)O(?=[\dO]|\b)/gi, '0')
     .replace(/\b[Il](?=\d)|(?<=\d)[Il](?=\d|\b)/g, '1');
 }
 
-/** Repairs lost and stray spaces, and one misread letter in a word. */
+/** Restores a first or last letter that the line's box cut off. */
+function completeWord(
+  word: string,
+  addLetter: (letter: string) => string,
+): string {
+  if (isKnownWord(word.toLowerCase())) return word;
+  const best = minBy(
+    Array.from(ALPHABET, letter => addLetter(letter).toLowerCase()),
+    getWordCost,
+  )!;
+  return getWordCost(best) + CUT_LETTER_COST < getWordCost(word.toLowerCase())
+    ? best
+    : word;
+}
+
+/** Repairs lost and stray spaces, and one misread or cut-off letter in a word. */
 export function repairSpelling({ text, distributions }: Transcript): string {
-  return repairDigits(text).replace(WORD_RUN, (run: string, offset: number) =>
-    repairRun(
-      run,
-      distributions.slice(toSearchKey(text.slice(0, offset)).length),
-    ),
-  );
+  return repairDigits(text)
+    .replace(WORD_RUN, (run: string, offset: number) =>
+      repairRun(
+        run,
+        distributions.slice(toSearchKey(text.slice(0, offset)).length),
+      ),
+    )
+    .replace(/^[a-z]{4,}(?= |$)/i, word =>
+      completeWord(word, letter => letter + word),
+    )
+    .replace(/(?<=^| )[a-z]{4,}$/i, word =>
+      completeWord(word, letter => word + letter),
+    );
 }

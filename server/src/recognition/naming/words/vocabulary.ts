@@ -14,7 +14,7 @@ const UNKNOWN_WORD_COST = { base: 10.5, perLetter: 1.05 };
 
 /** Each word's better frequency rank, of film subtitles and of Wikipedia. */
 export const loadWordRanks = once(() => {
-  const ranks = new Map(ONE_LETTER_WORDS.map(word => [word, 2]));
+  const ranks = new Map(ONE_LETTER_WORDS.map(word => [word, 10]));
   for (const word of POSTER_ABBREVIATIONS)
     ranks.set(word, MAX_COMMON_WORD_RANK);
   for (const list of ['commonWords-en', 'wikipedia-en'] as const) {

@@ -3,14 +3,14 @@ import {
   PERFECT_SYMBOL_SCORE,
   type Aligner,
   type Alignment,
-} from '../text/lookup/alignment';
-import { createTermMatcher } from '../text/lookup/findCandidates';
-import { getLines, type Glyph } from '../text/lookup/glyphs';
-import { toSearchKey } from '../text/searchKey';
+} from '../../text/lookup/alignment';
+import { createTermMatcher } from '../../text/lookup/findCandidates';
+import { getLines, type Glyph } from '../../text/lookup/glyphs';
+import { toSearchKey } from '../../text/searchKey';
 import { loadNameLists, type NameEntry } from './nameLists';
 import { createSpans, isSpannedBy, type Span } from './spans';
-import { isConnective } from './words/letterCase';
-import { getWordCost, isKnownWord, splitWords } from './words/vocabulary';
+import { isConnective } from '../words/letterCase';
+import { getWordCost, isKnownWord, splitWords } from '../words/vocabulary';
 
 const MAX_SHORTLIST_LENGTH = 100;
 const MAX_LOGO_COUNT = 20;

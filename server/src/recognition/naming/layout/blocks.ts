@@ -1,16 +1,20 @@
 import { minBy, sumBy, uniq } from 'es-toolkit';
-import { getBoxOffset } from '../text/boxes';
-import { getReadingGap } from '../text/layout';
+import { getBoxOffset } from '../../text/boxes';
+import { getReadingGap } from '../../text/layout';
 import type { Row } from './rows';
-import { isConnective } from './words/letterCase';
-import { isCommonWord, isKnownWord } from './words/vocabulary';
+import { isConnective } from '../words/letterCase';
+import { isCommonWord, isKnownWord } from '../words/vocabulary';
 
+const MAX_TITLE_WORD_COUNT = 6;
 const MAX_BLOCK_ROW_COUNT = 7;
 /** In line heights. */
 const MAX_ROW_GAP = 0.6;
+const SIZE_CHANGE_GAP = 0.6;
 const MIN_SIZE_RATIO = 0.58;
 /** Designers set the rows of one title to one width, whatever their sizes. */
-const MIN_JUSTIFIED_SIZE_RATIO = 0.48;
+const MIN_JUSTIFIED_SIZE_RATIO = 0.45;
+/** A whole sentence in smaller type is a tagline. */
+const MIN_SENTENCE_SIZE_RATIO = 0.8;
 const MIN_CONNECTIVE_SIZE_RATIO = 0.2;
 
 /** Rows that read as one phrase, in reading order. */
@@ -42,15 +46,43 @@ export function getBlockText(block: Block): string {
     .replaceAll('\n', ' ');
 }
 
-export function isConnectiveRow({ words, text }: Row): boolean {
+export function getWords(block: Block): string[] {
+  return block.flatMap(row => row.words);
+}
+
+export function getKnownShare(block: Block): number {
+  const words = getWords(block).filter(word => word.length > 1);
+  return (
+    words.filter(isKnownWord).join('').length /
+    Math.max(1, words.join('').length)
+  );
+}
+
+export function isTagline(block: Block): boolean {
+  const wordCount = getWords(block).length;
+  return (
+    wordCount > MAX_TITLE_WORD_COUNT ||
+    (wordCount > 2 && /[.!?]\W*$/.test(getBlockText(block)))
+  );
+}
+
+function isConnectiveRow({ words, text }: Row): boolean {
   return words.length > 0 && words.every(isConnective) && !/\d/.test(text);
+}
+
+function isJustified(row: Row, other: Row): boolean {
+  return Math.abs(row.box.width / other.box.width - 1) < 0.1;
 }
 
 function matchesType(row: Row, largest: Row): boolean {
   const ratio = row.letterSize / largest.letterSize;
   if (isConnectiveRow(row)) return ratio >= MIN_CONNECTIVE_SIZE_RATIO;
-  const isJustified = Math.abs(row.box.width / largest.box.width - 1) < 0.1;
-  return ratio >= (isJustified ? MIN_JUSTIFIED_SIZE_RATIO : MIN_SIZE_RATIO);
+  if (isTagline([row]) && largest.words.length > 1)
+    return ratio >= MIN_SENTENCE_SIZE_RATIO;
+  return (
+    ratio >=
+    (isJustified(row, largest) ? MIN_JUSTIFIED_SIZE_RATIO : MIN_SIZE_RATIO)
+  );
 }
 
 /** "with" under a film's title leads on to the cast, and "in" over it comes from it. */
@@ -67,7 +99,7 @@ function trimConnectives(block: Block): Block {
 }
 
 /** Small words between two large ones, as in "DUEL before DAWN". */
-export function insertRowsBetween(block: Block, rows: Row[]): Block {
+function insertRowsBetween(block: Block, rows: Row[]): Block {
   const isBelow = (upper: Row, lower: Row) =>
     getBoxOffset(upper.box, lower.box).y >
     Math.min(upper.box.height, lower.box.height) / 2;
@@ -92,12 +124,14 @@ export function insertRowsBetween(block: Block, rows: Row[]): Block {
   );
 }
 
-/** A tagline that ends right above a title is not part of it. */
+/** A change of type widens the gap, and after a full stop it ends the phrase. */
 function getGapWithinPhrase(row: Row, next: Row): number {
-  const isSentenceEnd =
-    /\p{L}{3}[.!?]$/u.test(row.text) &&
-    Math.abs(Math.log(row.letterSize / next.letterSize)) > 0.15;
-  return isSentenceEnd ? Infinity : getReadingGap(row, next);
+  const sizeChange = Math.abs(Math.log(row.letterSize / next.letterSize));
+  const gap = getReadingGap(row, next);
+  if (sizeChange < 0.15 || isConnectiveRow(row) || isConnectiveRow(next))
+    return gap;
+  if (/\p{L}{3}[.!?]$/u.test(row.text)) return Infinity;
+  return isJustified(row, next) ? gap : gap + SIZE_CHANGE_GAP * sizeChange;
 }
 
 function growBlock(largest: Row, rows: Row[]): Block {

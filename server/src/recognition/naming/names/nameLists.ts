@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { once } from 'es-toolkit';
-import { buildTermIndex } from '../text/lookup/textIndex';
-import { toSearchKey } from '../text/searchKey';
+import { buildTermIndex } from '../../text/lookup/textIndex';
+import { toSearchKey } from '../../text/searchKey';
 
 const NAME_DIRECTORY = path.join(__dirname, '../../../data/names');
 const NAME_LISTS = [

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
-import { isOverlapping } from '../text/boxes';
-import { getLines, type Glyph } from '../text/lookup/glyphs';
-import { toSearchKey } from '../text/searchKey';
-import type { TextBox, TextLine } from '../text/types';
+import { isOverlapping } from '../../text/boxes';
+import { getLines, type Glyph } from '../../text/lookup/glyphs';
+import { toSearchKey } from '../../text/searchKey';
+import type { TextBox, TextLine } from '../../text/types';
 
 export interface Region {
   box: TextBox;

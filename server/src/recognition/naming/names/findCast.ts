@@ -1,13 +1,16 @@
-import { PERFECT_SYMBOL_SCORE, type Aligner } from '../text/lookup/alignment';
+import {
+  PERFECT_SYMBOL_SCORE,
+  type Aligner,
+} from '../../text/lookup/alignment';
 import {
   createTermMatcher,
   type TermMatch,
-} from '../text/lookup/findCandidates';
-import type { Glyph } from '../text/lookup/glyphs';
-import { getWork, type TextIndex } from '../text/lookup/textIndex';
-import { toSearchKey } from '../text/searchKey';
+} from '../../text/lookup/findCandidates';
+import type { Glyph } from '../../text/lookup/glyphs';
+import { getWork, type TextIndex } from '../../text/lookup/textIndex';
+import { toSearchKey } from '../../text/searchKey';
 import { createSpans, isSpannedBy, type Span } from './spans';
-import { isCommonWord } from './words/vocabulary';
+import { isCommonWord } from '../words/vocabulary';
 
 const MAX_SHORTLIST_LENGTH = 30;
 /** About eight letters. Among a catalog's names, lower scores occur by chance. */

@@ -1,29 +1,21 @@
 import { meanBy } from 'es-toolkit';
-import { getBoxOffset } from '../text/boxes';
-import { getLetterSize, isLegible, selectDistinctLines } from '../text/layout';
-import { toSearchKey } from '../text/searchKey';
-import type { TextBox, TextLine } from '../text/types';
-import { repairSpelling } from './words/repairSpelling';
-import { isKnownWord, splitWords } from './words/vocabulary';
+import { getBoxOffset } from '../../text/boxes';
+import { getLetterSize } from '../../text/layout';
+import { toSearchKey } from '../../text/searchKey';
+import type { TextBox, TextLine, Transcript } from '../../text/types';
 
-/** Below this confidence a line is dropped even if it spells English words. */
-const MIN_ROW_CONFIDENCE = 0.7;
-/** In line heights. */
-const MAX_WORD_GAP = 1;
 const MIN_SIZE_RATIO = 0.6;
 const MAX_ANGLE_DIFFERENCE = 0.25;
+const MIN_SHARED_CHARACTER_COUNT = 5;
 
-/** One printed row, read once. Its `text` has been repaired. */
-export interface Row extends TextLine {
-  /** The text as OCR gave it. */
-  quote: string;
-  letterSize: number;
-  /** Lower case, without numbers. */
-  words: string[];
+export function getConfidence(
+  distributions: Transcript['distributions'],
+): number {
+  return meanBy(distributions, symbols => Math.max(...Object.values(symbols)));
 }
 
 /** The gap in line heights, or null unless `next` continues `line` to the right. */
-function getWordGap(line: TextLine, next: TextLine): number | null {
+export function getWordGap(line: TextLine, next: TextLine): number | null {
   const [a, b] = [line.box, next.box];
   const offset = getBoxOffset(a, b);
   const sizes = [line, next].map(getLetterSize);
@@ -60,7 +52,7 @@ function countRepeatedCharacters(text: string, next: string): number {
   return 0;
 }
 
-function joinLines(line: TextLine, next: TextLine): TextLine {
+export function joinLines(line: TextLine, next: TextLine): TextLine {
   const repeatedCount = countRepeatedCharacters(line.text, next.text);
   // Boxes that overlap by a letter's width both hold that letter.
   const isOverlap =
@@ -74,49 +66,22 @@ function joinLines(line: TextLine, next: TextLine): TextLine {
   ];
   return {
     text: line.text + separator + next.text.slice(skipped.length),
-    confidence: meanBy(distributions, symbols =>
-      Math.max(...Object.values(symbols)),
-    ),
+    confidence: getConfidence(distributions),
     distributions,
     box: joinBoxes(line.box, next.box),
   };
 }
 
-function createRow(line: TextLine): Row {
-  const text = repairSpelling(line);
-  return {
-    ...line,
-    text,
-    quote: line.text,
-    letterSize: getLetterSize(line),
-    words: splitWords(text),
-  };
-}
-
-function isReadable(row: Row): boolean {
-  return (
-    isLegible(row) ||
-    (row.words.every(isKnownWord) && row.words.some(word => word.length >= 3))
+/** Two readings of one row that each lack one of its ends give a third. */
+export function stitchReadings(lines: TextLine[]): TextLine[] {
+  const isStitchable = (line: TextLine, next: TextLine) =>
+    (getWordGap(line, next) ?? 0) < -1 &&
+    !next.text.includes(line.text) &&
+    !line.text.includes(next.text) &&
+    countRepeatedCharacters(line.text, next.text) >= MIN_SHARED_CHARACTER_COUNT;
+  return lines.flatMap(line =>
+    lines
+      .filter(next => isStitchable(line, next))
+      .map(next => joinLines(line, next)),
   );
-}
-
-/** The readable rows of a poster, from top to bottom. */
-export function findRows(lines: TextLine[]): Row[] {
-  const rows: TextLine[] = [];
-  const leftToRight = selectDistinctLines(
-    lines.filter(line => line.confidence >= MIN_ROW_CONFIDENCE),
-  ).sort((a, b) => a.box.center.x - b.box.center.x);
-  for (const line of leftToRight) {
-    const index = rows.findIndex(
-      row =>
-        isLegible(row) === isLegible(line) &&
-        (getWordGap(row, line) ?? Infinity) <= MAX_WORD_GAP,
-    );
-    if (index < 0) rows.push(line);
-    else rows[index] = joinLines(rows[index]!, line);
-  }
-  return rows
-    .map(createRow)
-    .filter(isReadable)
-    .sort((a, b) => a.box.center.y - b.box.center.y);
 }

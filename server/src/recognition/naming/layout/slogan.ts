@@ -1,0 +1,95 @@
+import { getReadingGap } from '../../text/layout';
+import {
+  countLetters,
+  getBlockSize,
+  getBlockText,
+  getKnownShare,
+  getWords,
+  type Block,
+} from './blocks';
+import type { RowRole } from './rowRoles';
+import { isConnective } from '../words/letterCase';
+
+const MAX_SLOGAN_WORD_COUNT = 9;
+/** In line heights. */
+const MAX_PHRASE_GAP = 0.5;
+const MIN_TITLE_LETTER_COUNT = 5;
+const MIN_COMPLETE_LETTER_COUNT = 8;
+/** The least letter size of a continuation, relative to the lead's. */
+const MIN_SIZE_RATIOS = {
+  unfinished: 0.25,
+  oneWord: 0.5,
+  complete: 0.75,
+  title: 0.85,
+};
+
+export interface RoleBlock {
+  rows: Block;
+  role: RowRole;
+}
+
+function getMinSizeRatio(
+  slogan: Block,
+  [first, second]: [Block, Block],
+  isPublic: boolean,
+): number {
+  const isConnected =
+    isConnective(getWords(first).at(-1) ?? '') ||
+    /^(for|of|and|or|to)$/.test(getWords(second)[0] ?? '');
+  if (isConnected)
+    return isPublic ? MIN_SIZE_RATIOS.unfinished : MIN_SIZE_RATIOS.oneWord;
+  // Without a sign of a public poster, one word may be a film's whole title.
+  if (!isPublic)
+    return countLetters(slogan) < MIN_TITLE_LETTER_COUNT
+      ? MIN_SIZE_RATIOS.oneWord
+      : MIN_SIZE_RATIOS.title;
+  if (countLetters(slogan) < MIN_COMPLETE_LETTER_COUNT)
+    return MIN_SIZE_RATIOS.unfinished;
+  return getWords(slogan).length === 1
+    ? MIN_SIZE_RATIOS.oneWord
+    : MIN_SIZE_RATIOS.complete;
+}
+
+/** "ASK" right above "the nurse" starts a second sentence. */
+function opensPhrase(block: Block, next: RoleBlock | undefined): boolean {
+  return (
+    next?.role === 'text' &&
+    isConnective(getWords(next.rows)[0] ?? '') &&
+    getReadingGap(block.at(-1)!, next.rows[0]!) < MAX_PHRASE_GAP
+  );
+}
+
+/** A slogan may run on past the picture, or in smaller type. */
+export function extendSlogan(
+  lead: Block,
+  blocks: RoleBlock[],
+  isPublic: boolean,
+): Block {
+  const getSizeRatio = (block: Block) =>
+    getBlockSize(block) / getBlockSize(lead);
+  const ordered = blocks
+    .filter(({ rows }) => getSizeRatio(rows) >= MIN_SIZE_RATIOS.unfinished)
+    .sort((a, b) => a.rows[0]!.box.center.y - b.rows[0]!.box.center.y);
+  const leadIndex = ordered.findIndex(({ rows }) => rows === lead);
+
+  let slogan = lead;
+  for (const step of [-1, 1]) {
+    for (
+      let index = leadIndex + step;
+      ordered[index]?.role === 'text';
+      index += step
+    ) {
+      const { rows } = ordered[index]!;
+      const pair: [Block, Block] = step < 0 ? [rows, slogan] : [slogan, rows];
+      const isContinuation =
+        !(step > 0 && opensPhrase(rows, ordered[index + 1])) &&
+        getKnownShare(rows) === 1 &&
+        getWords(pair.flat()).length <= MAX_SLOGAN_WORD_COUNT &&
+        getBlockText(rows) !== getBlockText(slogan) &&
+        getSizeRatio(rows) >= getMinSizeRatio(slogan, pair, isPublic);
+      if (!isContinuation) break;
+      slogan = pair.flat();
+    }
+  }
+  return slogan;
+}
