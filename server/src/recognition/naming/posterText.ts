@@ -15,6 +15,7 @@ import { findNames, type NameMatch } from './names/findNames';
 import type { NameList } from './names/nameLists';
 import { findRows, type Row } from './layout/rows';
 import { isSpannedBy, type Span } from './names/spans';
+import { splitWords } from './words/vocabulary';
 
 const WPA_INITIALS =
   /(?<![a-z])w[.·, ]{0,2}p[.·, ]{0,2}a(?![a-z])|\bw\.[rb][. ]+a\.|wpa.?(art|fed)/i;
@@ -33,6 +34,8 @@ const MIN_IMPRINT_SIMILARITY = 0.55;
 const WPA_IMPRINT_SCORE = 20;
 const ACTOR_SCORE = 2;
 const MAX_COUNTED_ACTORS = 3;
+const CARRIER_SCORE = 3;
+const MIN_CARRIER_EVIDENCE = 11;
 const CITY_SCORE = 0.5;
 /** Below this evidence a place name, such as Reading, is rather an ordinary word. */
 const MIN_PLACE_EVIDENCE = 8.5;
@@ -60,6 +63,20 @@ export function selectPlaces(
 ): NameMatch[] {
   return selectNames(names, list).filter(
     ({ evidence }) => evidence >= MIN_PLACE_EVIDENCE,
+  );
+}
+
+/** Initials such as SAS count only where they stand nearly alone in their row. */
+export function selectCarriers(names: NameMatch[]): NameMatch[] {
+  return selectNames(names, 'airlines').filter(
+    ({ evidence, isExact, spans }) =>
+      evidence >= MIN_CARRIER_EVIDENCE ||
+      (isExact &&
+        evidence >= MIN_PLACE_EVIDENCE &&
+        spans.every(
+          span =>
+            splitWords(`${span.textBefore} ${span.textAfter}`).length <= 1,
+        )),
   );
 }
 
@@ -111,6 +128,7 @@ export function parsePosterText(
   );
   cues.scores.film +=
     ACTOR_SCORE * Math.min(MAX_COUNTED_ACTORS, countActors(cast, names));
+  if (selectCarriers(names).length > 0) cues.scores.travel += CARRIER_SCORE;
   if (hasWpaImprint) cues.scores.public += WPA_IMPRINT_SCORE;
   if (selectPlaces(names, 'cities').length > 0) cues.eventScore += CITY_SCORE;
   const dates = findDates(

@@ -5,7 +5,7 @@ import { once } from 'es-toolkit';
 import { buildTermIndex } from '../../text/lookup/textIndex';
 import { toSearchKey } from '../../text/searchKey';
 
-const NAME_DIRECTORY = path.join(__dirname, '../../../data/names');
+const NAME_DIRECTORY = path.join(__dirname, '../../../../data/names');
 const NAME_LISTS = [
   'performers',
   'festivals',

@@ -1,4 +1,5 @@
 import { maxBy, uniq } from 'es-toolkit';
+import type { TextIndex } from '../../text/lookup/textIndex';
 import { findBestSubject, getMargin, SUBJECTS, type Subject } from '../cues';
 import { getKnownShare } from '../layout/blocks';
 import { findCatalogSpelling } from '../names/catalogSpelling';

@@ -1,4 +1,4 @@
-import { selectNames, type PosterText } from '../posterText';
+import { selectCarriers, type PosterText } from '../posterText';
 import type { Row } from '../layout/rows';
 import {
   describeName,
@@ -20,7 +20,7 @@ function listLeads(poster: PosterText, headline: Row[]): Lead[] {
 }
 
 function listDetails({ names }: PosterText): TitlePart[] {
-  return selectNames(names, 'airlines').slice(0, 1).map(describeName);
+  return selectCarriers(names).slice(0, 1).map(describeName);
 }
 
 /** "Bermuda, Pan American World Airways". */

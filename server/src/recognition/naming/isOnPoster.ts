@@ -1,0 +1,61 @@
+import { sumBy } from 'es-toolkit';
+import { getMargin, MIN_SUBJECT_SCORE } from './cues';
+import { getBlockSize, getWords } from './layout/blocks';
+import type { Region } from './names/spans';
+import type { PosterText } from './posterText';
+import type { ComposedTitle } from './subjects/composeTitle';
+
+/** In long edges of the sheet or photo. Signs and watermarks are smaller. */
+const MIN_TITLE_EXTENT = 0.25;
+const MIN_TITLE_LETTER_SIZE = 0.03;
+/** From an insert to a half sheet or a quad. */
+const SHEET_ASPECT_RATIOS = { min: 0.33, max: 1.6 };
+const SIGN_WORD =
+  /\b(open|closed|exit|entrance|parking|one way|for (sale|rent|lease)|bank|atm|caf[eé]|coffee|restaurant|pizza|pizzeria|deli|diner|grill|bakery|pharmacy|liquors?|salon|barber|cleaners|laundry|motel|hotel|shop|store|market|realt(y|ors?))\b/i;
+const MAX_SIGN_WORD_COUNT = 12;
+
+/** The shape of what the lines were read from. */
+export interface Frame {
+  /** Width divided by height of the sheet, or else of the photo. */
+  aspectRatio: number;
+  hasSheet: boolean;
+}
+
+/** The longer side of a stack of rows. */
+function getExtent(regions: Region[]): number {
+  return Math.max(
+    sumBy(regions, ({ box }) => box.height),
+    ...regions.map(({ box }) => box.width),
+  );
+}
+
+function readsLikeSign({ rows }: PosterText): boolean {
+  return (
+    getWords(rows).length <= MAX_SIGN_WORD_COUNT &&
+    rows.some(row => SIGN_WORD.test(row.text))
+  );
+}
+
+/** False for what may be a sign in a street or a label in a room. */
+export function isOnPoster(
+  { subject, lead, headline }: ComposedTitle,
+  poster: PosterText,
+  { aspectRatio, hasSheet }: Frame,
+): boolean {
+  const { min, max } = SHEET_ASPECT_RATIOS;
+  // A landscape photo with no outline of a sheet is more often of a scene.
+  const hasPosterShape =
+    aspectRatio >= min && aspectRatio <= (hasSheet ? max : 1);
+  const extent =
+    getExtent(lead?.spans ?? headline?.rows ?? []) / MIN_TITLE_EXTENT;
+  if (subject && getMargin(poster.cues, subject) >= MIN_SUBJECT_SCORE) {
+    return extent >= (hasPosterShape ? 0.5 : 1);
+  }
+  return (
+    aspectRatio <= max &&
+    extent >= (hasPosterShape ? 1 : 2) &&
+    (lead !== null ||
+      getBlockSize(headline?.rows ?? []) >= MIN_TITLE_LETTER_SIZE) &&
+    !readsLikeSign(poster)
+  );
+}

@@ -1,0 +1,122 @@
+import { range } from 'es-toolkit';
+import { nameRows, readName } from '../../../../../test/recognition/nameRows';
+import {
+  createLines,
+  LARGE,
+  MEDIUM,
+  SMALL,
+} from '../../../../../test/recognition/textLines';
+import { buildTextIndex } from '../../text/lookup/textIndex';
+
+const IMPRINT = ['FEDERAL ART PROJECT', SMALL];
+const BILLING = ['Directed by Leo Kranz', SMALL];
+
+function createLine(text, x, y, height = 0.06) {
+  const [line] = createLines([text, height]);
+  return { ...line, box: { ...line.box, center: { x, y } } };
+}
+
+const readLines = (...lines) => nameRows([], { lines }).name.title;
+
+describe('a headline', () => {
+  test('includes the small words between its large ones', () => {
+    expect(
+      readName(['DUEL', LARGE], ['before', MEDIUM], ['DAWN', LARGE]).title,
+    ).toBe('Duel Before Dawn');
+  });
+
+  test('runs on past the picture', () => {
+    expect(
+      readLines(
+        createLine('SLEEP WELL', 0.33, 0.9),
+        createLine('DRINK MILK', 0.33, 0.1),
+      ),
+    ).toBe('Drink Milk Sleep Well');
+  });
+
+  test('of one short word runs on in smaller type', () => {
+    expect(
+      readName(['SAVE', LARGE], ['YOUR EYES', MEDIUM], IMPRINT).title,
+    ).toBe('Save Your Eyes');
+  });
+
+  test('leaves out the date and a venue of several rows', () => {
+    const rows = ['THE PAPER CROWN', 'MARCH 18', 'LINDEN', 'PLAYHOUSE'];
+    expect(readName(...rows.map(text => [text, LARGE])).title).toBe(
+      'The Paper Crown',
+    );
+  });
+
+  test('joins the boxes of one row from left to right', () => {
+    expect(
+      readLines(createLine('TREES', 0.45, 0.1), createLine('PLANT', 0.24, 0.1)),
+    ).toBe('Plant Trees');
+  });
+
+  test('stitches two partial readings of one row', () => {
+    expect(
+      readLines(
+        createLine('WINTER CARNI', 0.28, 0.1),
+        createLine('TER CARNIVAL', 0.39, 0.1),
+      ),
+    ).toBe('Winter Carnival');
+  });
+
+  test('drops a doubtful letter that artwork adds to a row', () => {
+    const line = createLine('WINTER CARNIVAL W', 0.33, 0.1);
+    line.distributions.splice(-1, 1, { w: 0.5 });
+    expect(readLines(line)).toBe('Winter Carnival');
+  });
+
+  test('is no title when it is longer than the form accepts', () => {
+    expect(
+      nameRows([
+        ['WORD '.repeat(50), LARGE],
+        ['1968', SMALL],
+      ]),
+    ).toMatchObject({ name: null, prefill: { title: null } });
+  });
+});
+
+describe("an unlisted film's title", () => {
+  const index = buildTextIndex(
+    range(1940, 1950).map(year => ({
+      id: String(year),
+      title: year === 1940 ? 'The Lantern Keeper' : `Harbor ${year}`,
+      kind: 'movie',
+      year,
+      credits: ['Rex Halloran'],
+    })),
+  );
+  const readFilm = (...rows) => nameRows([...rows, BILLING], { index }).name;
+
+  test.each([
+    ['a star', 'REX HALLORAN', 1.3],
+    ["a star's surname", 'HALLORAN', 1.3],
+    ['a list of unlisted names', 'INGA LINDQVAR · STELLAN BRANDVOLD', 1],
+    ['a tagline', 'No one gets off alive!', 1.2],
+    ['a date', 'DECEMBER 25', 1.3],
+  ])('is not %s', (_, text, scale) => {
+    expect(
+      readFilm([text, scale * LARGE], ['NIGHT ORCHARD', LARGE]).title,
+    ).toBe('Night Orchard');
+  });
+
+  test("is dated by its star's other films", () => {
+    expect(
+      readFilm(['REX HALLORAN', MEDIUM], ['NIGHT ORCHARD', LARGE]),
+    ).toMatchObject({ year: null, decade: 1940, credits: ['Rex Halloran'] });
+  });
+
+  test('takes the spelling of a listed title that lost a letter', () => {
+    expect(readFilm(['THE LANTRN KEEPER', LARGE]).title).toBe(
+      'The Lantern Keeper',
+    );
+  });
+
+  test('keeps a clearly read letter that differs from a listed title', () => {
+    expect(readFilm(['THE LANTERN PEEPER', LARGE]).title).toBe(
+      'The Lantern Peeper',
+    );
+  });
+});

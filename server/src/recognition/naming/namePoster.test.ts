@@ -1,0 +1,141 @@
+import { MATCH_CONFIDENCE, MIN_CONFIDENCE } from '@foldline/contract';
+import { nameRows, readName } from '../../../../test/recognition/nameRows';
+import {
+  createLines,
+  LARGE,
+  MEDIUM,
+  SMALL,
+} from '../../../../test/recognition/textLines';
+import { buildTextIndex } from '../text/lookup/textIndex';
+
+const CONCERT = [
+  ['WIDESPREAD PANIC', LARGE],
+  ['RYMAN AUDITORIUM', SMALL],
+  ['MAY 3, 2009', SMALL],
+];
+const STREET_PHOTO = { aspectRatio: 4 / 3, hasSheet: false };
+
+const index = buildTextIndex(
+  [
+    ['Panic', 'movie', 1963],
+    ['Night Orchard', 'movie', 1933],
+    ['Widespread Panic, Orpheline Ballroom', 'music', 1995],
+  ].map(([title, kind, year]) => ({
+    id: title,
+    title,
+    kind,
+    year,
+    credits: [],
+  })),
+);
+
+function nameBesideMatch(rows, workId, confidence, isArtworkMatch = false) {
+  const matches = [
+    { workId, confidence, evidence: { isArtworkMatch, matchedText: [] } },
+  ];
+  const naming = nameRows(rows, { index, matches });
+  return { name: naming.name, match: naming.matches[0] };
+}
+
+test('a clearly read name is shown, but is never a firm match', () => {
+  const { confidence } = readName(...CONCERT);
+  expect(confidence).toBeGreaterThanOrEqual(MIN_CONFIDENCE);
+  expect(confidence).toBeLessThan(MATCH_CONFIDENCE);
+});
+
+test('a few letters that spell nothing are not shown, but prefill the form', () => {
+  const { name, prefill } = nameRows([['XQZW', 2 * LARGE]]);
+  expect(name?.confidence ?? 0).toBeLessThan(MIN_CONFIDENCE);
+  expect(prefill.title).toBe('Xqzw');
+});
+
+test('no text gives neither a name nor a prefill', () => {
+  expect(nameRows([])).toEqual({ matches: [], name: null, prefill: null });
+});
+
+describe("beside the catalog's matches", () => {
+  test.each([
+    ['a film whose title is one of its words', 'Panic'],
+    ['another show of its performer', 'Widespread Panic, Orpheline Ballroom'],
+  ])('a concert comes before %s', (_, workId) => {
+    const { name, match } = nameBesideMatch(CONCERT, workId, 0.49);
+    expect(name.confidence).toBeGreaterThan(match.confidence);
+  });
+
+  test('a play is no firm match for the film of its name', () => {
+    const play = [
+      ['NIGHT ORCHARD', LARGE],
+      ['FEDERAL THEATRE', SMALL],
+    ];
+    expect(
+      nameBesideMatch(play, 'Night Orchard', 0.9).match.confidence,
+    ).toBeLessThan(MIN_CONFIDENCE);
+  });
+
+  test('a match by artwork keeps its confidence', () => {
+    expect(nameBesideMatch(CONCERT, 'Panic', 0.45, true).match.confidence).toBe(
+      0.45,
+    );
+  });
+
+  test('a firm match leaves no name', () => {
+    expect(
+      nameBesideMatch([['LE VERGER', LARGE]], 'Night Orchard', 0.9).name,
+    ).toBeNull();
+  });
+
+  test("a name does not repeat an uncertain match's title", () => {
+    expect(
+      nameBesideMatch([['NIGHT ORCHARD', LARGE]], 'Night Orchard', 0.49).name,
+    ).toBeNull();
+  });
+});
+
+describe('no name is given to', () => {
+  test.each([
+    ['a shop sign', [['HALLORAN BROTHERS', MEDIUM]], STREET_PHOTO],
+    ["a shop that shares a band's name", [['NIRVANA', MEDIUM]], STREET_PHOTO],
+    [
+      'a close-up of a shop front',
+      [['CORNER BAKERY', LARGE]],
+      { ...STREET_PHOTO, aspectRatio: 3 / 4 },
+    ],
+    [
+      'a fascia that was taken for the sheet',
+      [['HALLORAN BROTHERS', LARGE]],
+      { aspectRatio: 4 },
+    ],
+    [
+      'a watermark',
+      [['PELLAM LISTINGS', SMALL]],
+      { ...STREET_PHOTO, aspectRatio: 3 / 4 },
+    ],
+  ])('%s', (_, rows, frame) => {
+    expect(nameRows(rows, frame).name).toBeNull();
+  });
+});
+
+describe('the kind', () => {
+  test.each([
+    ['movie', ['ScreenplaybyANNVOSSDirectedbyLEOKRANZ']],
+    ['movie', ['SAUCERS VS. SQUIDS', 'Directed by Leo Kranz']],
+    ['sports', ['DUNLEAVY vs OKORO', 'Ironmonger Arena', 'Friday']],
+    ['music', ['Orpheline Ballroom', 'Oct. 7']],
+    ['art', ['Galerie Sauvelle', 'May 5']],
+    ['other', ['SYMPHONY CONCERT', 'Federal Music Project']],
+    [null, ['Orpheline Ballroom']],
+  ])('is %s for %j', (expected, texts) => {
+    expect(nameRows(texts.map(text => [text, MEDIUM])).prefill.kind).toBe(
+      expected,
+    );
+  });
+
+  test('is movie for a billing block that is too small to read', () => {
+    const billing = ['ANMATWAUYATCTWNSCRENGEMSTAWSKALMS', SMALL];
+    const lines = createLines(['VESPER', 0.7], billing, billing).map(line => ({
+      ...line,
+      confidence: 0.85,
+    }));
+    expect(nameRows([], { lines }).prefill.kind).toBe('movie');
+  });
+});
