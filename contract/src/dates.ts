@@ -1,8 +1,15 @@
 import { z } from 'zod';
+import { MIN_YEAR } from './limits';
 
 /** A calendar date as YYYY-MM-DD, with no time or time zone. */
 export const isoDateSchema = z.iso.date('Enter a valid date');
 export type IsoDate = string;
+
+export function createPastDateSchema(today: IsoDate) {
+  return isoDateSchema
+    .refine(date => date <= today, 'Use today or an earlier date')
+    .refine(date => date >= `${MIN_YEAR}`, `Use ${MIN_YEAR} or later`);
+}
 
 export const timestampSchema = z.iso.datetime();
 

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './askingPrice';
 export * from './catalog';
 export * from './collections';
 export * from './confidence';
@@ -9,8 +10,11 @@ export * from './grades';
 export * from './limits';
 export * from './money';
 export * from './notices';
+export * from './ownSales';
 export * from './posters';
+export * from './sales';
 export * from './scans';
+export * from './soldPriceSearch';
 export * from './sync';
 export * from './text';
 export * from './totals';

@@ -8,14 +8,14 @@ import {
   titleSchema,
 } from './catalog';
 import { copyChangesSchema, copyDetailsSchema } from './copyDetails';
-import { isoDateSchema, timestampSchema, type IsoDate } from './dates';
-import { gradeSchema, gradeSourceSchema } from './grades';
 import {
-  MAX_LENGTH,
-  MAX_PURCHASE_PRICE_CENTS,
-  MAX_TAG_COUNT,
-  MIN_YEAR,
-} from './limits';
+  createPastDateSchema,
+  isoDateSchema,
+  timestampSchema,
+  type IsoDate,
+} from './dates';
+import { gradeSchema, gradeSourceSchema } from './grades';
+import { MAX_LENGTH, MAX_PURCHASE_PRICE_CENTS, MAX_TAG_COUNT } from './limits';
 import { formatDollars } from './money';
 import { createNullableTextSchema, createTextSchema } from './text';
 import {
@@ -113,10 +113,7 @@ export function createPosterChangesSchema(today: IsoDate) {
         .min(0, PRICE_MESSAGE)
         .max(MAX_PURCHASE_PRICE_CENTS, PRICE_MESSAGE)
         .nullable(),
-      purchaseDate: isoDateSchema
-        .refine(date => date <= today, 'Use today or an earlier date')
-        .refine(date => date >= `${MIN_YEAR}`, `Use ${MIN_YEAR} or later`)
-        .nullable(),
+      purchaseDate: createPastDateSchema(today).nullable(),
       seller: createNullableTextSchema(MAX_LENGTH.seller),
       tags: tagsSchema,
       notes: createTextSchema(MAX_LENGTH.notes),

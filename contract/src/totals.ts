@@ -1,10 +1,17 @@
 import type { Poster } from './posters';
+import { isOpinionEstimate } from './valuation';
 
 export interface Totals {
   posterCount: number;
   totalCents: number;
   unvaluedCount: number;
   modelEstimateCount: number;
+  /** The part of `totalCents` that rests on guide or typical prices alone. */
+  opinionCents: number;
+  opinionCount: number;
+  /** The part of `totalCents` whose printing the owner has not confirmed. */
+  unconfirmedCents: number;
+  unconfirmedCount: number;
   costCents: number;
   purchaseCount: number;
   /** Covers only the `gainCount` posters that have a value and a price. */
@@ -15,7 +22,10 @@ export interface Totals {
 
 type PricedPoster = Pick<
   Poster,
-  'currentValueCents' | 'purchasePriceCents' | 'estimate'
+  | 'currentValueCents'
+  | 'purchasePriceCents'
+  | 'estimate'
+  | 'isPrintingConfirmed'
 >;
 
 export function computeTotals(posters: readonly PricedPoster[]): Totals {
@@ -24,13 +34,18 @@ export function computeTotals(posters: readonly PricedPoster[]): Totals {
     totalCents: 0,
     unvaluedCount: 0,
     modelEstimateCount: 0,
+    opinionCents: 0,
+    opinionCount: 0,
+    unconfirmedCents: 0,
+    unconfirmedCount: 0,
     costCents: 0,
     purchaseCount: 0,
     gainCents: 0,
     gainCount: 0,
     isSample: false,
   };
-  for (const { currentValueCents, purchasePriceCents, estimate } of posters) {
+  for (const poster of posters) {
+    const { currentValueCents, purchasePriceCents, estimate } = poster;
     totals.totalCents += currentValueCents ?? 0;
     totals.costCents += purchasePriceCents ?? 0;
     if (currentValueCents === null) totals.unvaluedCount += 1;
@@ -40,6 +55,14 @@ export function computeTotals(posters: readonly PricedPoster[]): Totals {
       totals.gainCount += 1;
     }
     if (estimate?.method === 'model') totals.modelEstimateCount += 1;
+    if (estimate && isOpinionEstimate(estimate)) {
+      totals.opinionCents += currentValueCents ?? 0;
+      totals.opinionCount += 1;
+    }
+    if (currentValueCents !== null && !poster.isPrintingConfirmed) {
+      totals.unconfirmedCents += currentValueCents;
+      totals.unconfirmedCount += 1;
+    }
     if (estimate?.isSample) totals.isSample = true;
   }
   return totals;

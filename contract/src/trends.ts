@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isoDateSchema } from './dates';
-import { estimateSchema, saleSchema } from './valuation';
+import { saleSchema } from './sales';
+import { estimateSchema } from './valuation';
 
 export const TREND_WINDOWS = [30, 90] as const;
 export type TrendWindow = (typeof TREND_WINDOWS)[number];

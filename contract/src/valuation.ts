@@ -2,14 +2,21 @@ import { z } from 'zod';
 import { raritySchema } from './catalog';
 import { isoDateSchema, timestampSchema } from './dates';
 import { gradeSchema } from './grades';
+import {
+  exclusionReasonSchema,
+  salePageQuerySchema,
+  saleSchema,
+} from './sales';
 
 export const estimateSchema = z.object({
   lowCents: z.int(),
   fairCents: z.int(),
   highCents: z.int(),
   compCount: z.int(),
+  /** How many of the comps the user added. */
+  ownCompCount: z.int().default(0),
   method: z.enum(['comps', 'model']),
-  /** What the figures rest on: sales, a guide price or a typical price. */
+  /** `guide` and `typical` mean that no sale moved that price. */
   source: z.enum(['sales', 'guide', 'typical']).default('sales'),
   /** True when the figures rest on invented sales. */
   isSample: z.boolean(),
@@ -17,37 +24,12 @@ export const estimateSchema = z.object({
 });
 export type Estimate = z.infer<typeof estimateSchema>;
 
-export const saleSchema = z.object({
-  id: z.string(),
-  source: z.string(),
-  title: z.string(),
-  soldAt: isoDateSchema,
-  soldPriceCents: z.int(),
-  /** The sold price converted to the poster's grade. */
-  adjustedCents: z.int(),
-  conditionText: z.string().nullable(),
-  /** Null when the sale had no readable grade and was taken as C6. */
-  grade: gradeSchema.nullable(),
-  /** Always http or https. */
-  url: z.string().nullable(),
-});
-export type Sale = z.infer<typeof saleSchema>;
-
-export const exclusionReasonSchema = z.enum([
-  'too_old',
-  'not_us',
-  'lot',
-  'signed',
-  'unsigned',
-  'reproduction',
-  'other_printing',
-  'other_size',
-  'unknown_size',
-  'unverified_original',
-  'duplicate',
-  'excluded',
-]);
-export type ExclusionReason = z.infer<typeof exclusionReasonSchema>;
+/** True when no sale is behind `estimate`, only a guide or typical price. */
+export function isOpinionEstimate({
+  source,
+}: Pick<Estimate, 'source'>): boolean {
+  return source === 'guide' || source === 'typical';
+}
 
 export const printingTypeSchema = z.enum([
   'original',
@@ -62,7 +44,9 @@ export const printingIdSchema = z.string().min(1).max(64);
 const printingSchema = z.object({
   id: printingIdSchema,
   type: printingTypeSchema,
-  /** Short, and distinct within one work: "Original", "1979 re-release". */
+  /** Without the size: "Original", "1979 re-release", "Reproduction". */
+  name: z.string(),
+  /** Distinct within one work: "Original · Insert 14x36". */
   label: z.string(),
   year: z.int().nullable(),
   edition: z.string().nullable(),
@@ -86,10 +70,19 @@ export const valuationSchema = z.object({
   isUnsignedValue: z.boolean(),
   /** For a model estimate, one sentence on what the model used. */
   basis: z.string().nullable(),
+  /** Holds about 80% of prices. Null unless `estimate` uses a sale of the work. */
+  verdictInterval: estimateSchema
+    .pick({ lowCents: true, highCents: true })
+    .nullable(),
   /** Newest first, at most 100. */
   comps: z.array(saleSchema),
   /** Sales excluded only for their age. Newest first, at most 20. */
   olderSales: z.array(saleSchema),
+  /** Sales excluded for any other reason. Newest first, at most 20. */
+  excludedSales: z.array(saleSchema),
+  /** All that the caller added for the work, comps or not. Newest first. */
+  ownSales: z.array(saleSchema),
+  /** Counts every sale of the work that is not a comp. */
   exclusions: z.array(
     z.object({ reason: exclusionReasonSchema, count: z.int() }),
   ),
@@ -101,3 +94,14 @@ export const valuationSchema = z.object({
   printingId: printingIdSchema,
 });
 export type Valuation = z.infer<typeof valuationSchema>;
+
+/** Without them, the work's default printing at the assumed grade. */
+export const workValuationQuerySchema = z.object({
+  printingId: printingIdSchema.optional(),
+  conditionGrade: gradeSchema.optional(),
+});
+export type WorkValuationQuery = z.infer<typeof workValuationQuerySchema>;
+
+export const workSalePageQuerySchema = workValuationQuerySchema.extend(
+  salePageQuerySchema.shape,
+);

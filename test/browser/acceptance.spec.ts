@@ -123,7 +123,12 @@ test('8. Totals', async ({ app, page, user, photo }) => {
     collectionId,
     photo,
   });
-  await user.createPoster({ title: 'Unknown Pier', collectionId, photo });
+  await user.createPoster({
+    title: 'Unknown Pier',
+    year: null,
+    collectionId,
+    photo,
+  });
   await app.open(user);
 
   await app.tapItem('Noir');

@@ -34,19 +34,19 @@ test.describe('a firm match', () => {
     await expect(app.getControl(/fair \$308,/, 'img')).toBeVisible();
   });
 
-  test('an asking price is placed against the fair range', async ({
+  test('an asking price is placed against past sales', async ({
     app,
     page,
   }) => {
-    await app.fill('Asking price', '150');
+    await app.fill('Asking price', '100');
     await app.expectText(
-      'Below the fair range, if original',
-      '40% below fair value',
+      '60% below an original',
+      'Check the printing before you buy',
     );
     await app.fill('Asking price', '$325');
-    await app.expectText('Within the fair range, if original');
+    await app.expectText('Fair price, if original');
     await app.fill('Asking price', '1,200.50');
-    await app.expectText('Above the fair range, if original');
+    await app.expectText('High price, if original');
     await app.getText('What we saw').scrollIntoViewIfNeeded();
     await checkScreen(page, 'result-asking');
   });
@@ -80,7 +80,7 @@ test.describe('a firm match', () => {
       'Village Fête',
       'Other · 1981',
       'Entered by you',
-      'Unvalued',
+      'AI estimate, low confidence',
     );
   });
 

@@ -3,6 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { v5 as createNamedUuid } from 'uuid';
 import { createRandom } from '../../dev/samples/random';
 import { parseDescription } from '../../server/src/catalog/description';
+import { listPrintings } from '../../server/src/catalog/printings';
 import { resolvePrinting } from '../../server/src/catalog/resolvePrinting';
 import type { CatalogPrinting, Identity } from '../../server/src/catalog/types';
 import { createWork } from '../../server/src/catalog/works';
@@ -28,6 +29,8 @@ interface CopyFields extends Partial<Description> {
   isAutographed?: boolean;
   /** What the catalog says of the printing. */
   printing?: Partial<CatalogPrinting>;
+  /** The guide price of the work's default printing. */
+  guideDollars?: number;
 }
 
 /** Equal fields give equal ids. A re-release is of the default year's work. */
@@ -40,11 +43,16 @@ function createIdentity(fields: CopyFields): Identity {
     [titleKey, kind, year, credits].join(),
     createNamedUuid.URL,
   );
+  if (fields.guideDollars) {
+    const guidePriceCents = Math.round(fields.guideDollars * 100);
+    work.printings = [{ ...listPrintings(work)[0], guidePriceCents }];
+  }
   const printing = {
     ...resolvePrinting(work, description),
     ...fields.printing,
   };
-  return { work: { ...work, printings: [printing] }, printing };
+  work.printings = uniqBy([printing, ...work.printings], ({ id }) => id);
+  return { work, printing };
 }
 
 type SaleFields = CopyFields &
@@ -63,6 +71,8 @@ export function createSale(
     doubt = null,
     isAutographed = false,
     isSample = false,
+    isOwn = false,
+    isUnvouched = false,
     isLot = false,
     isUsSale = true,
   } = fields;
@@ -73,6 +83,8 @@ export function createSale(
     doubt,
     isAutographed,
     isSample,
+    isOwn,
+    isUnvouched,
     isLot,
     isUsSale,
     soldDay: TODAY - daysAgo,
@@ -112,11 +124,17 @@ interface MarketFields {
   /** Defaults to a fit on `sales`. */
   models?: PriceModels;
   today?: number;
+  starterGuideCents?: number[];
 }
 
 /** A copy, by default a C8 original of "Harbor of Glass", and its work's market. */
 export function createCopyAndMarket(
-  { sales = [], models = fitPriceModels(sales), today = TODAY }: MarketFields,
+  {
+    sales = [],
+    models = fitPriceModels(sales),
+    today = TODAY,
+    starterGuideCents = [],
+  }: MarketFields,
   copyFields: CopyFields = {},
 ): { copy: Copy; market: Market } {
   const { work, printing } = createIdentity(copyFields);
@@ -126,7 +144,10 @@ export function createCopyAndMarket(
   const soldPrintings = workSales.flatMap(
     sale => sale.identity?.printing ?? [],
   );
-  work.printings = uniqBy([printing, ...soldPrintings], ({ id }) => id);
+  work.printings = uniqBy(
+    [...work.printings, ...soldPrintings],
+    ({ id }) => id,
+  );
   return {
     copy: {
       printing,
@@ -134,7 +155,11 @@ export function createCopyAndMarket(
       isAutographed: copyFields.isAutographed ?? false,
       approximateYear: null,
     },
-    market: createMarket({ work, sales: workSales }, models, today),
+    market: createMarket(
+      { work, starterGuideCents, sales: workSales },
+      models,
+      today,
+    ),
   };
 }
 

@@ -27,7 +27,7 @@ export function setUpValuationServer() {
   beforeEach(async () => {
     server.clock.set(NOW);
     await queryRows(
-      'DELETE FROM posters; DELETE FROM sale_imports; DELETE FROM works; DELETE FROM price_model_fits',
+      'DELETE FROM posters; DELETE FROM own_sales; DELETE FROM sale_imports; DELETE FROM works; DELETE FROM price_model_fits',
     );
   });
 

@@ -60,23 +60,40 @@ function lowerFirstLetter(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
-/** Adds the year or size only where `printings` needs it to stay distinct. */
+function selectSameEdition(
+  { type, variantKey }: CatalogPrinting,
+  printings: readonly CatalogPrinting[],
+): CatalogPrinting[] {
+  return printings.filter(
+    other => other.type === type && other.variantKey === variantKey,
+  );
+}
+
+/** Has no size, and a year only for a re-release or where `printings` needs it. */
+export function getPrintingName(
+  printing: CatalogPrinting,
+  printings: readonly CatalogPrinting[],
+): string {
+  const { type, variantKey, year } = printing;
+  const needsYear =
+    (type === 'rerelease' && variantKey === '') ||
+    selectSameEdition(printing, printings).some(other => other.year !== year);
+  const edition = getEditionLabel(printing) ?? 'Original';
+  return needsYear && year !== null
+    ? `${year} ${lowerFirstLetter(edition)}`
+    : edition;
+}
+
+/** Adds the size to the name only where `printings` needs it to stay distinct. */
 export function getPrintingLabel(
   printing: CatalogPrinting,
   printings: readonly CatalogPrinting[],
 ): string {
-  const { type, variantKey, year, sizeLabel } = printing;
-  const ofEdition = printings.filter(
-    other => other.type === type && other.variantKey === variantKey,
+  const name = getPrintingName(printing, printings);
+  const ofYear = selectSameEdition(printing, printings).filter(
+    other => other.year === printing.year,
   );
-  const ofYear = ofEdition.filter(other => other.year === year);
-  const needsYear =
-    (type === 'rerelease' && variantKey === '') ||
-    ofYear.length < ofEdition.length;
-  const edition = getEditionLabel(printing) ?? 'Original';
-  const name =
-    needsYear && year !== null
-      ? `${year} ${lowerFirstLetter(edition)}`
-      : edition;
-  return ofYear.length <= 1 ? name : `${name} · ${sizeLabel ?? 'size unknown'}`;
+  return ofYear.length <= 1
+    ? name
+    : `${name} · ${printing.sizeLabel ?? 'size unknown'}`;
 }

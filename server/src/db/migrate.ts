@@ -9,6 +9,7 @@ import { createRecordTables } from './migrations/005-records';
 import { createValuationTables } from './migrations/006-valuation';
 import { addStoredIdentities } from './migrations/007-identity';
 import { createSyncTables } from './migrations/008-sync';
+import { createOwnSalesTable } from './migrations/010-own-sales';
 import { addSaleCorrections } from './migrations/011-sale-corrections';
 import { createOperatorTables } from './migrations/012-operator';
 
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '006-valuation': createValuationTables,
   '007-identity': addStoredIdentities,
   '008-sync': createSyncTables,
+  '010-own-sales': createOwnSalesTable,
   '011-sale-corrections': addSaleCorrections,
   '012-operator': createOperatorTables,
 };

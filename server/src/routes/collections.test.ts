@@ -154,7 +154,7 @@ describe('totals and exports', () => {
     await insertPosters(user.id, [
       fields,
       fields,
-      { ...fields, title: 'Unvalued' },
+      { ...fields, title: 'Unvalued', year: null },
       {},
     ]);
     await runNightlyValuation(server.clock.now());

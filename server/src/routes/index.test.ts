@@ -5,6 +5,7 @@ import { expectError } from '../../../test/server/expectError';
 import { HttpClient } from '../../../test/server/HttpClient';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { createPosterEdit, type TestUser } from '../../../test/server/TestUser';
+import { createSaleBody } from '../../../test/valuation/ownSales';
 import { routes } from '.';
 import { queryRows } from '../db/connection';
 import { getBodySchema, type Route } from './defineRoute';
@@ -21,7 +22,12 @@ async function createRecords(user: TestUser) {
   const scan = await user.editScan((await user.runScan()).id, {
     manual: { title: 'Tide' },
   });
-  return { user, collection, poster, scan };
+  const sale = await user.requestOk(
+    'POST',
+    '/sales',
+    createSaleBody({ posterId: poster.id }),
+  );
+  return { user, collection, poster, scan, sale };
 }
 type Records = Awaited<ReturnType<typeof createRecords>>;
 
@@ -111,6 +117,23 @@ describe("with another user's ids", () => {
       [`/posters/${other.poster.id}/refresh-value`],
     ],
     'GET /posters/:id/trend': () => [[`/posters/${other.poster.id}/trend`]],
+    'GET /posters/:id/sales': () => [[`/posters/${other.poster.id}/sales`]],
+    'GET /scans/:id/sales': () => [[`/scans/${other.scan.id}/sales`]],
+    'GET /catalog/works/:id/valuation': () => [
+      [`/catalog/works/${other.poster.workId}/valuation`],
+    ],
+    'GET /catalog/works/:id/sales': () => [
+      [`/catalog/works/${other.poster.workId}/sales`],
+    ],
+    'POST /sales': () => [
+      ['/sales', createSaleBody({ posterId: other.poster.id })],
+      ['/sales', createSaleBody({ scanId: other.scan.id })],
+      [
+        '/sales',
+        createSaleBody({ id: other.sale.id, posterId: own.poster.id }),
+      ],
+    ],
+    'DELETE /sales/:id': () => [[`/sales/${other.sale.id}`]],
     'GET /exports/posters.csv': () => [
       [`/exports/posters.csv?collectionId=${other.collection.id}`],
     ],

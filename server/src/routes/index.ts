@@ -7,6 +7,7 @@ import { exportRoutes } from './exports';
 import { healthRoutes } from './health';
 import { imageRoutes } from './images';
 import { posterRoutes } from './posters';
+import { saleRoutes } from './sales';
 import { scanRoutes } from './scans';
 import { syncRoutes } from './sync';
 import { valuationRoutes } from './valuation';
@@ -22,5 +23,6 @@ export const routes: Route[] = [
   ...posterRoutes,
   ...syncRoutes,
   ...valuationRoutes,
+  ...saleRoutes,
   ...exportRoutes,
 ];

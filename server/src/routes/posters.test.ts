@@ -129,7 +129,11 @@ describe('an edit', () => {
   test("of the title drops the old work's credits, rarity and value", async () => {
     expect(
       await user.editPoster(poster, { title: 'County Fair' }),
-    ).toMatchObject({ credits: [], isRarityEstimated: true, estimate: null });
+    ).toMatchObject({
+      credits: [],
+      isRarityEstimated: true,
+      estimate: { source: 'typical' },
+    });
   });
 
   test.each([

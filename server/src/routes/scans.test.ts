@@ -301,7 +301,7 @@ describe('a correction', () => {
     expect(scan).toMatchObject({
       chosenIndex: 1,
       identity: { title: 'Night Orchard', year: 1933 },
-      estimate: null,
+      estimate: { source: 'typical' },
     });
   });
 
@@ -323,7 +323,7 @@ describe('a correction', () => {
     expect(await user.getScan(scan.id)).toMatchObject({
       isPrintingConfirmed: true,
       identity: { year: 1979 },
-      estimate: null,
+      estimate: { method: 'model' },
     });
   });
 
@@ -435,7 +435,7 @@ describe('saving', () => {
     });
     expect(poster).toMatchObject({
       edition: 'Reproduction',
-      currentValueCents: null,
+      currentValueCents: 20_00,
     });
   });
 

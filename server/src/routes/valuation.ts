@@ -5,13 +5,13 @@ import {
   trendRankingSchema,
   trendSchema,
   valuationSchema,
+  workValuationQuerySchema,
 } from '@foldline/contract';
 import { getTrend } from '../services/valuation/getTrend';
-import {
-  getPosterValuation,
-  refreshValue,
-} from '../services/valuation/posterValue';
+import { loadPosterCopy, loadWorkCopy } from '../services/valuation/loadCopies';
+import { refreshValue } from '../services/valuation/posterValue';
 import { rankTrends } from '../services/valuation/rankTrends';
+import { valueCopy } from '../services/valuation/valueCopy';
 import { defineRoute, idParamsSchema } from './defineRoute';
 
 export const valuationRoutes = [
@@ -21,8 +21,18 @@ export const valuationRoutes = [
     summary: "Get a poster's estimate with its sales and printings",
     params: idParamsSchema,
     response: valuationSchema,
-    handle: ({ caller, params, now }) =>
-      getPosterValuation(caller, params.id, now),
+    handle: async ({ caller, params, now }) =>
+      valueCopy(await loadPosterCopy(caller, params.id, now), now),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/catalog/works/:id/valuation',
+    summary: "Get a catalog work's estimate with its sales and printings",
+    params: idParamsSchema,
+    query: workValuationQuerySchema,
+    response: valuationSchema,
+    handle: async ({ caller, params, query, now }) =>
+      valueCopy(await loadWorkCopy(caller, params.id, query, now), now),
   }),
   defineRoute({
     method: 'post',

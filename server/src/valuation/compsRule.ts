@@ -8,7 +8,10 @@ import { getQuantile } from './statistics';
 import type { PriceRange, SaleRecord } from './types';
 
 /** The sold price converted to `grade`, in unrounded cents. */
-export function adjustPrice(sale: SaleRecord, grade: Grade): number {
+export function adjustPrice(
+  sale: Pick<SaleRecord, 'priceCents' | 'grade'>,
+  grade: Grade,
+): number {
   const ratio =
     getGradeFactor(grade) / getGradeFactor(sale.grade ?? ASSUMED_GRADE);
   return sale.priceCents * ratio;

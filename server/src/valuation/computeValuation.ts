@@ -1,27 +1,52 @@
-import { GRADES, type Printing, type Valuation } from '@foldline/contract';
+import {
+  exclusionReasonSchema,
+  GRADES,
+  type Printing,
+  type Valuation,
+} from '@foldline/contract';
+import { countBy } from 'es-toolkit';
 import { getHowToTell } from '../catalog/howToTell';
-import { getPrintingLabel } from '../catalog/printingLabels';
+import { getPrintingLabel, getPrintingName } from '../catalog/printingLabels';
 import { listPrintings } from '../catalog/printings';
 import type { CatalogPrinting } from '../catalog/types';
 import { estimateValue } from './estimate';
 import type { Market } from './market';
 import { describeBasis } from './model/describeBasis';
 import { rateRarity } from './rarity';
-import {
-  countExclusions,
-  getValuedCopy,
-  isInCompWindow,
-  selectMatchingSales,
-} from './selectComps';
-import type { Copy, SaleRecord } from './types';
+import { classifySales, getValuedCopy } from './selectComps';
+import type { Copy, RelatedSale } from './types';
+import { computeVerdictInterval } from './verdictInterval';
 
 const MAX_LISTED_COMP_COUNT = 100;
-const MAX_LISTED_OLDER_SALE_COUNT = 20;
+const MAX_LISTED_EXCLUDED_COUNT = 20;
+
+type SaleListName = 'comps' | 'olderSales' | 'excludedSales' | 'ownSales';
 
 /** A valuation whose sales still lack their source, title and link. */
-interface ComputedValuation extends Omit<Valuation, 'comps' | 'olderSales'> {
-  comps: SaleRecord[];
-  olderSales: SaleRecord[];
+interface ComputedValuation extends Omit<Valuation, SaleListName> {
+  saleLists: Record<SaleListName, RelatedSale[]>;
+}
+
+function countExclusions(related: RelatedSale[]): Valuation['exclusions'] {
+  const counts = countBy(related, ({ reason }) => reason ?? 'comp');
+  return exclusionReasonSchema.options
+    .filter(reason => reason in counts)
+    .map(reason => ({ reason, count: counts[reason] }));
+}
+
+function listSales(related: RelatedSale[]): ComputedValuation['saleLists'] {
+  return {
+    comps: related
+      .filter(({ reason }) => reason === null)
+      .slice(0, MAX_LISTED_COMP_COUNT),
+    olderSales: related
+      .filter(({ reason }) => reason === 'too_old')
+      .slice(0, MAX_LISTED_EXCLUDED_COUNT),
+    excludedSales: related
+      .filter(({ reason }) => reason !== null && reason !== 'too_old')
+      .slice(0, MAX_LISTED_EXCLUDED_COUNT),
+    ownSales: related.filter(({ sale }) => sale.isOwn),
+  };
 }
 
 /** Labels the copy's printing among `printings`, and values the copy. */
@@ -36,6 +61,7 @@ function describePrinting(
   return {
     id,
     type,
+    name: getPrintingName(copy.printing, printings),
     label: getPrintingLabel(copy.printing, printings),
     year,
     edition,
@@ -60,21 +86,19 @@ export function computeValuation(
     printings.find(({ id }) => id === copy.printing.id)?.estimate ?? null;
 
   const valuedCopy = getValuedCopy(copy, sales, today);
-  const newestFirst = selectMatchingSales(valuedCopy, sales).reverse();
-  const comps = newestFirst.filter(sale => isInCompWindow(sale, today));
+  const related = classifySales(copy, sales, today);
   return {
     workId: work.id,
     estimate,
     conditionGrade: copy.grade,
-    compCount: comps.length,
+    compCount: related.filter(({ reason }) => reason === null).length,
     isUnsignedValue: copy.isAutographed && !valuedCopy.isAutographed,
     basis:
       estimate?.method === 'model' ? describeBasis(valuedCopy, market) : null,
-    comps: comps.slice(0, MAX_LISTED_COMP_COUNT),
-    olderSales: newestFirst
-      .slice(comps.length)
-      .slice(0, MAX_LISTED_OLDER_SALE_COUNT),
-    exclusions: countExclusions(valuedCopy, sales, today),
+    verdictInterval:
+      estimate && computeVerdictInterval(valuedCopy, estimate, market),
+    saleLists: listSales(related),
+    exclusions: countExclusions(related),
     gradeValues: GRADES.flatMap(grade => {
       const atGrade = estimateValue({ ...copy, grade }, market);
       return atGrade ? { grade, fairCents: atGrade.fairCents } : [];

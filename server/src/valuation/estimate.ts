@@ -10,14 +10,16 @@ export function estimateValue(copy: Copy, market: Market): DayEstimate | null {
   const valuedCopy = getValuedCopy(copy, sales, today);
   const comps = selectComps(valuedCopy, sales, today);
   const compsRange = applyCompsRule(comps, copy.grade);
-  const range = compsRange ?? applyPriceModel(valuedCopy, market);
+  const range = compsRange
+    ? { ...compsRange, source: 'sales' as const }
+    : applyPriceModel(valuedCopy, market);
   return (
     range && {
       ...range,
       compCount: comps.length,
+      ownCompCount: comps.filter(comp => comp.isOwn).length,
       method: compsRange ? 'comps' : 'model',
-      source: 'sales',
-      isSample,
+      isSample: isSample && range.source === 'sales',
     }
   );
 }

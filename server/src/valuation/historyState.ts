@@ -1,7 +1,7 @@
+import { sumBy } from 'es-toolkit';
 import { adjustPrice } from './compsRule';
 import type { EpochDay } from './days';
 import { selectSalesUntil } from './selectComps';
-import { getSum } from './statistics';
 import type { SaleRecord } from './types';
 
 /** What a stored history was computed from. */
@@ -20,8 +20,8 @@ export type StalePoints = 'all' | 'comps' | 'none';
 function getSalesChecksum(sales: readonly SaleRecord[]): string {
   return [
     sales.length,
-    getSum(sales.map(sale => sale.id)),
-    getSum(sales.map(sale => Math.round(adjustPrice(sale, 'C10')))),
+    sumBy(sales, sale => sale.id),
+    sumBy(sales, sale => Math.round(adjustPrice(sale, 'C10'))),
   ].join(':');
 }
 

@@ -32,13 +32,15 @@ test('ignores the samples of a work that has a real sale', () => {
   const sales = [createSale(50), ...createSales([100, 200, 300], SAMPLE)];
   expect(getValuation({ sales })).toMatchObject({
     compCount: 1,
-    estimate: null,
+    estimate: { isSample: false },
   });
 });
 
 test('does not apply the sample model to a real sale', () => {
   const sales = [createSale(50), ...createTrainingSales(200, SAMPLE)];
-  expect(getValuation({ sales }).estimate).toBeNull();
+  expect(getValuation({ sales }).estimate).toEqual(
+    getValuation({ sales: sales.slice(0, 1) }).estimate,
+  );
 });
 
 test('gives the same real estimate with and without samples of other titles', () => {

@@ -1,36 +1,51 @@
+import { partition } from 'es-toolkit';
 import type { CatalogPrinting } from '../catalog/types';
 import type { EpochDay } from './days';
-import type { ModelPair, PriceModel, PriceModels } from './model/types';
+import { UNFITTED_MODEL } from './model/defaults';
+import { getSegmentKey } from './model/soldPrintings';
+import type { PriceModel, PriceModels, SegmentModels } from './model/types';
 import { selectSalesUntil } from './selectComps';
-import type { WorkSales } from './types';
+import type { SaleRecord, WorkSales } from './types';
+import { flagUnverifiedOriginals } from './unverifiedOriginals';
 
-/** One work's sales up to `today`: all real, or all samples. */
+/** One work's sales up to `today`. Those that count are all real, or all samples. */
 export interface Market extends WorkSales {
   today: EpochDay;
   isSample: boolean;
-  models: ModelPair;
+  models: SegmentModels;
+}
+
+/** Samples that only a user's own sales displace stay visible, as left out. */
+function excludeSamples(sales: SaleRecord[]): SaleRecord[] {
+  const [samples, realSales] = partition(sales, sale => sale.isSample);
+  if (samples.length === 0 || !realSales.every(sale => sale.isOwn)) {
+    return realSales;
+  }
+  return sales.map(sale =>
+    sale.isSample ? { ...sale, identity: null, doubt: 'sample' } : sale,
+  );
 }
 
 /** Samples price only a work that has sample sales and no real one. */
 export function createMarket(
-  { work, sales: allSales }: WorkSales,
+  workSales: WorkSales,
   models: PriceModels,
   today: EpochDay,
 ): Market {
-  const sales = selectSalesUntil(allSales, today);
+  const sales = selectSalesUntil(workSales.sales, today);
   const isSample = sales.length > 0 && sales.every(sale => sale.isSample);
   return {
+    ...workSales,
     today,
-    work,
-    sales: sales.filter(sale => sale.isSample === isSample),
+    sales: flagUnverifiedOriginals(isSample ? sales : excludeSamples(sales)),
     isSample,
     models: isSample ? models.sample : models.real,
   };
 }
 
 export function getPriceModel(
-  { type }: CatalogPrinting,
-  { models }: Market,
-): PriceModel | null {
-  return type === 'reproduction' ? models.reproduction : models.genuine;
+  printing: CatalogPrinting,
+  { work, models }: Market,
+): PriceModel {
+  return models.get(getSegmentKey({ work, printing })) ?? UNFITTED_MODEL;
 }

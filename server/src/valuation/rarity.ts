@@ -1,9 +1,15 @@
-import type { Grade, Printing, Rarity } from '@foldline/contract';
+import {
+  ASSUMED_GRADE,
+  type Grade,
+  type Printing,
+  type Rarity,
+} from '@foldline/contract';
+import { median } from 'es-toolkit';
 import { adjustPrice } from './compsRule';
 import { getCalendarYear } from './days';
 import type { Market } from './market';
+import { getPrior } from './prior/priorPrice';
 import { selectMatchingSales } from './selectComps';
-import { getMedian } from './statistics';
 import type { Copy } from './types';
 
 // Each threshold that a printing reaches adds one point.
@@ -32,14 +38,20 @@ function countReached(thresholds: readonly number[], value: number): number {
   return thresholds.filter(threshold => value >= threshold).length;
 }
 
-function getPricePoints(copy: Copy, market: Market): number {
+/** The median of the printing's sales, else its guide price, else 0. */
+function getReferenceCents(copy: Copy, market: Market): number {
   const plainCopy = { ...copy, isAutographed: false };
   const prices = selectMatchingSales(plainCopy, market.sales).map(sale =>
     adjustPrice(sale, REFERENCE_GRADE),
   );
-  return prices.length === 0
-    ? 0
-    : countReached(PRICE_THRESHOLDS_CENTS, getMedian(prices));
+  if (prices.length > 0) return median(prices);
+  const { cents, source } = getPrior({
+    work: market.work,
+    printing: copy.printing,
+  });
+  return source === 'guide'
+    ? adjustPrice({ priceCents: cents, grade: ASSUMED_GRADE }, REFERENCE_GRADE)
+    : 0;
 }
 
 /** Rates a printing by age, format and price. Missing facts add no points. */
@@ -51,7 +63,7 @@ function estimateRarity(copy: Copy, market: Market): Rarity {
   const points =
     countReached(AGE_THRESHOLDS_YEARS, age) +
     (SCARCE_SIZE_KEYS.has(sizeKey ?? '') ? 1 : 0) +
-    getPricePoints(copy, market);
+    countReached(PRICE_THRESHOLDS_CENTS, getReferenceCents(copy, market));
   return TIERS.find(tier => points >= tier.minPoints)?.rarity ?? 'common';
 }
 

@@ -6,7 +6,7 @@ import type { SaleRecord, WorkSales } from './types';
 /** Sales that differ only in their id, date, price and grade. */
 interface SaleGroup extends Pick<
   SaleRecord,
-  'doubt' | 'isAutographed' | 'isSample' | 'isLot' | 'isUsSale'
+  'doubt' | 'isAutographed' | 'isSample' | 'isUnvouched' | 'isLot' | 'isUsSale'
 > {
   printingId: string | null;
   sales: [
@@ -19,11 +19,13 @@ interface SaleGroup extends Pick<
 
 /** `WorkSales` in the compact form that the database sends. */
 export interface WorkSalesRow extends CatalogWork {
+  starterGuideCents: number[];
   saleGroups: SaleGroup[];
 }
 
 function expandSaleGroup(group: SaleGroup, work: CatalogWork): SaleRecord[] {
-  const { doubt, isAutographed, isSample, isLot, isUsSale } = group;
+  const { doubt, isAutographed, isSample, isUnvouched, isLot, isUsSale } =
+    group;
   const printing = work.printings.find(({ id }) => id === group.printingId);
   const identity = printing ? { work, printing } : null;
   return group.sales.map(([id, soldDay, priceCents, grade]) => ({
@@ -32,6 +34,8 @@ function expandSaleGroup(group: SaleGroup, work: CatalogWork): SaleRecord[] {
     doubt,
     isAutographed,
     isSample,
+    isOwn: false,
+    isUnvouched,
     isLot,
     isUsSale,
     soldDay,
@@ -46,9 +50,10 @@ export function compareSales(a: SaleRecord, b: SaleRecord): number {
 }
 
 export function expandWorkSales({
+  starterGuideCents,
   saleGroups,
   ...work
 }: WorkSalesRow): WorkSales {
   const sales = saleGroups.flatMap(group => expandSaleGroup(group, work));
-  return { work, sales: sales.sort(compareSales) };
+  return { work, starterGuideCents, sales: sales.sort(compareSales) };
 }

@@ -80,7 +80,8 @@ test('lists as older sales only those excluded for their age, newest first', () 
     createSale(100, { daysAgo: 500, isLot: true }),
     createSale(100),
   ];
-  expect(getValuation({ sales }).olderSales).toEqual([old, oldest]);
+  const { olderSales } = getValuation({ sales }).saleLists;
+  expect(olderSales.map(({ sale }) => sale)).toEqual([old, oldest]);
 });
 
 test('values from every comp although it lists only 100', () => {
@@ -88,7 +89,7 @@ test('values from every comp although it lists only 100', () => {
     ...createSales(Array(100).fill(10)),
     ...createSales(Array(101).fill(30), { daysAgo: 200 }),
   ];
-  const { estimate, comps } = getValuation({ sales });
+  const { estimate, saleLists } = getValuation({ sales });
   expect(estimate).toMatchObject({ compCount: 201, fairCents: 30_00 });
-  expect(comps).toHaveLength(100);
+  expect(saleLists.comps).toHaveLength(100);
 });

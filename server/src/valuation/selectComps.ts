@@ -1,15 +1,19 @@
 import {
   COMP_WINDOW_DAYS,
-  exclusionReasonSchema,
   MIN_COMP_COUNT,
   type ExclusionReason,
-  type Valuation,
 } from '@foldline/contract';
-import { countBy } from 'es-toolkit';
 import { isSameRelease } from '../catalog/printings';
 import type { CatalogPrinting } from '../catalog/types';
 import type { EpochDay } from './days';
-import type { Copy, SaleRecord } from './types';
+import type { Copy, RelatedSale, SaleRecord } from './types';
+
+/** Doubts about the record itself, which come before what it is a sale of. */
+const RECORD_DOUBTS = new Set<ExclusionReason | null>([
+  'duplicate',
+  'excluded',
+  'sample',
+]);
 
 function findPrintingMismatch(
   printing: CatalogPrinting,
@@ -24,6 +28,7 @@ function findPrintingMismatch(
 
 /** Why `sale` is never a comp for `copy`, whatever its date. */
 function findMismatch(copy: Copy, sale: SaleRecord): ExclusionReason | null {
+  if (RECORD_DOUBTS.has(sale.doubt)) return sale.doubt;
   if (sale.isLot) return 'lot';
   if (sale.isAutographed && !copy.isAutographed) return 'signed';
   const printingMismatch = findPrintingMismatch(copy.printing, sale);
@@ -67,21 +72,19 @@ export function getValuedCopy(
   return { ...copy, isAutographed };
 }
 
-/** Counts each sale that is not a comp once, under its first reason. */
-export function countExclusions(
+/** Each sale with its first reason for exclusion, newest first. */
+export function classifySales(
   copy: Copy,
   sales: readonly SaleRecord[],
   day: EpochDay,
-): Valuation['exclusions'] {
-  const counts = countBy(
-    sales,
-    sale =>
-      findMismatch(copy, sale) ??
-      (isInCompWindow(sale, day) ? 'comp' : 'too_old'),
-  );
-  return exclusionReasonSchema.options
-    .filter(reason => reason in counts)
-    .map(reason => ({ reason, count: counts[reason] }));
+): RelatedSale[] {
+  const valuedCopy = getValuedCopy(copy, sales, day);
+  return sales.toReversed().map(sale => ({
+    sale,
+    reason:
+      findMismatch(valuedCopy, sale) ??
+      (isInCompWindow(sale, day) ? null : 'too_old'),
+  }));
 }
 
 export function selectSalesUntil(

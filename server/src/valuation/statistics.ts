@@ -1,4 +1,4 @@
-/** Interpolates linearly, ends included. `sortedValues` must not be empty. */
+/** Interpolates linearly, ends included, unlike es-toolkit's `percentile`. */
 export function getQuantile(
   sortedValues: ArrayLike<number>,
   fraction: number,
@@ -10,18 +10,6 @@ export function getQuantile(
     throw new RangeError('sortedValues must not be empty');
   }
   return lower + (upper - lower) * (position % 1);
-}
-
-export function getMedian(values: readonly number[]): number {
-  return getQuantile(new Float64Array(values).sort(), 0.5);
-}
-
-export function getSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-export function getMean(values: readonly number[]): number {
-  return getSum(values) / values.length;
 }
 
 /** How many observations a default is worth in `shrinkEstimate`. */

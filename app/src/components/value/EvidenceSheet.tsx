@@ -1,9 +1,9 @@
 import {
+  EXCLUSION_LABELS,
   COMP_WINDOW_DAYS,
   formatCount,
   formatDollars,
   MIN_COMP_COUNT,
-  type ExclusionReason,
   type Valuation,
 } from '@foldline/contract';
 import type { ReactNode } from 'react';
@@ -19,21 +19,6 @@ import { Sheet } from '../Sheet';
 import { SampleCaption, ThinDataLabels } from './EstimateLabels';
 import { RangeBar } from './RangeBar';
 import { SaleList } from './SaleList';
-
-const EXCLUSION_LABELS: Record<ExclusionReason, string> = {
-  too_old: 'More than a year old',
-  not_us: 'Outside the US or not in dollars',
-  lot: 'Several posters sold together',
-  signed: 'Autographed',
-  unsigned: 'Not autographed',
-  reproduction: 'Reproductions',
-  other_printing: 'Another printing',
-  other_size: 'Another size',
-  unknown_size: 'Size not stated',
-  unverified_original: 'No sign of being an original',
-  duplicate: 'The same sale, reported twice',
-  excluded: 'Set aside as unreliable',
-};
 
 function describeMethod({
   estimate,

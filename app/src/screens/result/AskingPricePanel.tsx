@@ -1,4 +1,9 @@
-import { parseMoney, type Estimate } from '@foldline/contract';
+import {
+  judgeAskingPrice,
+  parseMoney,
+  type AskingPriceVerdict,
+  type Valuation,
+} from '@foldline/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -7,53 +12,41 @@ import { TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../styles/layout';
 import { fonts } from '../../styles/tokens';
-import {
-  classifyAskingPrice,
-  type PriceVerdict,
-} from '../../utils/askingPrice';
 import { getPriceError } from '../../utils/formInput';
 
-const VERDICTS = {
-  below: { label: 'Below the fair range', icon: 'arrow-down', tone: 'up' },
-  within: { label: 'Within the fair range', icon: 'check', tone: 'up' },
-  above: { label: 'Above the fair range', icon: 'arrow-up', tone: 'down' },
+const VERDICT_ICONS = {
+  warning: 'triangle-exclamation',
+  below: 'arrow-down',
+  within: 'check',
+  above: 'arrow-up',
 } as const;
 
 interface AskingPriceProps {
   text: string;
-  estimate: Estimate;
-  isOriginalAssumed: boolean;
+  valuation: Valuation;
+  isPrintingConfirmed: boolean;
   onChangeText: (text: string) => void;
 }
 
-function getVerdictBadge(
-  verdict: PriceVerdict | null,
-  isOriginalAssumed: boolean,
-) {
+function getVerdictBadge(verdict: AskingPriceVerdict | null) {
   if (!verdict) return { icon: 'tag', label: 'Is the price fair?' } as const;
-  const badge = VERDICTS[verdict.position];
-  return isOriginalAssumed
-    ? ({
-        ...badge,
-        tone: 'caution',
-        label: `${badge.label}, if original`,
-      } as const)
-    : badge;
+  const { position, tone, headline } = verdict;
+  return { icon: VERDICT_ICONS[position], tone, label: headline };
 }
 
 export function AskingPricePanel({
   text,
-  estimate,
-  isOriginalAssumed,
+  valuation,
+  isPrintingConfirmed,
   onChangeText,
 }: AskingPriceProps) {
   const [isEditing, setIsEditing] = useState(false);
   const price = parseMoney(text);
   const verdict =
     price.status === 'valid'
-      ? classifyAskingPrice(price.cents, estimate)
+      ? judgeAskingPrice(price.cents, valuation, isPrintingConfirmed)
       : null;
-  const badge = getVerdictBadge(verdict, isOriginalAssumed);
+  const badge = getVerdictBadge(verdict);
   useAnnouncement(verdict ? badge.label : undefined);
   return (
     <Panel style={layout.stack}>
@@ -63,7 +56,7 @@ export function AskingPricePanel({
       </View>
       <TextField
         label="Asking price"
-        note={verdict?.comparison}
+        note={verdict?.detail}
         placeholder="What does the seller want?"
         inputMode="decimal"
         returnKeyType="done"

@@ -74,8 +74,8 @@ export function ResultContent({
           {estimate && (
             <AskingPricePanel
               text={askingPrice}
-              estimate={estimate}
-              isOriginalAssumed={isOriginalAssumed(scan)}
+              valuation={valuation}
+              isPrintingConfirmed={scan.isPrintingConfirmed}
               onChangeText={onChangeAskingPrice}
             />
           )}

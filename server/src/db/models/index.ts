@@ -3,6 +3,7 @@ import { initAppliedEdit } from './AppliedEdit';
 import { initCollection } from './Collection';
 import { initEntitlement } from './Entitlement';
 import { initImage } from './Image';
+import { initOwnSale } from './OwnSale';
 import { initPoster } from './Poster';
 import { initSale } from './Sale';
 import { initSaleImport } from './SaleImport';
@@ -18,6 +19,7 @@ export function initModels(sequelize: Sequelize): void {
   initCollection(sequelize);
   initEntitlement(sequelize);
   initImage(sequelize);
+  initOwnSale(sequelize);
   initPoster(sequelize);
   initSale(sequelize);
   initSaleImport(sequelize);

@@ -11,6 +11,7 @@ import { withUserLock } from '../accounts/users';
 import { ApiError } from '../ApiError';
 import { findAppliedEdit, recordAppliedEdit } from '../appliedEdits';
 import { resolveTargetCollectionId } from '../collections/readCollections';
+import { moveOwnSales } from '../ownSales/moveOwnSales';
 import { resetPosterValue } from '../valuation';
 import {
   applyPrintingId,
@@ -101,7 +102,9 @@ export function editPoster(
       };
     }
     assertCurrentBase(poster, baseUpdatedAt);
+    const previousWorkId = poster.workId;
     await applyChanges(caller, poster, changes, now, transaction);
+    await moveOwnSales(poster, previousWorkId, now, transaction);
     await recordAppliedEdit(editKey, poster.updatedAt, transaction);
     return getPoster(caller, posterId, transaction);
   });

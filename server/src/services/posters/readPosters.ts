@@ -40,7 +40,7 @@ const SELECT_POSTER_FIELDS = `
     CASE WHEN e.poster_id IS NOT NULL THEN json_build_object(
       'lowCents', e.low_cents, 'fairCents', e.fair_cents, 'highCents', e.high_cents,
       'compCount', e.comp_count, 'method', e.method, 'source', e.source,
-      'isSample', e.is_sample,
+      'ownCompCount', e.own_comp_count, 'isSample', e.is_sample,
       'computedAt', ${toIsoTimestampSql('e.computed_at')}
     ) END AS estimate`;
 

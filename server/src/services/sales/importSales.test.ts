@@ -246,7 +246,7 @@ test('an import and its undo revalue saved posters', async () => {
     { title: 'Jaws', year: null, conditionGrade: 'C6' },
   ]);
   const readEstimates = () =>
-    queryRows('SELECT fair_cents FROM value_estimates');
+    queryRows("SELECT fair_cents FROM value_estimates WHERE method = 'comps'");
 
   const { importId } = await importSales(writeSales('Jaws', 'Jaws', 'Jaws'), {
     now,

@@ -74,7 +74,7 @@ export async function describeRecognition(
   const ranked = await rankCandidates(recognition, userId, now);
   const workIds = ranked.map(({ work }) => work.id);
   const [markets, workIdsWithReferences] = await Promise.all([
-    loadMarkets(workIds),
+    loadMarkets(workIds, userId ? [userId] : []),
     findWorkIdsWithReferences(workIds),
   ]);
 

@@ -2,6 +2,7 @@ import type { ScanChanges, Scan as ScanReply } from '@foldline/contract';
 import type { Caller } from '../accounts/caller';
 import { withUserLock } from '../accounts/users';
 import { createFieldError } from '../ApiError';
+import { moveOwnSales } from '../ownSales/moveOwnSales';
 import { assertIdentified, findOwnScan } from './findOwnScan';
 import { toScanReply } from './readScans';
 import { applyManualEntry, chooseCandidate, choosePrinting } from './selection';
@@ -27,12 +28,14 @@ export async function editScan(
       scan.set({ status: 'identified', errorCode: null });
     }
     assertIdentified(scan);
+    const previousWorkId = scan.workId;
     if (chosenIndex !== undefined) {
       await chooseCandidate(scan, chosenIndex, transaction);
     }
     if (manual) await applyManualEntry(scan, manual, now, transaction);
     if (conditionGrade) scan.set({ conditionGrade, gradeSource: 'user' });
     if (printingId) await choosePrinting(scan, printingId, now, transaction);
+    await moveOwnSales(scan, previousWorkId, now, transaction);
     return scan.set(fields).save({ transaction });
   });
   return toScanReply(editedScan, now);

@@ -2,6 +2,7 @@ import { refitPriceModels } from './priceModels';
 import { revalueAllPosters } from './revalueAllPosters';
 
 export { resetPosterValue, revaluePoster } from './revaluePosters';
+export { revalueUserPosters } from './revalueStoredPosters';
 export { valueStoredCopy } from './valueCopy';
 
 /** Refits the price models and revalues every poster. Safe to run concurrently. */

@@ -1,4 +1,5 @@
 import type { CopyDetails, Grade } from '@foldline/contract';
+import { groupBy } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
 import { isAutographed } from '../../catalog/copyDetails';
 import type { CatalogWork } from '../../catalog/types';
@@ -6,10 +7,11 @@ import { restrictToUser } from '../../catalog/works';
 import { queryPreparedRows } from '../../db/preparedQuery';
 import { toEpochDay, type EpochDay } from '../../valuation/days';
 import { createMarket, type Market } from '../../valuation/market';
+import { mergeOwnSales, type OwnSaleRow } from '../../valuation/ownSales';
 import { expandWorkSales, type WorkSalesRow } from '../../valuation/saleGroups';
 import type { Copy } from '../../valuation/types';
 import { loadPriceModels } from './priceModels';
-import { SELECT_WORK_SALES } from './workSalesSql';
+import { SELECT_OWN_SALES, SELECT_WORK_SALES } from './workSalesSql';
 
 // One query, because round trips are most of a valuation's time under load.
 const MARKET_SQL = `
@@ -17,6 +19,11 @@ const MARKET_SQL = `
     to_json(ARRAY(
       SELECT work FROM (${SELECT_WORK_SALES} WHERE id = ANY($workIds)) AS work
     )) AS works,
+    to_json(ARRAY(
+      SELECT sale FROM (
+        ${SELECT_OWN_SALES} WHERE user_id = ANY($userIds) AND work_id = ANY($workIds)
+      ) AS sale
+    )) AS "ownSales",
     (SELECT id FROM price_model_fits) AS "fitId"`;
 
 const YEARS_TO_MID_DECADE = 5;
@@ -34,6 +41,11 @@ export interface StoredCopy extends Pick<
   conditionGrade: Grade;
 }
 
+export interface CopyInMarket {
+  copy: Copy;
+  market: Market;
+}
+
 interface Markets {
   /** The market of a stored work, as `userId` sees it. */
   getMarket(workId: string, userId: string | null, today: EpochDay): Market;
@@ -45,28 +57,36 @@ interface Markets {
   ): Market;
 }
 
-/** Loads the works and sales of `workIds`, and the latest price models. */
+/** Loads `workIds` with their sales, those that `userIds` added, and the models. */
 export async function loadMarkets(
   workIds: string[],
+  userIds: string[],
   transaction?: Transaction,
 ): Promise<Markets> {
   const [row] = await queryPreparedRows<{
     works: WorkSalesRow[];
+    ownSales: OwnSaleRow[];
     fitId: string | null;
-  }>(MARKET_SQL, { workIds }, transaction);
+  }>(MARKET_SQL, { workIds, userIds }, transaction);
   if (!row) throw new Error('MARKET_SQL returned no row');
   const models = await loadPriceModels(row.fitId, transaction);
   const storedById = new Map(
     row.works.map(work => [work.id, expandWorkSales(work)]),
   );
+  const ownSalesByKey = groupBy(
+    row.ownSales,
+    sale => `${sale.userId} ${sale.workId}`,
+  );
 
   const getWorkMarket: Markets['getWorkMarket'] = (work, userId, today) => {
-    const sales = storedById.get(work.id)?.sales ?? [];
-    return createMarket(
-      { work: restrictToUser(work, userId), sales },
-      models,
-      today,
-    );
+    const workSales = {
+      sales: [],
+      starterGuideCents: [],
+      ...storedById.get(work.id),
+      work: restrictToUser(work, userId),
+    };
+    const ownSales = ownSalesByKey[`${userId} ${work.id}`] ?? [];
+    return createMarket(mergeOwnSales(workSales, ownSales), models, today);
   };
   return {
     getWorkMarket,
@@ -99,8 +119,12 @@ export async function loadCopy(
   stored: StoredCopy,
   now: Date,
   transaction?: Transaction,
-): Promise<{ copy: Copy; market: Market }> {
-  const { getMarket } = await loadMarkets([stored.workId], transaction);
+): Promise<CopyInMarket> {
+  const { getMarket } = await loadMarkets(
+    [stored.workId],
+    [stored.userId],
+    transaction,
+  );
   const market = getMarket(stored.workId, stored.userId, toEpochDay(now));
   return { copy: toCopy(stored, market), market };
 }

@@ -59,13 +59,12 @@ describe('POST /posters/{id}/refresh-value', () => {
     });
   });
 
-  test('leaves a poster unvalued when two comps are all that the server holds', async () => {
+  test('estimates from two comps when they are all that the server holds', async () => {
     await addSales(FOUR_SALES.slice(0, 2));
     await applySalesChange(server.clock.now());
-    expect((await requestRefresh()).body).toMatchObject({
-      estimate: null,
-      currentValueCents: null,
-    });
+    const { fairCents } = (await requestRefresh()).body.estimate;
+    expect(fairCents).toBeGreaterThan(100_00);
+    expect(fairCents).toBeLessThan(200_00);
   });
 
   test('moves valueUpdatedAt but not updatedAt', async () => {

@@ -2,7 +2,6 @@ import {
   REFRESH_INTERVAL_HOURS,
   type Plan,
   type Poster,
-  type Valuation,
 } from '@foldline/contract';
 import { addHours } from 'date-fns/addHours';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
@@ -13,16 +12,6 @@ import { ApiError } from '../ApiError';
 import { findOwnPoster } from '../posters/findOwnPoster';
 import { getPoster } from '../posters/readPosters';
 import { revaluePoster } from './revaluePosters';
-import { valueStoredCopy } from './valueCopy';
-
-export async function getPosterValuation(
-  caller: Caller,
-  posterId: string,
-  now: Date,
-): Promise<Valuation> {
-  const poster = await findOwnPoster(caller, posterId);
-  return valueStoredCopy(poster.get(), now);
-}
 
 function assertRefreshAllowed(
   refreshedAt: Date | null,

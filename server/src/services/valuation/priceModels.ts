@@ -2,14 +2,10 @@ import { deserialize } from 'node:v8';
 import Piscina from 'piscina';
 import type { Transaction } from 'sequelize';
 import { getDatabase, queryRows } from '../../db/connection';
+import { NO_MODELS } from '../../valuation/model/defaults';
 import { MIN_TITLE_COUNT } from '../../valuation/model/fitModels';
 import type { PriceModels } from '../../valuation/model/types';
 import { SELECT_WORK_SALES } from './workSalesSql';
-
-const NO_MODELS: PriceModels = {
-  real: { genuine: null, reproduction: null },
-  sample: { genuine: null, reproduction: null },
-};
 
 /** Bounds a refit's time and memory, for real and sample sales separately. */
 const MAX_TRAINING_SALE_COUNT = 200_000;

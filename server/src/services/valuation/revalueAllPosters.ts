@@ -1,7 +1,6 @@
 import { NIL as NIL_UUID } from 'uuid';
 import { getDatabase, queryRows } from '../../db/connection';
-import type { RarityRating } from '../../valuation/rarity';
-import { revaluePosters, type PosterCopy } from './revaluePosters';
+import { revalueStoredPosters } from './revalueStoredPosters';
 
 /** Bounds how long an edit can wait for the lock on its poster. */
 const BATCH_SIZE = 200;
@@ -21,60 +20,16 @@ const PAGE_SQL = `
   WHERE (work_id, id) > ($workId, $id)
   ORDER BY work_id, id LIMIT ${BATCH_SIZE}`;
 
-const LOCK_POSTERS_SQL = `
-  SELECT id, user_id AS "userId", work_id AS "workId",
-    printing_id AS "printingId", year, decade,
-    condition_grade AS "conditionGrade", is_signed AS "isSigned",
-    signed_by AS "signedBy", copy_number AS "copyNumber",
-    rarity, is_rarity_estimated AS "isRarityEstimated"
-  FROM posters WHERE id = ANY($posterIds) FOR NO KEY UPDATE`;
+const LOCK_POSTERS_SQL = 'WHERE id = ANY($posterIds) FOR NO KEY UPDATE';
 
-const UPDATE_RARITY_SQL = `
-  UPDATE posters
-  SET rarity = rating.rarity, is_rarity_estimated = rating."isRarityEstimated"
-  FROM json_to_recordset($rows)
-    AS rating("posterId" uuid, rarity text, "isRarityEstimated" boolean)
-  WHERE id = rating."posterId"`;
-
-/**
- * Reads the posters under their row locks, so the result of a concurrent edit
- * is never overwritten. Returns the ids that `lockSql` locked.
- */
 function revalueBatch(
   posterIds: string[],
   lockSql: string,
   now: Date,
 ): Promise<Set<string>> {
-  const database = getDatabase();
-  return database.transaction(async transaction => {
-    const posters = await queryRows<PosterCopy & RarityRating>(
-      lockSql,
-      { posterIds },
-      transaction,
-    );
-    const postersById = new Map(posters.map(poster => [poster.id, poster]));
-    const updates = await revaluePosters(posters, now, transaction);
-    const changedRatings = updates
-      .map(({ posterId, rarity, isRarityEstimated }) => ({
-        posterId,
-        rarity,
-        isRarityEstimated,
-      }))
-      .filter(({ posterId, rarity, isRarityEstimated }) => {
-        const poster = postersById.get(posterId);
-        return (
-          poster?.rarity !== rarity ||
-          poster.isRarityEstimated !== isRarityEstimated
-        );
-      });
-    if (changedRatings.length > 0) {
-      await database.query(UPDATE_RARITY_SQL, {
-        bind: { rows: JSON.stringify(changedRatings) },
-        transaction,
-      });
-    }
-    return new Set(postersById.keys());
-  });
+  return getDatabase().transaction(transaction =>
+    revalueStoredPosters(lockSql, { posterIds }, now, transaction),
+  );
 }
 
 async function revaluePage(posterIds: string[], now: Date): Promise<void> {

@@ -39,6 +39,7 @@ export async function revaluePosters(
 ): Promise<(PosterUpdate & RarityRating)[]> {
   const { getMarket } = await loadMarkets(
     posters.map(({ workId }) => workId),
+    posters.map(({ userId }) => userId),
     transaction,
   );
   const histories = await loadHistories(

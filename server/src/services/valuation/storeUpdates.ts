@@ -17,16 +17,16 @@ export interface PosterUpdate {
 
 const UPSERT_ESTIMATES_SQL = `
   INSERT INTO value_estimates (poster_id, low_cents, fair_cents, high_cents,
-    comp_count, method, source, is_sample, computed_at)
+    comp_count, own_comp_count, method, source, is_sample, computed_at)
   SELECT * FROM json_to_recordset($rows) AS estimate("posterId" uuid,
     "lowCents" bigint, "fairCents" bigint, "highCents" bigint,
-    "compCount" integer, method text, source text, "isSample" boolean,
-    "computedAt" timestamptz)
+    "compCount" integer, "ownCompCount" integer, method text, source text,
+    "isSample" boolean, "computedAt" timestamptz)
   ON CONFLICT (poster_id) DO UPDATE SET
     low_cents = excluded.low_cents, fair_cents = excluded.fair_cents,
     high_cents = excluded.high_cents, comp_count = excluded.comp_count,
     method = excluded.method, source = excluded.source,
-    is_sample = excluded.is_sample,
+    own_comp_count = excluded.own_comp_count, is_sample = excluded.is_sample,
     computed_at = greatest(excluded.computed_at, value_estimates.computed_at)`;
 
 const UPSERT_HISTORIES_SQL = `

@@ -1,63 +1,32 @@
-import type { Grade, Sale, Valuation } from '@foldline/contract';
+import {
+  SALE_PAGE_SIZE,
+  type SalePage,
+  type SalePageQuery,
+  type Valuation,
+} from '@foldline/contract';
+import { mapValues } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
-import { queryPreparedRows } from '../../db/preparedQuery';
-import { adjustPrice } from '../../valuation/compsRule';
 import { computeValuation } from '../../valuation/computeValuation';
-import { toIsoDate } from '../../valuation/days';
-import type { Market } from '../../valuation/market';
-import type { Copy, SaleRecord } from '../../valuation/types';
-import { loadCopy, type StoredCopy } from './loadMarket';
+import { classifySales } from '../../valuation/selectComps';
+import { loadCopy, type CopyInMarket, type StoredCopy } from './loadMarket';
+import { loadListings, toSaleReplies } from './saleReplies';
 
-type Listing = Pick<Sale, 'source' | 'title' | 'conditionText' | 'url'>;
-
-async function loadListings(
-  sales: readonly SaleRecord[],
-  transaction?: Transaction,
-): Promise<Map<number, Listing>> {
-  const rows = await queryPreparedRows<Listing & { id: number }>(
-    `SELECT id, source, title, condition_text AS "conditionText",
-       CASE WHEN url ~* '^https?://' THEN url END AS url
-     FROM sales WHERE id = ANY($ids)`,
-    { ids: sales.map(sale => sale.id) },
-    transaction,
-  );
-  return new Map(rows.map(({ id, ...listing }) => [id, listing]));
-}
-
-/** Omits a sale whose import was undone after the sale was loaded. */
-function toSaleReplies(
-  sales: readonly SaleRecord[],
-  listings: Map<number, Listing>,
-  posterGrade: Grade,
-): Sale[] {
-  return sales.flatMap(sale => {
-    const listing = listings.get(sale.id);
-    if (!listing) return [];
-    return {
-      ...listing,
-      id: String(sale.id),
-      soldAt: toIsoDate(sale.soldDay),
-      soldPriceCents: sale.priceCents,
-      adjustedCents: Math.round(adjustPrice(sale, posterGrade)),
-      grade: sale.grade,
-    };
-  });
-}
-
-/** Values `copy` from the market's sales, with its evidence and printings. */
+/** Values the copy from its market's sales, with its evidence and printings. */
 export async function valueCopy(
-  copy: Copy,
-  market: Market,
+  { copy, market }: CopyInMarket,
   now: Date,
   transaction?: Transaction,
 ): Promise<Valuation> {
-  const valuation = computeValuation(copy, market, now);
-  const { comps, olderSales } = valuation;
-  const listings = await loadListings([...comps, ...olderSales], transaction);
+  const { saleLists, ...valuation } = computeValuation(copy, market, now);
+  const listings = await loadListings(
+    Object.values(saleLists).flat(),
+    transaction,
+  );
   return {
     ...valuation,
-    comps: toSaleReplies(comps, listings, copy.grade),
-    olderSales: toSaleReplies(olderSales, listings, copy.grade),
+    ...mapValues(saleLists, sales =>
+      toSaleReplies(sales, listings, copy.grade),
+    ),
   };
 }
 
@@ -65,6 +34,23 @@ export async function valueStoredCopy(
   stored: StoredCopy,
   now: Date,
 ): Promise<Valuation> {
-  const { copy, market } = await loadCopy(stored, now);
-  return valueCopy(copy, market, now);
+  return valueCopy(await loadCopy(stored, now), now);
+}
+
+/** One page of the work's sales, each with the reason why it is not a comp. */
+export async function listRelatedSales(
+  { copy, market }: CopyInMarket,
+  { filter, offset }: SalePageQuery,
+): Promise<SalePage> {
+  const related = classifySales(copy, market.sales, market.today).filter(
+    ({ reason }) =>
+      ['all', reason, reason === null ? 'comps' : 'left_out'].includes(filter),
+  );
+  const nextOffset = offset + SALE_PAGE_SIZE;
+  const page = related.slice(offset, nextOffset);
+  return {
+    sales: toSaleReplies(page, await loadListings(page), copy.grade),
+    totalCount: related.length,
+    nextOffset: nextOffset < related.length ? nextOffset : null,
+  };
 }

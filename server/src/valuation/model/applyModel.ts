@@ -1,28 +1,51 @@
-import { getGradeFactor } from '@foldline/contract';
-import { getPriceModel, type Market } from '../market';
+import { getGradeFactor, type Estimate } from '@foldline/contract';
+import type { Market } from '../market';
 import type { Copy, PriceRange } from '../types';
-import { gatherEvidence, isEvidenceRelevant } from './evidence';
-import { predictLogPrice } from './predict';
+import { hasWorkSales } from './evidence';
+import { forecastPrice, type Forecast } from './forecast';
 import { MODEL_GRADE } from './soldPrintings';
 
-/** The price model's range, or null without a model or relevant sales. */
-export function applyPriceModel(copy: Copy, market: Market): PriceRange | null {
-  const model = getPriceModel(copy.printing, market);
-  if (!model) return null;
-  const evidence = gatherEvidence(copy, market);
-  if (!isEvidenceRelevant(model, evidence)) return null;
+/** How far low and high lie from an estimate that no sale supports. */
+const OPINION_RANGE_RATIOS = { guide: 2, typical: 2.5 };
 
-  const { mean, variance } = predictLogPrice(model, evidence);
-  const { withOwnSales, withoutOwnSales } = model.rangeFactors;
-  const halfWidth =
-    Math.sqrt(variance) *
-    (evidence.ownSales.length > 0 ? withOwnSales : withoutOwnSales);
+function getSource({ prior, fit, evidence }: Forecast): Estimate['source'] {
+  return fit || hasWorkSales(evidence) || prior.source === 'none'
+    ? 'sales'
+    : prior.source;
+}
+
+/** Two significant figures, and whole dollars from $1 up. */
+function roundOpinion(cents: number, round: (value: number) => number): number {
+  const exponent = Math.floor(Math.log10(cents)) - 1;
+  const step = 10 ** Math.max(exponent, cents < 100 ? 0 : 2);
+  return round(cents / step) * step;
+}
+
+/** The price model's range. Null with no sale, guide price or year. */
+export function applyPriceModel(
+  copy: Copy,
+  market: Market,
+): (PriceRange & Pick<Estimate, 'source'>) | null {
+  const forecast = forecastPrice(copy, market);
+  if (!forecast) return null;
+  const source = getSource(forecast);
   const gradeRatio = getGradeFactor(copy.grade) / getGradeFactor(MODEL_GRADE);
-  const toCents = (logPrice: number) =>
-    Math.round(Math.exp(logPrice) * gradeRatio);
+  if (source === 'sales') {
+    const cents = Math.exp(forecast.logPrice) * gradeRatio;
+    const ratio = Math.exp(forecast.halfWidths.range);
+    return {
+      source,
+      lowCents: Math.round(cents / ratio),
+      fairCents: Math.round(cents),
+      highCents: Math.round(cents * ratio),
+    };
+  }
+  const fairCents = roundOpinion(forecast.prior.cents * gradeRatio, Math.round);
+  const ratio = OPINION_RANGE_RATIOS[source];
   return {
-    lowCents: toCents(mean - halfWidth),
-    fairCents: toCents(mean),
-    highCents: toCents(mean + halfWidth),
+    source,
+    lowCents: roundOpinion(fairCents / ratio, Math.floor),
+    fairCents,
+    highCents: roundOpinion(fairCents * ratio, Math.ceil),
   };
 }

@@ -1,32 +1,48 @@
 import { MIN_COMP_COUNT } from '@foldline/contract';
+import { mapValues, memoize, partition } from 'es-toolkit';
+import type { Identity } from '../../catalog/types';
 import { isInCompWindow } from '../selectComps';
-import { getMedian, shrinkEstimate } from '../statistics';
+import { getQuantile, shrinkEstimate } from '../statistics';
 import type { SaleRecord } from '../types';
 import type { HeldOutWork } from './crossValidation';
-import { MAX_OWN_SALE_COUNT, predictLogPrice, type Evidence } from './predict';
+import { COVERAGES, NORMAL_WIDTH_FACTORS } from './defaults';
+import { MAX_PRINTING_SALE_COUNT, type Evidence } from './evidence';
+import { predictLogPrice, type Predictor } from './predict';
 import { getCurrentLogPrice } from './priceIndex';
-import type { TrainingRow } from './trainingSet';
-import type { Predictor, PriceIndex, PriceModel, Variances } from './types';
+import { applyRegression } from './regression';
+import type { TrainingRow, TrainingSet } from './trainingSet';
+import type { Variances, WidthFactors, Widths } from './types';
 
-const MAX_REPLAYED_SALE_COUNT = 10;
-const NORMAL_QUARTILE = 0.6745;
+export const MAX_REPLAYED_SALE_COUNT = 10;
+
+/** `scores` are absolute errors in standard deviations. */
+export function calibrateWidths(scores: readonly number[]): Widths {
+  const sortedScores = scores.toSorted((first, second) => first - second);
+  return mapValues(COVERAGES, (coverage, key) =>
+    shrinkEstimate(
+      sortedScores,
+      values => getQuantile(values, coverage),
+      NORMAL_WIDTH_FACTORS[key],
+    ),
+  );
+}
 
 function getEvidenceBefore(
   sale: SaleRecord,
   row: TrainingRow,
   work: HeldOutWork,
 ): Evidence {
-  const isEarlier = (other: SaleRecord) => other.soldDay < sale.soldDay;
+  const selectEarlier = (sales: SaleRecord[]) =>
+    sales
+      .filter(other => other.soldDay < sale.soldDay)
+      .slice(-MAX_PRINTING_SALE_COUNT);
   return {
     identity: row.identity,
     day: sale.soldDay,
-    ownSales: row.sales.filter(isEarlier).slice(-MAX_OWN_SALE_COUNT),
+    printingSales: selectEarlier(row.sales),
     otherPrintings: work.rows
       .filter(other => other !== row)
-      .map(({ identity, sales }) => ({
-        identity,
-        sales: sales.filter(isEarlier),
-      }))
+      .map(({ identity, sales }) => ({ identity, sales: selectEarlier(sales) }))
       .filter(({ sales }) => sales.length > 0),
   };
 }
@@ -36,36 +52,40 @@ function replaySales(work: HeldOutWork, predictor: Predictor) {
   return work.rows.flatMap(row =>
     row.sales.slice(-MAX_REPLAYED_SALE_COUNT).flatMap(sale => {
       const evidence = getEvidenceBefore(sale, row, work);
-      const comps = evidence.ownSales.filter(other =>
+      const comps = evidence.printingSales.filter(other =>
         isInCompWindow(other, sale.soldDay),
       );
       if (comps.length >= MIN_COMP_COUNT) return [];
       const { mean, variance } = predictLogPrice(predictor, evidence);
       const error = getCurrentLogPrice(sale, predictor.priceIndex) - mean;
       return {
-        hasOwnSales: evidence.ownSales.length > 0,
+        hasSold: evidence.printingSales.length > 0,
         score: Math.abs(error) / Math.sqrt(variance),
       };
     }),
   );
 }
 
-/** Finds the range widths that held half of the held-out prices. */
-export function calibrateRange(
+/** Finds the widths that held `COVERAGES` of the held-out prices. */
+export function calibrateModel(
   works: readonly HeldOutWork[],
-  priceIndex: PriceIndex,
+  { priceIndex, saleVariance, baseline }: TrainingSet,
   variances: Variances,
-): PriceModel['rangeFactors'] {
+): WidthFactors {
   const replays = works.flatMap(work =>
-    replaySales(work, { ...work.regression, priceIndex, variances }),
+    replaySales(work, {
+      priceIndex,
+      saleVariance,
+      variances,
+      isHeavyTailed: baseline.priorType !== 'guide',
+      getExpectedLogPrice: memoize((identity: Identity) =>
+        applyRegression(work.regression, identity),
+      ),
+    }),
   );
-  const getFactor = (hasOwnSales: boolean) =>
-    shrinkEstimate(
-      replays
-        .filter(replay => replay.hasOwnSales === hasOwnSales)
-        .map(replay => replay.score),
-      getMedian,
-      NORMAL_QUARTILE,
-    );
-  return { withOwnSales: getFactor(true), withoutOwnSales: getFactor(false) };
+  const [sold, unsold] = partition(replays, replay => replay.hasSold);
+  return {
+    sold: calibrateWidths(sold.map(replay => replay.score)),
+    unsold: calibrateWidths(unsold.map(replay => replay.score)),
+  };
 }

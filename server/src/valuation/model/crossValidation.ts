@@ -1,11 +1,8 @@
-import { groupBy } from '../groupBy';
-import { getMean, shrinkEstimate } from '../statistics';
+import { groupBy, mean } from 'es-toolkit';
+import { shrinkEstimate } from '../statistics';
 import { applyRegression, type RegressionFitter } from './regression';
-import {
-  MIN_VARIANCE,
-  type TrainingRow,
-  type TrainingSet,
-} from './trainingSet';
+import { MIN_VARIANCE } from './segment';
+import type { TrainingRow, TrainingSet } from './trainingSet';
 import type { Regression, Variances } from './types';
 
 /** A work with a regression that was fitted without it. */
@@ -37,10 +34,9 @@ function holdOutWorks(
       trustsTitles,
       isIncluded: row => !isHeldOut(row),
     });
-    for (const workRows of groupBy(
-      rows.filter(isHeldOut),
-      row => row.workIndex,
-    ).values()) {
+    for (const workRows of Object.values(
+      groupBy(rows.filter(isHeldOut), row => row.workIndex),
+    )) {
       works.push({
         regression,
         rows: workRows.map(row => ({
@@ -55,7 +51,7 @@ function holdOutWorks(
 }
 
 function getMeanAbsoluteError({ works }: Validation): number {
-  return getMean(
+  return mean(
     works.flatMap(work => work.rows.map(row => Math.abs(row.residual))),
   );
 }
@@ -81,7 +77,7 @@ export function estimateVariances(
   saleVariance: number,
 ): Variances {
   const getNoise = (row: TrainingRow) => saleVariance / row.sales.length;
-  const unexplained = getMean(
+  const unexplained = mean(
     works.flatMap(({ rows }) =>
       rows.map(row => row.residual ** 2 - getNoise(row)),
     ),
@@ -89,19 +85,18 @@ export function estimateVariances(
   const withinWork = works
     .filter(({ rows }) => rows.length > 1)
     .flatMap(({ rows }) => {
-      const mean = getMean(rows.map(row => row.residual));
+      const workMean = mean(rows.map(row => row.residual));
       const correction = rows.length / (rows.length - 1);
       return rows.map(
-        row => correction * (row.residual - mean) ** 2 - getNoise(row),
+        row => correction * (row.residual - workMean) ** 2 - getNoise(row),
       );
     });
   const printing = Math.max(
     MIN_VARIANCE,
-    shrinkEstimate(withinWork, getMean, unexplained * DEFAULT_PRINTING_SHARE),
+    shrinkEstimate(withinWork, mean, unexplained * DEFAULT_PRINTING_SHARE),
   );
   return {
     work: Math.max(MIN_VARIANCE, unexplained - printing),
     printing,
-    sale: saleVariance,
   };
 }

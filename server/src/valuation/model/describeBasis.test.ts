@@ -15,15 +15,15 @@ test("names the printing's own sales and its other printings", () => {
     createSale(300, { edition: 'Teaser' }),
   ];
   expect(getValuation({ sales }).basis).toBe(
-    'Based on 2 sales of this printing since 2024 (at today’s prices), 1 sale of this title in other printings or sizes, and prices of other movie posters.',
+    'Based on 2 sales of this printing since 2024 (at today’s prices), 1 sale of this title in other printings or sizes, sales of other movie posters, and an AI’s general knowledge of 1970s movie posters.',
   );
 });
 
 test('names the artist of a title that never sold', () => {
-  const credits = ['Mara Voss'];
-  const sales = createTrainingSales(200, { credits });
-  expect(getValuation({ sales }, { credits }).basis).toBe(
-    'We have no comparable sale of this title, so this is based only on prices of posters that credit Mara Voss.',
+  const print = { kind: 'art', year: null, credits: ['Mara Voss'] };
+  const sales = createTrainingSales(200, print);
+  expect(getValuation({ sales }, print).basis).toBe(
+    'We have no comparable sale of this title, so this is based on sales of other posters that credit Mara Voss.',
   );
 });
 

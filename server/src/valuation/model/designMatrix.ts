@@ -1,5 +1,4 @@
-import { groupBy } from '../groupBy';
-import { getSum } from '../statistics';
+import { groupBy, sum } from 'es-toolkit';
 import { getFeatures, isWordGroup, type Feature } from './features';
 import type { SparseMatrix } from './ridge';
 import type { TrainingRow } from './trainingSet';
@@ -44,15 +43,15 @@ function createFeatureColumns(rows: readonly TrainingRow[]): FeatureColumn[] {
  * from the work's sales.
  */
 function createWorkColumns(rows: readonly TrainingRow[]): Column[] {
-  const groups = groupBy(rows.keys(), rowIndex => rows[rowIndex]?.workIndex);
-  return [...groups.values()].map(rowIndexes => ({
+  const groups = groupBy([...rows.keys()], index => rows[index]!.workIndex);
+  return Object.values(groups).map(rowIndexes => ({
     rowIndexes,
     values: rowIndexes.map(() => 1),
   }));
 }
 
 function toSparseMatrix(columns: readonly Column[]): SparseMatrix {
-  const entryCount = getSum(columns.map(column => column.values.length));
+  const entryCount = sum(columns.map(column => column.values.length));
   const matrix = {
     rowIndexes: new Int32Array(entryCount),
     columnIndexes: new Int32Array(entryCount),

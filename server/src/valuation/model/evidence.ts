@@ -1,45 +1,59 @@
-import type { Market } from '../market';
-import type { Copy } from '../types';
-import { getCreditKeys, getFeatureKey } from './features';
-import { hasPeers } from './peers';
-import { MAX_OWN_SALE_COUNT, type Evidence } from './predict';
-import { groupByPrinting, isLearnable, isReproduction } from './soldPrintings';
-import type { PriceModel } from './types';
+import type { CatalogPrinting, Identity } from '../../catalog/types';
+import type { EpochDay } from '../days';
+import type { Copy, SaleRecord, WorkSales } from '../types';
+import {
+  groupByPrinting,
+  isLearnable,
+  isReproduction,
+  type SoldPrinting,
+} from './soldPrintings';
+
+export const MAX_PRINTING_SALE_COUNT = 20;
+
+/** What is known about one printing on `day`. */
+export interface Evidence {
+  identity: Identity;
+  day: EpochDay;
+  /** Of any age, oldest first. */
+  printingSales: SaleRecord[];
+  otherPrintings: SoldPrinting[];
+}
 
 /** Never takes a reproduction's sale for a genuine printing, or the reverse. */
-export function gatherEvidence({ printing }: Copy, market: Market): Evidence {
-  const identity = { work: market.work, printing };
+export function gatherEvidence(
+  { printing, approximateYear }: Copy,
+  workSales: WorkSales,
+  day: EpochDay,
+): Evidence {
+  const year = workSales.work.year ?? approximateYear;
+  const work = { ...workSales.work, year };
+  const toDatedIdentity = (other: CatalogPrinting): Identity => ({
+    work,
+    printing:
+      other.type === 'original'
+        ? { ...other, year: other.year ?? year }
+        : other,
+  });
+  const identity = toDatedIdentity(printing);
   const soldPrintings = groupByPrinting(
-    market.sales.filter(isLearnable),
+    workSales.sales.filter(isLearnable),
   ).filter(sold => isReproduction(sold.identity) === isReproduction(identity));
-  const own = soldPrintings.find(
+  const same = soldPrintings.find(
     sold => sold.identity.printing.id === printing.id,
   );
   return {
     identity,
-    day: market.today,
-    ownSales: own?.sales.slice(-MAX_OWN_SALE_COUNT) ?? [],
-    otherPrintings: soldPrintings.filter(sold => sold !== own),
+    day,
+    printingSales: same?.sales.slice(-MAX_PRINTING_SALE_COUNT) ?? [],
+    otherPrintings: soldPrintings
+      .filter(sold => sold !== same)
+      .map(sold => ({
+        identity: toDatedIdentity(sold.identity.printing),
+        sales: sold.sales.slice(-MAX_PRINTING_SALE_COUNT),
+      })),
   };
 }
 
-export function isCreditKnown(model: PriceModel, creditKey: string): boolean {
-  return model.weights.has(getFeatureKey('credit', creditKey));
-}
-
-/** False when a prediction would be only the average of unrelated sales. */
-export function isEvidenceRelevant(
-  model: PriceModel,
-  evidence: Evidence,
-): boolean {
-  const { identity, ownSales, otherPrintings } = evidence;
-  if (ownSales.length > 0) return true;
-  // With no sale of any re-release, the model would price one as an original.
-  if (!model.weights.has(getFeatureKey('type', identity.printing.type)))
-    return false;
-  return (
-    otherPrintings.length > 0 ||
-    getCreditKeys(identity).some(key => isCreditKnown(model, key)) ||
-    hasPeers(model, identity)
-  );
+export function hasWorkSales(evidence: Evidence): boolean {
+  return evidence.printingSales.length + evidence.otherPrintings.length > 0;
 }

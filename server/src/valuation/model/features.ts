@@ -16,7 +16,6 @@ const FACT_SHARES = {
   size: 0.3,
   type: 0.5,
   edition: 0.1,
-  signed: 0.2,
 };
 
 /** Scaled by how much title words proved to explain. */

@@ -1,49 +1,85 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import { getPrior } from '../prior/priorPrice';
 import type { IdentifiedSale, SaleRecord } from '../types';
-import { calibrateRange } from './calibration';
+import { flagUnverifiedOriginals } from '../unverifiedOriginals';
+import { calibrateModel } from './calibration';
+import { calibrateCompsVerdict } from './compsInterval';
 import { crossValidate, estimateVariances } from './crossValidation';
 import { countPeers } from './peers';
 import { createRegressionFitter } from './regression';
-import { isLearnable, isReproduction } from './soldPrintings';
+import { measureSegment, type Segment } from './segment';
+import { getSegmentKey, isLearnable } from './soldPrintings';
 import { createTrainingSet } from './trainingSet';
-import type { ModelPair, PriceModel, PriceModels } from './types';
+import type {
+  PriceModel,
+  PriceModels,
+  PriorFit,
+  PriorType,
+  SegmentModels,
+} from './types';
 
 const MIN_SALE_COUNT = 20;
 export const MIN_TITLE_COUNT = 5;
 
-function fitPriceModel(sales: readonly IdentifiedSale[]): PriceModel | null {
-  const titleCount = new Set(sales.map(sale => sale.identity.work.id)).size;
-  if (sales.length < MIN_SALE_COUNT || titleCount < MIN_TITLE_COUNT)
-    return null;
+function hasEnoughSales({ printings }: Segment): boolean {
+  return (
+    sumBy(printings, ({ sales }) => sales.length) >= MIN_SALE_COUNT &&
+    new Set(printings.map(({ workIndex }) => workIndex)).size >= MIN_TITLE_COUNT
+  );
+}
 
-  const trainingSet = createTrainingSet(sales);
-  const { rows, priceIndex, saleVariance } = trainingSet;
+function fitPrior(segment: Segment, priorType: PriorType): PriorFit | null {
+  if (!hasEnoughSales(segment)) return null;
+  const trainingSet = createTrainingSet(segment, priorType);
   const fitRegression = createRegressionFitter(trainingSet);
   const { trustsTitles, works } = crossValidate(trainingSet, fitRegression);
-  const variances = estimateVariances(works, saleVariance);
+  const variances = estimateVariances(works, segment.saleVariance);
   return {
     ...fitRegression({ trustsTitles, isIncluded: () => true }),
-    priceIndex,
     variances,
-    rangeFactors: calibrateRange(works, priceIndex, variances),
-    peerCounts: countPeers(rows.map(row => row.identity)),
+    widthFactors: calibrateModel(works, trainingSet, variances),
+    peerCounts: countPeers(segment.printings.map(({ identity }) => identity)),
   };
 }
 
-function fitModelPair(sales: readonly IdentifiedSale[]): ModelPair {
+function fitPriceModel(sales: readonly IdentifiedSale[]): PriceModel | null {
+  const segment = measureSegment(sales);
+  if (!hasEnoughSales(segment)) return null;
+  const { printings, priceIndex, saleVariance } = segment;
+  const guidedPrintings = printings.filter(
+    ({ identity }) => getPrior(identity).source === 'guide',
+  );
   return {
-    genuine: fitPriceModel(
-      sales.filter(sale => !isReproduction(sale.identity)),
-    ),
-    reproduction: fitPriceModel(
-      sales.filter(sale => isReproduction(sale.identity)),
-    ),
+    priceIndex,
+    saleVariance,
+    compsVerdictFactor: calibrateCompsVerdict(printings, saleVariance),
+    fits: {
+      guide: fitPrior({ ...segment, printings: guidedPrintings }, 'guide'),
+      typical: fitPrior(segment, 'typical'),
+    },
   };
 }
 
+function fitSegments(sales: readonly IdentifiedSale[]): SegmentModels {
+  const verifiedSales = Object.values(
+    groupBy(sales, sale => sale.identity.work.id),
+  )
+    .flatMap(flagUnverifiedOriginals)
+    .filter(isLearnable);
+  const segments = groupBy(verifiedSales, sale => getSegmentKey(sale.identity));
+  const models: SegmentModels = new Map();
+  for (const [segmentKey, segmentSales] of Object.entries(segments)) {
+    const model = fitPriceModel(segmentSales);
+    if (model) models.set(segmentKey, model);
+  }
+  return models;
+}
+
+/** `sales` are the operator's. A user's own sale must never be among them. */
 export function fitPriceModels(sales: readonly SaleRecord[]): PriceModels {
   const learnableSales = sales.filter(isLearnable);
   return {
-    real: fitModelPair(learnableSales.filter(sale => !sale.isSample)),
-    sample: fitModelPair(learnableSales.filter(sale => sale.isSample)),
+    real: fitSegments(learnableSales.filter(sale => !sale.isSample)),
+    sample: fitSegments(learnableSales.filter(sale => sale.isSample)),
   };
 }

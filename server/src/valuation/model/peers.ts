@@ -1,48 +1,73 @@
-import type { Kind } from '@foldline/contract';
-import { groupBy } from '../groupBy';
-import { getSum } from '../statistics';
+import { groupBy, sumBy } from 'es-toolkit';
 import type { Identity } from '../../catalog/types';
 import { getCreditKeys, getDecade } from './features';
-import type { PriceModel } from './types';
+import type { PriorFit, PriorType } from './types';
 
 /** Sales of fewer artists than this describe those artists, not their kind. */
 const MIN_PEER_COUNT = 5;
 
-function getEraKey(kind: Kind, year: number | null): string {
-  return `${kind} ${year === null ? 'undated' : getDecade(year)}`;
+/** How many peers one sold work by the same artist is worth. */
+const ARTIST_WORK_WEIGHT = 20;
+
+/**
+ * How many peers the unfitted prior is worth. Sales files favor valuable works,
+ * which biases a typical price more than the correction of a guide price.
+ */
+const PRIOR_WEIGHTS: Record<PriorType, number> = { guide: 2, typical: 5 };
+
+function getEraKey(year: number | null): string {
+  return `era:${year === null ? 'undated' : getDecade(year)}`;
+}
+
+/** A film's credits are its cast, who set its price far less than an artist does. */
+function getArtistKey(identity: Identity): string | null {
+  const [creditKey] = getCreditKeys(identity);
+  return identity.work.kind === 'movie' || !creditKey
+    ? null
+    : `artist:${creditKey}`;
+}
+
+function countDistinct(
+  identities: readonly Identity[],
+  getGroupKey: (identity: Identity) => string,
+  getValue: (identity: Identity) => string,
+): [string, number][] {
+  return Object.entries(groupBy(identities, getGroupKey)).map(
+    ([key, group]) => [key, new Set(group.map(getValue)).size],
+  );
 }
 
 export function countPeers(
   identities: readonly Identity[],
-): PriceModel['peerCounts'] {
-  const groups = [
-    ...groupBy(identities, identity => identity.work.kind),
-    ...groupBy(identities, ({ work, printing }) =>
-      getEraKey(work.kind, printing.year),
+): PriorFit['peerCounts'] {
+  return new Map([
+    ...countDistinct(
+      identities,
+      ({ printing }) => getEraKey(printing.year),
+      identity => getArtistKey(identity) ?? identity.work.id,
     ),
-  ];
-  return new Map(
-    groups.map(([key, group]) => [
-      key,
-      new Set(
-        group.map(
-          identity => getCreditKeys(identity)[0] ?? identity.work.titleKey,
-        ),
-      ).size,
-    ]),
-  );
+    ...countDistinct(
+      identities,
+      identity => getArtistKey(identity) ?? 'uncredited',
+      ({ work }) => work.id,
+    ),
+  ]);
 }
 
-/** True when the model has seen a range of posters of the identity's kind and era. */
-export function hasPeers(
-  { peerCounts }: PriceModel,
-  { work: { kind }, printing: { year } }: Identity,
-): boolean {
-  if ((peerCounts.get(kind) ?? 0) < MIN_PEER_COUNT) return false;
-  // An undated poster of the default kind could be anything.
-  if (year === null) return kind !== 'other';
-  const counts = [year - 10, year, year + 10, null].map(
-    peerYear => peerCounts.get(getEraKey(kind, peerYear)) ?? 0,
+export function countArtistWorks(fit: PriorFit, identity: Identity): number {
+  const artistKey = getArtistKey(identity);
+  return artistKey === null ? 0 : (fit.peerCounts.get(artistKey) ?? 0);
+}
+
+/** From 0 to 1: how far the fit's sales speak for a work of this artist and era. */
+export function getFitRelevance(fit: PriorFit, identity: Identity): number {
+  const { year } = identity.printing;
+  const peerCount = sumBy(
+    year === null ? [null] : [year - 10, year, year + 10],
+    peerYear => fit.peerCounts.get(getEraKey(peerYear)) ?? 0,
   );
-  return getSum(counts) >= MIN_PEER_COUNT;
+  const weight =
+    (peerCount < MIN_PEER_COUNT ? 0 : peerCount) +
+    ARTIST_WORK_WEIGHT * countArtistWorks(fit, identity);
+  return weight / (weight + PRIOR_WEIGHTS[fit.baseline.priorType]);
 }

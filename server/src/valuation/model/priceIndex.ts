@@ -1,7 +1,6 @@
+import { groupBy, mean, median, sum } from 'es-toolkit';
 import { Matrix, solve } from 'ml-matrix';
 import { DAYS_PER_YEAR, type EpochDay } from '../days';
-import { groupBy } from '../groupBy';
-import { getMean, getMedian, getSum } from '../statistics';
 import type { SaleRecord } from '../types';
 import { getLogPrice, type SoldPrinting } from './soldPrintings';
 import type { PriceIndex } from './types';
@@ -45,10 +44,14 @@ export function fitPriceIndex(
   const gram = Matrix.zeros(PERIOD_COUNT, PERIOD_COUNT);
   const moments = Matrix.zeros(PERIOD_COUNT, 1);
   for (const { sales } of printings) {
-    const mean = getMean(sales.map(getLogPrice));
-    const salesByPeriod = groupBy(sales, sale => getPeriod(sale, lastDay));
+    const meanLogPrice = mean(sales.map(getLogPrice));
+    const salesByPeriod = Object.entries(
+      groupBy(sales, sale => getPeriod(sale, lastDay)),
+    ).map(([period, group]) => [Number(period), group] as const);
     for (const [row, rowSales] of salesByPeriod) {
-      const deviation = getSum(rowSales.map(sale => getLogPrice(sale) - mean));
+      const deviation = sum(
+        rowSales.map(sale => getLogPrice(sale) - meanLogPrice),
+      );
       moments.set(row, 0, moments.get(row, 0) + deviation);
       for (const [column, columnSales] of salesByPeriod) {
         const share =
@@ -77,5 +80,5 @@ export function getMedianLogPrice(
   sales: readonly SaleRecord[],
   priceIndex: PriceIndex,
 ): number {
-  return getMedian(sales.map(sale => getCurrentLogPrice(sale, priceIndex)));
+  return median(sales.map(sale => getCurrentLogPrice(sale, priceIndex)));
 }

@@ -1,5 +1,6 @@
 import { DAYS_PER_YEAR, type EpochDay } from '../days';
 import type { Identity } from '../../catalog/types';
+import { applyBaseline } from './baseline';
 import { createDesignMatrix } from './designMatrix';
 import { getFeatures, getVarianceShare, isWordGroup } from './features';
 import { solveRidge } from './ridge';
@@ -50,14 +51,14 @@ function getEffects(weights: Regression['weights'], identity: Identity) {
 function indexTitles(
   rows: readonly TrainingRow[],
   weights: Regression['weights'],
-  { meanLogPrice, totalVariance }: TrainingSet,
+  { totalVariance }: TrainingSet,
 ): TitleIndex {
   const titles = rows
     .toSorted((a, b) => getLastSoldDay(b) - getLastSoldDay(a))
     .slice(0, MAX_INDEXED_TITLE_COUNT)
-    .map(({ identity, logPrice }) => ({
+    .map(({ identity, target }) => ({
       identity,
-      effect: logPrice - meanLogPrice - getEffects(weights, identity).facts,
+      effect: target - getEffects(weights, identity).facts,
     }));
   return createTitleIndex(titles, totalVariance);
 }
@@ -66,11 +67,9 @@ function indexTitles(
 export function createRegressionFitter(
   trainingSet: TrainingSet,
 ): RegressionFitter {
-  const { rows, meanLogPrice, totalVariance } = trainingSet;
+  const { rows, baseline, totalVariance } = trainingSet;
   const { matrix, features, workCount } = createDesignMatrix(rows);
-  const targets = new Float64Array(
-    rows.map(row => row.logPrice - meanLogPrice),
-  );
+  const targets = new Float64Array(rows.map(row => row.target));
 
   return ({ trustsTitles, isIncluded }) => {
     const wordShare = trustsTitles ? WORD_SHARE.trusted : WORD_SHARE.distrusted;
@@ -93,7 +92,7 @@ export function createRegressionFitter(
       features.map(({ key }, index) => [key, solution[index]!]),
     );
     return {
-      intercept: meanLogPrice,
+      baseline,
       weights,
       titleIndex: trustsTitles
         ? indexTitles(rows.filter(isIncluded), weights, trainingSet)
@@ -104,12 +103,12 @@ export function createRegressionFitter(
 
 /** The log price that the identity's description suggests, before its own sales. */
 export function applyRegression(
-  { intercept, weights, titleIndex }: Regression,
+  { baseline, weights, titleIndex }: Regression,
   identity: Identity,
 ): number {
   const { facts, words } = getEffects(weights, identity);
   return (
-    intercept +
+    applyBaseline(baseline, identity) +
     facts +
     (titleIndex ? refineTitleEffect(titleIndex, identity, words) : words)
   );

@@ -1,11 +1,10 @@
-import { groupBy } from '../groupBy';
-import { getSum } from '../statistics';
+import { groupBy, sum } from 'es-toolkit';
 import type { Identity } from '../../catalog/types';
 import { getCreditKeys, getTitleWords } from './features';
 
 interface SoldTitle {
   identity: Identity;
-  /** The part of its log price that kind, era, artist and format leave open. */
+  /** The part of its log price that prior, era, artist and format leave open. */
   effect: number;
 }
 
@@ -66,7 +65,7 @@ export function createTitleIndex(
   const index: TitleIndex = {
     titleCount: titles.length,
     titleCountsByWord: new Map(
-      [...occurrences].map(([word, group]) => [word, group.length]),
+      Object.entries(occurrences).map(([word, group]) => [word, group.length]),
     ),
     entriesByArtistWord: new Map(),
     variance,
@@ -135,7 +134,7 @@ export function refineTitleEffect(
     );
     return (
       getGaussianWeight(offset, index.variance) *
-      (BACKGROUND_WEIGHT + getSum(weights))
+      (BACKGROUND_WEIGHT + sum(weights))
     );
   });
   return wordEffect + OFFSETS[densities.indexOf(Math.max(...densities))]!;

@@ -1,7 +1,7 @@
 import { ASSUMED_GRADE } from '@foldline/contract';
+import { groupBy } from 'es-toolkit';
 import type { Identity } from '../../catalog/types';
 import { adjustPrice } from '../compsRule';
-import { groupBy } from '../groupBy';
 import type { IdentifiedSale, SaleRecord } from '../types';
 
 /** The grade at which the model learns and predicts. */
@@ -27,6 +27,11 @@ export function isReproduction({ printing }: Identity): boolean {
   return printing.type === 'reproduction';
 }
 
+/** Each kind has one model for genuine printings and one for reproductions. */
+export function getSegmentKey(identity: Identity): string {
+  return `${identity.work.kind} ${isReproduction(identity) ? 'reproduction' : 'genuine'}`;
+}
+
 export function getLogPrice(sale: SaleRecord): number {
   return Math.log(adjustPrice(sale, MODEL_GRADE));
 }
@@ -35,8 +40,8 @@ export function groupByPrinting(
   sales: readonly IdentifiedSale[],
 ): SoldPrinting[] {
   const groups = groupBy(sales, sale => sale.identity.printing.id);
-  return [...groups.values()].map(group => ({
-    identity: group[0].identity,
+  return Object.values(groups).map(group => ({
+    identity: group[0]!.identity,
     sales: group,
   }));
 }

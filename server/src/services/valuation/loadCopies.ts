@@ -1,0 +1,55 @@
+// Each function checks the caller's access, and loads the market as they see it.
+import { ASSUMED_GRADE, type WorkValuationQuery } from '@foldline/contract';
+import { listPrintings } from '../../catalog/printings';
+import { toEpochDay } from '../../valuation/days';
+import type { Caller } from '../accounts/caller';
+import { createNotFoundError } from '../ApiError';
+import { loadWorksById } from '../catalog/catalogStore';
+import { findOwnPoster } from '../posters/findOwnPoster';
+import { findOwnScan } from '../scans/findOwnScan';
+import { getSelection } from '../scans/selection';
+import { loadCopy, loadMarkets, type CopyInMarket } from './loadMarket';
+
+export async function loadPosterCopy(
+  caller: Caller,
+  posterId: string,
+  now: Date,
+): Promise<CopyInMarket> {
+  const poster = await findOwnPoster(caller, posterId);
+  return loadCopy(poster.get(), now);
+}
+
+export async function loadScanCopy(
+  caller: Caller,
+  scanId: string,
+  now: Date,
+): Promise<CopyInMarket> {
+  return loadCopy(getSelection(await findOwnScan(caller, scanId)), now);
+}
+
+/** An unsigned copy, by default of the first printing at the assumed grade. */
+export async function loadWorkCopy(
+  caller: Caller,
+  workId: string,
+  { printingId, conditionGrade = ASSUMED_GRADE }: WorkValuationQuery,
+  now: Date,
+): Promise<CopyInMarket> {
+  const [[work], { getWorkMarket }] = await Promise.all([
+    loadWorksById([workId], caller.id),
+    loadMarkets([workId], [caller.id]),
+  ]);
+  if (!work) throw createNotFoundError('title');
+  const printing = listPrintings(work).find(
+    ({ id }) => printingId === undefined || id === printingId,
+  );
+  if (!printing) throw createNotFoundError('printing');
+  return {
+    copy: {
+      printing,
+      grade: conditionGrade,
+      isAutographed: false,
+      approximateYear: null,
+    },
+    market: getWorkMarket(work, caller.id, toEpochDay(now)),
+  };
+}

@@ -1,0 +1,67 @@
+import { lerp, mapValues } from 'es-toolkit';
+import type { Identity } from '../../catalog/types';
+import { getPriceModel, type Market } from '../market';
+import { getPrior, type Prior } from '../prior/priorPrice';
+import type { Copy } from '../types';
+import { DEFAULT_VARIANCES, NORMAL_WIDTH_FACTORS } from './defaults';
+import { gatherEvidence, hasWorkSales, type Evidence } from './evidence';
+import { countArtistWorks, getFitRelevance } from './peers';
+import { predictLogPrice } from './predict';
+import { applyRegression } from './regression';
+import type { PriorFit, Widths } from './types';
+
+/** The price model's answer at grade C6, and what it used. */
+export interface Forecast {
+  logPrice: number;
+  /** In log price. */
+  halfWidths: Widths;
+  evidence: Evidence;
+  prior: Prior;
+  /** Null when no sale of another work had a part. */
+  fit: PriorFit | null;
+}
+
+/** Null with no guide price, no year, and no sale of the work or by its artist. */
+export function forecastPrice(copy: Copy, market: Market): Forecast | null {
+  const evidence = gatherEvidence(copy, market, market.today);
+  const { identity, printingSales } = evidence;
+  const prior = getPrior(identity);
+  const { fits, priceIndex, saleVariance } = getPriceModel(
+    copy.printing,
+    market,
+  );
+  const storedFit = fits[prior.source === 'guide' ? 'guide' : 'typical'];
+  const relevance = storedFit ? getFitRelevance(storedFit, identity) : 0;
+  const fit = relevance > 0 ? storedFit : null;
+  const isArtistKnown = fit !== null && countArtistWorks(fit, identity) > 0;
+  if (prior.source === 'none' && !hasWorkSales(evidence) && !isArtistKnown) {
+    return null;
+  }
+
+  const fitShare = prior.source === 'none' ? 1 : relevance;
+  const blend = (unfitted: number, getFitted: (fit: PriorFit) => number) =>
+    fit ? lerp(unfitted, getFitted(fit), fitShare) : unfitted;
+  const { mean, variance } = predictLogPrice(
+    {
+      priceIndex,
+      saleVariance,
+      isHeavyTailed: prior.source !== 'guide',
+      getExpectedLogPrice: (other: Identity) =>
+        blend(Math.log(getPrior(other).cents), regression =>
+          applyRegression(regression, other),
+        ),
+      variances: mapValues(DEFAULT_VARIANCES[prior.source], (value, key) =>
+        blend(value, ({ variances }) => variances[key]),
+      ),
+    },
+    evidence,
+  );
+  const history = printingSales.length > 0 ? 'sold' : 'unsold';
+  const halfWidths = mapValues(
+    NORMAL_WIDTH_FACTORS,
+    (factor, key) =>
+      blend(factor, ({ widthFactors }) => widthFactors[history][key]) *
+      Math.sqrt(variance),
+  );
+  return { logPrice: mean, halfWidths, evidence, prior, fit };
+}
