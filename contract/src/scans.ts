@@ -109,6 +109,8 @@ export const scanSchema = scanSummarySchema.extend({
   candidates: z.array(candidateSchema),
   /** Null when nothing matched, and after manual entry. */
   chosenIndex: z.int().nullable(),
+  /** True once the user has chosen the candidate at `chosenIndex`. */
+  isMatchConfirmed: z.boolean().default(false),
   prefill: prefillSchema.nullable(),
   photoProblem: photoProblemSchema.nullable(),
   /** Values the scan while neither it nor its printing has a year. */

@@ -4,7 +4,7 @@ import { colors, radius, space, tones, type Tone } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

@@ -20,6 +20,8 @@ export interface ButtonProps extends Pick<
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isBusy?: boolean;
+  /** For buttons that share a row inside a panel. */
+  isCompact?: boolean;
 }
 
 export function Button({
@@ -28,6 +30,7 @@ export function Button({
   variant = 'primary',
   icon,
   isBusy = false,
+  isCompact = false,
   disabled,
   style,
 }: ButtonProps) {
@@ -40,13 +43,16 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
+        isCompact && styles.compact,
         { backgroundColor: colors[background], borderColor: colors[border] },
         style,
       ]}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {icon && !isBusy && <Icon name={icon} color={text} />}
+      {icon && !isBusy && (
+        <Icon name={icon} size={isCompact ? 13 : undefined} color={text} />
+      )}
       <AppText
-        variant="strong"
+        variant={isCompact ? 'label' : 'strong'}
         color={text}
         align="center"
         style={layout.shrink}>
@@ -67,4 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
+  compact: { minHeight: sizes.touchTarget },
 });

@@ -10,6 +10,7 @@ interface PillProps extends TouchableProps {
   icon?: IconName;
   /** Set on a filter, which is then announced as a checkbox. */
   isSelected?: boolean;
+  isPrimary?: boolean;
 }
 
 /** A small button. Its touch target is taller than its visible shape. */
@@ -17,16 +18,18 @@ export function Pill({
   label,
   icon,
   isSelected,
+  isPrimary,
   ...touchableProps
 }: PillProps) {
-  const color = isSelected ? 'white' : 'ink';
+  const isFilled = isSelected || isPrimary;
+  const color = isFilled ? 'white' : 'ink';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isSelected}
       {...touchableProps}>
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View style={[styles.pill, isFilled && styles.filled]}>
         {icon && <Icon name={icon} size={12} color={color} />}
         <AppText
           variant="label"
@@ -51,5 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.pill,
   },
-  selected: { backgroundColor: colors.ink },
+  filled: { backgroundColor: colors.ink },
 });

@@ -28,7 +28,7 @@ const REDUCED_MOTION_PROPS = {
   animationConfigs: { duration: 1, reduceMotion: ReduceMotion.Never },
 };
 
-interface SheetProps<Item> {
+export interface SheetProps<Item> {
   title: string;
   description?: string;
   onClose: () => void;

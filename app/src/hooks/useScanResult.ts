@@ -1,15 +1,24 @@
-import type {
-  Poster,
-  SavePosterInput,
-  Scan,
-  ScanChanges,
+import {
+  isScanReviewable,
+  type Poster,
+  type PosterChanges,
+  type SavePosterInput,
+  type Scan,
+  type ScanChanges,
 } from '@foldline/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type Mutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { AppError } from '../services/errors';
 import { getScanQueryKey } from '../services/queryClient';
 import { removeById } from '../services/records/lists';
 import type { UserServices } from '../services/session/userServices';
 import { useUserServices } from './contexts';
 import { useResource } from './useResource';
+
+const LOST_CHANGE_MESSAGE =
+  'Your last change did not go through, so nothing was saved. Check the result, then save again.';
+
+const getUpdateMutationKey = (id: string) => ['updateScan', id];
 
 /** After an error: the response may be lost, or the scan closed elsewhere. */
 function refetchScan({ queryClient }: UserServices, id: string) {
@@ -22,7 +31,7 @@ export async function loadScan(
   id: string,
 ): Promise<Scan> {
   const scan = await api.getScan(id);
-  if (scan.status !== 'identified') await scans.storeScan(scan);
+  if (!isScanReviewable(scan)) await scans.storeScan(scan);
   if (scan.status === 'saved') void serverData.refetchAll();
   return scan;
 }
@@ -41,6 +50,7 @@ export function useScanResult(id: string) {
 export function useUpdateScan(id: string) {
   const user = useUserServices();
   return useMutation({
+    mutationKey: getUpdateMutationKey(id),
     scope: { id },
     mutationFn: (changes: ScanChanges) => user.api.updateScan(id, changes),
     async onSuccess(scan) {
@@ -65,13 +75,34 @@ export async function saveScan(
   return poster;
 }
 
+export interface SaveScanInput {
+  collectionId: string;
+  purchase?: Pick<PosterChanges, 'purchasePriceCents' | 'purchaseDate'>;
+}
+
 /** Resolves with the poster. Accepts a collection that was just created. */
 export function useSaveScan(id: string) {
   const user = useUserServices();
+  const awaitedUpdatesRef = useRef<Mutation[]>([]);
   return useMutation({
     scope: { id },
-    mutationFn: (input: Omit<SavePosterInput, 'scanId'>) =>
-      saveScan(user, { ...input, scanId: id }),
+    // Runs at once, whereas `mutationFn` waits for the scope's earlier calls.
+    onMutate() {
+      awaitedUpdatesRef.current = user.queryClient
+        .getMutationCache()
+        .findAll({ mutationKey: getUpdateMutationKey(id), status: 'pending' });
+    },
+    async mutationFn({ collectionId, purchase }: SaveScanInput) {
+      if (awaitedUpdatesRef.current.some(update => update.state.error)) {
+        throw new AppError({
+          code: 'invalid_state',
+          message: LOST_CHANGE_MESSAGE,
+        });
+      }
+      const poster = await saveScan(user, { scanId: id, collectionId });
+      if (purchase) await user.posters.editPoster(poster, purchase);
+      return poster;
+    },
     onError: () => refetchScan(user, id),
   });
 }

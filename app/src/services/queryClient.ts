@@ -15,7 +15,9 @@ const MAX_QUERY_RETRY_COUNT = 2;
 /** The key prefix of valuations and trends. */
 export const MARKET_QUERY_KEY = ['market'] as const;
 
-export const getScanQueryKey = (id: string) => ['scan', id] as const;
+export const SCANS_QUERY_KEY = ['scan'] as const;
+export const getScanQueryKey = (id: string) =>
+  [...SCANS_QUERY_KEY, id] as const;
 
 export const getImageQueryKey = (fileName?: string) =>
   ['image', fileName] as const;

@@ -1,11 +1,15 @@
 import {
+  formatCents,
   formatDollars,
+  isOpinionEstimate,
   GRADE_DESCRIPTIONS,
   KIND_LABELS,
   RARITY_LABELS,
   type Grade,
   type Description,
+  type Estimate,
   type Rarity,
+  type Sale,
 } from '@foldline/contract';
 import { format } from 'date-fns/format';
 
@@ -47,6 +51,24 @@ export function formatResetTime(timestamp: string): string {
 
 export function formatValue(cents: number | null): string {
   return cents === null ? 'Unvalued' : formatDollars(cents);
+}
+
+export function formatRange({ lowCents, highCents }: Estimate): string {
+  return `${formatDollars(lowCents)} to ${formatDollars(highCents)}`;
+}
+
+/** An estimate that rests on no sale leads with its range. */
+export function formatMainFigure(estimate: Estimate | null): string {
+  return estimate && isOpinionEstimate(estimate)
+    ? formatRange(estimate)
+    : formatValue(estimate?.fairCents ?? null);
+}
+
+/** "$95", "$12.99" or "GBP 400". */
+export function formatSoldPrice({ soldPriceCents, currency }: Sale): string {
+  const formatAmount = soldPriceCents % 100 === 0 ? formatDollars : formatCents;
+  const amount = formatAmount(soldPriceCents);
+  return currency === 'USD' ? amount : amount.replace('$', `${currency} `);
 }
 
 /** "+12.4%", "−4.8%" or "0.0%". */

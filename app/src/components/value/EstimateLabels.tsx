@@ -1,5 +1,4 @@
 import {
-  INSUFFICIENT_DATA_LABEL,
   MODEL_ESTIMATE_LABEL,
   SAMPLE_DATA_LABEL,
   type Estimate,
@@ -9,37 +8,20 @@ import { layout } from '../../styles/layout';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 
-interface ThinDataLabelsProps {
-  estimate: Estimate | null;
-  /** The sentence on what the price model used. */
-  basis?: string | null;
-}
-
-/** Explains a missing or modelled value. Draws nothing for one from comps. */
-export function ThinDataLabels({ estimate, basis }: ThinDataLabelsProps) {
-  if (estimate?.method === 'comps') return null;
-  const explanation = estimate
-    ? basis
-    : 'We hold too few sales like this one to put a number on it. A saved poster is checked again every night.';
+/** Marks an estimate of the price model, with the sentence on what it used. */
+export function ModelEstimateNote({ basis }: { basis?: string | null }) {
   return (
     <View style={layout.stack}>
       <View style={layout.wrapRow}>
         <Badge
-          tone="caution"
-          icon="triangle-exclamation"
-          label={INSUFFICIENT_DATA_LABEL}
+          tone="info"
+          icon="wand-magic-sparkles"
+          label={MODEL_ESTIMATE_LABEL}
         />
-        {estimate && (
-          <Badge
-            tone="info"
-            icon="wand-magic-sparkles"
-            label={MODEL_ESTIMATE_LABEL}
-          />
-        )}
       </View>
-      {explanation ? (
+      {basis ? (
         <AppText variant="detail" color="secondary">
-          {explanation}
+          {basis}
         </AppText>
       ) : null}
     </View>

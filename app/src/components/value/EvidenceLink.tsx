@@ -1,47 +1,40 @@
-import { formatCount, type Valuation } from '@foldline/contract';
+import { formatCount } from '@foldline/contract';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../../styles/layout';
-import { colors, space } from '../../styles/tokens';
+import { StyleSheet } from 'react-native';
+import { space } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import { EvidenceSheet } from './EvidenceSheet';
+import { EvidenceSheet, type EvidenceProps } from './EvidenceSheet';
 
-/** The last row of a value panel: the comp count, which opens the evidence. */
-export function EvidenceLink({ valuation }: { valuation: Valuation }) {
+/** The comp count, which opens the evidence. */
+export function EvidenceLink(props: EvidenceProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = formatCount(props.valuation.compCount, 'sale');
   return (
     <>
-      <Touchable onPress={() => setIsSheetOpen(true)} style={styles.row}>
-        <View style={[layout.fill, layout.splitRow]}>
-          <AppText variant="label">
-            {formatCount(valuation.compCount, 'comparable US sale')}
-          </AppText>
-          <AppText variant="caption" color="secondary">
-            How we got this
-          </AppText>
-        </View>
-        <Icon name="chevron-right" size={10} color="secondary" />
+      <Touchable
+        aria-label={`${label}. How we got this`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.link}>
+        <AppText variant="detail" color="secondary">
+          {label}
+        </AppText>
+        <Icon name="chevron-right" size={11} color="secondary" />
       </Touchable>
       {isSheetOpen && (
-        <EvidenceSheet
-          valuation={valuation}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <EvidenceSheet {...props} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  link: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    marginBottom: -space.md,
-    paddingVertical: space.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
+    // Offsets the height of the touch target.
+    marginVertical: -space.md,
   },
 });

@@ -1,22 +1,27 @@
 import {
-  EXCLUSION_LABELS,
   COMP_WINDOW_DAYS,
+  EXCLUSION_LABELS,
   formatCount,
   formatDollars,
   MIN_COMP_COUNT,
+  type ExclusionReason,
   type Valuation,
 } from '@foldline/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ValuedRecord } from '../../hooks/useSales';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
-import { formatGrade } from '../../utils/labels';
+import { formatGrade, formatMainFigure } from '../../utils/labels';
 import { AppText } from '../AppText';
 import { DetailRow } from '../DetailRow';
 import { Disclaimer } from '../Disclaimer';
 import { DividedList } from '../Divider';
+import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
-import { SampleCaption, ThinDataLabels } from './EstimateLabels';
+import { Touchable } from '../Touchable';
+import { ModelEstimateNote, SampleCaption } from './EstimateLabels';
+import { LeftOutSalesSheet } from './LeftOutSalesSheet';
 import { RangeBar } from './RangeBar';
 import { SaleList } from './SaleList';
 
@@ -48,76 +53,97 @@ function EvidenceSection({
   );
 }
 
-interface EvidenceSheetProps {
+export interface EvidenceProps {
+  record: ValuedRecord;
   valuation: Valuation;
-  onClose: () => void;
 }
 
-export function EvidenceSheet({ valuation, onClose }: EvidenceSheetProps) {
+export function EvidenceSheet({
+  record,
+  valuation,
+  onClose,
+}: EvidenceProps & { onClose: () => void }) {
+  const [openReason, setOpenReason] = useState<ExclusionReason | null>(null);
   const { estimate, comps, compCount, olderSales, exclusions, gradeValues } =
     valuation;
   const grade = valuation.conditionGrade;
   const excludedCount = exclusions.reduce((sum, { count }) => sum + count, 0);
   return (
-    <Sheet
-      title="How we got this"
-      description={describeMethod(valuation)}
-      onClose={onClose}
-      footer={<Disclaimer />}>
-      {estimate && (
-        <>
-          <View style={layout.splitRow}>
-            <AppText variant="title">
-              {formatDollars(estimate.fairCents)}
-            </AppText>
-            <SampleCaption estimate={estimate} />
-          </View>
-          <RangeBar estimate={estimate} sales={comps} />
-        </>
+    <>
+      <Sheet
+        title="How we got this"
+        description={describeMethod(valuation)}
+        onClose={onClose}
+        footer={<Disclaimer />}>
+        {estimate && (
+          <>
+            <View style={layout.splitRow}>
+              <AppText variant="title">{formatMainFigure(estimate)}</AppText>
+              <SampleCaption estimate={estimate} />
+            </View>
+            <RangeBar estimate={estimate} sales={comps} />
+          </>
+        )}
+        {estimate?.method === 'model' && (
+          <ModelEstimateNote basis={valuation.basis} />
+        )}
+        {comps.length > 0 && (
+          <EvidenceSection
+            title={
+              comps.length < compCount
+                ? `Newest ${comps.length} of the sales used`
+                : 'Sales used'
+            }>
+            <SaleList sales={comps} grade={grade} />
+          </EvidenceSection>
+        )}
+        {estimate?.method !== 'comps' && olderSales.length > 0 && (
+          <EvidenceSection title="Older sales">
+            <SaleList sales={olderSales} grade={grade} />
+          </EvidenceSection>
+        )}
+        {excludedCount > 0 && (
+          <EvidenceSection
+            title={`${formatCount(excludedCount, 'sale')} left out`}>
+            {exclusions.map(({ reason, count }) => (
+              <Touchable
+                key={reason}
+                aria-label={`${EXCLUSION_LABELS[reason]}: ${formatCount(count, 'sale')}`}
+                onPress={() => setOpenReason(reason)}
+                style={layout.row}>
+                <AppText variant="detail" color="secondary" style={layout.fill}>
+                  {EXCLUSION_LABELS[reason]}
+                </AppText>
+                <AppText variant="label">{count}</AppText>
+                <Icon name="chevron-right" size={11} color="secondary" />
+              </Touchable>
+            ))}
+          </EvidenceSection>
+        )}
+        {gradeValues.length > 0 && (
+          <EvidenceSection title="Value at other grades">
+            {gradeValues.map(value => (
+              <DetailRow
+                key={value.grade}
+                label={
+                  formatGrade(value.grade) +
+                  (value.grade === grade ? ' (this copy)' : '')
+                }
+                value={formatDollars(value.fairCents)}
+              />
+            ))}
+          </EvidenceSection>
+        )}
+      </Sheet>
+      {openReason && (
+        <LeftOutSalesSheet
+          record={record}
+          reason={openReason}
+          grade={grade}
+          onClose={() => setOpenReason(null)}
+        />
       )}
-      <ThinDataLabels estimate={estimate} basis={valuation.basis} />
-      {comps.length > 0 && (
-        <EvidenceSection
-          title={
-            comps.length < compCount
-              ? `Newest ${comps.length} of the sales used`
-              : 'Sales used'
-          }>
-          <SaleList sales={comps} grade={grade} />
-        </EvidenceSection>
-      )}
-      {estimate?.method !== 'comps' && olderSales.length > 0 && (
-        <EvidenceSection title="Older sales">
-          <SaleList sales={olderSales} grade={grade} />
-        </EvidenceSection>
-      )}
-      {excludedCount > 0 && (
-        <EvidenceSection
-          title={`${formatCount(excludedCount, 'sale')} left out`}>
-          {exclusions.map(({ reason, count }) => (
-            <DetailRow
-              key={reason}
-              label={EXCLUSION_LABELS[reason]}
-              value={String(count)}
-            />
-          ))}
-        </EvidenceSection>
-      )}
-      {gradeValues.length > 0 && (
-        <EvidenceSection title="Value at other grades">
-          {gradeValues.map(value => (
-            <DetailRow
-              key={value.grade}
-              label={
-                formatGrade(value.grade) +
-                (value.grade === grade ? ' (this copy)' : '')
-              }
-              value={formatDollars(value.fairCents)}
-            />
-          ))}
-        </EvidenceSection>
-      )}
-    </Sheet>
+    </>
   );
 }
 

@@ -5,12 +5,15 @@ import {
   type Grade,
   type Valuation,
 } from '@foldline/contract';
-import { View } from 'react-native';
-import { layout } from '../../styles/layout';
 import { formatGrade } from '../../utils/labels';
 import { Disclaimer } from '../Disclaimer';
-import { RadioOption } from '../RadioOption';
-import { Sheet } from '../Sheet';
+import { OptionSheet } from '../OptionSheet';
+
+export const GRADE_OPTIONS = GRADES.map(grade => ({
+  value: grade,
+  title: formatGrade(grade),
+  description: GRADE_DESCRIPTIONS[grade].description,
+}));
 
 interface GradeSheetProps {
   selectedGrade: Grade;
@@ -22,39 +25,25 @@ interface GradeSheetProps {
 export function GradeSheet({
   selectedGrade,
   gradeValues = [],
-  onSelect,
-  onClose,
+  ...sheetProps
 }: GradeSheetProps) {
-  const valueByGrade = new Map(
+  const amountByGrade = new Map(
     gradeValues.map(({ grade, fairCents }) => [
       grade,
       formatDollars(fairCents),
     ]),
   );
-
-  function selectGrade(grade: Grade) {
-    onSelect(grade);
-    onClose();
-  }
-
   return (
-    <Sheet
+    <OptionSheet
       title="What condition is it in?"
       description="Check the back and the edges too. Factory folds are not damage."
-      onClose={onClose}
-      footer={gradeValues.length > 0 && <Disclaimer />}>
-      <View role="radiogroup" aria-label="Condition" style={layout.stack}>
-        {GRADES.map(grade => (
-          <RadioOption
-            key={grade}
-            title={formatGrade(grade)}
-            description={GRADE_DESCRIPTIONS[grade].description}
-            value={valueByGrade.get(grade)}
-            isSelected={grade === selectedGrade}
-            onPress={() => selectGrade(grade)}
-          />
-        ))}
-      </View>
-    </Sheet>
+      options={GRADE_OPTIONS.map(option => ({
+        ...option,
+        amount: amountByGrade.get(option.value),
+      }))}
+      selectedValue={selectedGrade}
+      footer={gradeValues.length > 0 && <Disclaimer />}
+      {...sheetProps}
+    />
   );
 }

@@ -1,9 +1,9 @@
-import { formatCount, formatDollars, type Printing } from '@foldline/contract';
+import { formatCount, type Printing } from '@foldline/contract';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { formatSize, joinDetails } from '../../utils/labels';
+import { formatPrintingValue } from '../../utils/printings';
 import { RadioOption } from '../RadioOption';
-import { SegmentedControl } from '../SegmentedControl';
 
 interface PrintingChoiceProps {
   printings: readonly Printing[];
@@ -11,38 +11,11 @@ interface PrintingChoiceProps {
   onSelect: (printingId: string) => void;
 }
 
-function formatPrintingValue({ estimate }: Printing): string {
-  if (!estimate) return 'No value';
-  const amount = formatDollars(estimate.fairCents);
-  return estimate.method === 'model' ? `≈ ${amount}` : amount;
-}
-
 function describeEvidence({ estimate }: Printing): string {
   if (!estimate) return 'Too few sales';
   return estimate.method === 'model'
     ? 'AI estimate'
     : formatCount(estimate.compCount, 'sale');
-}
-
-/** The printings side by side with their values. */
-export function PrintingSwitch({
-  printings,
-  selectedId,
-  onSelect,
-}: PrintingChoiceProps) {
-  const segments = printings.map(printing => ({
-    value: printing.id,
-    label: formatSize(printing.label),
-    detail: formatPrintingValue(printing),
-  }));
-  return (
-    <SegmentedControl
-      label="Printing"
-      segments={segments}
-      value={selectedId}
-      onChange={onSelect}
-    />
-  );
 }
 
 /** The printings with how to tell them apart. */

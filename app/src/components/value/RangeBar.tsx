@@ -18,12 +18,9 @@ const DOT_SIZE = 5;
 
 function RangeLabel({ label, cents }: { label: string; cents: number }) {
   return (
-    <View style={layout.centered}>
-      <AppText variant="label">{formatDollars(cents)}</AppText>
-      <AppText variant="caption" color="secondary">
-        {label}
-      </AppText>
-    </View>
+    <AppText variant="detail" color="secondary">
+      {label} <AppText variant="label">{formatDollars(cents)}</AppText>
+    </AppText>
   );
 }
 
@@ -74,18 +71,9 @@ export function RangeBar({
         ))}
         <View style={[styles.marker, { left: `${toPercent(fairCents)}%` }]} />
       </View>
-      {/* Spacers keep each label near its end of the range without overlap. */}
-      <View style={styles.labels}>
-        <View style={{ flexGrow: lowPercent }} />
+      <View style={[layout.splitRow, styles.labels]}>
         <RangeLabel label="Low" cents={lowCents} />
-        <View
-          style={[
-            styles.labelGap,
-            { flexGrow: (highPercent - lowPercent) * 0.8 },
-          ]}
-        />
         <RangeLabel label="High" cents={highCents} />
-        <View style={{ flexGrow: 100 - highPercent }} />
       </View>
     </View>
   );
@@ -115,6 +103,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
     ...shadows.panel,
   },
-  labels: { flexDirection: 'row', marginTop: space.xs },
-  labelGap: { width: space.md },
+  labels: { marginTop: space.xs },
 });

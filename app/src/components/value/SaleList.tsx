@@ -2,14 +2,16 @@ import {
   ASSUMED_GRADE,
   formatDate,
   formatDollars,
+  OWN_SALE_LABEL,
   type Grade,
   type Sale,
 } from '@foldline/contract';
 import { Linking, StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
-import { joinDetails } from '../../utils/labels';
+import { formatSoldPrice, joinDetails } from '../../utils/labels';
 import { AppText } from '../AppText';
+import { Badge } from '../Badge';
 import { DividedList } from '../Divider';
 import { Icon } from '../Icon';
 import { showErrorToast } from '../Toast';
@@ -22,8 +24,10 @@ function describeCondition({ conditionText, grade }: Sale): string {
     : grade;
 }
 
-function SaleRow({ sale, grade }: { sale: Sale; grade: Grade }) {
-  const { url } = sale;
+/** A sale that was left out shows its listing title in place of its adjusted price. */
+export function SaleRow({ sale, grade }: { sale: Sale; grade: Grade }) {
+  const { url, reason } = sale;
+  const isSamePrinting = reason === null || reason === 'too_old';
   const row = (
     <View style={[layout.row, styles.row]}>
       <View style={layout.fill}>
@@ -38,16 +42,20 @@ function SaleRow({ sale, grade }: { sale: Sale; grade: Grade }) {
               color="secondary"
             />
           )}
+          {sale.isOwn && <Badge tone="info" label={OWN_SALE_LABEL} />}
         </View>
+        {!isSamePrinting && <AppText variant="detail">{sale.title}</AppText>}
         <AppText variant="caption" color="secondary" numberOfLines={2}>
           {joinDetails(formatDate(sale.soldAt), describeCondition(sale))}
         </AppText>
       </View>
       <View style={layout.alignEnd}>
-        <AppText variant="label">{formatDollars(sale.soldPriceCents)}</AppText>
-        <AppText
-          variant="caption"
-          color="secondary">{`${formatDollars(sale.adjustedCents)} at ${grade}`}</AppText>
+        <AppText variant="label">{formatSoldPrice(sale)}</AppText>
+        {isSamePrinting && (
+          <AppText
+            variant="caption"
+            color="secondary">{`${formatDollars(sale.adjustedCents)} at ${grade}`}</AppText>
+        )}
       </View>
     </View>
   );

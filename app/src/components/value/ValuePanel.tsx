@@ -1,94 +1,119 @@
-import type { Estimate, Valuation } from '@foldline/contract';
-import { useState, type ReactNode } from 'react';
+import {
+  formatDollars,
+  INSUFFICIENT_DATA_LABEL,
+  isOpinionEstimate,
+  type Estimate,
+  type PrintingType,
+  type Valuation,
+} from '@foldline/contract';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ValuedRecord } from '../../hooks/useSales';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
-import { formatValue } from '../../utils/labels';
+import { formatMainFigure, formatRange } from '../../utils/labels';
 import { AppText } from '../AppText';
 import { Figure } from '../Figure';
 import { Panel } from '../Panel';
-import { TextLink } from '../TextLink';
-import { SampleCaption, ThinDataLabels } from './EstimateLabels';
+import { ModelEstimateNote, SampleCaption } from './EstimateLabels';
 import { EvidenceLink } from './EvidenceLink';
-import { PrintingSwitch } from './PrintingChoices';
-import { PrintingSheet } from './PrintingSheet';
 import { RangeBar } from './RangeBar';
 
+const CONDITIONS: Record<PrintingType, string> = {
+  original: 'if original',
+  rerelease: 'if a re-release',
+  reproduction: 'if a reproduction',
+};
+
+function Condition({ type }: { type: PrintingType }) {
+  return (
+    <AppText variant="label" color="caution">
+      {CONDITIONS[type]}
+    </AppText>
+  );
+}
+
+/** The reproduction's value beside an assumed original's, and the reverse. */
+function describeAlternative(assumedType: PrintingType, valuation?: Valuation) {
+  const type = assumedType === 'reproduction' ? 'original' : 'reproduction';
+  const estimate = valuation?.printings.find(
+    printing => printing.type === type,
+  )?.estimate;
+  return estimate
+    ? `, ${formatDollars(estimate.fairCents)} ${CONDITIONS[type]}`
+    : '';
+}
+
 interface ValuePanelProps {
+  record: ValuedRecord;
   estimate: Estimate | null;
   /** The evidence. Undefined while it loads, and offline. */
   valuation?: Valuation;
-  /** Defaults to the printing of `valuation`. */
-  selectedPrintingId?: string;
-  isOriginalAssumed?: boolean;
-  onSelectPrinting: (printingId: string) => void;
-  /** Shown below the printings. */
+  /** The type of a printing that the user has not confirmed. */
+  assumedType?: PrintingType | null;
   children?: ReactNode;
 }
 
+/** One figure with one line of evidence. The rest is behind the sale count. */
 export function ValuePanel({
+  record,
   estimate,
   valuation,
-  selectedPrintingId,
-  isOriginalAssumed,
-  onSelectPrinting,
+  assumedType,
   children,
 }: ValuePanelProps) {
-  const [isPrintingSheetOpen, setIsPrintingSheetOpen] = useState(false);
+  const isFromComps = estimate?.method === 'comps';
   return (
     <Panel style={styles.panel}>
       <View>
         <View style={[layout.row, styles.heading]}>
           <AppText variant="detail" color="secondary" style={layout.fill}>
-            Fair market value
-            {isOriginalAssumed && (
-              <AppText variant="label" color="caution">
-                , if original
-              </AppText>
+            {isFromComps ? 'Fair market value' : INSUFFICIENT_DATA_LABEL}
+            {isFromComps && assumedType && (
+              <>
+                , <Condition type={assumedType} />
+              </>
             )}
           </AppText>
-          {valuation && (
-            <TextLink
-              variant="caption"
-              label="How to tell"
-              onPress={() => setIsPrintingSheetOpen(true)}
-              style={styles.link}
-            />
-          )}
+          {valuation && <EvidenceLink record={record} valuation={valuation} />}
         </View>
         <View style={layout.splitRow}>
-          <Figure>{formatValue(estimate?.fairCents ?? null)}</Figure>
+          <Figure>{formatMainFigure(estimate)}</Figure>
           <SampleCaption estimate={estimate} />
         </View>
+        {isFromComps && (
+          <RangeBar estimate={estimate} sales={valuation?.comps ?? []} />
+        )}
+        {estimate?.method === 'model' && (
+          <AppText variant="detail" color="secondary">
+            {isOpinionEstimate(estimate)
+              ? `About ${formatDollars(estimate.fairCents)}`
+              : `Likely ${formatRange(estimate)}`}
+            {assumedType && (
+              <>
+                {' '}
+                <Condition type={assumedType} />
+                {describeAlternative(assumedType, valuation)}
+              </>
+            )}
+          </AppText>
+        )}
       </View>
-      {estimate && (
-        <RangeBar estimate={estimate} sales={valuation?.comps ?? []} />
+      {estimate?.method === 'model' && (
+        <ModelEstimateNote basis={valuation?.basis} />
       )}
-      <ThinDataLabels estimate={estimate} basis={valuation?.basis} />
-      {valuation && (
-        <PrintingSwitch
-          printings={valuation.printings}
-          selectedId={selectedPrintingId ?? valuation.printingId}
-          onSelect={onSelectPrinting}
-        />
+      {valuation?.isUnsignedValue && estimate && (
+        <AppText variant="caption" color="secondary">
+          Valued as an unsigned copy, because too few signed ones have sold.
+        </AppText>
       )}
       {children}
-      {valuation && <EvidenceLink valuation={valuation} />}
-      {valuation && isPrintingSheetOpen && (
-        <PrintingSheet
-          valuation={valuation}
-          initialId={selectedPrintingId ?? valuation.printingId}
-          onSelect={onSelectPrinting}
-          onClose={() => setIsPrintingSheetOpen(false)}
-        />
-      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: space.md },
-  // The negative margin offsets the height of the link's touch target.
-  link: { marginVertical: -space.md },
+  // Keeps the link's touch target above the figure, which it overlaps.
   heading: { zIndex: 1 },
 });

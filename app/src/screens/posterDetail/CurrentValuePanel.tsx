@@ -1,10 +1,14 @@
-import type { Poster, Valuation } from '@foldline/contract';
+import type { Poster, PosterChanges, Valuation } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Pill } from '../../components/Pill';
+import { FirmValuePanel } from '../../components/sales/FirmValuePanel';
 import { showErrorToast, showToast } from '../../components/Toast';
+import { DecadePrompt } from '../../components/value/DecadePrompt';
+import { DifferentFilmPanel } from '../../components/value/DifferentFilmPanel';
+import { PrintingPanel } from '../../components/value/PrintingPanel';
 import { ValuePanel } from '../../components/value/ValuePanel';
 import { useAccount } from '../../hooks/useAccount';
 import { useEditPoster } from '../../hooks/usePosters';
@@ -12,7 +16,7 @@ import { useRefreshValue } from '../../hooks/useValuation';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { formatLocalDate } from '../../utils/labels';
-import { getSelectedPrintingId } from './selectedPrinting';
+import { needsDecade } from '../../utils/printings';
 
 function RefreshRow({ poster }: { poster: Poster }) {
   const navigation = useNavigation();
@@ -65,30 +69,50 @@ export function CurrentValuePanel({
 }) {
   const { plan } = useAccount().account;
   const editPoster = useEditPoster();
-  const selectedId = valuation && getSelectedPrintingId(poster, valuation);
-
-  function selectPrinting(printingId: string) {
-    const printing = valuation?.printings.find(({ id }) => id === printingId);
-    if (!printing || printingId === selectedId) return;
-    const { label, year, edition, sizeLabel } = printing;
+  const { isPrintingConfirmed, estimate } = poster;
+  const record = { posterId: poster.id };
+  const changePoster = (values: PosterChanges) =>
     editPoster.mutate(
-      { original: poster, values: { year, edition, sizeLabel } },
-      {
-        onSuccess: () => showToast(`Printing changed to ${label}`),
-        onError: showErrorToast,
-      },
+      { original: poster, values },
+      { onError: showErrorToast },
     );
-  }
 
   return (
-    <ValuePanel
-      estimate={poster.estimate}
-      valuation={valuation}
-      selectedPrintingId={selectedId}
-      onSelectPrinting={selectPrinting}>
-      {/* The key clears the wait of the previous plan. */}
-      <RefreshRow key={plan} poster={poster} />
-    </ValuePanel>
+    <>
+      <ValuePanel
+        record={record}
+        estimate={estimate}
+        valuation={valuation}
+        assumedType={isPrintingConfirmed ? null : poster.printingType}>
+        {needsDecade(poster, estimate) && (
+          <DecadePrompt
+            decade={poster.decade}
+            onSelect={decade => changePoster({ decade })}
+          />
+        )}
+        {/* The key clears the wait of the previous plan. */}
+        <RefreshRow key={plan} poster={poster} />
+      </ValuePanel>
+      {valuation && poster.kind === 'movie' && !isPrintingConfirmed && (
+        <DifferentFilmPanel
+          valuation={valuation}
+          onPress={() => changePoster({ isDifferentWork: true })}
+        />
+      )}
+      {valuation && (
+        <PrintingPanel
+          valuation={valuation}
+          printingId={poster.printingId ?? valuation.printingId}
+          isConfirmed={isPrintingConfirmed}
+          onSelect={printingId =>
+            changePoster({ printingId, isPrintingConfirmed: true })
+          }
+        />
+      )}
+      {valuation && (
+        <FirmValuePanel record={record} poster={poster} valuation={valuation} />
+      )}
+    </>
   );
 }
 

@@ -96,7 +96,7 @@ export function PosterDetailScreen({
           <CurrentValuePanel poster={poster} valuation={valuation.data} />
           <TrendSection poster={poster} initialWindow={window} />
           <Disclaimer />
-          <RecentSales resource={valuation} />
+          <RecentSales posterId={posterId} resource={valuation} />
           <PosterRecords poster={poster} />
         </View>
       </ScrollView>

@@ -12,7 +12,13 @@ import { InlineLoadError } from './InlineLoadError';
 
 const SHOWN_SALE_COUNT = 3;
 
-export function RecentSales({ resource }: { resource: Resource<Valuation> }) {
+export function RecentSales({
+  posterId,
+  resource,
+}: {
+  posterId: string;
+  resource: Resource<Valuation>;
+}) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const valuation = resource.data;
   if (resource.error)
@@ -41,6 +47,7 @@ export function RecentSales({ resource }: { resource: Resource<Valuation> }) {
       <SaleList sales={sales} grade={valuation.conditionGrade} />
       {isSheetOpen && (
         <EvidenceSheet
+          record={{ posterId }}
           valuation={valuation}
           onClose={() => setIsSheetOpen(false)}
         />

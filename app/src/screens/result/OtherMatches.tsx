@@ -63,7 +63,7 @@ export function OtherMatches({
       <DividedList>
         {alternatives.map(([index, candidate]) => (
           <CandidateRow
-            key={candidate.workId}
+            key={index}
             candidate={candidate}
             onPress={() => onChoose(index)}
           />

@@ -1,23 +1,26 @@
-import type { PhotoProblem, Scan, ScanChanges } from '@foldline/contract';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { StateMessage } from '../../components/StateMessage';
+import type {
+  Description,
+  Scan,
+  ScanChanges,
+  Valuation,
+} from '@foldline/contract';
+import { Divider } from '../../components/Divider';
+import { FirmValuePanel } from '../../components/sales/FirmValuePanel';
+import { DecadePrompt } from '../../components/value/DecadePrompt';
+import { DifferentFilmPanel } from '../../components/value/DifferentFilmPanel';
+import { PrintingPanel } from '../../components/value/PrintingPanel';
 import { ValuePanel } from '../../components/value/ValuePanel';
-import { AskingPricePanel } from './AskingPricePanel';
+import { getSelectedPrinting, needsDecade } from '../../utils/printings';
+import { getInitialEntry } from '../manualEntry/useManualEntryForm';
+import { AskingPriceRow } from './AskingPriceRow';
 import { ObservationsPanel } from './ObservationsPanel';
 import { OtherMatches } from './OtherMatches';
-import { isOriginalAssumed, isUncertainMatch } from './scanStatus';
-
-const RETAKE_TIPS: Record<PhotoProblem, string> = {
-  blurred:
-    'The photo is blurred. For a surer result, hold still and take it again.',
-  dark: 'The photo is dark. For a surer result, add light or use the flash.',
-  glare:
-    'Glare hides part of the poster. For a surer result, tilt the phone a little and take it again.',
-};
+import { RetakeTip } from './RetakeTip';
 
 interface ResultContentProps {
   scan: Scan;
+  description: Description;
+  valuation: Valuation;
   askingPrice: string;
   onChange: (changes: ScanChanges) => void;
   onChangeAskingPrice: (text: string) => void;
@@ -25,73 +28,72 @@ interface ResultContentProps {
   onEnterManually: () => void;
 }
 
-function NoMatchMessage({ headline }: { headline?: string | null }) {
-  const summary = headline
-    ? `We read “${headline}” on it, but found nothing like it in our catalog.`
-    : 'We found nothing like it in our catalog.';
-  return (
-    <StateMessage
-      icon="pen"
-      title="Tell us what it is"
-      message={`${summary} Enter its title and year, and we will look for sales. This uses no further scan.`}
-    />
-  );
-}
-
 export function ResultContent({
   scan,
+  description,
+  valuation,
   askingPrice,
   onChange,
   onChangeAskingPrice,
   onChangeGrade,
   onEnterManually,
 }: ResultContentProps) {
-  const { valuation, estimate, photoProblem } = scan;
+  const { isPrintingConfirmed, chosenIndex, decade } = scan;
+  const record = { scanId: scan.id };
+  const { title, kind } = description;
+  const differentFilm = {
+    ...getInitialEntry(scan),
+    title,
+    isDifferentWork: true,
+  };
   return (
     <>
-      {isUncertainMatch(scan) && (
-        <Banner
-          tone="caution"
-          icon="circle-question"
-          title="Uncertain match"
-          message="Check the title before you trust the value."
-          action={{ label: 'Enter it', onPress: onEnterManually }}
+      <ValuePanel
+        record={record}
+        estimate={valuation.estimate}
+        valuation={valuation}
+        assumedType={
+          isPrintingConfirmed ? null : getSelectedPrinting(valuation)?.type
+        }>
+        {needsDecade(description, valuation.estimate) && (
+          <DecadePrompt
+            decade={decade}
+            onSelect={value => onChange({ decade: value })}
+          />
+        )}
+        <Divider />
+        <AskingPriceRow
+          text={askingPrice}
+          valuation={valuation}
+          isPrintingConfirmed={isPrintingConfirmed}
+          onChangeText={onChangeAskingPrice}
+        />
+      </ValuePanel>
+      {chosenIndex === null && kind === 'movie' && !isPrintingConfirmed && (
+        <DifferentFilmPanel
+          valuation={valuation}
+          onPress={() => onChange({ manual: differentFilm })}
         />
       )}
-      {valuation ? (
-        <>
-          <ValuePanel
-            estimate={estimate}
-            isOriginalAssumed={isOriginalAssumed(scan)}
-            valuation={valuation}
-            onSelectPrinting={printingId => onChange({ printingId })}>
-            {scan.printingEvidence !== null && (
-              <AppText variant="caption" color="secondary">
-                {scan.printingEvidence}
-              </AppText>
-            )}
-          </ValuePanel>
-          {estimate && (
-            <AskingPricePanel
-              text={askingPrice}
-              valuation={valuation}
-              isPrintingConfirmed={scan.isPrintingConfirmed}
-              onChangeText={onChangeAskingPrice}
-            />
-          )}
-          <OtherMatches
-            scan={scan}
-            onChoose={chosenIndex => onChange({ chosenIndex })}
-            onEnterManually={onEnterManually}
-          />
-          <ObservationsPanel scan={scan} onChangeGrade={onChangeGrade} />
-        </>
-      ) : (
-        <NoMatchMessage headline={scan.prefill?.title} />
-      )}
-      {photoProblem && (
-        <Banner icon="lightbulb" message={RETAKE_TIPS[photoProblem]} />
-      )}
+      <PrintingPanel
+        valuation={valuation}
+        printingId={valuation.printingId}
+        isConfirmed={isPrintingConfirmed}
+        evidence={scan.printingEvidence}
+        onSelect={printingId => onChange({ printingId })}
+      />
+      <FirmValuePanel
+        record={record}
+        poster={description}
+        valuation={valuation}
+      />
+      <OtherMatches
+        scan={scan}
+        onChoose={index => onChange({ chosenIndex: index })}
+        onEnterManually={onEnterManually}
+      />
+      <ObservationsPanel scan={scan} onChangeGrade={onChangeGrade} />
+      <RetakeTip problem={scan.photoProblem} />
     </>
   );
 }

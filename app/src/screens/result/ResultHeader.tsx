@@ -1,48 +1,69 @@
-import { formatConfidence, type Scan } from '@foldline/contract';
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  formatConfidence,
+  KIND_LABELS,
+  type Description,
+  type Scan,
+} from '@foldline/contract';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { PosterImage } from '../../components/PosterImage';
-import { Touchable } from '../../components/Touchable';
+import { Badge, type BadgeProps } from '../../components/Badge';
+import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { layout } from '../../styles/layout';
-import { shadows } from '../../styles/shadows';
-import { colors, space } from '../../styles/tokens';
-import { describeIdentity, formatRarity } from '../../utils/labels';
+import { space } from '../../styles/tokens';
+import { formatRarity, joinDetails } from '../../utils/labels';
+import { ScanPhoto } from './ScanPhoto';
 import { getChosenCandidate, isUncertainMatch } from './scanStatus';
 
 function MatchBadge({ scan }: { scan: Scan }) {
   const candidate = getChosenCandidate(scan);
-  if (!candidate)
-    return (
-      scan.identity && <Badge tone="ink" icon="pen" label="Entered by you" />
-    );
-  const label = `${formatConfidence(candidate.confidence)} match`;
+  if (!candidate) return <Badge tone="ink" icon="pen" label="Entered by you" />;
+  if (scan.isMatchConfirmed) {
+    return <Badge tone="ink" icon="circle-check" label="Confirmed by you" />;
+  }
+  const confidence = formatConfidence(candidate.confidence);
   return isUncertainMatch(scan) ? (
-    <Badge tone="caution" icon="circle-question" label={label} />
+    <Badge
+      tone="caution"
+      icon="circle-question"
+      label={`Uncertain match · ${confidence}`}
+    />
   ) : (
-    <Badge tone="ink" icon="circle-check" label={label} />
+    <Badge tone="ink" icon="circle-check" label={`${confidence} match`} />
   );
+}
+
+function BadgeButton({
+  label,
+  tone,
+  icon,
+  ...touchableProps
+}: BadgeProps & TouchableProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      style={styles.badgeButton}
+      {...touchableProps}>
+      <Badge label={label} tone={tone} icon={icon} />
+    </Touchable>
+  );
+}
+
+interface ResultHeaderProps {
+  scan: Scan;
+  description: Description;
+  onChangeGrade: () => void;
+  onConfirmMatch: () => void;
+  onEnterManually: () => void;
 }
 
 export function ResultHeader({
   scan,
+  description,
   onChangeGrade,
-}: {
-  scan: Scan;
-  onChangeGrade: () => void;
-}) {
-  const navigation = useNavigation();
-  const { width } = useWindowDimensions();
-  const {
-    identity,
-    imageKey,
-    displayImageKey,
-    rarity,
-    conditionGrade,
-    gradeSource,
-  } = scan;
-  const title = identity?.title ?? 'No match found';
+  onConfirmMatch,
+  onEnterManually,
+}: ResultHeaderProps) {
+  const { rarity, conditionGrade, gradeSource, decade } = scan;
   const gradeLabel =
     gradeSource === 'user'
       ? conditionGrade
@@ -50,44 +71,52 @@ export function ResultHeader({
 
   return (
     <View style={styles.header}>
-      <Touchable
-        aria-label="View photo"
-        onPress={() =>
-          navigation.navigate('PhotoViewer', {
-            imageKey,
-            displayImageKey,
-            title,
-          })
-        }>
-        <PosterImage
-          imageKey={displayImageKey}
-          width={Math.round(width * 0.265)}
-          style={styles.photo}
-        />
-      </Touchable>
+      <ScanPhoto scan={scan} />
       <View style={styles.details}>
         <MatchBadge scan={scan} />
-        <AppText role="heading" variant="section" style={styles.title}>
-          {title}
+        <AppText
+          role="heading"
+          variant="section"
+          numberOfLines={4}
+          style={styles.title}>
+          {description.title}
         </AppText>
         <AppText variant="detail">
-          {identity
-            ? describeIdentity(identity)
-            : 'We would rather say so than guess.'}
+          {joinDetails(
+            KIND_LABELS[description.kind],
+            description.year ?? (decade && `${decade}s`),
+            getChosenCandidate(scan)?.workId === null && 'Read from the poster',
+          )}
         </AppText>
-        {rarity && (
-          <View style={[layout.wrapRow, styles.badges]}>
+        <View style={[layout.wrapRow, styles.badges]}>
+          {rarity && (
             <Badge
               tone="glass"
               icon="gem"
               label={formatRarity(rarity, scan.isRarityEstimated)}
             />
-            <Touchable
-              aria-label={`Condition: ${gradeLabel}`}
-              onPress={onChangeGrade}
-              style={styles.grade}>
-              <Badge tone="glass" icon="pen" label={gradeLabel} />
-            </Touchable>
+          )}
+          <BadgeButton
+            tone="glass"
+            icon="pen"
+            label={gradeLabel}
+            aria-label={`Condition: ${gradeLabel}`}
+            onPress={onChangeGrade}
+          />
+        </View>
+        {isUncertainMatch(scan) && (
+          <View style={[layout.wrapRow, styles.answers]}>
+            <BadgeButton
+              tone="ink"
+              icon="check"
+              label="That’s it"
+              onPress={onConfirmMatch}
+            />
+            <BadgeButton
+              tone="glass"
+              label="Not this poster"
+              onPress={onEnterManually}
+            />
           </View>
         )}
       </View>
@@ -97,14 +126,10 @@ export function ResultHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
-  photo: {
-    borderWidth: 3,
-    borderColor: colors.white,
-    ...shadows.raised,
-  },
   details: { flex: 1, alignItems: 'flex-start', gap: space.xs },
-  title: { maxWidth: '100%', fontSize: 23, lineHeight: 28 },
+  title: { maxWidth: '100%', fontSize: 22, lineHeight: 26 },
   badges: { maxWidth: '100%', marginTop: space.xs },
+  answers: { maxWidth: '100%', marginTop: space.md },
   // The touch target extends past the badge without spreading the row.
-  grade: { marginVertical: -10 },
+  badgeButton: { marginVertical: -10 },
 });

@@ -10,6 +10,7 @@ import { useScanResult } from '../../hooks/useScanResult';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../styles/layout';
 import { radius } from '../../styles/tokens';
+import { NoMatchResult } from './NoMatchResult';
 import { ScanResult } from './ScanResult';
 
 function HeaderSkeleton() {
@@ -36,6 +37,11 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
     navigation.popTo('CollectionDetail', { collectionId: poster.collectionId });
   }
 
+  function retakePhoto() {
+    // `replace` acts on the top screen, and the user may have left this one.
+    if (navigation.isFocused()) navigation.replace('Scan', { collectionId });
+  }
+
   if (!scan) {
     return (
       <HeroScreen
@@ -49,9 +55,14 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
     );
   }
   if (!isScanReviewable(scan)) return <ScanUnavailable />;
+  if (!scan.identity || !scan.valuation) {
+    return <NoMatchResult scan={scan} onRetake={retakePhoto} />;
+  }
   return (
     <ScanResult
       scan={scan}
+      description={scan.identity}
+      valuation={scan.valuation}
       initialCollectionId={collectionId}
       onSaved={showSavedPoster}
     />

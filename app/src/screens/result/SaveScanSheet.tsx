@@ -1,45 +1,48 @@
-import type { SavePosterInput, Valuation } from '@foldline/contract';
+import { formatCents } from '@foldline/contract';
 import { useState } from 'react';
+import { CheckboxRow } from '../../components/CheckboxRow';
 import {
   CollectionPickerSheet,
   type CollectionPickerSheetProps,
 } from '../../components/collection/CollectionPickerSheet';
-import { Disclaimer } from '../../components/Disclaimer';
-import { Field } from '../../components/Field';
-import { PrintingList } from '../../components/value/PrintingChoices';
+import type { SaveScanInput } from '../../hooks/useScanResult';
+import { toLocalDate } from '../../utils/localDate';
 
 interface SaveScanSheetProps extends Pick<
   CollectionPickerSheetProps,
   'initialCollectionId' | 'action' | 'onClose'
 > {
-  valuation: Valuation;
-  isPrintingConfirmed: boolean;
-  onSave: (input: Omit<SavePosterInput, 'scanId'>) => void;
+  askingPriceCents: number | null;
+  onSave: (input: SaveScanInput) => void;
 }
 
 export function SaveScanSheet({
-  valuation,
-  isPrintingConfirmed,
+  askingPriceCents,
   onSave,
   ...pickerProps
 }: SaveScanSheetProps) {
-  // Undefined leaves it to the scan, whose own change may still be in flight.
-  const [printingId, setPrintingId] = useState<string>();
+  const [isPurchased, setIsPurchased] = useState(false);
+
+  function saveToCollection({ id }: { id: string }) {
+    const purchase = {
+      purchasePriceCents: askingPriceCents,
+      purchaseDate: toLocalDate(new Date()),
+    };
+    onSave({ collectionId: id, purchase: isPurchased ? purchase : undefined });
+  }
+
   return (
     <CollectionPickerSheet
       title="Save to a collection"
       verb="Save"
-      onConfirm={({ id }) => onSave({ collectionId: id, printingId })}
+      onConfirm={saveToCollection}
       {...pickerProps}>
-      {!isPrintingConfirmed && (
-        <Field label="Which printing is yours?">
-          <PrintingList
-            printings={valuation.printings}
-            selectedId={printingId ?? valuation.printingId}
-            onSelect={setPrintingId}
-          />
-          <Disclaimer align="left" />
-        </Field>
+      {askingPriceCents !== null && (
+        <CheckboxRow
+          label={`I bought it today for ${formatCents(askingPriceCents)}`}
+          isChecked={isPurchased}
+          onChange={setIsPurchased}
+        />
       )}
     </CollectionPickerSheet>
   );

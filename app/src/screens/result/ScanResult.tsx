@@ -1,4 +1,12 @@
-import type { Poster, Scan, ScanChanges } from '@foldline/contract';
+import {
+  MAX_PURCHASE_PRICE_CENTS,
+  parseMoney,
+  type Description,
+  type Poster,
+  type Scan,
+  type ScanChanges,
+  type Valuation,
+} from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -19,22 +27,27 @@ import { SaveScanSheet } from './SaveScanSheet';
 
 interface ScanResultProps {
   scan: Scan;
+  description: Description;
+  valuation: Valuation;
   initialCollectionId?: string;
   onSaved: (poster: Poster) => void;
 }
 
 export function ScanResult({
   scan,
+  description,
+  valuation,
   initialCollectionId,
   onSaved,
 }: ScanResultProps) {
-  const { id: scanId, valuation } = scan;
+  const { id: scanId, chosenIndex } = scan;
   const navigation = useNavigation();
   const updateScan = useUpdateScan(scanId);
   // Not in the sheet, which the user may close while the request is in flight.
   const saveScan = useSaveScan(scanId);
   const [openSheet, setOpenSheet] = useState<'grade' | 'save' | null>(null);
   const [askingPrice, setAskingPrice] = useState('');
+  const parsedPrice = parseMoney(askingPrice);
 
   // `mutate` would report only the last of several queued changes.
   const changeScan = (changes: ScanChanges) =>
@@ -61,25 +74,35 @@ export function ScanResult({
       <View style={layout.row}>
         <DiscardScanButton scanId={scanId} />
         <Button
-          label={valuation ? 'Save to a collection' : 'Enter details'}
+          label="Save to a collection"
           isBusy={saveScan.isPending}
-          onPress={valuation ? () => setOpenSheet('save') : openManualEntry}
+          onPress={() => setOpenSheet('save')}
           style={layout.fill}
         />
       </View>
-      {valuation && <Disclaimer />}
+      <Disclaimer />
     </>
   );
 
   return (
     // The key scrolls back to the top when another poster is chosen.
     <HeroScreen
-      key={scan.chosenIndex ?? scan.identity?.title}
+      key={chosenIndex ?? description.title}
       topBar={topBar}
-      header={<ResultHeader scan={scan} onChangeGrade={openGradeSheet} />}
+      header={
+        <ResultHeader
+          scan={scan}
+          description={description}
+          onChangeGrade={openGradeSheet}
+          onConfirmMatch={() => changeScan({ chosenIndex: chosenIndex ?? 0 })}
+          onEnterManually={openManualEntry}
+        />
+      }
       footer={footer}>
       <ResultContent
         scan={scan}
+        description={description}
+        valuation={valuation}
         askingPrice={askingPrice}
         onChange={changeScan}
         onChangeAskingPrice={setAskingPrice}
@@ -89,15 +112,19 @@ export function ScanResult({
       {openSheet === 'grade' && (
         <GradeSheet
           selectedGrade={scan.conditionGrade}
-          gradeValues={valuation?.gradeValues}
+          gradeValues={valuation.gradeValues}
           onSelect={conditionGrade => changeScan({ conditionGrade })}
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'save' && valuation && (
+      {openSheet === 'save' && (
         <SaveScanSheet
-          valuation={valuation}
-          isPrintingConfirmed={scan.isPrintingConfirmed}
+          askingPriceCents={
+            parsedPrice.status === 'valid' &&
+            parsedPrice.cents <= MAX_PURCHASE_PRICE_CENTS
+              ? parsedPrice.cents
+              : null
+          }
           initialCollectionId={initialCollectionId}
           action={saveScan}
           onSave={input => saveScan.mutate(input, { onSuccess: onSaved })}

@@ -14,16 +14,9 @@ export function getChosenCandidate({
 
 export function isUncertainMatch(scan: Scan): boolean {
   const candidate = getChosenCandidate(scan);
-  return candidate !== undefined && candidate.confidence < MATCH_CONFIDENCE;
-}
-
-/** True while the value assumes an original that the user has not confirmed. */
-export function isOriginalAssumed({
-  valuation,
-  isPrintingConfirmed,
-}: Scan): boolean {
-  const printing = valuation?.printings.find(
-    ({ id }) => id === valuation.printingId,
+  return (
+    !scan.isMatchConfirmed &&
+    candidate !== undefined &&
+    candidate.confidence < MATCH_CONFIDENCE
   );
-  return !isPrintingConfirmed && printing?.type === 'original';
 }

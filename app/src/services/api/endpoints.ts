@@ -4,6 +4,7 @@ import {
   collectionSchema,
   posterSchema,
   posterSyncPageSchema,
+  salePageSchema,
   scanListSchema,
   scanSchema,
   sessionSchema,
@@ -12,8 +13,10 @@ import {
   valuationSchema,
   workListSchema,
   type CollectionFields,
+  type OwnSaleInput,
   type PosterEdit,
   type PurchaseSubmission,
+  type SalePageQuery,
   type SavePosterInput,
   type ScanChanges,
   type TrendWindow,
@@ -81,6 +84,11 @@ export function createApi({ sendRequest }: HttpClient) {
       getJson(trendSchema, `/posters/${id}/trend`, { window }),
     getTrendRanking: (window: TrendWindow, offset: number) =>
       getJson(trendRankingSchema, '/trends', { window, offset }),
+
+    getSalePage: (recordPath: string, query: SalePageQuery) =>
+      getJson(salePageSchema, `${recordPath}/sales`, query),
+    addSale: (data: OwnSaleInput) => sendRequest('POST', '/sales', { data }),
+    removeSale: (id: string) => deleteResource(`/sales/${id}`),
 
     listScans: async () => (await getJson(scanListSchema, '/scans')).scans,
     startScan: (id: string, imageKey: string) =>

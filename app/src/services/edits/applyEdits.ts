@@ -10,6 +10,9 @@ export const VALUATION_INPUTS = [
   'edition',
   'sizeLabel',
   'conditionGrade',
+  'printingId',
+  'decade',
+  'isSigned',
 ] as const;
 
 interface PendingFlag {

@@ -46,6 +46,7 @@ ALTER TABLE scans DROP printing_id;
 ALTER TABLE scans
   ADD printing_id uuid,
   ADD decade integer,
+  ADD is_match_confirmed boolean NOT NULL DEFAULT false,
   ADD copy_details jsonb NOT NULL DEFAULT '{}',
   -- By printing id, the text that a switch of printing replaced.
   ADD previous_labels jsonb NOT NULL DEFAULT '{}',

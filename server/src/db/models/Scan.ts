@@ -40,6 +40,7 @@ export class Scan extends Model<
   declare jobId: string;
   declare candidates: CreationOptional<StoredCandidate[]>;
   declare chosenIndex: number | null;
+  declare isMatchConfirmed: CreationOptional<boolean>;
   declare identity: Description | null;
   declare decade: number | null;
   declare copyDetails: CreationOptional<Partial<CopyDetails>>;
@@ -68,6 +69,7 @@ export function initScan(sequelize: Sequelize): void {
       jobId: DataTypes.UUID,
       candidates: DataTypes.JSONB,
       chosenIndex: DataTypes.INTEGER,
+      isMatchConfirmed: DataTypes.BOOLEAN,
       identity: DataTypes.JSONB,
       decade: DataTypes.INTEGER,
       copyDetails: DataTypes.JSONB,

@@ -30,7 +30,11 @@ export async function editScan(
     assertIdentified(scan);
     const previousWorkId = scan.workId;
     if (chosenIndex !== undefined) {
-      await chooseCandidate(scan, chosenIndex, transaction);
+      // Confirming the current match keeps a printing that was chosen for it.
+      if (chosenIndex !== scan.chosenIndex) {
+        await chooseCandidate(scan, chosenIndex, transaction);
+      }
+      scan.isMatchConfirmed = true;
     }
     if (manual) await applyManualEntry(scan, manual, now, transaction);
     if (conditionGrade) scan.set({ conditionGrade, gradeSource: 'user' });

@@ -43,6 +43,7 @@ export async function toScanReply(scan: Scan, now: Date): Promise<ScanReply> {
       ({ printingEvidence, ...candidate }) => candidate,
     ),
     chosenIndex: scan.chosenIndex,
+    isMatchConfirmed: scan.isMatchConfirmed,
     prefill: scan.prefill,
     photoProblem: scan.photoProblem,
     decade: scan.decade,

@@ -1,0 +1,187 @@
+import { Linking } from 'react-native';
+import {
+  createCandidate,
+  createEstimate,
+  createPrinting,
+  createSale,
+  createScan,
+  createValuation,
+  fillField,
+  press,
+  renderScreen,
+  replyWithError,
+  screen,
+} from '../../../../test/screens';
+
+const TYPICAL_ESTIMATE = createEstimate({
+  lowCents: 40_00,
+  fairCents: 80_00,
+  highCents: 160_00,
+  compCount: 0,
+  method: 'model',
+  source: 'typical',
+});
+
+async function renderResult(scanFields = {}, routes = {}) {
+  const scan = createScan(scanFields);
+  const params = { scanId: scan.id };
+  const result = await renderScreen('Result', {
+    params,
+    scans: [scan],
+    routes,
+  });
+  await screen.findByRole('button', { name: 'Discard' });
+  return { ...result, scan };
+}
+
+function createThinValuation(estimate, fields = {}) {
+  const printings = [createPrinting({ estimate })];
+  return createValuation({ printings, compCount: 0, comps: [], ...fields });
+}
+
+test('an estimate without sales leads with its range', async () => {
+  await renderResult({ valuation: createThinValuation(TYPICAL_ESTIMATE) });
+
+  expect(screen.getByText('$40 to $160')).toBeVisible();
+  expect(screen.getByText('Insufficient sales data')).toBeVisible();
+  expect(screen.getByText('AI estimate, low confidence')).toBeVisible();
+});
+
+test('an undated poster asks for its decade', async () => {
+  const { api } = await renderResult({
+    identity: { ...createScan().identity, year: null },
+    valuation: createThinValuation(null),
+  });
+
+  await press('Choose the decade');
+  await press('1960s', 'radio');
+
+  expect(api.listRequests('PATCH /scans/:id')).toMatchObject([
+    { body: { decade: 1960 } },
+  ]);
+});
+
+test('"That’s it" confirms a name that was read from the poster', async () => {
+  const candidates = [createCandidate({ workId: null, confidence: 0.42 })];
+  const { api, scan } = await renderResult({ candidates });
+  api.setRoutes({ 'PATCH /scans/:id': { ...scan, isMatchConfirmed: true } });
+  expect(screen.getByText('Uncertain match · 42%')).toBeVisible();
+
+  await press('That’s it');
+
+  expect(await screen.findByText('Confirmed by you')).toBeVisible();
+});
+
+test('no match shows the form and Retake on one screen', async () => {
+  await renderResult({
+    status: 'failed',
+    errorCode: 'no_match',
+    candidates: [],
+    chosenIndex: null,
+    identity: null,
+    valuation: null,
+    prefill: { title: 'Village Fair', year: null, kind: null },
+  });
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Village Fair');
+  expect(screen.getByRole('button', { name: 'Retake' })).toBeVisible();
+});
+
+test('a price far below an unconfirmed original is a warning', async () => {
+  const verdictInterval = { lowCents: 150_00, highCents: 400_00 };
+  await renderResult({ valuation: createValuation({ verdictInterval }) });
+
+  await fillField('Asking price', '25');
+
+  expect(screen.getByText('Priced like a reproduction')).toBeVisible();
+});
+
+test('saving can record the asking price as a purchase', async () => {
+  const { api } = await renderResult();
+  await fillField('Asking price', '$150.50');
+
+  await press('Save to a collection');
+  await press('I bought it today for $150.50', 'checkbox');
+  await press(/^Unsorted/, 'radio');
+  await press('Save to Unsorted');
+  await screen.findByText('Poster saved');
+
+  expect(api.listRequests('PATCH /posters/:id')).toMatchObject([
+    { body: { changes: { purchasePriceCents: 150_50 } } },
+  ]);
+});
+
+test('a change that fails while Save waits for it stops the save', async () => {
+  let failChange;
+  const { api } = await renderResult(
+    {},
+    {
+      'PATCH /scans/:id': () =>
+        new Promise(resolve => {
+          failChange = () => resolve(replyWithError('internal')());
+        }),
+    },
+  );
+  await press(/^Condition/);
+  await press(/^C4/, 'radio');
+  await press('Save to a collection');
+  await press(/^Unsorted/, 'radio');
+  await press('Save to Unsorted');
+
+  failChange();
+
+  expect(await screen.findByText(/nothing was saved/)).toBeOnTheScreen();
+  expect(api.listRequests('POST /posters')).toEqual([]);
+});
+
+test('"Find sold prices" opens a search in the browser', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderResult();
+
+  await press('Find sold prices');
+  await press(/^eBay/, 'link');
+
+  expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('LH_Sold=1'));
+});
+
+test('"Add a sale" sends the typed price for this scan', async () => {
+  const { api, scan } = await renderResult({}, { 'POST /sales': {} });
+
+  await press('Add a sale');
+  await fillField('Sold for', '1,400');
+  await press('Add this sale');
+
+  expect(api.listRequests('POST /sales')).toMatchObject([
+    { body: { scanId: scan.id, soldPriceCents: 1_400_00, source: 'eBay' } },
+  ]);
+});
+
+test('an added sale can be removed', async () => {
+  const sale = createSale({ isOwn: true });
+  const { api } = await renderResult(
+    { valuation: createValuation({ ownSales: [sale] }) },
+    { 'DELETE /sales/:id': {} },
+  );
+
+  await press('Add a sale');
+  await press('Remove the $250 sale');
+
+  expect(api.listRequests('DELETE /sales/:id')).toMatchObject([
+    { params: { id: sale.id } },
+  ]);
+});
+
+test('a sale that was left out shows its listing title', async () => {
+  const sales = [createSale({ title: 'Lot of 3 posters', reason: 'lot' })];
+  await renderResult(
+    {
+      valuation: createValuation({ exclusions: [{ reason: 'lot', count: 1 }] }),
+    },
+    { 'GET /scans/:id/sales': { sales, totalCount: 1, nextOffset: null } },
+  );
+
+  await press(/How we got this/);
+  await press(/^Several posters sold together/);
+
+  expect(await screen.findByText('Lot of 3 posters')).toBeOnTheScreen();
+});

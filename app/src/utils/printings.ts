@@ -1,0 +1,37 @@
+import {
+  formatDollars,
+  type Description,
+  type Estimate,
+  type Printing,
+  type Valuation,
+} from '@foldline/contract';
+import { lowerFirst } from 'es-toolkit';
+
+export function getSelectedPrinting({
+  printings,
+  printingId,
+}: Valuation): Printing | undefined {
+  return printings.find(({ id }) => id === printingId);
+}
+
+/** "original" or "a 1963 re-release", to follow the word "if". */
+export function formatPrintingCondition(name: string): string {
+  const noun = lowerFirst(name);
+  if (noun === 'original') return noun;
+  return `${/^(?:[aeiou]|18\d\d)/.test(noun) ? 'an' : 'a'} ${noun}`;
+}
+
+/** Marks a figure that does not come from three comps as approximate. */
+export function formatPrintingValue({ estimate }: Printing): string {
+  if (!estimate) return 'No value';
+  const amount = formatDollars(estimate.fairCents);
+  return estimate.method === 'model' ? `≈ ${amount}` : amount;
+}
+
+/** True when the value is missing, or rests on a typical price, for lack of a year. */
+export function needsDecade(
+  { year }: Description,
+  estimate: Estimate | null,
+): boolean {
+  return year === null && (estimate === null || estimate.source === 'typical');
+}
