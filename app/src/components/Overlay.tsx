@@ -1,6 +1,7 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { without } from 'es-toolkit';
+import { useEffect, useId, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { create } from 'zustand';
@@ -8,11 +9,12 @@ import { useBackButton } from '../navigation/useBackButton';
 import { layout } from '../styles/layout';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
-const useOverlayCount = create(() => 0);
+/** The last one is on top. */
+const useOpenOverlays = create(() => ({ ids: [] as string[] }));
 
 /** Draws overlays above its children, which it then hides from screen readers. */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const overlayCount = useOverlayCount();
+  const overlayCount = useOpenOverlays(({ ids }) => ids.length);
   return (
     <PortalProvider>
       <View
@@ -33,21 +35,25 @@ interface OverlayProps {
 }
 
 function OverlayPortal({ label, onDismiss, children }: OverlayProps) {
+  const id = useId();
+  const isCovered = useOpenOverlays(({ ids }) => ids.slice(0, -1).includes(id));
   useBackButton(onDismiss);
 
   useEffect(() => {
     Keyboard.dismiss();
-    useOverlayCount.setState(count => count + 1);
-    return () => useOverlayCount.setState(count => count - 1);
-  }, []);
+    useOpenOverlays.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      useOpenOverlays.setState(({ ids }) => ({ ids: without(ids, id) }));
+  }, [id]);
 
   return (
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label={label}
-        accessibilityViewIsModal
+        accessibilityViewIsModal={!isCovered}
         onAccessibilityEscape={onDismiss}
         exiting={FadeOut.duration(150)}
         style={StyleSheet.absoluteFill}>

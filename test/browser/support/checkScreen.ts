@@ -29,7 +29,9 @@ export async function checkScreen(page: Page, name: string) {
 
   // What lies behind a dialog is dimmed on purpose.
   const scope =
-    (await page.getByRole('dialog').count()) > 0 ? '[role="dialog"]' : 'html';
+    (await page.getByRole('dialog').count()) > 0
+      ? '[aria-modal="true"]'
+      : 'html';
   const { violations } = await new AxeBuilder({ page })
     .include(scope)
     .setLegacyMode()

@@ -167,7 +167,7 @@ test('an added sale can be removed', async () => {
   await press('Remove the $250 sale');
 
   expect(api.listRequests('DELETE /sales/:id')).toMatchObject([
-    { params: { id: sale.id } },
+    { line: `DELETE /sales/${sale.id}` },
   ]);
 });
 
