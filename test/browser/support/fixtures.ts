@@ -64,7 +64,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
     server.reset();
     await getDatabase().query(
-      'DELETE FROM posters; DELETE FROM sale_imports; DELETE FROM works',
+      'DELETE FROM users; DELETE FROM sale_imports; DELETE FROM works',
     );
     await applySalesChange(new Date());
     expect(errors, 'console errors').toEqual([]);

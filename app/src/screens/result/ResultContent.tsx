@@ -46,6 +46,25 @@ export function ResultContent({
     title,
     isDifferentWork: true,
   };
+  // Without comps, finding sales comes first. The keys keep an open sheet open.
+  const printingPanel = (
+    <PrintingPanel
+      key="printing"
+      valuation={valuation}
+      printingId={valuation.printingId}
+      isConfirmed={isPrintingConfirmed}
+      evidence={scan.printingEvidence}
+      onSelect={printingId => onChange({ printingId })}
+    />
+  );
+  const salesPanel = (
+    <FirmValuePanel
+      key="sales"
+      record={record}
+      poster={description}
+      valuation={valuation}
+    />
+  );
   return (
     <>
       <ValuePanel
@@ -75,18 +94,9 @@ export function ResultContent({
           onPress={() => onChange({ manual: differentFilm })}
         />
       )}
-      <PrintingPanel
-        valuation={valuation}
-        printingId={valuation.printingId}
-        isConfirmed={isPrintingConfirmed}
-        evidence={scan.printingEvidence}
-        onSelect={printingId => onChange({ printingId })}
-      />
-      <FirmValuePanel
-        record={record}
-        poster={description}
-        valuation={valuation}
-      />
+      {valuation.estimate?.method === 'comps'
+        ? [printingPanel, salesPanel]
+        : [salesPanel, printingPanel]}
       <OtherMatches
         scan={scan}
         onChoose={index => onChange({ chosenIndex: index })}
