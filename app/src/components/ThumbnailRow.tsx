@@ -4,12 +4,15 @@ import { useThumbnailUri } from '../hooks/useImages';
 import { layout } from '../styles/layout';
 import { space } from '../styles/tokens';
 import { AppText } from './AppText';
+import type { CoverSubject } from './cover/TypographicCover';
 import { Icon } from './Icon';
 import { PosterFrame } from './PosterImage';
 import { Touchable } from './Touchable';
 
 interface ThumbnailRowProps {
   uri: string | null;
+  /** Drawn while `uri` is null. */
+  cover?: CoverSubject;
   title: string;
   subtitle: string;
   onPress: () => void;
@@ -19,6 +22,7 @@ interface ThumbnailRowProps {
 
 export function ThumbnailRow({
   uri,
+  cover,
   title,
   subtitle,
   onPress,
@@ -26,7 +30,7 @@ export function ThumbnailRow({
 }: ThumbnailRowProps) {
   return (
     <Touchable onPress={onPress} style={[layout.row, styles.row]}>
-      <PosterFrame uri={uri} width={40} />
+      <PosterFrame uri={uri} cover={cover} width={40} />
       <View style={layout.fill}>
         <AppText variant="strong" numberOfLines={2}>
           {title}
@@ -40,12 +44,19 @@ export function ThumbnailRow({
   );
 }
 
-/** A row with the thumbnail of one of the user's photos. */
+/** A row with the thumbnail of one of the user's photos, or `cover` without one. */
 export function PosterRow({
   imageKey,
+  cover,
   ...rowProps
-}: Omit<ThumbnailRowProps, 'uri'> & { imageKey: string }) {
-  return <ThumbnailRow uri={useThumbnailUri(imageKey)} {...rowProps} />;
+}: Omit<ThumbnailRowProps, 'uri'> & { imageKey: string | null }) {
+  return (
+    <ThumbnailRow
+      uri={useThumbnailUri(imageKey)}
+      cover={imageKey ? undefined : cover}
+      {...rowProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ row: { paddingVertical: space.md } });
