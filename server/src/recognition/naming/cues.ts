@@ -50,13 +50,13 @@ const CUES: Record<Subject, { strong: RegExp; weak: RegExp }> = {
   },
   travel: {
     strong:
-      /air ?(?:lines|ways)|railways|chemins? ?de ?fer|steamship|touris[mt]|travel ?bureau/g,
+      /air ?(?:lines|ways)|railways|chemins? ?de ?fer|steamship|touris[mt]|travel ?bureau|world'?s ?fair/g,
     weak: /\bfly\b|\bvisit(?:ez)?\b|\btravel|cruises?\b|\bjets?\b|clipper|railroad|railway\b|by ?(?:air|rail|train|sea)\b|national ?park/g,
   },
   public: {
     strong:
-      /playhouse|matinee|\b(?:\d|one|two|three) ?acts?\b|\ba ?(?:new ?)?play\b|marionette|vaudeville|war ?(?:bonds|savings)|liberty ?(?:loan|bond)|civil(?:ian)? ?defen[cs]e|recruiting|public ?library|(?:department|dept\.?|board) ?of|printing ?office/g,
-    weak: /\bdrama\b|\bcomedy|\bballet|\bcircus|\benlist|\bhealth|\bsafety|\bclasses|\blecture|\bschool|\bzoo\b|red ?cross|\bprevent|\bprotect|\bpublic\b|\bforum\b|\beducation|\btraining|\bvolunteer|\bvote\b|\bdisease|\bpatented/g,
+      /playhouse|matinee|\b(?:\d|one|two|three) ?acts?\b|\ba ?(?:new ?)?play\b|the ?musical|marionette|vaudeville|war ?(?:bonds|savings)|liberty ?(?:loan|bond)|civil(?:ian)? ?defen[cs]e|recruiting|public ?library|(?:department|dept\.?|board) ?of|printing ?office/g,
+    weak: /\bdrama\b|\bcomedy|\bballet|\bcircus|\benlist|\bhealth|\bsafety|\bclasses|\blecture|\bschool|\bzoo\b|red ?cross|\bprevent|\bprotect|\bpublic\b|\bforum\b|\beducation|\btraining|\bvolunteer|\bvote\b|\bdisease|your ?doctor|\bpatented/g,
   },
   concert: {
     strong:

@@ -45,6 +45,11 @@ export const ERA_CUES: [RegExp, ...YearRange][] = [
   [/allied ?artists/, 1947, 1975],
   [/american ?international/, 1956, 1980],
   [/avco ?embassy/, 1968, 1982],
+  // Halls and promoters
+  [/fillmore ?auditorium|avalon ?ballroom/, 1966, 1969],
+  [/fillmore ?(east|west)|grande ?ballroom/, 1967, 1971],
+  [/winterland/, 1966, 1978],
+  [/bill ?graham ?presents/, 1966, 1999],
   // Carriers and ticket sellers
   [/imperial ?airways/, 1924, 1939],
   [/\bboac\b/, 1946, 1973],

@@ -11,7 +11,7 @@ const MIN_TITLE_LETTER_SIZE = 0.03;
 /** From an insert to a half sheet or a quad. */
 const SHEET_ASPECT_RATIOS = { min: 0.33, max: 1.6 };
 const SIGN_WORD =
-  /\b(open|closed|exit|entrance|parking|one way|for (sale|rent|lease)|bank|atm|caf[eé]|coffee|restaurant|pizza|pizzeria|deli|diner|grill|bakery|pharmacy|liquors?|salon|barber|cleaners|laundry|motel|hotel|shop|store|market|realt(y|ors?))\b/i;
+  /\b(open|closed|exit|entrance|parking|one way|for (sale|rent|lease)|bank|atm|caf[eé]|restaurant|pizza|pizzeria|deli|diner|grill|bakery|pharmacy|liquors?|salon|barber|cleaners|laundry|motel|hotel|shop|store|market|realt(y|ors?))\W*$/i;
 const MAX_SIGN_WORD_COUNT = 12;
 
 /** The shape of what the lines were read from. */
@@ -21,11 +21,11 @@ export interface Frame {
   hasSheet: boolean;
 }
 
-/** The longer side of a stack of rows. */
+/** The width of a stack of rows, or more for a short word in tall letters. */
 function getExtent(regions: Region[]): number {
   return Math.max(
     sumBy(regions, ({ box }) => box.height),
-    ...regions.map(({ box }) => box.width),
+    ...regions.map(({ box }) => Math.max(box.width, 3 * box.height)),
   );
 }
 
@@ -47,7 +47,8 @@ export function isOnPoster(
   const hasPosterShape =
     aspectRatio >= min && aspectRatio <= (hasSheet ? max : 1);
   const extent =
-    getExtent(lead?.spans ?? headline?.rows ?? []) / MIN_TITLE_EXTENT;
+    Math.max(getExtent(lead?.spans ?? []), getExtent(headline?.rows ?? [])) /
+    MIN_TITLE_EXTENT;
   if (subject && getMargin(poster.cues, subject) >= MIN_SUBJECT_SCORE) {
     return extent >= (hasPosterShape ? 0.5 : 1);
   }

@@ -8,8 +8,8 @@ import { isCommonWord, isKnownWord } from '../words/vocabulary';
 const MAX_TITLE_WORD_COUNT = 6;
 const MAX_BLOCK_ROW_COUNT = 7;
 /** In line heights. */
-const MAX_ROW_GAP = 0.6;
-const SIZE_CHANGE_GAP = 0.6;
+const MAX_ROW_GAP = 0.75;
+const SIZE_CHANGE_GAP = 1;
 const MIN_SIZE_RATIO = 0.58;
 /** Designers set the rows of one title to one width, whatever their sizes. */
 const MIN_JUSTIFIED_SIZE_RATIO = 0.45;

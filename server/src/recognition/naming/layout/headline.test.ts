@@ -21,8 +21,8 @@ const readLines = (...lines) => nameRows([], { lines }).name.title;
 describe('a headline', () => {
   test('includes the small words between its large ones', () => {
     expect(
-      readName(['DUEL', LARGE], ['before', MEDIUM], ['DAWN', LARGE]).title,
-    ).toBe('Duel Before Dawn');
+      readName(['DUEL', LARGE], ['before', MEDIUM], ['BREAKFAST', LARGE]).title,
+    ).toBe('Duel Before Breakfast');
   });
 
   test('runs on past the picture', () => {

@@ -1,7 +1,7 @@
 import { maxBy, uniq } from 'es-toolkit';
 import type { TextIndex } from '../../text/lookup/textIndex';
 import { findBestSubject, getMargin, SUBJECTS, type Subject } from '../cues';
-import { getKnownShare } from '../layout/blocks';
+import { getKnownShare, getWords } from '../layout/blocks';
 import { findCatalogSpelling } from '../names/catalogSpelling';
 import { findHeadline, type Headline } from '../layout/headline';
 import type { PosterText } from '../posterText';
@@ -45,16 +45,21 @@ function findLead(poster: PosterText, headline: Headline | null) {
   return maxBy(leads, ({ logOdds }) => logOdds);
 }
 
-/** The name of a tour, a show or a fight, in larger type than its performer. */
-function isSubtitle({ rows, role }: Headline, { names }: PosterText): boolean {
+/** A tour, a slogan or a player, in larger type than the listed name. */
+function addsToLead(
+  { rows, role }: Headline,
+  lead: Lead,
+  { names }: PosterText,
+): boolean {
   return (
     role === 'text' &&
-    rows.flatMap(row => row.words).length > 1 &&
+    getWords(rows).length > 1 &&
     getKnownShare(rows) === 1 &&
-    getSpannedShare(
+    getSpannedShare(rows, lead.spans) === 0 &&
+    !isSpannedBy(
       rows,
       names.flatMap(name => name.spans),
-    ) === 0
+    )
   );
 }
 
@@ -78,8 +83,11 @@ export function composeTitle(
   const subject = named?.subject ?? findBestSubject(poster.cues);
   const headline = findHeadline(poster, subject);
   const parts: TitlePart[] = named ? [named.lead] : [];
-  if (headline && (!named || isSubtitle(headline, poster)))
-    parts.push(describeHeadline(headline, index));
+  if (headline && (!named || addsToLead(headline, named.lead, poster))) {
+    // Collectors file concerts and exhibitions by name, and the rest by headline.
+    const isNameFirst = subject === 'concert' || subject === 'exhibition';
+    parts.splice(isNameFirst ? 1 : 0, 0, describeHeadline(headline, index));
+  }
   if (subject && parts.length > 0) {
     const names = poster.names.filter(
       name => !isSpannedBy(name.spans, parts[0]!.spans),

@@ -85,7 +85,7 @@ function createLead(
 ): Lead {
   const readingLogOdds = Math.max(
     match.evidence - NEUTRAL_EVIDENCE,
-    match.isExact && /\p{L}/u.test(match.key) ? MIN_EXACT_LOG_ODDS : -Infinity,
+    match.isExact ? MIN_EXACT_LOG_ODDS : -Infinity,
   );
   const embeddingCost = isEmbedded(match, poster, headline)
     ? EMBEDDED_NAME_COST

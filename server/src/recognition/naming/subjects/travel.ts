@@ -1,5 +1,7 @@
+import { compact } from 'es-toolkit';
 import { selectCarriers, type PosterText } from '../posterText';
 import type { Row } from '../layout/rows';
+import { findPhrase } from './eventDetails';
 import {
   describeName,
   findLeads,
@@ -10,17 +12,22 @@ import {
 
 /** Casablanca and Niagara are also films, so a place needs a carrier or a cue. */
 const PLACE_NAME_COST = 2;
+const ATTRACTION = /world'?s fair|national (park|monument)/;
 
 function listLeads(poster: PosterText, headline: Row[]): Lead[] {
   return findLeads(poster, headline, 'destinations', 'cities').map(lead => ({
     ...lead,
-    credits: listDetails(poster).map(carrier => carrier.text),
+    credits: selectCarriers(poster.names).map(carrier => carrier.name),
     logOdds: Math.min(lead.logOdds, -PLACE_NAME_COST),
   }));
 }
 
-function listDetails({ names }: PosterText): TitlePart[] {
-  return selectCarriers(names).slice(0, 1).map(describeName);
+function listDetails(poster: PosterText): TitlePart[] {
+  const [carrier] = selectCarriers(poster.names);
+  return compact([
+    findPhrase(poster, ATTRACTION),
+    carrier && describeName(carrier),
+  ]);
 }
 
 /** "Bermuda, Pan American World Airways". */
