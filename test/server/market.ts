@@ -12,6 +12,7 @@ import { Sale } from '../../server/src/db/models/Sale';
 import { SaleImport } from '../../server/src/db/models/SaleImport';
 import {
   loadNamesakes,
+  saveCatalogChanges,
   saveWorks,
 } from '../../server/src/services/catalog/catalogStore';
 import { runImportTransaction } from '../../server/src/services/catalog/importTransaction';
@@ -87,7 +88,7 @@ export function insertSales(
         grade,
       }),
     );
-    await saveWorks(catalog.takeChangedWorks(), transaction);
+    await saveCatalogChanges(catalog, transaction);
     await Sale.bulkCreate(rows, { transaction });
     await relinkUserRecords(catalog, transaction);
   });

@@ -10,6 +10,7 @@ import {
 } from '@foldline/contract';
 import { omit, pick } from 'es-toolkit';
 import { Image } from '../../server/src/db/models/Image';
+import { Sale } from '../../server/src/db/models/Sale';
 import { getMediaPath } from '../../server/src/services/images/mediaStore';
 import { createRecognizer } from '../../server/src/services/recognition';
 import { runNightlyValuation } from '../../server/src/services/valuation';
@@ -190,6 +191,31 @@ describe('after migrating the data of release 1.0', () => {
       );
     },
   );
+
+  test('a lot that was stored at $0 is a sale of no work', async () => {
+    const sales = await Sale.findAll({ where: { soldPriceCents: 0 } });
+
+    expect(new Set(sales.map(sale => sale.workId))).toEqual(new Set([null]));
+  });
+
+  test.each([
+    ['100004', { doubt: 'unverified_original', isUnvouched: true }],
+    ['100016', { isSigned: true }],
+    ['100025', { workId: null }],
+  ])(
+    'the stored listing %s is read again as %j',
+    async (sourceItemId, expected) => {
+      expect(
+        await Sale.findOne({ where: { sourceItemId }, raw: true }),
+      ).toMatchObject(expected);
+    },
+  );
+
+  test('a lot that three sources reported counts once', async () => {
+    const sales = await Sale.findAll({ where: { sourceItemId: '86123' } });
+
+    expect(sales.filter(sale => sale.printingId)).toHaveLength(1);
+  });
 
   test('every photo and thumbnail is served unchanged', expectStoredImages);
 

@@ -1,5 +1,5 @@
 import type { Backing, CopyDetails, Kind } from '@foldline/contract';
-import { normalizeCredit } from './credits';
+import { isSameCredit } from './credits';
 import { normalizeText } from './normalizeTitle';
 import type { CatalogWork } from './types';
 
@@ -12,6 +12,8 @@ const RESTORED = /(?<!\bnot? )\b(?:restored|restoration|touch[- ]?ups?)\b/i;
 const FRAMED = /(?<!\bnot )\bframed\b/i;
 const SIGNED =
   /(?<!\b(?:not|plate)[- ])\b(?:signed(?! in (?:the )?(?:plate|stone))|autograph(?:ed)?|inscribed|s\/n)\b(?: by ([^,;()]+))?/i;
+const SIGNED_AS_ISSUED =
+  /\b(?:s\/n|artist[- ]signed|signed(?:,| and| &| ?\/)? ?numbered)\b/i;
 /** Not the fraction in "1/2 sheet" or "13 3/4 x 20". */
 const COPY_NUMBER = /(?<!\d )\b\d{1,4} ?\/ ?\d{2,5}\b/;
 
@@ -34,6 +36,9 @@ export function parseCopyDetails(
   // On a film poster, "48/200" is an NSS number.
   const copyNumber = kind === 'movie' ? null : COPY_NUMBER.exec(edition);
   if (copyNumber) details.copyNumber = copyNumber[0];
+  else if (kind !== 'movie' && SIGNED_AS_ISSUED.test(edition)) {
+    details.signedBy ??= 'the artist';
+  }
   return details;
 }
 
@@ -46,15 +51,15 @@ export function isAutographed(
   work: Pick<CatalogWork, 'kind' | 'credits' | 'titleKey'>,
 ): boolean {
   const { isSigned, signedBy, copyNumber } = copy;
-  if (!isSigned || work.kind === 'art') return false;
+  if (!isSigned) return false;
   if (work.kind === 'movie') return true;
-  if (signedBy === null) return copyNumber === null;
+  if (signedBy === null) return work.kind !== 'art' && copyNumber === null;
+  if (/\bartist\b/i.test(signedBy)) return false;
+  const isCredited = work.credits.some(name => isSameCredit(name, signedBy));
+  if (work.kind === 'art') return work.credits.length > 0 && !isCredited;
   // The title names the performer, so another credit is the artist.
-  const isArtist =
-    /\bartist\b/i.test(signedBy) ||
-    (work.credits.map(normalizeCredit).includes(normalizeCredit(signedBy)) &&
-      !normalizeText(signedBy)
-        .split(' ')
-        .some(word => work.titleKey.split(' ').includes(word)));
-  return !isArtist;
+  const isInTitle = normalizeText(signedBy)
+    .split(' ')
+    .some(word => work.titleKey.split(' ').includes(word));
+  return !isCredited || isInTitle;
 }

@@ -31,6 +31,8 @@ export interface ParsedDescription {
   sizeKey: string | null;
   workId: string | null;
   definesWork: boolean;
+  /** A sale takes a missing year only from a catalogued printing. */
+  isSale?: boolean;
 }
 
 export function parseDescription(input: DescriptionInput): ParsedDescription {

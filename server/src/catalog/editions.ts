@@ -1,4 +1,5 @@
 import type { PrintingType } from '@foldline/contract';
+import { cacheResults } from './cacheResults';
 import * as vocabulary from './editionVocabulary';
 import { normalizeText } from './normalizeTitle';
 import { DIMENSIONS, findSize, FORMAT_NAME } from './sizes';
@@ -26,14 +27,14 @@ const LATER_PRINTING = /\b(?:printing [2-9]|later printing|anniversary)\b/;
 const VARIANT = createWordPattern(vocabulary.VARIANT, 'g');
 const COPY_TERM = createWordPattern(vocabulary.COPY_TERM);
 const FILLER = createWordPattern(vocabulary.FILLER, 'g');
-const PLAIN_VERSION = createWordPattern(
-  `(?:${vocabulary.FILLER}|${vocabulary.ORIGINAL}|${vocabulary.COPY_TERM}) version`,
+const PLAIN_VERSION = new RegExp(
+  `^(?:(?:${vocabulary.FILLER}|${vocabulary.ORIGINAL}|${vocabulary.COPY_TERM}) )?(?:version|style)$`,
 );
 
 const SIZE = new RegExp(`${FORMAT_NAME.source}|${DIMENSIONS.source}`, 'gi');
 const PHRASE_SEPARATOR = /[,;()·|]|\s[-–—/]\s/;
 const DENIAL = createWordPattern(
-  `not? (?:an? )?(?:${vocabulary.REPRODUCTION}|${vocabulary.REPRINT}|${vocabulary.RERELEASE})|facsimile signature`,
+  `${vocabulary.DENIAL}|facsimile signature`,
   'g',
 );
 /** A signer's name may hold any word, such as "French". */
@@ -59,7 +60,9 @@ function normalizePrintingNumber(text: string): string {
 function normalizePhrase(phrase: string): string {
   return normalizePrintingNumber(normalizeText(phrase.replace(SIZE, ' ')))
     .replace(DENIAL, '')
-    .replace(SIGNER, '');
+    .replace(SIGNER, '')
+    .replace(/\b([a-f]) style\b/, 'style $1')
+    .replace(/\banniv\b/, 'anniversary');
 }
 
 function findType(text: string): PrintingType | null {
@@ -72,7 +75,7 @@ function findType(text: string): PrintingType | null {
 
 function findKnownVariants(text: string): string[] {
   return (text.match(VARIANT) ?? [])
-    .filter(name => name !== 'version' && !PLAIN_VERSION.test(name))
+    .filter(name => !PLAIN_VERSION.test(name))
     .map(name => vocabulary.VARIANT_SYNONYMS[name] ?? name);
 }
 
@@ -102,8 +105,7 @@ function findYear(text: string): number | null {
   return Number(shortYear) + (Number(shortYear) < CENTURY_PIVOT ? 2000 : 1900);
 }
 
-export function parseEdition(text: string | null): Edition {
-  if (!text) return { type: null, variantKey: '', year: null, sizeKey: null };
+const parseEditionText = cacheResults((text): Edition => {
   const phrases = text.split(PHRASE_SEPARATOR);
   // The year in "Signed in 1998" is not the printing's.
   const printingPhrases = phrases.filter(phrase => {
@@ -116,4 +118,8 @@ export function parseEdition(text: string | null): Edition {
     year: findYear(printingPhrases.join(', ')),
     sizeKey: findSize(text),
   };
+});
+
+export function parseEdition(text: string | null): Readonly<Edition> {
+  return parseEditionText(text ?? '');
 }

@@ -1,7 +1,20 @@
+import { deburr } from 'es-toolkit';
+
+const PLAIN_ASCII = /^[ -~]*$/;
+
+/** "Æ" becomes "Ae", "³" becomes "3", and "8½" becomes "8 1⁄2". */
+function expandCharacters(text: string): string {
+  return deburr(
+    text
+      .replace(/[¼-¾⅐-⅞]/g, ' $&')
+      .replace(/™/g, '')
+      .normalize('NFKD'),
+  );
+}
+
 /** Lower-cased words without accents or punctuation, joined by one space. */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
+  return (PLAIN_ASCII.test(text) ? text : expandCharacters(text))
     .toLowerCase()
     .replace(/[\p{M}'’`]/gu, '')
     .replace(/&/g, ' and ')

@@ -2,7 +2,12 @@ import { printingTypeSchema } from '@foldline/contract';
 import { sortBy } from 'es-toolkit';
 import { v5 as createNamedUuid } from 'uuid';
 import { getEditionLabel, getSizeLabel } from './printingLabels';
-import type { CatalogPrinting, CatalogWork, PrintingKeys } from './types';
+import type {
+  CatalogPrinting,
+  CatalogWork,
+  PrintingKeys,
+  Release,
+} from './types';
 import { getOriginalYear } from './works';
 
 export const FILM_SIZE_KEY = 'one sheet';
@@ -55,7 +60,7 @@ export function isPlainOriginal({ type, variantKey }: PrintingKeys): boolean {
 }
 
 /** True when both are of one edition and year, in any size. */
-export function isSameRelease(first: PrintingKeys, second: PrintingKeys) {
+export function isSameRelease(first: Release, second: Release) {
   return (
     first.type === second.type &&
     first.variantKey === second.variantKey &&

@@ -10,7 +10,7 @@ import {
   isSameRelease,
 } from './printings';
 import { areSizesClose, isForeignFormat } from './sizes';
-import type { CatalogPrinting, CatalogWork, PrintingKeys } from './types';
+import type { CatalogPrinting, CatalogWork, Release } from './types';
 import {
   getOriginalYear,
   getYearTolerance,
@@ -20,20 +20,10 @@ import {
 
 export type PrintingDescription = Pick<
   ParsedDescription,
-  'type' | 'variantKey' | 'printingYear' | 'sizeKey'
+  'type' | 'variantKey' | 'printingYear' | 'sizeKey' | 'isSale'
 >;
 
-type Release = Omit<PrintingKeys, 'sizeKey'>;
-
 const COUNTRY_NAME = new RegExp(`\\b(?:${COUNTRY})\\b`);
-
-/** Sellers swap these names freely. */
-const SWAPPED_VARIANT_KEYS = new Map([
-  ['teaser', 'advance'],
-  ['advance', 'teaser'],
-  ['recalled', 'withdrawn'],
-  ['withdrawn', 'recalled'],
-]);
 
 function sortWords(text: string): string {
   return text.split(' ').sort().join(' ');
@@ -49,15 +39,10 @@ function resolveVariantKey(
     ? description.variantKey.replace(COUNTRY_NAME, '').trim()
     : description.variantKey;
   if (variantKey === '') return '';
-  const findKnownKey = (key = '') =>
-    work.printings.find(
-      printing => sortWords(printing.variantKey) === sortWords(key),
-    )?.variantKey;
-  return (
-    findKnownKey(variantKey) ||
-    findKnownKey(SWAPPED_VARIANT_KEYS.get(variantKey)) ||
-    (variantKey === 'style a' ? '' : variantKey)
+  const known = work.printings.find(
+    printing => sortWords(printing.variantKey) === sortWords(variantKey),
   );
+  return known?.variantKey ?? (variantKey === 'style a' ? '' : variantKey);
 }
 
 /** The year of the known re-release that `year` means, else `year` itself. */
@@ -120,12 +105,18 @@ function resolveRelease(
   work: CatalogWork,
   description: PrintingDescription,
 ): Release {
-  const releaseOfYear = findReleaseOfYear(work, description);
+  // What other sales added must not decide, or the order of rows would matter.
+  const printings = work.printings.filter(
+    known => known.isCatalogued || !description.isSale,
+  );
+  const knownWork =
+    printings.length === work.printings.length ? work : { ...work, printings };
+  const releaseOfYear = findReleaseOfYear(knownWork, description);
   if (releaseOfYear) return releaseOfYear;
 
   const variantKey = resolveVariantKey(work, description);
-  if (isRerelease(work, variantKey, description)) {
-    const year = resolveRereleaseYear(work, variantKey, description);
+  if (isRerelease(knownWork, variantKey, description)) {
+    const year = resolveRereleaseYear(knownWork, variantKey, description);
     return { type: 'rerelease', variantKey, year };
   }
   const variantYear = variantKey === '' ? null : description.printingYear;
@@ -161,7 +152,7 @@ export function resolvePrinting(
 ): CatalogPrinting {
   if (description.type === 'reproduction') return getReproduction(work);
 
-  const release = { ...resolveRelease(work, description), sizeKey: null };
+  const release = resolveRelease(work, description);
   const ofRelease = work.printings.filter(printing =>
     isSameRelease(printing, release),
   );
@@ -173,7 +164,9 @@ export function resolvePrinting(
     ofRelease.find(printing => printing.sizeKey === null);
   if (stored) return stored;
 
-  const keys = { ...release, sizeKey };
+  const { type, variantKey, year } = release;
+  const keys = { type, variantKey, year, sizeKey };
+  if (type !== 'original') return createPrinting(work, keys, ownerId);
   const standardKeys = getUnstoredStandardKeys(work).find(
     standard => isSameRelease(standard, keys) && standard.sizeKey === sizeKey,
   );

@@ -51,20 +51,22 @@ function findYearFit(
   work: CatalogWork,
   description: ParsedDescription,
 ): YearFit | null {
-  const { year, variantKey, definesWork } = description;
+  const { year, variantKey, definesWork, isSale } = description;
   if (year === null) return 'unknown';
   if (isReleaseYear(work, year)) return 'release';
 
   const isFirstRelease =
     definesWork && !isLaterPrinting(description) && variantKey === '';
   const isPrintingYear = work.printings.some(
-    printing => printing.year === year,
+    printing => printing.year === year && (printing.isCatalogued || !isSale),
   );
   if (isPrintingYear && !isFirstRelease) return 'printing';
   if (work.year === null) {
     // A film's undated sales may be of any remake.
     const isUndatedSale = work.kind === 'movie' && work.source === 'sale';
-    return isUndatedSale && !definesWork ? null : 'unknown';
+    return isUndatedSale && !definesWork && !isLaterPrinting(description)
+      ? null
+      : 'unknown';
   }
   const isLater = year > work.year;
   if (isInFirstRun(work, year) && !(isLater && isLaterPrinting(description))) {

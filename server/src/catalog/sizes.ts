@@ -1,3 +1,4 @@
+import { cacheResults } from './cacheResults';
 import { normalizeText } from './normalizeTitle';
 
 interface SizeInches {
@@ -25,7 +26,7 @@ const SHEET = '[ -]?(?:sheet|sht|sh)s?';
 /** Formats that their dimensions alone identify. */
 const MEASURED_FORMATS = [
   // 27x41 until about 1985, and 27x40 since.
-  defineFormat('one sheet', `(?:one|1)${SHEET}`, 27, 40.5),
+  defineFormat('one sheet', `(?<!mini[ -])(?:one|1)${SHEET}`, 27, 40.5),
   defineFormat('half sheet', `(?:half|1/2|½)${SHEET}`, 28, 22),
   defineFormat('three sheet', `(?:three|3)${SHEET}`, 41, 81),
   defineFormat('six sheet', `(?:six|6)${SHEET}`, 81, 81),
@@ -33,7 +34,7 @@ const MEASURED_FORMATS = [
   defineFormat('window card', 'window ?card|wc', 14, 22),
   defineFormat(
     'mini window card',
-    '(?:mini|midget) (?:window ?card|wc)',
+    '(?:mini|midget)[ -](?:window ?card|wc)',
     8,
     14,
   ),
@@ -47,7 +48,8 @@ const FORMATS = [
   defineFormat('british quad', '(?:british |uk )?quad', 40, 30),
   defineFormat('title card', 'title (?:lobby )?card|tc', 14, 11),
   defineFormat('mini lobby card', 'mini[ -]+lobby(?: cards?)?|mlcs?', 10, 8),
-  defineFormat('jumbo window card', 'jumbo window ?card', 22, 28),
+  defineFormat('jumbo window card', 'jumbo (?:window ?card|wc)', 22, 28),
+  defineFormat('jumbo lobby card', 'jumbo (?:lobby(?: ?cards?)?|lcs?)', 17, 14),
   defineFormat('two sheet', `(?:two|2)${SHEET}`, 41, 54),
   defineFormat('locandina', '(?:italian )?locandina', 13, 27),
   defineFormat('japanese b2', '(?:japanese )?b2', 20, 29),
@@ -101,12 +103,12 @@ function findDimensions(text: string): string | null {
 }
 
 /** The size key for a format name or dimensions anywhere in `text`. */
-export function findSize(text: string): string | null {
+export const findSize = cacheResults((text): string | null => {
   const name = FORMAT_NAME.exec(text)?.[0];
   const format =
     name && FORMAT_PATTERNS.find(({ pattern }) => pattern.test(name));
   return format ? format.key : findDimensions(text);
-}
+});
 
 /** A key such as "24x36" has no orientation and is returned as upright. */
 export function getSizeInches(sizeKey: string): SizeInches | null {

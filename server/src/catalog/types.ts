@@ -21,6 +21,9 @@ export interface PrintingKeys {
   sizeKey: string | null;
 }
 
+/** An edition and year, in any size. */
+export type Release = Omit<PrintingKeys, 'sizeKey'>;
+
 export interface CatalogPrinting extends PrintingKeys {
   id: string;
   /** The only user who sees it, or null when everyone does. */

@@ -13,7 +13,7 @@ import {
   resolveUserPath,
   type ImportFlags,
 } from './importCommand';
-import { parseDateArgument } from './parseArgument';
+import { parseDateArgument, parseIdArgument } from './parseArgument';
 import { runCommand } from './runCommand';
 
 interface SalesFlags
@@ -23,6 +23,7 @@ interface SalesFlags
   premium?: number;
   originals?: boolean;
   sample?: boolean;
+  report?: string;
   list?: boolean;
   undo?: number;
 }
@@ -34,14 +35,15 @@ function parsePercent(text: string): number {
   throw new InvalidArgumentError('Use 0, or a percentage from 1 to 100.');
 }
 
-function parseImportId(text: string): number {
-  if (/^\d{1,9}$/.test(text)) return Number(text);
-  throw new InvalidArgumentError('Use a number from --list.');
-}
-
 async function runImport(file: string, flags: SalesFlags): Promise<void> {
-  const report = await importSales(resolveUserPath(file), {
+  const filePath = resolveUserPath(file);
+  const reportPath = flags.report && resolveUserPath(flags.report);
+  if (reportPath === filePath) {
+    throw new Error('--report would overwrite the file to import.');
+  }
+  const report = await importSales(filePath, {
     ...flags,
+    reportPath,
     columns: flags.column,
     premiumPercent: flags.premium,
     isVouched: flags.originals,
@@ -49,7 +51,22 @@ async function runImport(file: string, flags: SalesFlags): Promise<void> {
     isDryRun: flags.dryRun,
     onProgress: createProgressPrinter(),
   });
-  printReport(report, formatSaleNotes(report.noteCounts), flags);
+  const { removedCount, unreadColumnNames } = report;
+  const notes = formatSaleNotes(report.noteCounts);
+  if (removedCount > 0) {
+    notes.push(
+      `Removed ${formatCount(removedCount, 'stored sale')} that this file shows as not sold`,
+    );
+  }
+  if (unreadColumnNames.length > 0) {
+    notes.push(`Columns not read: ${unreadColumnNames.join(', ')}`);
+  }
+  printReport(report, notes, flags);
+  console.log(
+    reportPath
+      ? `The result of each row is in ${reportPath}`
+      : 'For the result of each row, add --report FILE.',
+  );
   if (report.importId !== null) {
     console.log(
       `To take this import back: npm run sales:import -- --undo ${report.importId}`,
@@ -66,9 +83,19 @@ async function printImports(): Promise<void> {
   }
 }
 
-async function runUndo(importId: number): Promise<void> {
-  const removedCount = await undoSaleImport(importId);
+async function runUndo(importId: number, isDryRun = false): Promise<void> {
+  const { removedCount, keptCount } = await undoSaleImport(
+    importId,
+    new Date(),
+    isDryRun,
+  );
   console.log(`Removed ${formatCount(removedCount, 'sale')}.`);
+  if (keptCount > 0) {
+    console.log(
+      `Kept ${formatCount(keptCount, 'sale')} that another import also holds.`,
+    );
+  }
+  if (isDryRun) console.log('Dry run: nothing was changed.');
 }
 
 function runAction(file: string | undefined, flags: SalesFlags): Promise<void> {
@@ -79,12 +106,17 @@ function runAction(file: string | undefined, flags: SalesFlags): Promise<void> {
     throw new Error('Give exactly one of a file, --list and --undo.');
   }
   if (file !== undefined) return runImport(file, flags);
-  return flags.undo === undefined ? printImports() : runUndo(flags.undo);
+  return flags.undo === undefined
+    ? printImports()
+    : runUndo(flags.undo, flags.dryRun);
 }
 
 const command = createImportCommand('sales:import')
   .description('Import completed sales, or list or undo earlier imports')
-  .argument('[file]', 'a CSV or .xlsx table, or an eBay orders report')
+  .argument(
+    '[file]',
+    'a CSV or .xlsx table, or an export of eBay, Terapeak, Etsy or Shopify',
+  )
   .option('--source <name>', 'the source of rows that name none')
   .option(
     '--sold-at <date>',
@@ -107,11 +139,12 @@ const command = createImportCommand('sales:import')
     'vouch that listings are originals unless they say otherwise',
   )
   .option('--sample', 'mark the sales as invented sample data')
+  .option('--report <file>', 'write the result of each row to this CSV file')
   .option('--list', 'list earlier imports')
-  .addOption(
-    new Option('--undo <id>', 'remove the sales that an import added')
-      .argParser(parseImportId)
-      .conflicts('dryRun'),
+  .option(
+    '--undo <id>',
+    'revert an import, keeping the sales that another also holds',
+    parseIdArgument,
   )
   .action(runAction);
 

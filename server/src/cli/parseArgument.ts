@@ -19,3 +19,8 @@ export const parseDateArgument = createParser(
   isoDateSchema,
   'Expected a date as YYYY-MM-DD.',
 );
+
+export function parseIdArgument(text: string): number {
+  if (/^\d{1,9}$/.test(text)) return Number(text);
+  throw new InvalidArgumentError('Expected an id, which is a whole number.');
+}

@@ -1,4 +1,4 @@
-import type { ExclusionReason, Kind, PrintingType } from '@foldline/contract';
+import type { Kind, PrintingType } from '@foldline/contract';
 import type { ParsedDescription } from '../../catalog/description';
 import { parseEdition } from '../../catalog/editions';
 import { FORMAT_NAME, normalizeSize } from '../../catalog/sizes';
@@ -14,6 +14,10 @@ export interface SaleContext {
   saleYear: number;
   /** The operator vouches that the source sells originals. */
   isVouched: boolean;
+  /** True for a source where anyone can sell and write a title. */
+  isMarketplace: boolean;
+  /** The country that the poster was printed for, if not the US. */
+  origin: string | null;
 }
 
 /** Sizes in which film posters are copied but were rarely issued. */
@@ -30,12 +34,10 @@ function readKind(terms: readonly Term[]): Kind | null {
   );
 }
 
-/** The kind for a new work. A format such as "one sheet" implies a film. */
-export function inferKind(
-  { kind }: ParsedDescription,
-  sizeText: string,
-): Kind | null {
-  return kind ?? (FORMAT_NAME.test(sizeText) ? 'movie' : null);
+export function hasFilmFormat(terms: readonly Term[]): boolean {
+  return terms.some(
+    ({ type, text }) => type === 'size' && FORMAT_NAME.test(text),
+  );
 }
 
 /** The years of NSS numbers. A bare "75/155" must fit the film's release. */
@@ -50,26 +52,46 @@ function readNssYears(
   return [...readYears(terms, 'nss', work, saleYear), ...bareYears];
 }
 
-function hasSignOfOriginal(terms: readonly Term[], nssYears: number[]) {
-  const hasAuctionGrade = /fine/.test(joinTerms(terms, 'grade'));
-  const isAuctionStyle =
-    hasTerm(terms, 'size') &&
-    (hasTerm(terms, 'studio') || (hasTerm(terms, 'year') && hasAuctionGrade));
+/** `Jaws (Universal, 1975). One Sheet`, or a year, a size and a trade grade. */
+export function isAuctionStyle(terms: readonly Term[]): boolean {
+  if (hasTerm(terms, 'decor')) return false;
+  if (hasTerm(terms, 'studio')) return hasTerm(terms, 'size', 'music');
   return (
-    isAuctionStyle || hasTerm(terms, 'original', 'nss') || nssYears.length > 0
+    hasTerm(terms, 'size') &&
+    hasTerm(terms, 'year') &&
+    joinTerms(terms, 'grade').includes('fine')
   );
 }
 
-/** The terms that a catalog would have in its edition column. */
-function getEditionText(terms: readonly Term[], isFilm: boolean): string {
-  return terms
-    .filter(
-      ({ type }) =>
-        ['rerelease', 'printing', 'variant'].includes(type) ||
-        (type === 'country' && isFilm),
-    )
-    .map(term => term.text)
-    .join(', ');
+function hasSignOfOriginal(terms: readonly Term[], nssYears: number[]) {
+  return (
+    hasTerm(terms, 'original', 'nss') ||
+    nssYears.length > 0 ||
+    isAuctionStyle(terms)
+  );
+}
+
+/** The terms that a catalog would have in its edition column, variants first. */
+function getEditionText(
+  terms: readonly Term[],
+  isFilm: boolean,
+  origin: string | null,
+): string {
+  const variants = isFilm && origin ? [origin] : [];
+  const types: string[] = [];
+  for (const { type, text } of terms) {
+    if (type === 'rerelease' || type === 'printing') types.push(text);
+    else if (type === 'variant' || type === 'variantNoun') variants.push(text);
+    else if (type === 'country' && isFilm) variants.push(text);
+    else if (type === 'homeVideo') variants.push('video');
+  }
+  return [...variants, ...types].join(', ');
+}
+
+/** A variant in the title or a country still counts beside an edition column. */
+function joinVariantKeys(first: string, second: string): string {
+  if (first === '' || second === '') return first || second;
+  return [...new Set(`${first} ${second}`.split(' '))].join(' ');
 }
 
 function isReproduction(
@@ -90,14 +112,13 @@ function isReproduction(
 export function describeSale(
   terms: readonly Term[],
   work: CatalogWork | null,
-  { stated, saleYear }: SaleContext,
+  { stated, saleYear, origin }: SaleContext,
 ): ParsedDescription {
-  if (terms.length === 0) return stated;
   const kind = stated.kind ?? readKind(terms);
   const sizeText = joinTerms(terms, 'size');
-  const isFilm =
-    (work?.kind ?? inferKind({ ...stated, kind }, sizeText)) === 'movie';
-  const edition = parseEdition(getEditionText(terms, isFilm));
+  const knownKind = work?.kind ?? kind;
+  const isFilm = knownKind ? knownKind === 'movie' : hasFilmFormat(terms);
+  const edition = parseEdition(getEditionText(terms, isFilm, origin));
   const listedSizeKey = normalizeSize(sizeText || null);
 
   const years = readYears(terms, 'year', work, saleYear).sort();
@@ -112,28 +133,21 @@ export function describeSale(
     stated.type ??
     edition.type ??
     (hasSignOfOriginal(terms, nssYears) ? 'original' : null);
+  // A literal, because spreading `stated` is slow in a large import.
   return {
-    ...stated,
+    title: stated.title,
+    titleKey: stated.titleKey,
+    credits: stated.credits,
+    workId: null,
+    definesWork: false,
+    isSale: true,
     kind,
     year: stated.year ?? years[0] ?? printingYear,
     printingYear,
     type: isReproduction(terms, isFilm, type, listedSizeKey)
       ? 'reproduction'
       : type,
-    variantKey: stated.variantKey || edition.variantKey,
+    variantKey: joinVariantKeys(stated.variantKey, edition.variantKey),
     sizeKey: stated.sizeKey ?? listedSizeKey,
   };
-}
-
-/** Why a free-text listing names no one printing, or null if it does. */
-export function findListingDoubt(
-  { type, sizeKey }: ParsedDescription,
-  work: CatalogWork,
-  { stated, isVouched }: SaleContext,
-): ExclusionReason | null {
-  if (type === 'reproduction') return null;
-  if (type === null && stated.variantKey === '' && !isVouched) {
-    return 'unverified_original';
-  }
-  return work.kind === 'movie' && sizeKey === null ? 'unknown_size' : null;
 }

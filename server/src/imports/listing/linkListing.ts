@@ -1,166 +1,153 @@
 import type { CatalogIndex } from '../../catalog/CatalogIndex';
-import { normalizeText } from '../../catalog/normalizeTitle';
+import { getNameKey, getSeriesNumber } from '../../catalog/nameKeys';
 import { assessWork } from '../../catalog/resolveWork';
 import type { CatalogWork } from '../../catalog/types';
+import { isReleaseYear } from '../../catalog/works';
 import {
   describeSale,
+  hasFilmFormat,
   isReleasedBySale,
   type SaleContext,
 } from './describeSale';
-import { findNameSpans, type NameSpan } from './nameSpans';
+import {
+  isDelimited,
+  isFollowedByColor,
+  isFollowedBySequelWord,
+} from './nameBoundaries';
+import { containsSpan, findNameSpans, type NameSpan } from './nameSpans';
 import {
   getTerms,
+  getTokensOutside,
   hasTerm,
   isNameWord,
   type Term,
   type Token,
 } from './tokenize';
 import { CONNECTORS, NAME_ENDINGS } from './vocabulary';
+import { findCreditTokens, markCataloguedVariant } from './workTokens';
 
 interface ListingLink {
   work: CatalogWork;
+  span: NameSpan;
+  wordCount: number;
   /** The terms outside the work's name. */
   terms: Term[];
   /** True for a credit given in full, or a term after the work's name. */
   hasDescription: boolean;
+  /** True when the title has nothing but the name and terms. */
+  hasOnlyTerms: boolean;
   score: number;
 }
 
-const MIN_SURNAME_LENGTH = 4;
-const SEQUEL_WORD =
-  /^(?:\d{1,2}|3d|[ivx]{1,4}|part|episode|chapter|vol|two|three|returns)$/;
-const SUBTITLE_SEPARATOR = /^[-–—:]$/;
-
-/** Also true for a possessive, whose apostrophe the token has lost. */
-function isSurname({ word }: Token, surname: string): boolean {
-  return word === surname || word === `${surname}s`;
-}
-
-/** The tokens that name one of the work's credits, in full or by surname. */
-function findCreditTokens(tokens: Token[], work: CatalogWork): Token[] {
-  const nameTokens = tokens.filter(isNameWord);
-  if (nameTokens.length === 0) return [];
-  return work.credits.flatMap(credit => {
-    const words = normalizeText(credit).split(' ');
-    const surname = words.at(-1) ?? '';
-    if (!nameTokens.some(token => isSurname(token, surname))) return [];
-    // "Elvis Presley" names a person, not the film "Elvis" and its cast.
-    if (words.includes(work.titleKey)) return [];
-    const matches = tokens.filter(
-      token => words.includes(token.word) || isSurname(token, surname),
-    );
-    const isDistinctive =
-      surname.length >= MIN_SURNAME_LENGTH || matches.length >= words.length;
-    return isDistinctive ? matches : [];
-  });
-}
-
-/** True when an unknown word before the span could begin a longer name. */
-function hasUnknownPrefix(
-  tokens: Token[],
-  { start }: NameSpan,
-  unknownTokens: Token[],
-): boolean {
-  const previous = tokens
-    .slice(0, start)
-    .findLast(token => !CONNECTORS.has(token.word));
-  if (!previous || !unknownTokens.includes(previous)) return false;
-  return !tokens
-    .slice(tokens.indexOf(previous) + 1, start + 1)
-    .some(token => token.startsPhrase);
-}
-
-/** True when an unknown word after the span could continue the name. */
-function hasUnknownSuffix(
-  tokens: Token[],
-  { end }: NameSpan,
-  unknownTokens: Token[],
-): boolean {
-  const next = tokens.slice(end).find(token => !CONNECTORS.has(token.word));
-  if (!next || !unknownTokens.includes(next)) return false;
-  return !tokens
-    .slice(end, tokens.indexOf(next) + 1)
-    .some(
-      token => token.startsPhrase && !SUBTITLE_SEPARATOR.test(token.separator),
-    );
-}
-
-function isFollowedBySequelWord(tokens: Token[], { end }: NameSpan): boolean {
-  const next = tokens[end]?.word === 'and' ? tokens[end + 1] : tokens[end];
-  return next !== undefined && isNameWord(next) && SEQUEL_WORD.test(next.word);
+interface Listing {
+  tokens: Token[];
+  context: SaleContext;
+  catalog: CatalogIndex;
 }
 
 /** "Batman movie poster" is no evidence for "Batman: The Movie". */
-function countNameWords(nameTokens: Token[]): number {
+export function countNameWords(nameTokens: Token[]): number {
   return nameTokens.filter(
     ({ word, term }) => !CONNECTORS.has(word) && term?.type !== 'movie',
   ).length;
 }
 
 /** A longer name is less likely to occur among unknown words by chance. */
-function isNameSufficient(
-  nameTokens: Token[],
-  unknownTokens: Token[],
-  terms: Term[],
-): boolean {
-  if (!nameTokens.some(isNameWord)) return false;
-  if (unknownTokens.length === 0) return true;
-  const minWordCount = hasTerm(terms, 'movie', 'size') ? 2 : 3;
-  return countNameWords(nameTokens) >= minWordCount;
+function getMinWordCount(unknownTokens: Token[], terms: Term[]): number {
+  if (unknownTokens.length === 0) return 1;
+  return hasTerm(terms, 'movie', 'size') ? 2 : 3;
 }
 
 /** False for a term that may continue a name that the catalog lacks. */
 function isDescriptionTerm({ term, startsPhrase }: Token): boolean {
   if (!term || term.type === 'movie') return false;
-  return startsPhrase || !NAME_ENDINGS.has(term.text);
+  return (
+    startsPhrase || !(NAME_ENDINGS.has(term.text) || term.type === 'country')
+  );
 }
 
-function linkSpan(
-  tokens: Token[],
+function linkWork(
+  { tokens, context, catalog }: Listing,
   span: NameSpan,
-  context: SaleContext,
-  catalog: CatalogIndex,
-): ListingLink[] {
+  work: CatalogWork,
+): ListingLink | null {
+  if (!isReleasedBySale(work, context)) return null;
+  if (work.kind !== 'movie' && isFollowedByColor(tokens, span)) return null;
   const nameTokens = tokens.slice(span.start, span.end);
-  if (countNameWords(nameTokens) === 0) return [];
-  const followingTokens = tokens.slice(span.end);
-  const otherTokens = [...tokens.slice(0, span.start), ...followingTokens];
-  const terms = getTerms(otherTokens);
+  const otherTokens = markCataloguedVariant(
+    getTokensOutside(tokens, span),
+    work,
+  );
+  const creditTokens = findCreditTokens(otherTokens, work);
+  const hasCredit = creditTokens.length > 0;
+  const remainder = otherTokens.filter(token => !creditTokens.includes(token));
+  const unknownTokens = remainder.filter(isNameWord);
+  // "1917" and "Brazil" are more often terms than names.
+  const mayBeTerm = !nameTokens.some(isNameWord) && unknownTokens.length > 0;
+  if (mayBeTerm && tokens.slice(0, span.start).some(isNameWord)) return null;
 
-  return span.works.flatMap(work => {
-    if (!isReleasedBySale(work, context)) return [];
-    const creditTokens = findCreditTokens(otherTokens, work);
-    const unknownTokens = otherTokens.filter(
-      token => isNameWord(token) && !creditTokens.includes(token),
-    );
-    const hasCredit = creditTokens.length > 0;
-    const evidence = assessWork(work, {
-      ...describeSale(terms, work, context),
-      credits: hasCredit ? work.credits : context.stated.credits,
-    });
-    // "Original Sin (2001)" is not a re-release of "Sin".
-    if (!evidence || evidence.isRereleaseAssumed) return [];
+  const hasClearEnds = isDelimited(tokens, span, unknownTokens);
+  const hasSeriesNumber = work.kind !== 'movie' && isSeriesNumber(span, work);
+  if (!hasClearEnds && !hasCredit && !hasSeriesNumber) return null;
 
-    const isDelimited =
-      !hasUnknownPrefix(tokens, span, unknownTokens) &&
-      !hasUnknownSuffix(tokens, span, unknownTokens);
-    const isCertain = isDelimited
-      ? hasCredit ||
-        evidence.hasYearMatch ||
-        (!catalog.isSeriesName(work.titleKey) &&
-          isNameSufficient(nameTokens, unknownTokens, terms))
-      : hasCredit && evidence.hasYearMatch;
-    if (!isCertain) return [];
+  const terms = getTerms(remainder);
+  const description = describeSale(terms, work, context);
+  description.titleKey = nameTokens.map(token => token.word).join(' ');
+  if (hasCredit && description.credits.length === 0) {
+    description.credits = work.credits;
+  }
+  const fit = assessWork(work, description);
+  // "Original Sin (2001)" is not a re-release of "Sin".
+  if (!fit || fit.isRereleaseAssumed) return null;
 
-    return {
-      work,
-      terms,
-      hasDescription:
-        creditTokens.length > 1 || followingTokens.some(isDescriptionTerm),
-      // The name's length only breaks ties.
-      score: evidence.score + countNameWords(nameTokens) / 100,
-    };
-  });
+  const wordCount = countNameWords(nameTokens);
+  const isShortName = !span.works.includes(work);
+  const hasYearMatch = isShortName
+    ? description.year !== null && isReleaseYear(work, description.year)
+    : fit.hasYearMatch;
+  const isNameSufficient = isShortName
+    ? wordCount > 1 && span.works.length + unknownTokens.length === 0
+    : !mayBeTerm &&
+      !catalog.isSeriesName(work.titleKey) &&
+      wordCount >= getMinWordCount(unknownTokens, terms);
+  const isCertain = hasClearEnds
+    ? hasCredit || hasYearMatch || isNameSufficient
+    : hasCredit && hasYearMatch;
+  if (!isCertain && !hasSeriesNumber) return null;
+
+  const hasFormatMatch = work.kind === 'movie' && hasFilmFormat(terms);
+  return {
+    work,
+    span,
+    wordCount,
+    terms,
+    hasDescription:
+      creditTokens.length > 1 || tokens.slice(span.end).some(isDescriptionTerm),
+    hasOnlyTerms: !hasCredit && unknownTokens.length === 0,
+    // The format and the name's length only break ties.
+    score: fit.score + Number(hasFormatMatch) / 2 + wordCount / 100,
+  };
+}
+
+function isSeriesNumber({ nameKey }: NameSpan, work: CatalogWork): boolean {
+  const seriesNumber = getSeriesNumber(work);
+  return seriesNumber !== undefined && getNameKey(seriesNumber) === nameKey;
+}
+
+function linkSpan(listing: Listing, span: NameSpan): ListingLink[] {
+  const { tokens } = listing;
+  if (
+    countNameWords(tokens.slice(span.start, span.end)) === 0 ||
+    isFollowedBySequelWord(tokens, span)
+  ) {
+    return [];
+  }
+  const linkWorks = (works: readonly CatalogWork[]) =>
+    works.flatMap(work => linkWork(listing, span, work) ?? []);
+  const links = linkWorks(span.works);
+  const catalogLinks = links.filter(({ work }) => work.source === 'catalog');
+  if (catalogLinks.length > 0) return catalogLinks;
+  return links.length > 0 ? links : linkWorks(span.shortNameWorks);
 }
 
 /** Finds the one work that a listing names. Returns null when unsure. */
@@ -169,9 +156,16 @@ export function linkListing(
   context: SaleContext,
   catalog: CatalogIndex,
 ): ListingLink | null {
-  const [best, ...others] = findNameSpans(tokens, catalog)
-    .filter(span => !isFollowedBySequelWord(tokens, span))
-    .flatMap(span => linkSpan(tokens, span, context, catalog))
+  const links = findNameSpans(tokens, catalog).flatMap(span =>
+    linkSpan({ tokens, context, catalog }, span),
+  );
+  // "Dracula 2000" and "Poor Things" win over "Dracula" and "Things".
+  const isInLongerName = ({ span, wordCount }: ListingLink) =>
+    links.some(
+      other => other.wordCount > wordCount && containsSpan(other.span, span),
+    );
+  const [best, ...others] = links
+    .filter(link => !isInLongerName(link))
     .sort((a, b) => b.score - a.score);
   const isTied = others.some(
     ({ score, work }) => score === best?.score && work !== best.work,

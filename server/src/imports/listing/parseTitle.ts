@@ -1,13 +1,25 @@
 import type { CatalogIndex } from '../../catalog/CatalogIndex';
 import type { CatalogWork } from '../../catalog/types';
+import { findCaptionName } from './captionName';
+import { isCleanListingName, isCleanTitle } from './cleanName';
 import type { SaleContext } from './describeSale';
 import { linkListing } from './linkListing';
-import { findUncataloguedName } from './nameSpans';
-import { getTerms, hasTerm, tokenize, type Term, type Token } from './tokenize';
+import { sliceName } from './spellName';
+import {
+  getTerms,
+  getTokensOutside,
+  hasTerm,
+  tokenize,
+  type Term,
+  type Token,
+} from './tokenize';
+import { findUncataloguedName } from './uncataloguedName';
 
 export interface ParsedTitle {
   /** Null when the listing does not make the work's name clear. */
   name: string | null;
+  /** True when `name` is certain enough to title a new work. */
+  isNameClean: boolean;
   /** The catalog work that was found among a listing's words. */
   work: CatalogWork | null;
   /** False when the title is just the name of a work. */
@@ -16,7 +28,9 @@ export interface ParsedTitle {
   terms: Term[];
 }
 
-const YEAR_SUFFIX = /(?<=\S) ?\((?:18|19|20)\d\d\)$/;
+/** "(1975)", "[1975]" or ", 1975", but not the year of "May 4, 1975". */
+const YEAR_SUFFIX =
+  /(?:(?<=\S) ?[([](?:18|19|20)\d\d[)\]]|(?<=[^\d\s,])(?:,| [-–]) (?:18|19|20)\d\d)$/;
 
 /** The length of ") " or ", ". */
 const MAX_SEPARATOR_LENGTH = 2;
@@ -48,15 +62,47 @@ function hasListingWording(terms: Term[]): boolean {
   );
 }
 
-function parseUnlinkedListing(tokens: Token[]): ParsedTitle {
+function createBareName(name: string, terms: Term[] = []): ParsedTitle {
+  return { name, isNameClean: true, work: null, isListing: false, terms };
+}
+
+function parseUnlinkedListing(
+  title: string,
+  tokens: Token[],
+  context: SaleContext,
+  catalog: CatalogIndex,
+): ParsedTitle {
   const span = findUncataloguedName(tokens);
-  const nameTokens = span ? tokens.slice(span.start, span.end) : [];
+  const name = span ? sliceName(title, tokens, span) : '';
   return {
-    name: span && nameTokens.map(token => token.text).join(' '),
+    name: name || null,
+    isNameClean:
+      span !== null && isCleanListingName(name, tokens, span, context, catalog),
     work: null,
     isListing: true,
-    terms: getTerms(tokens.filter(token => !nameTokens.includes(token))),
+    terms: getTerms(span ? getTokensOutside(tokens, span) : tokens),
   };
+}
+
+/** An auction house or a dealer that states the artist titles a lot with its name. */
+function isCaption({ stated, isMarketplace }: SaleContext): boolean {
+  return !isMarketplace && stated.kind !== 'movie' && stated.credits.length > 0;
+}
+
+function parseCaption(
+  title: string,
+  tokens: Token[],
+  { stated }: SaleContext,
+): ParsedTitle | null {
+  const span = findCaptionName(tokens, stated.credits);
+  if (
+    !span ||
+    hasListingWording(getTerms(tokens.slice(span.start, span.end)))
+  ) {
+    return null;
+  }
+  const terms = getTerms(tokens.slice(span.end));
+  return createBareName(sliceName(title, tokens, span), terms);
 }
 
 /** Splits a sale's title into the name of a work and the terms around it. */
@@ -65,23 +111,35 @@ export function parseTitle(
   context: SaleContext,
   catalog: CatalogIndex,
 ): ParsedTitle {
-  if (catalog.findNamesakes(title).length > 0) {
-    return { name: title, work: null, isListing: false, terms: [] };
-  }
+  const name = title.replace(YEAR_SUFFIX, '');
+  // Only the catalog can say that a final year is part of a name.
+  const isKnownName = catalog
+    .findNamesakes(title)
+    .some(work => name === title || work.source === 'catalog');
+  if (isKnownName) return createBareName(title);
 
   // "Jaws (1975)" is still just a name.
   const tokens = tokenize(title);
-  const name = title.replace(YEAR_SUFFIX, '');
   const yearTerms = name === title ? [] : getTerms(tokens.slice(-1));
-  const bareName = { name, work: null, isListing: false, terms: yearTerms };
+  const bareName = createBareName(name, yearTerms);
   if (name !== title && catalog.findNamesakes(name).length > 0) return bareName;
 
+  const caption = isCaption(context) && parseCaption(title, tokens, context);
+  if (caption) return caption;
+
   const link = linkListing(tokens, context, catalog);
-  if (link && (link.hasDescription || hasListingWording(link.terms))) {
-    const { work, terms } = link;
-    return { name: work.title, work, isListing: true, terms };
+  if (link) {
+    const { work, terms, hasDescription, hasOnlyTerms } = link;
+    const isListing =
+      hasListingWording(terms) || (hasDescription && !isCaption(context));
+    if (isListing || (hasDescription && hasOnlyTerms)) {
+      return { name: work.title, isNameClean: true, work, isListing, terms };
+    }
   }
   return hasListingWording(getTerms(tokens))
-    ? parseUnlinkedListing(tokens)
-    : bareName;
+    ? parseUnlinkedListing(title, tokens, context, catalog)
+    : {
+        ...bareName,
+        isNameClean: isCleanTitle(title, tokens, context, catalog),
+      };
 }

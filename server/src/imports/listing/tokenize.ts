@@ -1,3 +1,4 @@
+import { normalizeText } from '../../catalog/normalizeTitle';
 import {
   CONNECTORS,
   FILLER_WORDS,
@@ -27,15 +28,24 @@ export interface Token {
   /** True after punctuation or a change to or from capitals. */
   startsPhrase: boolean;
   term: Term | undefined;
+  /** The offset of `text` in the title. */
+  start: number;
+}
+
+/** A range of token indexes; `end` is exclusive. */
+export interface Span {
+  start: number;
+  end: number;
 }
 
 const TERM_TYPES = Object.keys(TERM_SOURCES) as TermType[];
 const TERM_GROUPS = TERM_TYPES.map(type => `(${TERM_SOURCES[type].join('|')})`);
 const TERM = new RegExp(
-  `(?<![a-z0-9])(?:${TERM_GROUPS.join('|')})(?![a-z0-9])`,
+  `(?<![a-z0-9à-öø-ž])(?=[a-z0-9&½])(?:${TERM_GROUPS.join('|')})(?![a-z0-9à-öø-ž])`,
   'gi',
 );
-const WORD = /[\p{L}\p{N}]+(?:'\p{L}+)*|&/gu;
+const WORD =
+  /\d{1,3}(?:,\d{3})+\b|[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:'\p{L}+)*|&/gu;
 
 /** `matchAll` copies the pattern on each call, which costs more than matching. */
 function findMatches(pattern: RegExp, text: string): RegExpExecArray[] {
@@ -56,18 +66,21 @@ function findTerms(text: string): Term[] {
   }));
 }
 
-function hasCaseChange(first: string, second: string): boolean {
+export function hasCaseChange(first: string, second: string): boolean {
   return /[a-z]/.test(first)
     ? /^[A-Z]{3}/.test(second)
     : /^[A-Z]{2}/.test(first) && /[a-z]/.test(second);
 }
 
+function normalizeWord(word: string): string {
+  return /\W/.test(word)
+    ? normalizeText(word).replaceAll(' ', '')
+    : word.toLowerCase();
+}
+
 export function tokenize(title: string): Token[] {
-  const text = title
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .replace(/[‘’`]/g, "'")
-    .replace(/l@@k/gi, 'look');
+  // Both replacements keep the offsets of `title`.
+  const text = title.replace(/[‘’`]/g, "'").replace(/l@@k/gi, 'look');
   const terms = findTerms(text);
   const tokens: Token[] = [];
   let previousWord = '';
@@ -76,11 +89,12 @@ export function tokenize(title: string): Token[] {
     const separator = text.slice(previousEnd, index).trim();
     tokens.push({
       text: word,
-      word: word === '&' ? 'and' : word.toLowerCase().replaceAll("'", ''),
+      word: normalizeWord(word),
       separator,
       startsPhrase:
         /[^.']/.test(separator) || hasCaseChange(previousWord, word),
       term: terms.find(({ start, end }) => start <= index && index < end),
+      start: index,
     });
     previousWord = word;
     previousEnd = index + word.length;
@@ -88,12 +102,38 @@ export function tokenize(title: string): Token[] {
   return tokens;
 }
 
+export function getTokenEnd(token: Token | undefined): number {
+  return token ? token.start + token.text.length : 0;
+}
+
+export function createVariantTerm(tokens: Token[]): Term {
+  return {
+    type: 'variant',
+    text: tokens.map(token => token.word).join(' '),
+    isJargon: false,
+    start: tokens[0]?.start ?? 0,
+    end: getTokenEnd(tokens.at(-1)),
+  };
+}
+
+/** An unknown word before "style" or "version" names a variant: "Circus Style". */
 export function getTerms(tokens: readonly Token[]): Term[] {
   const terms: Term[] = [];
-  for (const { term } of tokens) {
-    if (term && term !== terms.at(-1)) terms.push(term);
+  let previous: Token | undefined;
+  for (const token of tokens) {
+    const { term } = token;
+    if (term?.type === 'variantNoun' && previous && isNameWord(previous)) {
+      terms.push(createVariantTerm([previous, token]));
+    } else if (term && term !== previous?.term) {
+      terms.push(term);
+    }
+    previous = token;
   }
   return terms;
+}
+
+export function getTokensOutside(tokens: Token[], span: Span): Token[] {
+  return tokens.toSpliced(span.start, span.end - span.start);
 }
 
 export function hasTerm(terms: readonly Term[], ...types: TermType[]): boolean {

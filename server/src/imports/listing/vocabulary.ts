@@ -1,10 +1,16 @@
+import * as edition from '../../catalog/editionVocabulary';
 import { DIMENSIONS, FORMAT_NAME } from '../../catalog/sizes';
 import { GRADE_NUMBER, GRADE_WORDS } from './grades';
 
 const { raw } = String;
 const NOT_A_STUDIO =
-  'repr|replica|bootleg|commercial|re-?release|re-?issue|signed|autograph';
+  'repr|replica|bootleg|commercial|portal|re-?release|re-?issue|signed|autograph';
 const COUNT = raw`(?:\d{1,3}|two|three|four|five|six|seven|eight|nine|ten)`;
+
+/** Adapts a source of the edition vocabulary to text with its punctuation. */
+function allowPunctuation(source: string): string {
+  return source.replaceAll(' ', '[-. ]');
+}
 
 /**
  * Regular expression sources for each type of term. Where two match at the same
@@ -13,77 +19,103 @@ const COUNT = raw`(?:\d{1,3}|two|three|four|five|six|seven|eight|nine|ten)`;
  */
 export const TERM_SOURCES = {
   remark: [
-    raw`not? (?:an? )?(?:re-?print|repro(?:duction)?|copy|fake)s?`,
-    raw`lot ?(?:#|no\.?|number)? ?\d+(?! (?:\w+ )?posters)`,
+    allowPunctuation(edition.DENIAL),
+    allowPunctuation(edition.TECHNIQUE),
+    raw`lot ?(?:#|no\.?|number) ?\d+|^lot ?\d+(?! (?:\w+ )?posters)`,
+    raw`lot (?!(?:19|20)\d\d\b)\d{2,}(?! (?:\w+ )?posters)`,
     raw`signed in (?:the )?(?:plate|stone)|(?:plate[- ]|not |un)signed`,
     raw`(?:facsimile|printed|pre-?print(?:ed)?) (?:signature|autograph|signed)s?`,
     raw`(?:signed|autographed) pre-?print`,
-    raw`original (?:art(?:work)?|size|design|image|cast)`,
-    raw`(?:linen|paper)[- ]?backed|on linen|(?:double|single)[- ]sided|[ds]/?s`,
+    raw`original (?:art(?:work)?|size|design|image|cast|trilogy|series|score)`,
+    raw`(?:linen|paper|canvas)[- ]?backed|on linen|(?:double|single)[- ]sided|[ds]/?s`,
     raw`(?:un)?(?:folded|restored)|rolled|unused|fine art|(?:19|20)?\d0'?s`,
+    raw`out of print|awards?[- ]win(?:ner|ning)|u\.s(?:\.a)?`,
+    raw`james bond(?: 007)?|007|ship(?:s|ping) (?:to|from) \w+`,
+    // An artist's life dates, and the size of an edition.
+    raw`(?:18|19)\d\d ?[-–] ?\d{4}(?=\))|(?:edition of|ed\.) ?\d+`,
   ],
   // The "(Universal," of an auction description. Its year is a term of its own.
   studio: [
-    raw`(?<=\()(?![^(),]*(?:${NOT_A_STUDIO}))[a-z0-9][^(),]{1,40}(?=, (?:r-?)?\d{4}s?\))`,
+    raw`(?<=\()(?![^(),]*(?:${NOT_A_STUDIO}))[a-z0-9][^(),]{1,60}(?=, (?:r-?)?\d{4}s?\))`,
   ],
   size: [
     FORMAT_NAME.source,
     DIMENSIONS.source.replace(/\((?!\?)/g, '(?:'),
-    'mini',
+    'mini|a[0-2]|b1',
   ],
   rerelease: [
     raw`r[-']?(?:19|20)?\d\d(?:s|/\d{1,4})?`,
-    raw`re-? ?(?:released?|issued?)|rr|\d+th anniversary`,
+    allowPunctuation(`${edition.RERELEASE_NAME}|${edition.ANNIVERSARY}`),
   ],
   nss: [raw`nss(?: ?(?:#|no\.?)? ?(?:\d\d/\d{1,4}|\d{6}))?`],
   // Either an NSS number or the number of a copy in a limited edition.
   fraction: [raw`(?:\d{1,4}|xx+)/\d{1,4}`],
   printing: [
-    raw`(?:first|second|third|fourth|1st|2nd|3rd|[4-9]th) (?:print(?:ing)?|edition)`,
+    raw`(?:${edition.ORDINAL})[- ](?:print(?:ing)?|edition)|later printing`,
     raw`[or]p-?\d`,
   ],
   reproduction: [
-    raw`re-?print(?:s|ed)?|repro(?:duction)?s?|repo|rp|replica|facsimile`,
-    raw`restrike|bootleg|commercial|(?:vintage|retro|original)[- ]style`,
-    raw`(?:not|copy of|from) (?:an |the )?original|(?:tin|metal) sign`,
-    raw`fake|counterfeit|photocopy|digital (?:copy|download|file)`,
-    raw`(?:choose|pick|select) (?:your |a )?size`,
+    allowPunctuation(`${edition.REPRODUCTION}|${edition.REPRINT}`),
+    raw`repo|licen[sc]ed|(?<=(?:sheet|poster) )copy|(?:vintage|retro|original|antique)[- ](?:style|look|inspired)`,
+    raw`(?:from|based on|like) (?:an |the )?original|(?<=\()after(?=\))`,
+    raw`(?:tin|metal) (?:poster )?sign|digital (?:copy|download|file|print)|printable`,
+    raw`(?:choose|pick|select) (?:your |a )?size|sizes? (?:available|options?)`,
+    raw`(?:multi(?:ple)?|various|all|many|different|custom|${COUNT})[- ]sizes`,
+    raw`(?:made|printed)[- ]to[- ]order|print(?:ed)?[- ]on[- ]demand`,
   ],
   // Media that art is issued in, but film posters are only copied in.
-  artMedium: ['canvas|giclee'],
+  artMedium: ['canvas|gicl[eé]e'],
+  // How new prints are advertised, whatever else the listing claims.
+  decor: [
+    raw`wall[- ](?:art|hanging|print)|(?:(?:home|wall|room|office) )?d[eé]cor(?:ation)?`,
+    raw`(?:high|premium|museum|top|photo|hd)[- ](?:quality|resolution|res)|hq|hd`,
+    raw`(?:photo|satin|matte|glossy|archival) (?:paper|finish)|silk|fabric|a[3-5]`,
+    raw`gifts?(?: idea)?|man ?cave|dorm|fan[- ]?(?:art|made)|minimalist|frameless`,
+  ],
+  // Usual words for art, but not for a poster that hung in a theater.
+  print: ['(?:art )?print|glossy|matte|premium|laminated'],
+  new: [raw`brand[- ]new|sealed|new(?=\W*$)`],
   original: ['orig(?:inal)?'],
+  homeVideo: ['dvd|vhs|blu-? ?ray|laser ?disc'],
   variant: [
-    raw`teaser|advance|adv|style "?[a-f]|video|international|variant|foil`,
-    raw`glow in the dark|gid|artist'?s? proof|a/?p`,
+    raw`style[- ]["“']?[a-h]|[b-f][- ]style|a/p`,
+    allowPunctuation(edition.VARIANT_NAME),
   ],
-  country: [
-    'british|uk|french|italian|german|spanish|belgian|mexican|japanese',
-    'australian|polish|czech|turkish|swedish|danish|argentin(?:e|ean)|thai',
-  ],
+  variantNoun: [edition.VARIANT_NOUN],
+  country: [allowPunctuation(edition.COUNTRY)],
   lot: [
-    raw`(?:lot|set|group|pair|bundle|collection) of(?: ${COUNT})?`,
-    raw`(?<=\()(?:[2-9]|1\d|2[0-4])(?=\))|x ?[2-9]|[2-9]x`,
+    raw`(?:lot|set|group|pair|bundle|collection|pack) of(?: ${COUNT})?`,
+    raw`(?<=\()(?:[2-9]|1\d|2[0-4])(?=\))|x ?[2-9]|[2-9]x|qty:? ?(?:[2-9]|\d\d)`,
+    raw`(?:[2-9]|\d\d)[- ]?(?:pcs?|pieces|pack|copies|items)`,
     raw`(?:&|and) (?:${COUNT} )?others?|lot|set|pair|bundle|posters|lobbies`,
-    raw`(?<=(?:sheet|card|insert) )(?:&|and|plus)(?= .*${FORMAT_NAME.source})`,
+    raw`inserts|quads|(?:window|title) cards`,
   ],
   signed: [
-    raw`(?:hand[- ]?)?signed(?: x ?\d+)?|autograph(?:s|ed)?|inscribed`,
-    raw`s/n|coa|jsa|psa/dna|beckett`,
+    raw`(?:(?:hand|cast|band|artist)[- ]?)?signed(?: x ?\d+)?|inscribed`,
+    raw`autograph(?:s|ed)?|auto(?:s|'?e?d)?(?! (?:rac|show|club))`,
+    raw`signatures?|sigs?|sgd|s/n|[cl]oa|acoa|jsa|psa(?:/dna)?|bas|beckett|aftal`,
   ],
   merchandise: [
-    raw`(?:t-?)?shirt|magnet|mug|key ?(?:chain|ring)|post ?cards?|sticker`,
-    raw`puzzle|figur(?:e|ine)|pen|trading cards?|press ?(?:book|kit)`,
-    raw`mouse ?pad|(?<=poster )(?:book|magazine|frame)`,
+    raw`(?:t-?)?shirt|hoodie|magnet|mug|key ?(?:chain|ring)|post ?cards?|sticker`,
+    raw`puzzle|figur(?:e|ine)|pen|trading cards?|mouse ?pad|phone case|coasters?`,
+    raw`blanket|tapestry|pillow ?case|pinback|(?<=poster )(?:book|magazine|frame)`,
+    raw`press[- ]?(?:book|kit|sheet)s?|campaign (?:book|manual)|heralds?|handbills?`,
+    raw`clippings?|cuttings?|tear ?sheet|ad (?:slick|mat|sheet)|sheet music`,
+    raw`(?:newspaper|magazine|print|trade|movie) (?:ad|advert(?:isement)?|page)s?`,
+    raw`fl[yi]ers?|chirashi|brochure|leaflet|playbill|centerfold|pull-?out`,
+    raw`(?:half|panel|section) only|incomplete|fragment`,
+    raw`glass slide|film cells?|(?:frame|tube|sleeves?) only|top ?loaders?`,
   ],
   // Not a poster, unless the listing also says that it is one.
   otherMedium: [
-    raw`dvd|vhs|blu-?ray|laser ?disc|cd|lp|vinyl|soundtrack|book|magazine`,
-    raw`photo(?:graph)?s?|stills?|program(?:me)?|ticket|script|handbill`,
+    raw`cd|lp|vinyl|book|magazine|newspaper|ad|calendar|menu|negative|slide`,
+    raw`photo(?:graph)?s?|stills?|program(?:me)?|ticket|script|standee`,
   ],
   grade: [GRADE_NUMBER, GRADE_WORDS],
+  // After "of", a year is part of a name: "Class of 1984", "Summer of '42".
   year: [
-    raw`(?:18[89]|19\d|20[0-3])\d(?!:)`,
-    raw`(?<=')\d\d|(?<=\()\d\d(?=\))`,
+    raw`(?<!\bof )(?:18[89]|19\d|20[0-3])\d(?!:)`,
+    raw`(?<=')(?<!\bof ')\d\d|(?<=\()\d\d(?=\))`,
   ],
   movie: ['movie|film|theatrical'],
   music: ['concert|tour|gig'],
@@ -99,6 +131,7 @@ export const JARGON = new RegExp(
     raw`sheet|sht|(?:lobby|window|title) ?card|day ?bill|\d ?sh|\d.*[x×].*\d|^r\W?\d|^nss|^c-?\d|^cgc`,
     raw`re-?print|^repro|^re-? ?(?:release|issue)|printing$|autographed`,
     raw`^lot\D*\d|^(?:lot|set) of ${COUNT}|backed|sided|t-?shirt`,
+    raw`^wall.art|d[eé]cor$|sizes$|^press.?(?:book|kit)`,
   ].join('|'),
   'i',
 );
@@ -108,17 +141,24 @@ export const CONNECTORS = new Set(
   'the a an and of in with by for from w'.split(' '),
 );
 
-/** Promotional words that say nothing about the work or the printing. */
-export const FILLER_WORDS = new Set(
-  `rare very super vintage vtg old new brand authentic genuine official classic
-  cult cool awesome great nice beautiful huge giant large xlg color colour promo
-  print theater theatre cinema sci fi us usa nr reserve look wow condition cond
-  framed unframed numbered limited edition final regular size os starring free
-  shipping sale`.split(/\s+/),
+/** Words that sellers put before a name and that hardly ever begin one. */
+export const PROMOTIONAL_WORDS = new Set(
+  'rare vintage vtg authentic genuine official nr oop htf wow'.split(' '),
 );
+
+/** Words that say nothing about the work or the printing. */
+export const FILLER_WORDS = new Set([
+  ...PROMOTIONAL_WORDS,
+  ...`very super old new brand classic cult cool awesome great nice beautiful
+  huge giant large xlg color colour promo theater theatre cinema sci fi us usa
+  reserve look condition cond framed unframed numbered limited edition final
+  regular size os starring free shipping sale circa linen mgm rko paramount
+  disney`.split(/\s+/),
+]);
 
 /** Terms that also end names, as in "County Fair" and "Reclining Figure". */
 export const NAME_ENDINGS = new Set(
   `lot set pair fair good fine mint poor figure pen puzzle book ticket program
-  still canvas foil travel tour video`.split(/\s+/),
+  still canvas foil travel tour video print gift new style review proof error
+  silk flyer herald menu calendar`.split(/\s+/),
 );

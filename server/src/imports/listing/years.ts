@@ -34,8 +34,10 @@ export function readYears(
   work: CatalogWork | null,
   saleYear: number,
 ): number[] {
-  return terms
-    .filter(term => term.type === type)
-    .flatMap(term => YEAR_DIGITS[type].exec(term.text)?.[1] ?? [])
-    .map(digits => expandYear(digits, work, saleYear));
+  const years: number[] = [];
+  for (const term of terms) {
+    const digits = term.type === type && YEAR_DIGITS[type].exec(term.text)?.[1];
+    if (digits) years.push(expandYear(digits, work, saleYear));
+  }
+  return years;
 }

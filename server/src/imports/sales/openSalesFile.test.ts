@@ -3,7 +3,6 @@ import {
   createWorkbook,
   SALES_HEADER,
 } from '../../../../test/server/importFiles';
-import { createReport } from '../report';
 import { openSalesFile } from './openSalesFile';
 
 const files = createImportFiles();
@@ -35,10 +34,13 @@ async function readSales(filePath, options = {}) {
     now: new Date('2027-01-08'),
     ...options,
   });
-  const report = createReport();
   const sales = [];
-  for await (const sale of file.readSales(report)) sales.push(sale);
-  return { sales, refusals: report.refusals };
+  const refusals = [];
+  for await (const { line, sale, error } of file.readRows()) {
+    if (sale) sales.push(sale);
+    else refusals.push({ line, reason: error.message });
+  }
+  return { sales, refusals };
 }
 
 test.each([
@@ -48,14 +50,33 @@ test.each([
       country: 'US',
       currency: 'USD',
       isCountryAssumed: true,
-      isCurrencyAssumed: true,
+      price: { currency: null },
     },
   ],
   [{ country: 'U.S.A.' }, { country: 'US', isCountryAssumed: false }],
   [{ country: 'gb' }, { country: 'GB' }],
   [{ sold_price: '£100' }, { currency: 'GBP' }],
   [{ sold_price: undefined, 'Price (€)': '100' }, { currency: 'EUR' }],
-  [{ sold_price: '0' }, { soldPriceCents: 0 }],
+  [{ quantity: '2' }, { statedFacts: { isLot: true } }],
+  [
+    {
+      sold_price: undefined,
+      'Unit Price': '100',
+      quantity: '2',
+      discount: '20',
+    },
+    { soldPriceCents: 9_000, statedFacts: { isLot: undefined } },
+  ],
+  [
+    { sold_price: undefined, Price: '100', Discount: '15%' },
+    { soldPriceCents: 8_500 },
+  ],
+  [{ Format: 'Quad', Size: '30x40' }, { statedFacts: { size: 'Quad' } }],
+  [{ Format: 'Fixed price' }, { statedFacts: { size: undefined } }],
+  [
+    { 'Country of Origin': 'Spain' },
+    { country: 'US', statedFacts: { origin: 'spanish' } },
+  ],
   [{ source_item_id: '12.0' }, { sourceItemId: '12' }],
   [{ url: 'https://example.com/1' }, { url: 'https://example.com/1' }],
   [{ url: 'javascript:alert(1)' }, { url: null, isUrlDropped: true }],
@@ -74,7 +95,7 @@ test.each([
   [{ sold_price: '£100', currency: 'USD' }, 'is not in the stated currency'],
   [{ sold_at: '2027-02-01' }, 'is in the future'],
   [{ source_item_id: '1.23457E+11' }, 'rounded by a spreadsheet'],
-  [{ status: 'Unsold' }, 'is not a completed sale'],
+  [{ sold_price: '$0.00' }, 'is no sale'],
   [{ status: 'Best offer accepted' }, 'shows the asking price'],
   [{ year: '75' }, 'is not a four-digit year'],
 ])('refuses bad row %# and keeps the others', async (row, reason) => {
@@ -83,6 +104,34 @@ test.each([
     { line: 2, reason: expect.stringContaining(reason) },
   ]);
   expect(sales).toHaveLength(1);
+});
+
+test.each([
+  '',
+  'SOLD',
+  'Sold after auction',
+  'Paid in full',
+  'Completed',
+  'Yes',
+  '1',
+])('the status %p means sold', async status => {
+  expect((await readSales(writeSales({ status }))).sales).toHaveLength(1);
+});
+
+test.each([
+  'Unsold',
+  'Not sold',
+  'Ended',
+  'Closed',
+  'Sold out',
+  'Sold - refunded',
+  'partially_paid',
+  '0',
+  '-',
+])('the status %p does not', async status => {
+  expect((await readSales(writeSales({ status }))).refusals).toMatchObject([
+    { reason: `status "${status}" is not a completed sale` },
+  ]);
 });
 
 test.each([
@@ -163,10 +212,15 @@ describe("the buyer's premium", () => {
     expect(sales[0].soldPriceCents).toBe(25_000);
   });
 
-  test('is not added again to a realized price', async () => {
-    const { sales } = await readSales(
-      writeSales({ ...HAMMER_ROW, Premium: '50', 'Price Realized': '250' }),
-    );
+  test.each([
+    { Premium: '50', 'Price Realized': '250' },
+    { Premium: '50', 'Sale Price': '250' },
+    { 'Hammer Price': undefined, 'Price (incl. BP)': '250' },
+    { 'Hammer Price': undefined, 'Price (excl. premium)': '200' },
+  ])('is counted once in %j', async row => {
+    const { sales } = await readSales(writeSales({ ...HAMMER_ROW, ...row }), {
+      premiumPercent: 25,
+    });
     expect(sales[0].soldPriceCents).toBe(25_000);
   });
 });
@@ -203,7 +257,7 @@ describe('an eBay orders report', () => {
           soldPriceCents: 8_000,
           soldAt: '2026-09-19',
         },
-        { sourceItemId: '11-002/556', statedFacts: { isLot: true } },
+        { sourceItemId: '11-002/556', soldPriceCents: 1_500 },
       ],
     });
   });
@@ -211,6 +265,27 @@ describe('an eBay orders report', () => {
   test('gives no buyer details', async () => {
     expect(JSON.stringify(await readReport())).not.toContain('Ada');
   });
+});
+
+test("a Shopify order's discount is shared among its lines by price", async () => {
+  const { sales } = await readSales(
+    files.writeCsv(
+      'Name,Discount Amount,Created at,Lineitem quantity,Lineitem name,Lineitem price',
+      '#1,40,2026-12-10,1,Jaws,300',
+      '#1,,2026-12-10,2,Alien,50',
+    ),
+  );
+  expect(sales.map(sale => sale.soldPriceCents)).toEqual([27_000, 4_500]);
+});
+
+test('an Etsy export has the month first', async () => {
+  const { sales } = await readSales(
+    files.writeCsv(
+      'Sale Date,Item Name,Price,Transaction ID,Listing ID',
+      '01/02/26,Jaws,10,7,8',
+    ),
+  );
+  expect(sales[0].soldAt).toBe('2026-01-02');
 });
 
 describe('a workbook', () => {

@@ -1,7 +1,8 @@
-import type { IsoDate } from '@foldline/contract';
+import { decodeHTMLStrict } from 'entities';
+import { COUNTRY_ADJECTIVES } from '../../catalog/countries';
 import { normalizeText } from '../../catalog/normalizeTitle';
-import type { SaleDescription } from '../listing/interpretSale';
-import { CellError, RowError } from '../report';
+import { findSize } from '../../catalog/sizes';
+import type { SaleDescription } from '../listing/readSale';
 import {
   isPlaceholder,
   parseIdentityFields,
@@ -9,61 +10,33 @@ import {
   parseRequiredText,
 } from '../values/fields';
 import type { SaleValues } from './columns';
-import { parseSalePrice } from './salePrice';
+import { parseRowKey, type RowKey, type SaleKey } from './saleKey';
+import { parseSalePrice, type SalePrice } from './salePrice';
 import type { SalesFileOptions, SalesFormat } from './salesFormat';
+import { assertSold } from './status';
 
-const MAX_LENGTH = {
-  source: 100,
-  itemId: 200,
-  title: 500,
-  country: 60,
-  condition: 2000,
-  url: 2000,
-};
+const MAX_LENGTH = { title: 500, country: 60, condition: 2000, url: 2000 };
 
-const US_NAMES = /^(?:u ?s(?: ?a)?|united states(?: of america)?)$/;
-const INCOMPLETE_STATUS =
-  /\b(?:unsold|not sold|no sale|pass(?:ed)?|bought in|withdrawn|cancell?ed|refunded|returned|unpaid|active|pending|upcoming|reserve not met)\b/i;
-const BEST_OFFER_ACCEPTED = /best offer accepted/i;
+const US_NAMES =
+  /^(?:u ?s(?: ?a)?|united states(?: of america)?|american?|domestic)$/;
+/** On a marketplace, "Format" is how the item was offered. */
+const SELLING_FORMAT =
+  /auction|fixed|buy.?it.?now|^bin$|offer|^(?:poster|print)s?$/i;
+const SIZE_VARIATION = /\b(?:sizes?|dimensions|format) ?: ?([^,;\]]{1,60})/i;
 
-export interface SaleRow extends SaleDescription {
-  sourceItemId: string;
+/** What is stored of a row, apart from its link to the catalog. */
+export interface StatedSale extends SaleKey, SaleDescription {
   soldPriceCents: number;
-  soldAt: IsoDate;
   currency: string;
   country: string;
   url: string | null;
-  isPremiumAdded: boolean;
-  isCurrencyAssumed: boolean;
+}
+
+export interface SaleRow extends StatedSale {
+  key: RowKey;
+  price: SalePrice;
   isCountryAssumed: boolean;
   isUrlDropped: boolean;
-}
-
-function assertCompleted({ status, sold_price }: SaleValues): void {
-  if (INCOMPLETE_STATUS.test(status)) {
-    throw new CellError('status', status, 'is not a completed sale');
-  }
-  if (BEST_OFFER_ACCEPTED.test(`${status} ${sold_price}`)) {
-    throw new RowError(
-      '"Best offer accepted" shows the asking price, not the price paid',
-    );
-  }
-}
-
-/** Spreadsheets rewrite 1001 as "1001.0", and round long numbers. */
-function parseItemId(text: string): string {
-  if (/^\d\.\d+e\+\d+$/i.test(text)) {
-    throw new CellError(
-      'source_item_id',
-      text,
-      'was rounded by a spreadsheet; import the file as it was exported',
-    );
-  }
-  return parseRequiredText(
-    'source_item_id',
-    text.replace(/^(\d+)\.0+$/, '$1'),
-    MAX_LENGTH.itemId,
-  );
 }
 
 function parseCountry(text: string): string | null {
@@ -72,34 +45,61 @@ function parseCountry(text: string): string | null {
   return US_NAMES.test(normalizeText(country)) ? 'US' : country.toUpperCase();
 }
 
-function parseWebUrl(text: string): string | null {
-  const isWebUrl =
-    text.length <= MAX_LENGTH.url &&
-    /^https?:\/\//i.test(text) &&
-    URL.canParse(text);
-  return isWebUrl ? new URL(text).href : null;
+function parseOrigin(text: string): string | undefined {
+  if (isPlaceholder(text)) return undefined;
+  const name = normalizeText(text);
+  if (US_NAMES.test(name)) return undefined;
+  return Object.hasOwn(COUNTRY_ADJECTIVES, name)
+    ? COUNTRY_ADJECTIVES[name]
+    : 'foreign';
 }
 
+function parseWebUrl(text: string): string | null {
+  const isWebUrl = text.length <= MAX_LENGTH.url && /^https?:\/\//i.test(text);
+  return (isWebUrl && URL.parse(text)?.href) || null;
+}
+
+/** A format's name says more than dimensions: a quad and a 30x40 measure alike. */
+function selectSizeText({ size, format, variations }: SaleValues): string {
+  if (format && !SELLING_FORMAT.test(format) && (!size || findSize(format))) {
+    return format;
+  }
+  return size || (SIZE_VARIATION.exec(decodeHTMLStrict(variations))?.[1] ?? '');
+}
+
+/** `orderLines` are the lines of the row's order, with the row itself. */
 export function parseSaleRow(
   values: SaleValues,
+  orderLines: SaleValues[],
   format: SalesFormat,
   options: SalesFileOptions,
 ): SaleRow {
-  assertCompleted(values);
-  const title = parseRequiredText('title', values.title, MAX_LENGTH.title);
-  const price = parseSalePrice(values, format, options.premiumPercent);
-  const itemId = parseItemId(values.source_item_id);
-  const orderId = parseOptionalText('order', values.order, MAX_LENGTH.itemId);
-  const source = (values.source || options.source || '')
-    .normalize('NFKC')
-    .trim();
-  const { credits, kind, year, edition, size } = parseIdentityFields(values);
+  assertSold(values);
+  const title = parseRequiredText(
+    'title',
+    decodeHTMLStrict(values.title).trim(),
+    MAX_LENGTH.title,
+  );
+  const price = parseSalePrice(
+    values,
+    orderLines,
+    format,
+    options.premiumPercent,
+  );
+  const key = parseRowKey(values, format, options);
+  const { credits, kind, year, edition, size } = parseIdentityFields({
+    kind: values.kind,
+    year: values.year,
+    edition: decodeHTMLStrict(values.edition),
+    size: decodeHTMLStrict(selectSizeText(values)),
+    credits: decodeHTMLStrict(values.credits),
+  });
   const country = parseCountry(values.country);
   const url = parseWebUrl(values.url);
   return {
-    source: parseRequiredText('source', source, MAX_LENGTH.source),
-    // One listing can sell in several orders on the same day.
-    sourceItemId: orderId ? `${orderId}/${itemId}` : itemId,
+    source: key.source,
+    sourceItemId: key.sourceItemId,
+    soldAt: key.soldAt,
     title,
     credits,
     statedFacts: {
@@ -107,11 +107,11 @@ export function parseSaleRow(
       year: year ?? undefined,
       edition: edition ?? undefined,
       size: size ?? undefined,
-      isLot: Number.parseInt(values.quantity, 10) > 1 || undefined,
+      origin: parseOrigin(values.origin),
+      isLot: price.isLot || undefined,
       isVouched: options.isVouched || undefined,
     },
     soldPriceCents: price.cents,
-    soldAt: format.parseDate(values.sold_at || options.soldAt || ''),
     currency: price.currency ?? 'USD',
     country: country ?? 'US',
     conditionText: parseOptionalText(
@@ -120,8 +120,8 @@ export function parseSaleRow(
       MAX_LENGTH.condition,
     ),
     url,
-    isPremiumAdded: price.isPremiumAdded,
-    isCurrencyAssumed: price.currency === null,
+    key,
+    price,
     isCountryAssumed: country === null,
     isUrlDropped: url === null && !isPlaceholder(values.url),
   };

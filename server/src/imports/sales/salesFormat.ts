@@ -15,6 +15,7 @@ import {
   type DecimalMark,
 } from '../values/price';
 import type { SaleField } from './columns';
+import type { Shop } from './shops';
 
 export interface SalesFileOptions extends TableOptions {
   /** The source of rows that name none. */
@@ -30,15 +31,22 @@ export interface SalesFileOptions extends TableOptions {
   now?: Date;
 }
 
+/**
+ * What the price's header says: a "realized" price has its premium and discount
+ * in it, a "paid" one has those that its row states, and a "listed" one neither.
+ */
+type PriceBasis = 'realized' | 'paid' | 'listed';
+
 /** What holds for a whole file, from its header, its rows and the options. */
 export interface SalesFormat {
-  isEbayReport: boolean;
+  shop: Shop | undefined;
   parseDate(text: string): IsoDate;
   decimalMark: DecimalMark;
   /** The currency in a header such as "Price (GBP)". */
   headerCurrency: string | null;
-  /** True when the price header says that the premium is included. */
-  isPremiumIncluded: boolean;
+  priceBasis: PriceBasis;
+  /** True when the price is that of one copy, whatever the quantity. */
+  isUnitPrice: boolean;
   /** True for a header such as "Premium %". */
   isPremiumInPercent: boolean;
 }
@@ -47,8 +55,11 @@ export interface SalesFormat {
 const SCANNED_ROW_COUNT = 5_000;
 
 const CURRENCY_UNIT = /[£€¥]|\b[A-Z]{3}\b|(?<=_)[a-z]{3}$/g;
-const HAMMER_PRICE_HEADER = /hammer/i;
-const INCLUSIVE_PRICE_HEADER = /sold_price|reali[sz]ed|premium/i;
+const WITH_PREMIUM =
+  /(?:with|w\/|inc[a-z]*|plus|\+).*(?:premium|bp)|premium.?incl/i;
+const WITHOUT_PREMIUM =
+  /(?:without|w\/o|ex[a-z]*|before|less).*(?:premium|bp)/i;
+const UNIT_PRICE_HEADER = /unit|each|per (?:item|copy)/i;
 
 /** Maps each kind of date found to its first example. */
 type DateExamples = Map<DateOrder | 'ambiguous', string>;
@@ -79,18 +90,36 @@ async function scanRows(table: Table<SaleField>) {
   return { dateExamples, decimalMark };
 }
 
-function inferDateOrder(examples: DateExamples): DateOrder | undefined {
+function inferDateOrder(
+  examples: DateExamples,
+  usualOrder?: DateOrder,
+): DateOrder | undefined {
   if (examples.has('mdy') && examples.has('dmy')) {
     throw new Error(
       `sold_at mixes date orders: ${examples.get('mdy')} and ${examples.get('dmy')}. ${DATE_ORDER_ADVICE}`,
     );
   }
-  if (isOrderAmbiguous(examples)) {
+  if (isOrderAmbiguous(examples) && !usualOrder) {
     throw new Error(
       `sold_at ${examples.get('ambiguous')} is an ambiguous date. ${DATE_ORDER_ADVICE}`,
     );
   }
-  return DATE_ORDERS.find(order => examples.has(order));
+  return DATE_ORDERS.find(order => examples.has(order)) ?? usualOrder;
+}
+
+function isHammerPrice(priceHeader: string): boolean {
+  return (
+    WITHOUT_PREMIUM.test(priceHeader) ||
+    (/hammer/i.test(priceHeader) && !WITH_PREMIUM.test(priceHeader))
+  );
+}
+
+function getPriceBasis(priceHeader: string): PriceBasis {
+  if (isHammerPrice(priceHeader)) return 'listed';
+  if (WITH_PREMIUM.test(priceHeader) || /reali[sz]ed/i.test(priceHeader)) {
+    return 'realized';
+  }
+  return /sold_price|paid|total/i.test(priceHeader) ? 'paid' : 'listed';
 }
 
 function assertPremiumKnown(
@@ -99,7 +128,7 @@ function assertPremiumKnown(
 ): void {
   const priceHeader = table.getColumnName('sold_price') ?? '';
   if (
-    HAMMER_PRICE_HEADER.test(priceHeader) &&
+    isHammerPrice(priceHeader) &&
     premiumPercent === undefined &&
     !table.getColumnName('premium')
   ) {
@@ -121,35 +150,33 @@ function assertCurrencyKnown(table: Table<SaleField>): void {
 /** Throws when the file cannot be read without guessing. */
 export async function detectSalesFormat(
   table: Table<SaleField>,
+  shop: Shop | undefined,
   options: SalesFileOptions,
 ): Promise<SalesFormat> {
   const priceHeader = table.getColumnName('sold_price') ?? '';
-  const isEbayReport =
-    /^\s*sold for\s*$/i.test(priceHeader) &&
-    table.getColumnName('order') !== undefined;
-  const isPremiumIncluded = INCLUSIVE_PRICE_HEADER.test(priceHeader);
 
   table.requireColumn('title');
   table.requireColumn('sold_price');
-  table.requireColumn('source_item_id');
+  if (!shop) table.requireColumn('source_item_id');
   if (!options.soldAt) table.requireColumn('sold_at', '--sold-at DATE');
-  if (!options.source && !isEbayReport) {
+  if (!options.source && !shop) {
     table.requireColumn('source', '--source NAME');
   }
-  if (!isPremiumIncluded) assertPremiumKnown(table, options);
+  assertPremiumKnown(table, options);
   assertCurrencyKnown(table);
 
   const { dateExamples, decimalMark } = await scanRows(table);
   // In some time zones it is already the next day.
   const latestDate = addDays(toUtcDate(options.now ?? new Date()), 1);
   return {
-    isEbayReport,
-    isPremiumIncluded,
+    shop,
+    priceBasis: getPriceBasis(priceHeader),
+    isUnitPrice: shop !== undefined || UNIT_PRICE_HEADER.test(priceHeader),
     isPremiumInPercent: /%|percent|rate/i.test(
       table.getColumnName('premium') ?? '',
     ),
     parseDate: createDateParser(
-      options.dateOrder ?? inferDateOrder(dateExamples),
+      options.dateOrder ?? inferDateOrder(dateExamples, shop?.dateOrder),
       latestDate,
     ),
     decimalMark: options.decimalMark ?? decimalMark,

@@ -1,6 +1,6 @@
 import { stripVTControlCharacters } from 'node:util';
 import { recordRefusal, RowError, type ImportReport } from '../report';
-import type { Header } from './header';
+import { createColumnFinder, type Header } from './header';
 import type { FileRecord } from './types';
 
 export interface TableRow<Field extends string> extends FileRecord {
@@ -34,6 +34,31 @@ export class Table<Field extends string> {
       : this.header.cells[columnIndex];
   }
 
+  hasHeader(name: string): boolean {
+    return createColumnFinder(this.header.cells)([name]) !== undefined;
+  }
+
+  /** The headers of the columns that no field is read from. */
+  getUnreadColumnNames(): string[] {
+    const readIndexes = new Set(this.header.columnIndexes.values());
+    return this.header.cells
+      .map(cleanCell)
+      .filter((name, index) => name !== '' && !readIndexes.has(index));
+  }
+
+  /** Reads each field of `columns` from that header, or not at all without it. */
+  withColumns(columns: Partial<Record<Field, string>>): Table<Field> {
+    const findColumn = createColumnFinder(this.header.cells);
+    const columnIndexes = new Map(this.header.columnIndexes);
+    for (const field of this.fields.filter(name => name in columns)) {
+      const name = columns[field];
+      const columnIndex = name ? findColumn([name]) : undefined;
+      if (columnIndex === undefined) columnIndexes.delete(field);
+      else columnIndexes.set(field, columnIndex);
+    }
+    return new Table({ ...this.header, columnIndexes }, this.fields);
+  }
+
   getHiddenCurrencySymbol(): string | undefined {
     return this.header.source.hiddenCurrencySymbol;
   }
@@ -51,38 +76,45 @@ export class Table<Field extends string> {
   /** Streams the rows below the header. Each call reads from the start. */
   async *readRows(): AsyncGenerator<TableRow<Field>> {
     const { header } = this;
+    const blankValues = Object.fromEntries(
+      this.fields.map(field => [field, '']),
+    ) as Record<Field, string>;
     for await (const { line, cells } of header.source.readRecords()) {
       const isBlankOrHeader = cells.every(
         (cell, index) => cell === header.cells[index] || cell.trim() === '',
       );
       if (line <= header.line || isBlankOrHeader) continue;
-      const values = {} as Record<Field, string>;
-      for (const field of this.fields) {
-        const columnIndex = header.columnIndexes.get(field);
-        values[field] =
-          columnIndex === undefined ? '' : cleanCell(cells[columnIndex] ?? '');
+      const values = { ...blankValues };
+      for (const [field, columnIndex] of header.columnIndexes) {
+        values[field] = cleanCell(cells[columnIndex] ?? '');
       }
       yield { line, cells, values };
     }
   }
 
-  /**
-   * Streams the non-null results of `parseRow`. A RowError refuses its row,
-   * unless that row is a total or a footer.
-   */
+  /** Returns a RowError instead of throwing it, or null for a total or a footer. */
+  tryParseRow<Result>(
+    row: TableRow<Field>,
+    parseRow: (row: TableRow<Field>) => Result,
+  ): Result | RowError | null {
+    try {
+      this.assertReadable(row);
+      return parseRow(row);
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      return isNoteRow(row) ? null : error;
+    }
+  }
+
+  /** Streams the non-null results of `parseRow`. A RowError refuses its row. */
   async *parseRows<Result>(
     parseRow: (row: TableRow<Field>) => Result | null,
     report: ImportReport,
   ): AsyncGenerator<Result> {
     for await (const row of this.readRows()) {
-      let result: Result | null = null;
-      try {
-        this.assertReadable(row);
-        result = parseRow(row);
-      } catch (error) {
-        if (!isNoteRow(row)) recordRefusal(report, row.line, error);
-      }
-      if (result !== null) yield result;
+      const result = this.tryParseRow(row, parseRow);
+      if (result instanceof RowError) recordRefusal(report, row.line, result);
+      else if (result !== null) yield result;
     }
   }
 

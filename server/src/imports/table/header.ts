@@ -16,26 +16,35 @@ export interface Header<Field extends string> extends FileRecord {
 }
 
 /** "Sold Price", "soldPrice" and "sold_price" share a key. */
-function normalizeHeader(name: string): string {
+export function normalizeHeader(name: string): string {
   return normalizeText(name).replaceAll(' ', '');
 }
 
-function matchColumns<Field extends string>(
+/** Returns a function that gives the index of the first of `names` in `cells`. */
+export function createColumnFinder(
   cells: string[],
-  aliases: ColumnAliases<Field>,
-): Map<Field, number> {
+): (names: readonly string[]) => number | undefined {
   const keys = cells.map(normalizeHeader);
   const keysWithoutUnit = cells.map(cell =>
     normalizeHeader(
       cell.replace(/\([^()]*\)|\[[^[\]]*\]|[ _](?:usd|gbp|eur)\s*$/gi, ''),
     ),
   );
+  return names =>
+    names
+      .map(normalizeHeader)
+      .flatMap(key => [keys.indexOf(key), keysWithoutUnit.indexOf(key)])
+      .find(index => index >= 0);
+}
+
+function matchColumns<Field extends string>(
+  cells: string[],
+  aliases: ColumnAliases<Field>,
+): Map<Field, number> {
+  const findColumn = createColumnFinder(cells);
   const columnIndexes = new Map<Field, number>();
   for (const field of Object.keys(aliases) as Field[]) {
-    const columnIndex = aliases[field]
-      .map(normalizeHeader)
-      .flatMap(alias => [keys.indexOf(alias), keysWithoutUnit.indexOf(alias)])
-      .find(index => index >= 0);
+    const columnIndex = findColumn(aliases[field]);
     if (columnIndex !== undefined) columnIndexes.set(field, columnIndex);
   }
   return columnIndexes;

@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import {
   createImportFiles,
   createWorkbook,
@@ -97,6 +98,7 @@ test.each([
   ['there is no column "Jahr"', CLEAN_TEXT, { columns: { year: 'Jahr' } }],
   ['not a readable .xlsx workbook', CLEAN_TEXT, { fileName: 'table.xlsx' }],
   ['Save the table as .xlsx or CSV', CLEAN_TEXT, { fileName: 'table.xls' }],
+  ['more than 0 rows', CLEAN_TEXT, { maxRowCount: 0 }],
   ['not a JSON list of films', '{}', { fileName: 'table.json' }],
 ])('stops with %p', async (message, content, options) => {
   await expect(readTable(content, options)).rejects.toThrow(message);
@@ -120,6 +122,15 @@ describe('a workbook', () => {
       { sheet: 'Lots', data: SHEET_DATA },
     ]);
     expect(rows).toEqual(EXPECTED_ROWS);
+  });
+
+  test('with too many rows is refused before it is parsed', async () => {
+    const bytes = zipSync({
+      'xl/worksheets/sheet1.xml': Buffer.from('<row></row>'.repeat(101_000)),
+    });
+    await expect(readTable(bytes, { fileName: 'table.xlsx' })).rejects.toThrow(
+      'limited to 100,000 rows',
+    );
   });
 
   test('with two tables asks for --sheet', async () => {

@@ -1,4 +1,9 @@
-import { findHeader, type ColumnAliases } from './header';
+import {
+  findHeader,
+  normalizeHeader,
+  type ColumnAliases,
+  type Header,
+} from './header';
 import { openRecordSources } from './recordSources';
 import { Table } from './Table';
 import type { RecordSource } from './types';
@@ -7,6 +12,8 @@ export interface TableOptions {
   /** Maps a field to the header of its column. An empty header ignores it. */
   columns?: Record<string, string>;
   sheet?: string;
+  /** Refuses a longer table before any of its rows is parsed. */
+  maxRowCount?: number;
 }
 
 function selectSheet(sources: RecordSource[], sheet?: string): RecordSource[] {
@@ -16,15 +23,37 @@ function selectSheet(sources: RecordSource[], sheet?: string): RecordSource[] {
   return [source];
 }
 
+async function assertRowCount(
+  header: Header<string>,
+  maxRowCount: number,
+): Promise<void> {
+  let rowCount = 0;
+  for await (const { line, cells } of header.source.readRecords()) {
+    if (line > header.line && cells.some(Boolean)) rowCount += 1;
+    if (rowCount > maxRowCount) {
+      throw new Error(
+        `The file has more than ${maxRowCount.toLocaleString('en-US')} rows, which is the limit.`,
+      );
+    }
+  }
+}
+
 /** Opens delimited text, a workbook or a JSON film list and finds its header. */
 export async function openTable<Field extends string>(
   filePath: string,
   defaultAliases: ColumnAliases<Field>,
-  { columns = {}, sheet }: TableOptions = {},
+  { columns = {}, sheet, maxRowCount }: TableOptions = {},
 ): Promise<Table<Field>> {
   const fields = Object.keys(defaultAliases) as Field[];
   const mappings = Object.entries(columns) as [Field, string][];
   const aliases = { ...defaultAliases };
+  // A column that was given to one field is not also read as another.
+  const mappedKeys = Object.values(columns).map(normalizeHeader);
+  for (const field of fields) {
+    aliases[field] = aliases[field].filter(
+      alias => !mappedKeys.includes(normalizeHeader(alias)),
+    );
+  }
   for (const [field, name] of mappings) {
     if (!fields.includes(field)) {
       throw new Error(
@@ -48,5 +77,6 @@ export async function openTable<Field extends string>(
       );
     }
   }
+  if (maxRowCount !== undefined) await assertRowCount(header, maxRowCount);
   return new Table(header, fields);
 }

@@ -59,7 +59,7 @@ export async function openRecordSources(
   const maxMegabytes = MAX_MEGABYTES[extension] ?? Infinity;
   if (stats.size > maxMegabytes * 1024 * 1024) {
     throw new Error(
-      `${extension} files are limited to ${maxMegabytes} MB. Save the table as CSV, which has no limit.`,
+      `${extension} files are limited to ${maxMegabytes} MB. Save the table as CSV.`,
     );
   }
   if (['.xls', '.ods', '.numbers'].includes(extension)) {

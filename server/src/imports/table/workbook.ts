@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import type { RecordSource } from './types';
+import { assertWorkbookSize, WorkbookSizeError } from './workbookSize';
 
 const STYLES_PATH = 'xl/styles.xml';
 
@@ -22,13 +23,22 @@ function findFormatCurrencySymbol(bytes: Uint8Array): string | undefined {
   )?.[1];
 }
 
+async function readSheets(bytes: Buffer) {
+  try {
+    assertWorkbookSize(bytes);
+    return await readWorkbook(bytes);
+  } catch (error) {
+    if (error instanceof WorkbookSizeError) throw error;
+    throw new Error(
+      `The file is not a readable .xlsx workbook: ${(error as Error).message}`,
+      { cause: error },
+    );
+  }
+}
+
 export async function openWorkbook(filePath: string): Promise<RecordSource[]> {
   const bytes = await readFile(filePath);
-  const sheets = await readWorkbook(bytes).catch((error: Error) => {
-    throw new Error(
-      `The file is not a readable .xlsx workbook: ${error.message}`,
-    );
-  });
+  const sheets = await readSheets(bytes);
   const hiddenCurrencySymbol = findFormatCurrencySymbol(bytes);
   return sheets.map(({ sheet, data }) => ({
     sheetName: sheet,

@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
+import type { CatalogIndex } from '../../catalog/CatalogIndex';
 import { getNameKey, getNameKeys } from '../../catalog/nameKeys';
 import type { CatalogWork, Identity } from '../../catalog/types';
 import { restrictToUser } from '../../catalog/works';
@@ -160,6 +161,25 @@ export function storeIdentities(
     printings: [printing],
   }));
   return writeWorks(INSERT_STATEMENTS, works, transaction);
+}
+
+/** Stores what sales added to `catalog`. Returns the number of works changed. */
+export async function saveCatalogChanges(
+  catalog: CatalogIndex,
+  transaction: Transaction,
+): Promise<number> {
+  const { works, identities } = catalog.takeChanges();
+  await saveWorks(works, transaction);
+  const rows = identities.map(({ work, printing }) => ({
+    workId: work.id,
+    ...printing,
+  }));
+  await queryRows(
+    INSERT_STATEMENTS.printings,
+    { rows: JSON.stringify(rows) },
+    transaction,
+  );
+  return works.length;
 }
 
 /** Makes running workers load the catalog again once `transaction` commits. */

@@ -38,6 +38,13 @@ function writeSales(...titles) {
   );
 }
 
+const readLinks = () =>
+  queryRows(
+    `SELECT works.title, kind, printings.year, type, size_key, doubt, grade
+       FROM sales LEFT JOIN works ON works.id = sales.work_id
+       LEFT JOIN printings ON printings.id = printing_id ORDER BY source_item_id`,
+  );
+
 async function estimateJaws(year) {
   const [poster] = await insertPosters((await insertUser()).id, [
     { title: 'Jaws', year, conditionGrade: 'C6' },
@@ -214,12 +221,6 @@ test('links are the same whichever file is imported first', async () => {
     'Original Sin 1sh',
     'Alien',
   );
-  const readLinks = () =>
-    queryRows(
-      `SELECT works.title, kind, printings.year, type, size_key, doubt, grade
-       FROM sales LEFT JOIN works ON works.id = sales.work_id
-       LEFT JOIN printings ON printings.id = printing_id ORDER BY source_item_id`,
-    );
   await importCatalog(catalogPath, { now });
   await importSales(salesPath, { now, isVouched: true });
   const expected = await readLinks();
@@ -230,10 +231,43 @@ test('links are the same whichever file is imported first', async () => {
   expect(await readLinks()).toEqual(expected);
 });
 
+test('worker threads link the rows as the main thread does', async () => {
+  await importCatalog(files.writeCsv('title,kind,year', 'Jaws,movie,1975'));
+  const filePath = writeSales('Jaws reprint', '', 'Alien (1979)', 'Jaws mug');
+  const options = { now, isDryRun: true };
+  expect(await importSales(filePath, { ...options, threadCount: 1 })).toEqual(
+    await importSales(filePath, options),
+  );
+});
+
+test('links are the same whichever sales file is imported first', async () => {
+  const filePaths = [
+    files.writeCsv(
+      SALES_HEADER,
+      'A,1,ZORBLAX,10,2026-05-01',
+      'A,2,Zorblax movie poster,10,2026-05-01',
+    ),
+    files.writeCsv(
+      SALES_HEADER,
+      'A,3,Zorblax 1958 original insert,10,2026-05-01',
+    ),
+  ];
+  for (const filePath of filePaths) await importSales(filePath, { now });
+  const expected = await readLinks();
+  await deleteMarketData();
+
+  for (const filePath of filePaths.toReversed())
+    await importSales(filePath, { now });
+  expect(await readLinks()).toEqual(expected);
+  expect(expected.map(link => link.title)).toEqual(Array(3).fill('Zorblax'));
+});
+
 test('undo removes only the sales of that import', async () => {
   await importSales(writeSales('Jaws'), { now });
   const { importId } = await importSales(writeSales('Jaws', 'Alien'), { now });
-  expect(await undoSaleImport(importId, now)).toBe(1);
+  expect(await undoSaleImport(importId, now)).toMatchObject({
+    removedCount: 1,
+  });
   expect(await Sale.findAll({ raw: true })).toMatchObject([{ title: 'Jaws' }]);
 });
 

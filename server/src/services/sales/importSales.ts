@@ -1,109 +1,138 @@
-import path from 'node:path';
-import { Readable } from 'node:stream';
-import { CatalogIndex } from '../../catalog/CatalogIndex';
+import { stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import type { Transaction } from 'sequelize';
 import { queryRows } from '../../db/connection';
-import { SaleImport } from '../../db/models/SaleImport';
-import { interpretSale } from '../../imports/listing/interpretSale';
 import {
   createReport,
+  recordRefusal,
   type ImportReport,
   type ProgressListener,
 } from '../../imports/report';
 import {
   openSalesFile,
+  type RefusedRow,
   type SalesFile,
 } from '../../imports/sales/openSalesFile';
-import type { SalesFileOptions } from '../../imports/sales/salesFormat';
-import {
-  incrementCatalogRevision,
-  loadPublicWorks,
-  saveWorks,
-} from '../catalog/catalogStore';
+import { saveCatalogChanges } from '../catalog/catalogStore';
 import { runImportTransaction } from '../catalog/importTransaction';
-import { relinkUserRecords } from '../identity/relinkUserRecords';
 import { applySalesChange } from '../valuation';
-import { insertSales, type InterpretedSale } from './insertSales';
-import { countSaleNotes, type SaleNoteCounts } from './saleNotes';
+import { readLinkedRows } from './readLinkedRows';
+import { loadLinker, relinkProvisionalSales } from './relinkSales';
+import { writeRowReport } from './report/writeReport';
+import { findOrCreateSaleImport, type SaleImportOptions } from './saleImports';
+import {
+  countLinkNotes,
+  countRowNotes,
+  type SaleNoteCounts,
+} from './saleNotes';
+import { SaleWriter, type AcceptedRow } from './SaleWriter';
 
-const BATCH_SIZE = 2_000;
+const MIN_THREADED_FILE_BYTES = 3_000_000;
+const MAX_THREAD_COUNT = 2;
 
-interface SalesImportOptions extends SalesFileOptions {
-  /** Marks the sales as invented. */
-  isSample?: boolean;
+interface SalesImportOptions extends SaleImportOptions {
   isDryRun?: boolean;
+  /** Where to write a CSV file with the result of each row. */
+  reportPath?: string;
+  /** Worker threads for reading titles. By default, chosen by the file's size. */
+  threadCount?: number;
   onProgress?: ProgressListener;
 }
 
 interface SalesImportReport extends ImportReport {
   /** Null when nothing was stored. */
   importId: number | null;
+  /** Stored sales that a row corrected. */
+  updatedCount: number;
+  /** Stored sales that a row now says were not sold. */
+  removedCount: number;
   noteCounts: SaleNoteCounts;
+  unreadColumnNames: string[];
 }
 
-async function* readBatches(
+/** A thread needs a second to index the catalog, which only a large file repays. */
+async function chooseThreadCount(filePath: string): Promise<number> {
+  const { size } = await stat(filePath);
+  if (size < MIN_THREADED_FILE_BYTES) return 0;
+  return Math.min(MAX_THREAD_COUNT, availableParallelism() - 1);
+}
+
+async function storeFile(
+  filePath: string,
   file: SalesFile,
-  catalog: CatalogIndex,
-  report: ImportReport,
-): AsyncGenerator<InterpretedSale[]> {
-  let batch: InterpretedSale[] = [];
-  for await (const sale of file.readSales(report)) {
-    batch.push(Object.assign(sale, interpretSale(sale, catalog)));
-    if (batch.length === BATCH_SIZE) {
-      yield batch;
-      batch = [];
+  options: SalesImportOptions & { now: Date },
+  transaction: Transaction,
+): Promise<SalesImportReport> {
+  const { reportPath, onProgress } = options;
+  const report: SalesImportReport = {
+    ...createReport(),
+    importId: null,
+    updatedCount: 0,
+    removedCount: 0,
+    noteCounts: {},
+    unreadColumnNames: file.unreadColumnNames,
+  };
+  const linker = await loadLinker(transaction);
+  const { saleImport, isNew } = await findOrCreateSaleImport(
+    filePath,
+    options,
+    transaction,
+  );
+  const writer = await SaleWriter.create(saleImport, transaction);
+  const reportedRows: (AcceptedRow | RefusedRow)[] = [];
+  let doneCount = 0;
+
+  const threadCount =
+    options.threadCount ?? (await chooseThreadCount(filePath));
+  for await (const batch of readLinkedRows(file, linker, threadCount)) {
+    await saveCatalogChanges(linker.catalog, transaction);
+    for (const row of await writer.writeRows(batch)) {
+      if (reportPath) reportedRows.push(row);
+      if (row.sale) {
+        report[`${row.outcome}Count`] += 1;
+        countRowNotes(row.sale, report.noteCounts);
+      } else {
+        recordRefusal(report, row.line, row.error);
+      }
     }
+    doneCount += batch.length;
+    onProgress?.('Importing sales', doneCount);
   }
-  yield batch;
+
+  report.removedCount = await writer.removeUnsoldSales();
+  await queryRows('ANALYZE sales', undefined, transaction);
+  await relinkProvisionalSales(linker, transaction, saleImport.id, onProgress);
+  Object.assign(
+    report.noteCounts,
+    await countLinkNotes(saleImport.id, transaction),
+  );
+  if (reportPath) {
+    await writeRowReport(reportPath, reportedRows, options.now, transaction);
+  }
+
+  const changedCount =
+    report.addedCount + report.updatedCount + report.removedCount;
+  if (changedCount > 0 || (isNew && report.unchangedCount > 0)) {
+    report.importId = options.isDryRun ? null : saleImport.id;
+  } else if (isNew) {
+    await saleImport.destroy({ transaction });
+  }
+  return report;
 }
 
 export async function importSales(
   filePath: string,
   options: SalesImportOptions = {},
 ): Promise<SalesImportReport> {
-  const { isSample = false, isDryRun = false, now = new Date() } = options;
+  const { isDryRun = false, now = new Date() } = options;
   const file = await openSalesFile(filePath, options);
-  const report: SalesImportReport = {
-    ...createReport(),
-    importId: null,
-    noteCounts: {},
-  };
-
-  await runImportTransaction(async transaction => {
-    const catalog = new CatalogIndex(await loadPublicWorks(transaction));
-    const storedWorkCount = catalog.workCount;
-    const saleImport = await SaleImport.create(
-      { fileName: path.basename(filePath), isSample, createdAt: now },
-      { transaction },
-    );
-    // The stream parses the next batch while PostgreSQL inserts this one.
-    const batches: AsyncIterable<InterpretedSale[]> = Readable.from(
-      readBatches(file, catalog, report),
-      { highWaterMark: 1 },
-    );
-    for await (const batch of batches) {
-      await saveWorks(catalog.takeChangedWorks(), transaction);
-      const addedCount = await insertSales(batch, saleImport, transaction);
-      report.addedCount += addedCount;
-      report.unchangedCount += batch.length - addedCount;
-      countSaleNotes(batch, report.noteCounts);
-      const doneCount =
-        report.addedCount + report.unchangedCount + report.refusedCount;
-      options.onProgress?.('Importing sales', doneCount);
-    }
-    await relinkUserRecords(catalog, transaction);
-    if (catalog.workCount > storedWorkCount) {
-      await incrementCatalogRevision(transaction);
-    }
-    if (report.addedCount === 0) {
-      await saleImport.destroy({ transaction });
-    } else if (!isDryRun) {
-      report.importId = saleImport.id;
-      await queryRows('ANALYZE sales', undefined, transaction);
-    }
-  }, options);
-
+  const report = await runImportTransaction(
+    transaction => storeFile(filePath, file, { ...options, now }, transaction),
+    options,
+  );
   // Also after a repeat, which completes a run that stopped while revaluing.
-  if (!isDryRun && report.addedCount + report.unchangedCount > 0) {
+  if (!isDryRun && (report.importId !== null || report.unchangedCount > 0)) {
+    options.onProgress?.('Revaluing posters', 0);
     await applySalesChange(now);
   }
   return report;

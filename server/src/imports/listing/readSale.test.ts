@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { buildWork } from '../../../../test/catalog/works';
-import { CatalogIndex } from '../../catalog/CatalogIndex';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
-import { interpretSale } from './interpretSale';
+import { linkSales } from './SaleLinker';
 
 function createWork(title, year, fields = {}) {
   return { ...buildWork({ title, year, ...fields }), id: `${title} ${year}` };
@@ -29,6 +28,21 @@ const WORKS = [
   createWork('Vanity', 1927),
   createWork('Parking', 1985),
   createWork('W.', 2008),
+  createWork('Class', 1983),
+  createWork('Class of 1984', 1982),
+  createWork('Dracula', 2001),
+  createWork('Dracula 2000', 2000),
+  createWork('1917', 2019),
+  createWork('Things', 2023),
+  createWork('Poor Things', 2023),
+  createWork('Easy A', 2010),
+  createWork('8½', 1963),
+  createWork('Terminator 2: Judgment Day', 1991),
+  createWork('Mad Max 2', 1981, { aliases: ['The Road Warrior'] }),
+  createWork('Uncharted', 2022, { credits: ['Tom Holland'] }),
+  createWork('Star Wars', 1977, {
+    printings: [{}, { year: 1978, edition: 'Happy Birthday' }],
+  }),
   createWork('Flowers', 1964, { kind: 'art', credits: ['Andy Warhol'] }),
   createWork('Flowers', 1990, { kind: 'art', credits: ['Keith Haring'] }),
   createWork('Flying Eyeball (BG-105)', 1968, { kind: 'music' }),
@@ -41,15 +55,15 @@ function interpretTitle(title, fields = {}, works = WORKS) {
     title,
     credits: [],
     soldAt: '2026-06-01',
+    soldPriceCents: 100,
     conditionText: null,
     statedFacts: {},
     ...fields,
   };
-  const { work, printing, ...facts } = interpretSale(
-    sale,
-    new CatalogIndex(structuredClone(works)),
-  );
+  const [{ link }] = linkSales([sale], structuredClone(works));
+  const { work, printing, doubt, facts } = link;
   return {
+    doubt,
     ...facts,
     titleKey: work?.titleKey ?? null,
     workId: work?.source === 'catalog' ? work.id : null,
@@ -104,6 +118,16 @@ describe.each([
       'Jaws 1975 original 1sh',
       { titleKey: 'jaws', year: 1975, editionKey: 'original' },
     ],
+    [
+      'Class of 1984 1982 original 1sh',
+      { titleKey: 'class of 1984', year: 1982 },
+    ],
+    [
+      'Dracula 2000 2000 original 1sh',
+      { titleKey: 'dracula 2000', year: 2000 },
+    ],
+    ['Poor Things 2023 original 1sh', { titleKey: 'poor things', grade: null }],
+    ["Salem's Lot 1979 original 1sh", { titleKey: 'salems lot', isLot: false }],
     ['Original Sin (2001)', { titleKey: 'original sin', year: 2001 }],
     ['The Original Kings of Comedy 2000 one sheet', { editionKey: null }],
   ])('reads %p', (title, expected) => {
@@ -144,6 +168,13 @@ describe('linking', () => {
     ['King Kong 1976 poster', 'King Kong 1976'],
     ['KING KONG Fay Wray lobby card', 'King Kong 1933'],
     ['King Kong R56 1sh', 'King Kong 1933'],
+    ['Dracula 2000 one sheet', 'Dracula 2000 2000'],
+    ['1917 original one sheet', '1917 2019'],
+    ['Easy A 2010 one sheet', 'Easy A 2010'],
+    ["Federico Fellini's 8½ (Embassy, 1963). Insert", '8½ 1963'],
+    ['Terminator 2 1991 one sheet', 'Terminator 2: Judgment Day 1991'],
+    ['Road Warrior one sheet', 'Mad Max 2 1981'],
+    ['Mad&nbsp;Max&#32;II one sheet', 'Mad Max 2 1981'],
     ['BG105 first printing', 'Flying Eyeball (BG-105) 1968'],
   ])('links %p to %s', (title, expected) => {
     expect(interpretTitle(title).workId).toBe(expected);
@@ -158,6 +189,7 @@ describe('linking', () => {
     'Alien concert poster',
     'Jaws / Alien one sheet',
     'Elvis Presley poster',
+    'Andy Warhol Flowers (Pink) 1964 original poster',
     'Lobby card w/ COA',
   ])('leaves %p unlinked', title => {
     expect(interpretTitle(title).workId).toBeNull();
@@ -202,6 +234,23 @@ describe('printings', () => {
     ['Jaws original 1sh, not a fake', 'original'],
     ['Jaws original Belgian poster 14x22', 'belgian'],
     ['Alien original advance 1sh', 'teaser'],
+    ['Jaws original 1sh Wall Art Home Decor', null],
+    ['Jaws original 1sh glossy print', null],
+    ['Jaws original 1sh, brand new', null],
+    ['Jaws original one sheet 24x36', null],
+    ['Jaws original poster 27x40', null],
+    ['Jaws original poster, various sizes', 'reproduction'],
+    ['Jaws original 1sh, not a reprint or reproduction', 'original'],
+    ['Jaws original 1sh Pakistan', 'pakistani'],
+    ['Jaws original 1sh Kenya', 'foreign'],
+    ['Jaws original 1sh, ships to Canada', 'original'],
+    ['Uncharted original 1sh Tom Holland', 'original'],
+    ['Jaws original withdrawn 1sh', 'recalled'],
+    ["Jaws original 1sh printer's proof", 'printers proof'],
+    ['Jaws 25th Anniversary original 1sh', '25th anniversary'],
+    ['Jaws 1975 original 1sh Circus Style', 'circus style'],
+    ['Jaws original 1sh regular style', 'original'],
+    ['Star Wars Happy Birthday original 1sh', 'happy birthday'],
     ['BG-105 2nd printing', 'printing 2'],
   ])('%p has the edition %p', (title, expected) => {
     expect(interpretTitle(title).editionKey).toBe(expected);
@@ -274,6 +323,12 @@ test.each([
 test.each([
   ['Jaws poster signed by Roy Scheider', true],
   ['Jaws poster w/ COA', true],
+  ["Jaws 1sh auto'd BAS", true],
+  ['BG-105 1st printing signed by the artist', false],
+  ['BG-105 1st printing S/N', false],
+  ['BG-105 1st printing band signed 12/200', true],
+  ['Flowers 1964 original poster signed by Warhol in ink', false],
+  ['Flowers 1964 original poster signed by Lou Reed', true],
   ['Jaws poster, signed in the plate', false],
   ['Jaws poster facsimile autograph', false],
 ])('%p has isAutographed %p', (title, expected) => {
@@ -285,6 +340,9 @@ test.each([
   'Jaws movie poster T-shirt',
   'Jaws 1975 original 8x10 still',
   'Jaws poster magnet',
+  'Jaws 1975 original herald poster',
+  'Jaws 1975 original magazine ad 11x14',
+  'Jaws 1975 original DVD insert',
 ])('%p matches no poster', title => {
   expect(interpretTitle(title)).toMatchObject({ titleKey: null, workId: null });
 });

@@ -1,0 +1,58 @@
+import { Readable } from 'node:stream';
+import type { SaleLinker } from '../../imports/listing/SaleLinker';
+import {
+  createSaleReader,
+  type SaleReader,
+} from '../../imports/listing/saleReader';
+import type {
+  RefusedRow,
+  SalesFile,
+  SalesFileRow,
+} from '../../imports/sales/openSalesFile';
+import type { LinkedRow } from './SaleWriter';
+
+const BATCH_SIZE = 2_000;
+/** Later batches are parsed and read while PostgreSQL inserts this one. */
+const PENDING_BATCH_COUNT = 4;
+
+async function* readBatches(file: SalesFile): AsyncGenerator<SalesFileRow[]> {
+  let batch: SalesFileRow[] = [];
+  for await (const row of file.readRows()) {
+    batch.push(row);
+    if (batch.length === BATCH_SIZE) {
+      yield batch;
+      batch = [];
+    }
+  }
+  yield batch;
+}
+
+async function linkBatch(
+  rows: SalesFileRow[],
+  reader: SaleReader,
+  linker: SaleLinker,
+): Promise<(LinkedRow | RefusedRow)[]> {
+  const readings = await reader.readSales(rows.flatMap(row => row.sale ?? []));
+  return rows.map(row => {
+    if (row.sale === null) return row;
+    const { line, sale } = row;
+    return { line, sale, link: linker.linkOrDefer(sale, readings.shift()) };
+  });
+}
+
+/** Streams the file's rows in batches, with each sale linked or deferred. */
+export async function* readLinkedRows(
+  file: SalesFile,
+  linker: SaleLinker,
+  threadCount: number,
+): AsyncGenerator<(LinkedRow | RefusedRow)[]> {
+  const reader = createSaleReader(linker.catalog, threadCount);
+  try {
+    yield* Readable.from(readBatches(file)).map(
+      (rows: SalesFileRow[]) => linkBatch(rows, reader, linker),
+      { concurrency: PENDING_BATCH_COUNT },
+    );
+  } finally {
+    await reader.close();
+  }
+}
