@@ -7,6 +7,12 @@ import { RecognitionPool } from '../../server/src/recognition/RecognitionPool';
 import { addReflection, curlSheet, drawOver, printCaption } from './hardPhotos';
 
 const CITIES = ['RALEIGH', 'PORTLAND', 'ATLANTA'];
+const CONCERT = {
+  id: 'concert',
+  title: 'Pale Antenna, Duluth',
+  kind: 'music',
+  credits: [],
+};
 const CIPHER = {
   id: 'cipher',
   title: 'Marrowgate Cipher',
@@ -26,16 +32,16 @@ let poster;
 
 beforeAll(async () => {
   pool = new RecognitionPool({ threadCount: 1 });
-  // Only CIPHER's title is printed, so the others can match only by artwork.
+  // These titles are not printed, so only the artwork can match.
   const works = ['artwork', ...CITIES].map((id, index) => ({
     id,
     title: `Work ${index}`,
     credits: [],
   }));
   textIndex = await pool.buildTextIndex(
-    [...works, CIPHER].map(work => ({
-      ...work,
+    [...works, CIPHER, CONCERT].map(work => ({
       kind: 'movie',
+      ...work,
       year: 1962,
       aliases: [],
     })),
@@ -107,6 +113,20 @@ describe('by artwork', () => {
       await identifyWork(photo, { RALEIGH, PORTLAND: dullReference, ATLANTA }),
     ).toBe('PORTLAND');
   });
+
+  test.each([
+    ['DULUTH', 'concert'],
+    ['SPOKANE', undefined],
+  ])(
+    'a tour poster that reads %s where the only reference reads DULUTH firmly matches %s',
+    async (city, expectedWorkId) => {
+      const concert = await printCaption(poster, 'DULUTH');
+
+      expect(
+        await identifyWork(await printCaption(poster, city), { concert }),
+      ).toBe(expectedWorkId);
+    },
+  );
 
   test('crops to the sheet when the reference is a photo with a background', async () => {
     const reference = (await renderWallPhoto(poster, 2)).jpeg;

@@ -7,8 +7,10 @@ import {
   type PictureCatalog,
   type PictureMatch,
 } from './picture';
+import { hasReplacedTitle } from './replacedTitle';
 import { estimateAspectRatio } from './sheet/aspectRatio';
 import {
+  findWorkById,
   isTextMirrored,
   rankWorks,
   readBorder,
@@ -22,6 +24,9 @@ import type { RgbImage, WorkMatch } from './types';
 
 /** With less of the sheet in the photo, straightening would invent the rest. */
 const MIN_VISIBLE_SHARE = 0.9;
+const OTHER_EVENT_CONFIDENCE = 0.35;
+/** A clear line this long, in long edges of the photo, is neither far nor steep. */
+const NEAR_LINE = { minWidth: 0.3, minConfidence: 0.9 };
 
 export interface RecognitionContext extends PictureCatalog {
   textIndex: TextIndex;
@@ -57,6 +62,29 @@ function getBestConfidence([best]: WorkMatch[]): number {
   return best?.confidence ?? 0;
 }
 
+/** A film's artwork under another title is a foreign release of the same work. */
+async function showsOtherEvent(
+  photo: RgbImage,
+  match: PictureMatch,
+  { textIndex, ocrModels }: RecognitionContext,
+): Promise<boolean> {
+  const work = findWorkById(textIndex, match.reference.workId);
+  if (work?.kind !== 'music' && work?.kind !== 'sports') return false;
+  return hasReplacedTitle(ocrModels, photo, match, work.title);
+}
+
+/** No retry view can show such a poster better than the full view did. */
+function fillsPhoto({ aspectRatio, lines }: PosterReading): boolean {
+  return (
+    aspectRatio === null &&
+    lines.some(
+      ({ box, confidence }) =>
+        box.width >= NEAR_LINE.minWidth &&
+        confidence >= NEAR_LINE.minConfidence,
+    )
+  );
+}
+
 /** Null without a firm picture match. Only the border is read. */
 async function identifyByPicture(
   search: PictureSearch,
@@ -65,10 +93,16 @@ async function identifyByPicture(
   const { photo } = search;
   const firmMatch = search.findFirmMatch();
   if (!firmMatch) return null;
+  const maxConfidence = (await showsOtherEvent(photo, firmMatch, context))
+    ? OTHER_EVENT_CONFIDENCE
+    : 1;
   const pictureMatch = await trimBackground(photo, firmMatch);
   return {
     photo,
-    matches: rankEvidence(context, search, []),
+    matches: rankEvidence(context, search, []).map(match => ({
+      ...match,
+      confidence: Math.min(match.confidence, maxConfidence),
+    })),
     name: null,
     prefill: null,
     pictureMatch,
@@ -85,7 +119,7 @@ async function identifyByReading(
 ): Promise<Identification> {
   const { photo } = search;
   let matches = rankEvidence(context, search, reading.lines);
-  if (getBestConfidence(matches) < MATCH_CONFIDENCE) {
+  if (getBestConfidence(matches) < MATCH_CONFIDENCE && !fillsPhoto(reading)) {
     await search.searchRetryViews(reading.aspectRatio ? reading.sheet : null);
     const byPicture = await identifyByPicture(search, context);
     if (byPicture) return byPicture;

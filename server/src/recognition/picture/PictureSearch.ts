@@ -18,7 +18,7 @@ import {
 /** A detection with less than this is not worth a view of its own. */
 const PROMISING = { inlierCount: 10, agreeingCellCount: 6, visibleShare: 0.5 };
 const MIRROR_FEATURE_COUNT = 350;
-const MIN_MIRROR_GROUP_SIZE = 8;
+const MIN_MIRROR_GROUP_SIZE = 10;
 
 function isPromising(detection: Detection): boolean {
   return (

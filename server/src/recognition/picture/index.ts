@@ -15,3 +15,4 @@ export {
   type PictureIndex,
 } from './search/pictureIndex';
 export { trimBackground } from './trimBackground';
+export { listDifferingPoints } from './verification/finePrint';

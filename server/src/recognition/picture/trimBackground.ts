@@ -23,25 +23,19 @@ const MIN_TEXTURED_CELL_COUNT = 15;
 /** A plain area around a larger outline is taken for the paper's margin. */
 const MAX_AREA_SHARE_ON_PLAIN = 0.7;
 
-/** True when what surrounds `outline` in the reference is absent from the photo. */
+/** True when the photo lacks what the reference shows around `outline`. */
 async function isOnBackground(
   photo: RgbImage,
   match: PictureMatch,
-  image: RgbImage,
   outline: Quad,
 ): Promise<boolean> {
-  const { grid, comparePrint } = await createPrintComparer(photo, match);
-  const zone = projectQuad(
-    cropQuad(outline, OUTLINE_ZONE),
-    image,
-    getImageQuad(grid),
+  const { comparePrint, getCellCenter } = await createPrintComparer(
+    photo,
+    match,
   );
+  const zone = cropQuad(outline, OUTLINE_ZONE);
   const outerCells = [...(await comparePrint(match))].filter(
-    ([index]) =>
-      !containsPoint(zone, {
-        x: (index % grid.width) + 0.5,
-        y: Math.floor(index / grid.width) + 0.5,
-      }),
+    ([index]) => !containsPoint(zone, getCellCenter(index)),
   );
   const agreeingCells = outerCells.filter(
     ([, { similarity }]) => similarity >= MIN_PRINT_SIMILARITY,
@@ -50,8 +44,7 @@ async function isOnBackground(
     agreeingCells.length <=
       Math.max(MAX_STRAY_CELL_COUNT, MAX_AGREEING_SHARE * outerCells.length) &&
     (outerCells.length >= MIN_TEXTURED_CELL_COUNT ||
-      getQuadArea(outline) <=
-        MAX_AREA_SHARE_ON_PLAIN * image.width * image.height)
+      getQuadArea(outline) <= MAX_AREA_SHARE_ON_PLAIN * getQuadArea(match.quad))
   );
 }
 
@@ -71,7 +64,7 @@ export async function trimBackground(
   const photoZone = cropQuad(getImageQuad(photo), OUTLINE_ZONE);
   const isSheet =
     quad.every(corner => containsPoint(photoZone, corner)) &&
-    (await isOnBackground(photo, match, image, outline));
+    (await isOnBackground(photo, match, quad));
   if (!isSheet) return match;
   const thumbnail = await encodeJpeg(
     await straightenSheet(image, outline, Infinity),

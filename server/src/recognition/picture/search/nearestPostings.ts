@@ -3,7 +3,9 @@ import type { ExtractedFeatures } from '../features/extractFeatures';
 import { NeighborCollector, type Neighbor } from '../features/hamming';
 import { POSTING_WORDS, type PictureIndex } from './pictureIndex';
 
-const PROBE_COUNT = 32;
+const MAX_PROBE_COUNT = 64;
+/** A shorter key has fewer bits to get wrong, so half the probes are enough. */
+const MIN_LONG_KEY_BITS = 19;
 const FLIPPABLE_BIT_COUNT = 10;
 const MAX_DISTANCE = 22;
 /** A larger bucket holds a shape too common to tell references apart. */
@@ -20,8 +22,9 @@ const PROBES = Array.from({ length: 2 ** FLIPPABLE_BIT_COUNT }, (_, subset) => {
   return { ranks, cost: ranks.reduce((sum, rank) => sum + rank + 1, 0) };
 })
   .sort((first, second) => first.cost - second.cost)
-  .slice(0, PROBE_COUNT)
+  .slice(0, MAX_PROBE_COUNT)
   .map(({ ranks }) => ranks);
+const SHORT_KEY_PROBES = PROBES.slice(0, MAX_PROBE_COUNT / 2);
 
 /** Least reliable first. An insertion sort beats Array#sort on so few items. */
 function rankBitMasks(
@@ -57,7 +60,8 @@ function listProbeKeys(
     coefficients.subarray(featureIndex * DESCRIPTOR_BITS),
     keyBitCount,
   );
-  return PROBES.map(ranks => {
+  const probes = keyBitCount < MIN_LONG_KEY_BITS ? SHORT_KEY_PROBES : PROBES;
+  return probes.map(ranks => {
     let probe = key;
     for (const rank of ranks) probe ^= masks[rank]!;
     return probe;

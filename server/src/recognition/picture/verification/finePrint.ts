@@ -1,8 +1,8 @@
 import { decodeImage } from '../../image';
-import { unprojectQuad } from '../../sheet/quad';
+import { getProjection, projectPoint, unprojectQuad } from '../../sheet/quad';
 import { warpQuad } from '../../sheet/warp';
 import { getMedian } from '../../statistics';
-import type { RgbImage } from '../../types';
+import type { Point, RgbImage } from '../../types';
 import { extractDetail } from '../features/blur';
 import { convertToGray, rectifyQuad } from '../grayImage';
 import {
@@ -89,5 +89,30 @@ export async function createPrintComparer(photo: RgbImage, frame: Placement) {
     return describeCells(compareCells(cells, directions, grid));
   }
 
-  return { grid, comparePrint };
+  const projection = getProjection(frame.quad);
+
+  /** In pixels of the photo. */
+  function getCellCenter(index: number): Point {
+    return projectPoint(
+      projection,
+      ((index % grid.width) + 0.5) / grid.width,
+      (Math.floor(index / grid.width) + 0.5) / grid.height,
+    );
+  }
+
+  return { comparePrint, getCellCenter };
+}
+
+/** The places in the photo that lack the reference's bold print. */
+export async function listDifferingPoints(
+  photo: RgbImage,
+  placement: Placement,
+): Promise<Point[]> {
+  const { comparePrint, getCellCenter } = await createPrintComparer(
+    photo,
+    placement,
+  );
+  return [...(await comparePrint(placement))]
+    .filter(([, cell]) => cell.isBold && cell.similarity < MIN_PRINT_SIMILARITY)
+    .map(([index]) => getCellCenter(index));
 }
