@@ -12,6 +12,7 @@ export * from './money';
 export * from './notices';
 export * from './ownSales';
 export * from './posters';
+export * from './printingCheck';
 export * from './sales';
 export * from './scans';
 export * from './soldPriceSearch';

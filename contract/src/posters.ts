@@ -17,6 +17,7 @@ import {
 import { gradeSchema, gradeSourceSchema } from './grades';
 import { MAX_LENGTH, MAX_PURCHASE_PRICE_CENTS, MAX_TAG_COUNT } from './limits';
 import { formatDollars } from './money';
+import { createNewPrintingSchema } from './printingCheck';
 import { createNullableTextSchema, createTextSchema } from './text';
 import {
   estimateSchema,
@@ -104,6 +105,8 @@ export function createPosterChangesSchema(today: IsoDate) {
       isDifferentWork: z.boolean(),
       /** Also confirms the printing, unless `isPrintingConfirmed` is false. */
       printingId: printingIdSchema,
+      /** Like `printingId`, for a printing that the work lacks. */
+      newPrinting: createNewPrintingSchema(currentYear),
       isPrintingConfirmed: z.boolean(),
       edition: createNullableTextSchema(MAX_LENGTH.edition),
       sizeLabel: createNullableTextSchema(MAX_LENGTH.sizeLabel),

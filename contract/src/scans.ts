@@ -7,9 +7,11 @@ import {
   raritySchema,
   titleSchema,
 } from './catalog';
+import { copyChangesSchema } from './copyDetails';
 import { timestampSchema } from './dates';
 import { gradeSchema, gradeSourceSchema } from './grades';
 import { MAX_ALTERNATIVE_COUNT, MAX_LENGTH } from './limits';
+import { createNewPrintingSchema } from './printingCheck';
 import { createNullableTextSchema } from './text';
 import { estimateSchema, printingIdSchema, valuationSchema } from './valuation';
 
@@ -155,6 +157,10 @@ export function createScanChangesSchema(currentYear: number) {
       chosenIndex: z.int().min(0).max(MAX_ALTERNATIVE_COUNT),
       /** Also confirms the printing, unless `isPrintingConfirmed` is false. */
       printingId: printingIdSchema,
+      /** Like `printingId`, for a printing that the work lacks. */
+      newPrinting: createNewPrintingSchema(currentYear),
+      measuredSize: copyChangesSchema.shape.measuredSize,
+      copyNumber: copyChangesSchema.shape.copyNumber,
       isPrintingConfirmed: z.boolean(),
       decade: createDecadeSchema(currentYear),
       conditionGrade: gradeSchema,

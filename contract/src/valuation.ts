@@ -41,7 +41,7 @@ export type PrintingType = z.infer<typeof printingTypeSchema>;
 /** The id of an entry in a valuation's `printings`. */
 export const printingIdSchema = z.string().min(1).max(64);
 
-const printingSchema = z.object({
+export const printingSchema = z.object({
   id: printingIdSchema,
   type: printingTypeSchema,
   /** Without the size: "Original", "1979 re-release", "Reproduction". */

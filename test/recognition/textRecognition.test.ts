@@ -5,6 +5,7 @@ import {
   renderWallPhoto,
   SAMPLE_POSTERS,
 } from '../../dev/samples';
+import { renderBorderPhoto } from '../../dev/samples/photo/renderBorderPhoto';
 import { buildPictureIndex } from '../../server/src/recognition/picture';
 import { RecognitionPool } from '../../server/src/recognition/RecognitionPool';
 import { renderTextPoster } from './textPoster';
@@ -113,7 +114,9 @@ test('does not crop to a picture panel when the poster fills the photo', async (
 });
 
 describe('a re-release number in the border', () => {
-  const expected = { type: 'rerelease', year: 1972, borderText: 'R72/210' };
+  const expected = {
+    marks: [{ text: 'R72/210', year: 1972, isRerelease: true }],
+  };
   let photo;
 
   beforeAll(async () => {
@@ -143,6 +146,44 @@ describe('a re-release number in the border', () => {
     });
   });
 });
+
+test('reads a long border line below credits that use up the reading budget', async () => {
+  const poster = await renderTextPoster(artwork, {
+    title: 'MARROWGATE CIPHER',
+    credit: ' ',
+    billing: Array(6).fill(
+      'Screenplay by Lyle Penhallow and Ines Calvera, music by Otto Brandvold, a Meridian picture in Spectracolor',
+    ),
+    border: 'Copyright 1972 Meridian Pictures. Litho in USA. R72/210',
+  });
+
+  const { printingHints } = await recognizePhoto(poster);
+
+  expect(printingHints.marks).toMatchObject([
+    { text: 'R72/210' },
+    { text: '© 1972' },
+  ]);
+});
+
+test.each([0, 90, 180])(
+  'reads a close-up that is turned by %i degrees',
+  async degrees => {
+    const closeUp = await renderBorderPhoto(
+      {
+        smallPrint:
+          'Reproduction of the artwork on the face of the sheet is strictly prohibited.',
+        number: 'R63/214',
+      },
+      1,
+    );
+
+    const marks = await pool.readCloseUp(
+      await sharp(closeUp).rotate(degrees).toBuffer(),
+    );
+
+    expect(marks).toMatchObject([{ text: 'R63/214' }]);
+  },
+);
 
 test.each([
   [1, 1],

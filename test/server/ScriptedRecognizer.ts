@@ -1,3 +1,5 @@
+import { parseMarks } from '../../server/src/catalog/marks/parseMarks';
+import type { Mark } from '../../server/src/catalog/marks/types';
 import type {
   PosterName,
   Recognition,
@@ -10,12 +12,7 @@ const NO_MATCH: Recognition = {
   matches: [],
   name: null,
   prefill: null,
-  printingHints: {
-    aspectRatio: null,
-    type: null,
-    year: null,
-    borderText: null,
-  },
+  printingHints: { aspectRatio: null, marks: [] },
   condition: { grade: 'C8', findings: [] },
   photoProblem: null,
   isUnreadable: false,
@@ -55,6 +52,8 @@ export class ScriptedRecognizer extends Gate implements Recognizer {
   /** Used once each, in order, before `defaultResult`. */
   readonly queuedResults: ScriptedResult[] = [];
   defaultResult: ScriptedResult = {};
+  /** The small print of every close-up. */
+  closeUpText: string | Error = '';
   callCount = 0;
   lastSignal: AbortSignal | undefined;
 
@@ -69,6 +68,12 @@ export class ScriptedRecognizer extends Gate implements Recognizer {
     signal?.throwIfAborted();
     if (result instanceof Error) throw result;
     return { ...NO_MATCH, ...result };
+  }
+
+  async readCloseUp(): Promise<Mark[]> {
+    await this.waitForRelease();
+    if (this.closeUpText instanceof Error) throw this.closeUpText;
+    return parseMarks([this.closeUpText]);
   }
 
   async close(): Promise<void> {

@@ -43,9 +43,7 @@ function describeOriginal(printing: CatalogPrinting, kind: Kind): string {
 export function getHowToTell(printing: CatalogPrinting, kind: Kind): string {
   if (printing.howToTell) return printing.howToTell;
   if (printing.type === 'reproduction') return REPRODUCTION_ADVICE;
-  const advice =
-    printing.type === 'rerelease'
-      ? describeRerelease(printing, kind)
-      : describeOriginal(printing, kind);
-  return printing.sizeLabel ? `${advice} Size: ${printing.sizeLabel}.` : advice;
+  return printing.type === 'rerelease'
+    ? describeRerelease(printing, kind)
+    : describeOriginal(printing, kind);
 }

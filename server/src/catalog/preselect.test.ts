@@ -1,6 +1,8 @@
 import { buildWork } from '../../../test/catalog/works';
+import { parseMarks } from './marks/parseMarks';
 import { preselectPrinting } from './preselect';
 
+const CURRENT_YEAR = 2026;
 const WORK = buildWork({
   title: 'Harbor of Glass',
   printings: [
@@ -8,75 +10,60 @@ const WORK = buildWork({
     { sizeLabel: 'Lobby card' },
   ],
 });
-const NO_HINTS = {
-  aspectRatio: null,
-  type: null,
-  year: null,
-  borderText: null,
-};
+const ORIGINAL = { type: 'original', year: 1975, sizeKey: 'one sheet' };
+const REPRODUCTION = { type: 'reproduction', year: null, sizeKey: null };
 
-function preselectWith(hints) {
-  return preselectPrinting(WORK, { ...NO_HINTS, ...hints }, null);
+function preselectWith({ text = '', aspectRatio = null, work = WORK }) {
+  const hints = { aspectRatio, marks: parseMarks([text]) };
+  return preselectPrinting(work, hints, null, CURRENT_YEAR);
 }
 
 test.each([
-  ['no evidence', {}, 'original', 1975, 'one sheet'],
-  ['a tall sheet', { aspectRatio: 14 / 36 }, 'original', 1975, 'insert'],
-  [
-    'a shape that no format has',
-    { aspectRatio: 1 },
-    'original',
-    1975,
-    'one sheet',
-  ],
-  [
-    'a first-release number',
-    { type: 'original', year: 1975 },
-    'original',
-    1975,
-    'one sheet',
-  ],
-  [
-    'a known R number',
-    { type: 'rerelease', year: 1979 },
-    'rerelease',
-    1979,
-    'one sheet',
-  ],
-  [
-    'an unknown R number',
-    { type: 'rerelease', year: 1983 },
-    'rerelease',
-    1983,
-    'one sheet',
-  ],
-  [
-    'the copyright year of a re-release',
-    { year: 1979 },
-    'rerelease',
-    1979,
-    'one sheet',
-  ],
-  ['a later copyright year', { year: 1998 }, 'reproduction', null, null],
-  [
-    'a reprint mark',
-    { type: 'reproduction', aspectRatio: 14 / 36 },
-    'reproduction',
-    null,
-    null,
-  ],
-])(
-  '%s preselects the expected printing',
-  (_name, hints, type, year, sizeKey) => {
-    expect(preselectWith(hints).printing).toMatchObject({
-      type,
-      year,
-      sizeKey,
-    });
-  },
-);
+  ['', ORIGINAL],
+  ['75/155', ORIGINAL],
+  ['Copyright 1976', ORIGINAL],
+  ['Copyright 2075', ORIGINAL],
+  ['R49/12', ORIGINAL],
+  ['87/150', ORIGINAL],
+  ['No reproduction allowed', ORIGINAL],
+  ['Reproduction of the artwork\nis strictly prohibited', ORIGINAL],
+  ['An MGM Masterpiece Reprint', { type: 'rerelease', year: 1979 }],
+  ['R79/120', { type: 'rerelease', year: 1979, sizeKey: 'one sheet' }],
+  ['R830042', { type: 'rerelease', year: 1983, sizeKey: 'one sheet' }],
+  ['Copyright 1979', { type: 'rerelease', year: 1979 }],
+  ['Copyright 1975, © 1998', REPRODUCTION],
+  ['R79/120 © 1998', REPRODUCTION],
+  ['R79/120 Reprint', REPRODUCTION],
+  ['www.lobbyprints.com', REPRODUCTION],
+])('the border %j preselects %j', (text, expected) => {
+  expect(preselectWith({ text }).printing).toMatchObject(expected);
+});
+
+test.each([
+  ['a tall sheet', 14 / 36, 'insert'],
+  ['a shape that no format has', 1, 'one sheet'],
+])('%s preselects the expected format', (_name, aspectRatio, sizeKey) => {
+  expect(preselectWith({ aspectRatio }).printing).toMatchObject({
+    ...ORIGINAL,
+    sizeKey,
+  });
+});
+
+test('a reprint mark outweighs the shape', () => {
+  const { printing } = preselectWith({ text: 'Reprint', aspectRatio: 14 / 36 });
+  expect(printing).toMatchObject(REPRODUCTION);
+});
+
+test.each([
+  ['Death Race 2000', 'DEATH RACE 2000 New World Pictures'],
+  ['The Reproduction', 'THE REPRODUCTION'],
+])('the title %s is no mark', (title, text) => {
+  const { printing } = preselectWith({ text, work: buildWork({ title }) });
+  expect(printing).toMatchObject(ORIGINAL);
+});
 
 test('the evidence quotes the border', () => {
-  const hints = { type: 'rerelease', year: 1979, borderText: 'R79/120' };
-  expect(preselectWith(hints).evidence).toBe('The border reads “R79/120”.');
+  expect(preselectWith({ text: 'Copyright 1979. R79/120' }).evidence).toBe(
+    'The border reads “R79/120”.',
+  );
 });

@@ -1,19 +1,19 @@
-import type { PrintingType } from '@foldline/contract';
+import {
+  findConflict,
+  findMarkedPrinting,
+  interpretMarks,
+} from './marks/interpretMarks';
+import type { Mark } from './marks/types';
 import { getReproduction, isSameRelease, listPrintings } from './printings';
 import { resolvePrinting } from './resolvePrinting';
 import { getSizeInches } from './sizes';
 import type { CatalogPrinting, CatalogWork } from './types';
-import { FILM_YEAR_TOLERANCE, getOriginalYear } from './works';
 
-/** What a photo shows about the printing. Null fields were not observed. */
+/** What a photo shows about the printing. */
 export interface PrintingHints {
-  /** Width divided by height of the whole sheet. */
+  /** Width divided by height, or null unless the whole sheet was seen. */
   aspectRatio: number | null;
-  type: PrintingType | null;
-  /** A copyright or NSS year from the border. */
-  year: number | null;
-  /** The border text that `type` and `year` come from, such as "R79/120". */
-  borderText: string | null;
+  marks: Mark[];
 }
 
 export interface Preselection {
@@ -36,29 +36,6 @@ function hasAspectRatio(sizeKey: string | null, ratio: number): boolean | null {
   return Math.abs(observed - expected) <= MAX_LOG_ASPECT_ERROR;
 }
 
-/** The later printing that the border shows. A border never proves an original. */
-function findLaterPrinting(
-  work: CatalogWork,
-  { type, year }: PrintingHints,
-  userId: string | null,
-): CatalogPrinting | null {
-  if (type === 'reproduction') return getReproduction(work);
-  const description = {
-    type,
-    printingYear: year,
-    variantKey: '',
-    sizeKey: null,
-  };
-  if (type === 'rerelease') return resolvePrinting(work, description, userId);
-
-  const originalYear = getOriginalYear(work);
-  if (year === null || originalYear === null) return null;
-  if (year <= originalYear + FILM_YEAR_TOLERANCE) return null;
-  // A later date that no known re-release has marks a reprint.
-  const printing = resolvePrinting(work, description, userId);
-  return work.printings.includes(printing) ? printing : getReproduction(work);
-}
-
 /** Another format of the release, if only that has the sheet's shape. */
 function findByShape(
   work: CatalogWork,
@@ -74,29 +51,30 @@ function findByShape(
 }
 
 /**
- * The later printing that the border shows, else the first US release, in the
- * default format unless the photo's shape fits only another.
+ * The first US release, unless a mark rules it out. It is in the default format
+ * unless the photo's shape fits only another.
  */
 export function preselectPrinting(
   work: CatalogWork,
   hints: PrintingHints,
   userId: string | null,
+  currentYear: number,
 ): Preselection {
-  const laterPrinting = findLaterPrinting(work, hints, userId);
-  const release =
-    laterPrinting ??
-    resolvePrinting(work, {
-      type: 'original',
-      variantKey: '',
-      printingYear: null,
-      sizeKey: null,
-    });
+  const findings = interpretMarks(hints.marks, work, currentYear);
+  const original = resolvePrinting(work, {
+    type: 'original',
+    variantKey: '',
+    printingYear: null,
+    sizeKey: null,
+  });
+  const conflict = findConflict(findings, original);
+  const release = conflict
+    ? (findMarkedPrinting(work, findings, userId) ?? getReproduction(work))
+    : original;
   const byShape = findByShape(work, release, hints.aspectRatio);
 
   const sentences = [];
-  if (laterPrinting && hints.borderText) {
-    sentences.push(`The border reads “${hints.borderText}”.`);
-  }
+  if (conflict) sentences.push(`The border reads “${conflict.text}”.`);
   if (byShape) {
     sentences.push(`The sheet’s shape fits this size (${byShape.sizeLabel}).`);
   }

@@ -46,6 +46,7 @@ const RATE_LIMIT_SCHEMAS = {
   LIMIT_FAILURES_PER_CLIENT: createIntegerSchema(1).default(200),
   LIMIT_UPLOADS_PER_USER: createIntegerSchema(1).default(1_000),
   LIMIT_SCANS_PER_USER: createIntegerSchema(1).default(1_000),
+  LIMIT_CLOSE_UPS_PER_USER: createIntegerSchema(1).default(120),
   LIMIT_EXPORTS_PER_USER: createIntegerSchema(1).default(100),
 };
 

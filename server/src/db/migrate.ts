@@ -12,6 +12,7 @@ import { createSyncTables } from './migrations/008-sync';
 import { createOwnSalesTable } from './migrations/010-own-sales';
 import { addSaleCorrections } from './migrations/011-sale-corrections';
 import { createOperatorTables } from './migrations/012-operator';
+import { createMarkTables } from './migrations/013-marks';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '010-own-sales': createOwnSalesTable,
   '011-sale-corrections': addSaleCorrections,
   '012-operator': createOperatorTables,
+  '013-marks': createMarkTables,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

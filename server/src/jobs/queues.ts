@@ -5,6 +5,7 @@ export const JOB_CHANNEL = 'foldline_jobs';
 
 export interface JobData {
   'identify-scan': { scanId: string; userId: string };
+  'read-close-up': { closeUpId: string; userId: string };
   'nightly-valuation': object;
   'clean-up': object;
 }
@@ -29,6 +30,12 @@ export const QUEUES: (PgBoss.Queue & { name: QueueName })[] = [
     name: 'identify-scan',
     expireInSeconds: LEASE_SECONDS,
     retryLimit: 1_000,
+    retryDelay: 1,
+  },
+  {
+    name: 'read-close-up',
+    expireInSeconds: LEASE_SECONDS,
+    retryLimit: 2,
     retryDelay: 1,
   },
   { name: 'nightly-valuation', ...PERIODIC_JOB_OPTIONS },

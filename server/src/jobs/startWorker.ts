@@ -4,6 +4,7 @@ import { listenToChannel } from '../db/listen';
 import type { Recognizer } from '../recognition/types';
 import { removeExpiredData } from '../services/cleanUp';
 import type { ServiceContext } from '../services/context';
+import { completeCloseUp } from '../services/printingCheck/closeUps';
 import { identifyScan } from '../services/scans/identifyScan';
 import { runNightlyValuation } from '../services/valuation';
 import { startConsumer } from './consumer';
@@ -50,6 +51,13 @@ export async function startWorker(
           redeliveryCount: job.retryCount,
           signal,
         }),
+    }),
+    startConsumer(boss, logger, {
+      name: 'read-close-up',
+      concurrency: scanConcurrency,
+      deleteOnSuccess: true,
+      handle: (job, signal) =>
+        completeCloseUp(context, recognizer, job.data.closeUpId, signal),
     }),
     startConsumer(boss, logger, {
       name: 'nightly-valuation',

@@ -1,4 +1,5 @@
 import Piscina from 'piscina';
+import type { Mark } from '../catalog/marks/types';
 import { runAbortable } from './abortFlag';
 import { unwrapOutcome } from './image';
 import type { ExtractedReference, ReferenceLoader } from './picture';
@@ -44,6 +45,12 @@ export class RecognitionPool {
   async extractReference(bytes: Uint8Array): Promise<ExtractedReference> {
     return unwrapOutcome(
       await this.piscina.run(bytes, { name: 'runExtraction' }),
+    );
+  }
+
+  async readCloseUp(bytes: Uint8Array): Promise<Mark[]> {
+    return unwrapOutcome(
+      await this.piscina.run(bytes, { name: 'runCloseUpReading' }),
     );
   }
 

@@ -13,7 +13,6 @@ import {
   findWorkById,
   isTextMirrored,
   rankWorks,
-  readBorder,
   readPoster,
   type OcrModels,
   type PosterReading,
@@ -85,7 +84,7 @@ function fillsPhoto({ aspectRatio, lines }: PosterReading): boolean {
   );
 }
 
-/** Null without a firm picture match. Only the border is read. */
+/** Null without a firm picture match. */
 async function identifyByPicture(
   search: PictureSearch,
   context: RecognitionContext,
@@ -106,7 +105,7 @@ async function identifyByPicture(
     name: null,
     prefill: null,
     pictureMatch,
-    lines: await readBorder(context.ocrModels, photo, pictureMatch.quad),
+    lines: [],
     ...describeSheet(photo, pictureMatch),
   };
 }

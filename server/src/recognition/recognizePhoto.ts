@@ -7,19 +7,12 @@ import {
 } from './identifyPoster';
 import { decodeImage, openPixels } from './image';
 import { isFirmMatch } from './picture';
+import { getImageQuad } from './sheet/quad';
 import { straightenSheet } from './sheet/warp';
-import { findWorkById, getPrintingHints, type TextIndex } from './text';
-import type { Quad, Recognition, RgbImage, WorkMatch } from './types';
+import { getPrintingHints, readBorder } from './text';
+import type { Quad, Recognition, RgbImage } from './types';
 
 const STRAIGHTENED_EDGE = 1280;
-
-function getBestWorkYear(
-  textIndex: TextIndex,
-  [best]: WorkMatch[],
-): number | null {
-  if (!best || best.confidence < MIN_CONFIDENCE) return null;
-  return findWorkById(textIndex, best.workId)?.year ?? null;
-}
 
 function getPhotoSubject(identification: Identification): PhotoSubject {
   const { matches, pictureMatch, sheet, aspectRatio } = identification;
@@ -61,12 +54,16 @@ export async function recognizePhoto(
   );
   const { photo, matches, name, prefill, lines, sheet, aspectRatio } =
     identification;
-  const workYear = getBestWorkYear(context.textIndex, matches);
+  const borderLines = await readBorder(
+    context.ocrModels,
+    photo,
+    identification.pictureMatch?.quad ?? sheet ?? getImageQuad(photo),
+  );
   return {
     matches,
     name,
     prefill,
-    printingHints: getPrintingHints(lines, aspectRatio, workYear),
+    printingHints: getPrintingHints(lines, borderLines, aspectRatio),
     ...(await inspectPhoto(photo, getPhotoSubject(identification))),
     straightenedJpeg: sheet && (await encodeSheet(photo, sheet)),
   };

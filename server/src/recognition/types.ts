@@ -6,6 +6,7 @@ import type {
   PhotoProblem,
   Prefill,
 } from '@foldline/contract';
+import type { Mark } from '../catalog/marks/types';
 import type { PrintingHints } from '../catalog/preselect';
 
 export interface Point {
@@ -67,5 +68,7 @@ export interface Recognizer {
    * rejects with its reason and the work stops.
    */
   recognize(photo: Uint8Array, signal?: AbortSignal): Promise<Recognition>;
+  /** The marks in a photo of a poster's border or small print. */
+  readCloseUp(photo: Uint8Array): Promise<Mark[]>;
   close(): Promise<void>;
 }

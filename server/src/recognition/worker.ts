@@ -2,6 +2,7 @@ import { Console } from 'node:console';
 import type { MessagePort } from 'node:worker_threads';
 import Piscina from 'piscina';
 import { withAbortCheck, type AbortFlag } from './abortFlag';
+import { readCloseUp } from './closeUp/readCloseUp';
 import type { RecognitionContext } from './identifyPoster';
 import { catchImageError } from './image';
 import { warmUpNaming } from './naming';
@@ -59,6 +60,10 @@ export async function runWarmUp(): Promise<void> {
 
 export function runExtraction(bytes: Uint8Array) {
   return catchImageError(extractReference(bytes));
+}
+
+export async function runCloseUpReading(bytes: Uint8Array) {
+  return catchImageError(readCloseUp(bytes, await getOcrModels()));
 }
 
 /** An abort takes effect at the next network call or request for references. */

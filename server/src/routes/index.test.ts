@@ -27,6 +27,7 @@ async function createRecords(user: TestUser) {
     '/sales',
     createSaleBody({ posterId: poster.id }),
   );
+  await user.requestOk('POST', '/close-ups', { imageKey: scan.imageKey });
   return { user, collection, poster, scan, sale };
 }
 type Records = Awaited<ReturnType<typeof createRecords>>;
@@ -80,6 +81,20 @@ describe("with another user's ids", () => {
     ],
     'POST /scans/:id/retry': () => [[`/scans/${other.scan.id}/retry`]],
     'DELETE /scans/:id': () => [[`/scans/${other.scan.id}`]],
+    'POST /close-ups': () => [
+      ['/close-ups', { imageKey: other.scan.imageKey }],
+    ],
+    'GET /close-ups/:id': () => [[`/close-ups/${other.scan.imageKey}`]],
+    'GET /scans/:id/printing-check': () => [
+      [`/scans/${other.scan.id}/printing-check`],
+      [`/scans/${own.scan.id}/printing-check?closeUpId=${other.scan.imageKey}`],
+    ],
+    'GET /posters/:id/printing-check': () => [
+      [`/posters/${other.poster.id}/printing-check`],
+      [
+        `/posters/${own.poster.id}/printing-check?closeUpId=${other.scan.imageKey}`,
+      ],
+    ],
     'POST /collections': () => [
       ['/collections', { id: other.collection.id, name: 'Changed' }],
     ],

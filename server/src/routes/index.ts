@@ -8,6 +8,7 @@ import { healthRoutes } from './health';
 import { imageRoutes } from './images';
 import { posterRoutes } from './posters';
 import { saleRoutes } from './sales';
+import { printingCheckRoutes } from './printingCheck';
 import { scanRoutes } from './scans';
 import { syncRoutes } from './sync';
 import { valuationRoutes } from './valuation';
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...catalogRoutes,
   ...collectionRoutes,
   ...posterRoutes,
+  ...printingCheckRoutes,
   ...syncRoutes,
   ...valuationRoutes,
   ...saleRoutes,

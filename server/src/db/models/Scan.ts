@@ -18,6 +18,7 @@ import {
   type InferCreationAttributes,
   type Sequelize,
 } from 'sequelize';
+import type { Mark } from '../../catalog/marks/types';
 import type { PrintingLabels } from '../../catalog/types';
 
 export interface StoredCandidate extends Candidate {
@@ -45,6 +46,7 @@ export class Scan extends Model<
   declare decade: number | null;
   declare copyDetails: CreationOptional<Partial<CopyDetails>>;
   declare previousLabels: CreationOptional<Record<string, PrintingLabels>>;
+  declare marks: CreationOptional<Mark[]>;
   declare workId: string | null;
   declare prefill: Prefill | null;
   declare photoProblem: PhotoProblem | null;
@@ -74,6 +76,7 @@ export function initScan(sequelize: Sequelize): void {
       decade: DataTypes.INTEGER,
       copyDetails: DataTypes.JSONB,
       previousLabels: DataTypes.JSONB,
+      marks: DataTypes.JSONB,
       workId: DataTypes.UUID,
       prefill: DataTypes.JSONB,
       photoProblem: DataTypes.TEXT,

@@ -1,5 +1,6 @@
 import type { Sequelize } from 'sequelize';
 import { initAppliedEdit } from './AppliedEdit';
+import { initCloseUp } from './CloseUp';
 import { initCollection } from './Collection';
 import { initEntitlement } from './Entitlement';
 import { initImage } from './Image';
@@ -16,6 +17,7 @@ import { initWork } from './Work';
 /** Models map columns only. Constraints and defaults are in the migrations. */
 export function initModels(sequelize: Sequelize): void {
   initAppliedEdit(sequelize);
+  initCloseUp(sequelize);
   initCollection(sequelize);
   initEntitlement(sequelize);
   initImage(sequelize);

@@ -5,57 +5,50 @@ import {
 } from '../../../../test/recognition/textLines';
 import { getPrintingHints } from './printingHints';
 
-const WORK_YEAR = 1956;
-const NO_HINTS = {
-  aspectRatio: null,
-  type: null,
-  year: null,
-  borderText: null,
-};
-
-function readHints(text, { height = SMALL, workYear = WORK_YEAR } = {}) {
-  return getPrintingHints(createLines([text, height]), null, workYear);
+function listMarkTexts(posterLines, borderLines = []) {
+  return getPrintingHints(posterLines, borderLines, null).marks.map(
+    ({ text }) => text,
+  );
 }
 
-test.each([
-  ['R72/210', 'rerelease', 1972, 'R72/210'],
-  ['LITHO IN U.S.A. R-63/14', 'rerelease', 1963, 'R-63/14'],
-  ['R820106', 'rerelease', 1982, 'R820106'],
-  ['A Meridian Re-Release', 'rerelease', null, 'Re-Release'],
-  ['REPRINT', 'reproduction', null, 'REPRINT'],
-  ['R72/210 Reprint', 'reproduction', null, 'Reprint'],
-  [
-    'Reproduction C1994. All rights reserved',
-    'reproduction',
-    1994,
-    'Reproduction',
-  ],
-  ['Copyright 1956, @ 1993 Portico Prints', null, 1993, '© 1993'],
-])('reads %s', (text, type, year, borderText) => {
-  expect(readHints(text)).toEqual({
-    aspectRatio: null,
-    type,
-    year,
-    borderText,
-  });
-});
-
-test.each([
-  ['the number of the first release', '56/214'],
-  ['a title that ends in R before that number', 'PLANET VESPER 56/214'],
-  ['an edition number', '87/150'],
-  ['a re-release number older than the work', 'R49/12'],
-  ['a copyright from the time of the work', 'Copyright 1957'],
-  ['a warning against copying', 'Reproduction is prohibited'],
-  ['the word printed', 'THESE POSTERS WEREPRINTEDINU.S.A.'],
-])('concludes nothing from %s', (_description, text) => {
-  expect(readHints(text)).toEqual(NO_HINTS);
+test('combines the border with the small print elsewhere', () => {
+  expect(
+    listMarkTexts(
+      createLines(['Copyright 1972', SMALL]),
+      createLines(['R72/210', SMALL]),
+    ),
+  ).toEqual(['R72/210', '© 1972']);
 });
 
 test('ignores a word in the headline', () => {
-  expect(readHints('REPRODUCTION', { height: LARGE })).toEqual(NO_HINTS);
+  expect(listMarkTexts(createLines(['REPRODUCTION', LARGE]))).toEqual([]);
 });
 
-test('ignores a copyright year when the year of the work is unknown', () => {
-  expect(readHints('Copyright 1993', { workYear: null })).toEqual(NO_HINTS);
+test('joins a warning that wraps over two lines, in any order of reading', () => {
+  const lines = createLines(
+    ['Reproduction of the artwork', SMALL],
+    ['is prohibited', SMALL],
+  );
+  expect(listMarkTexts(lines.toReversed())).toEqual([]);
+});
+
+test('keeps distant lines apart', () => {
+  const lines = createLines(
+    ['Copying is prohibited', SMALL],
+    ['JAWS', LARGE],
+    ['Reprint', SMALL],
+  );
+  expect(listMarkTexts(lines)).toEqual(['Reprint']);
+});
+
+test('ignores a number with a doubtful digit', () => {
+  const lines = createLines(['R72/210', SMALL]);
+  lines[0].distributions[2] = { 2: 0.5, 7: 0.45 };
+  expect(listMarkTexts(lines)).toEqual([]);
+});
+
+test('a zero that may be the letter O is not doubtful', () => {
+  const lines = createLines(['R70/21', SMALL]);
+  lines[0].distributions[2] = { 0: 0.5, o: 0.45 };
+  expect(listMarkTexts(lines)).toEqual(['R70/21']);
 });

@@ -4,16 +4,18 @@ import type { Quad, RgbImage } from '../types';
 import { detectBoxes, getDetectionSize } from './ocr/detectBoxes';
 import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
-import { readBoxes } from './ocr/readBoxes';
 import { createView } from './ocr/view';
 import { MAX_SMALL_PRINT_HEIGHT } from './printingHints';
+import { readSmallPrint } from './readSmallPrint';
 import type { TextLine } from './types';
 
 /** Reaches past the sheet, since a reference image may lack its margins. */
-const BORDER_STRIP = { top: 0.94, bottom: 1.04 };
+const BORDER_STRIP = { top: 0.94, bottom: 1.065 };
 const DETECTION_SCALE = { longEdge: 1248 };
 const COLUMN_BUDGET = 2000;
-const PREVIEW_SIZE = { width: 192, height: 32 };
+const PREVIEW_SIZE = { width: 192, height: 48 };
+/** The margin must start within this share of the strip. */
+const PREVIEW_SHARE = 0.8;
 const MIN_PAPER_LEVEL = 110;
 const MIN_PAPER_ROW_COUNT = 5;
 
@@ -32,16 +34,21 @@ function isPaperRow({ data, width }: RgbImage, row: number): boolean {
   return paperCount >= 0.8 * width;
 }
 
-async function hasPaperMargin(photo: RgbImage, strip: Quad): Promise<boolean> {
+/** Where the paper margin starts, as a share of `strip`. Null without one. */
+async function findMarginTop(
+  photo: RgbImage,
+  strip: Quad,
+): Promise<number | null> {
   const preview = await warpQuad(
     photo,
-    cropQuad(strip, { bottom: 0.7 }),
+    cropQuad(strip, { bottom: PREVIEW_SHARE }),
     PREVIEW_SIZE,
   );
   const rows = Array.from({ length: preview.height }, (_, row) =>
     isPaperRow(preview, row),
   );
-  return rows.filter(Boolean).length >= MIN_PAPER_ROW_COUNT;
+  if (rows.filter(Boolean).length < MIN_PAPER_ROW_COUNT) return null;
+  return (PREVIEW_SHARE * rows.indexOf(true)) / rows.length;
 }
 
 /** The small print in the bottom margin. Skips OCR when there is no margin. */
@@ -51,7 +58,8 @@ export async function readBorder(
   sheet: Quad,
 ): Promise<TextLine[]> {
   const strip = cropQuad(sheet, BORDER_STRIP);
-  if (!(await hasPaperMargin(photo, strip))) return [];
+  const marginTop = await findMarginTop(photo, strip);
+  if (marginTop === null) return [];
   const { width, height } = createView(sheet, photo);
   const view = {
     quad: strip,
@@ -63,10 +71,15 @@ export async function readBorder(
     strip,
     getDetectionSize(view, DETECTION_SCALE),
   );
-  const boxes = (await detectBoxes(models, image, view, DETECTION_SCALE))
-    .filter(box => box.height <= MAX_SMALL_PRINT_HEIGHT)
-    .sort((a, b) => a.width - b.width);
-  return readBoxes(
+  // A film's credits lie right above the margin, and would use up the budget.
+  const boxes = (
+    await detectBoxes(models, image, view, DETECTION_SCALE)
+  ).filter(
+    box =>
+      box.height <= MAX_SMALL_PRINT_HEIGHT &&
+      box.center.y >= marginTop * view.height,
+  );
+  return readSmallPrint(
     new LineRecognizer(models, photo, COLUMN_BUDGET),
     view,
     boxes,

@@ -11,6 +11,7 @@ import { withUserLock } from '../accounts/users';
 import { ApiError } from '../ApiError';
 import { findAppliedEdit, recordAppliedEdit } from '../appliedEdits';
 import { resolveTargetCollectionId } from '../collections/readCollections';
+import { storeNewPrinting } from '../identity/storeNewPrinting';
 import { moveOwnSales } from '../ownSales/moveOwnSales';
 import { resetPosterValue } from '../valuation';
 import {
@@ -52,8 +53,13 @@ async function applyChanges(
   now: Date,
   transaction: Transaction,
 ): Promise<void> {
-  const { printingId, isPrintingConfirmed, isDifferentWork, ...fields } =
-    changes;
+  const {
+    printingId,
+    newPrinting,
+    isPrintingConfirmed,
+    isDifferentWork,
+    ...fields
+  } = changes;
   poster.set({
     ...getEditionCopyChanges(poster, changes),
     ...fields,
@@ -75,7 +81,10 @@ async function applyChanges(
     isDifferentWork ?? false,
     transaction,
   );
-  if (printingId) await applyPrintingId(poster, printingId, now, transaction);
+  const targetId = newPrinting
+    ? await storeNewPrinting(poster, newPrinting, transaction)
+    : printingId;
+  if (targetId) await applyPrintingId(poster, targetId, now, transaction);
   if (isPrintingConfirmed !== undefined) poster.set({ isPrintingConfirmed });
   if (VALUE_FIELDS.some(field => poster.changed(field))) {
     poster.set(await resetPosterValue(poster.get(), now, transaction));

@@ -40,6 +40,7 @@ export async function createRecognizer(
           loadReferences,
           signal,
         ),
+      readCloseUp: photo => pool.readCloseUp(photo),
       close: () => pool.close(),
     };
   } catch (error) {

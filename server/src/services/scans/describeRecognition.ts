@@ -11,7 +11,7 @@ import type { Recognition } from '../../recognition/types';
 import { toEpochDay } from '../../valuation/days';
 import { estimateValue } from '../../valuation/estimate';
 import type { Market } from '../../valuation/market';
-import { describeIdentity, toAcceptedYear } from '../identity/resolveEntries';
+import { describeIdentity } from '../identity/resolveEntries';
 import { findWorkIdsWithReferences } from '../recognition/references';
 import { getMidDecadeYear, loadMarkets } from '../valuation/loadMarket';
 import { rankCandidates } from './rankCandidates';
@@ -45,11 +45,12 @@ function describeWork(
       },
       market,
     );
-  const hints = {
-    ...printingHints,
-    year: toAcceptedYear(printingHints.year, now),
-  };
-  let { printing, evidence } = preselectPrinting(work, hints, userId);
+  let { printing, evidence } = preselectPrinting(
+    work,
+    printingHints,
+    userId,
+    now.getUTCFullYear(),
+  );
   const fairCents = estimatePrinting(printing)?.fairCents ?? 0;
   if (
     printing.type === 'original' &&

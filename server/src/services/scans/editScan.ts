@@ -1,11 +1,18 @@
 import type { ScanChanges, Scan as ScanReply } from '@foldline/contract';
+import { toMerged } from 'es-toolkit';
 import type { Caller } from '../accounts/caller';
 import { withUserLock } from '../accounts/users';
 import { createFieldError } from '../ApiError';
+import { storeNewPrinting } from '../identity/storeNewPrinting';
 import { moveOwnSales } from '../ownSales/moveOwnSales';
 import { assertIdentified, findOwnScan } from './findOwnScan';
 import { toScanReply } from './readScans';
-import { applyManualEntry, chooseCandidate, choosePrinting } from './selection';
+import {
+  applyManualEntry,
+  chooseCandidate,
+  choosePrinting,
+  getSelection,
+} from './selection';
 
 export async function editScan(
   caller: Caller,
@@ -13,8 +20,16 @@ export async function editScan(
   changes: ScanChanges,
   now: Date,
 ): Promise<ScanReply> {
-  const { chosenIndex, manual, conditionGrade, printingId, ...fields } =
-    changes;
+  const {
+    chosenIndex,
+    manual,
+    conditionGrade,
+    printingId,
+    newPrinting,
+    measuredSize,
+    copyNumber,
+    ...fields
+  } = changes;
   if (manual && chosenIndex !== undefined) {
     throw createFieldError(
       'manual',
@@ -38,7 +53,11 @@ export async function editScan(
     }
     if (manual) await applyManualEntry(scan, manual, now, transaction);
     if (conditionGrade) scan.set({ conditionGrade, gradeSource: 'user' });
-    if (printingId) await choosePrinting(scan, printingId, now, transaction);
+    const targetId = newPrinting
+      ? await storeNewPrinting(getSelection(scan), newPrinting, transaction)
+      : printingId;
+    if (targetId) await choosePrinting(scan, targetId, now, transaction);
+    scan.copyDetails = toMerged(scan.copyDetails, { measuredSize, copyNumber });
     await moveOwnSales(scan, previousWorkId, now, transaction);
     return scan.set(fields).save({ transaction });
   });

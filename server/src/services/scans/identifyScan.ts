@@ -90,6 +90,7 @@ async function completeScan(
       pendingScan.set({
         candidates,
         displayImageKey,
+        marks: recognition.printingHints.marks,
         photoProblem,
         prefill: prefill && {
           ...prefill,

@@ -4,6 +4,7 @@ import {
   type Description,
   type ManualEntry,
 } from '@foldline/contract';
+import { pick } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
 import { parseCopyDetails } from '../../catalog/copyDetails';
 import { parseDescription } from '../../catalog/description';
@@ -79,7 +80,7 @@ export async function chooseCandidate(
     chosenIndex,
     isPrintingConfirmed: false,
     decade: candidate.decade ?? null,
-    copyDetails: {},
+    copyDetails: pick(scan.copyDetails, ['measuredSize']),
     previousLabels: {},
   });
 }
@@ -126,7 +127,10 @@ export async function applyManualEntry(
     identity: describeIdentity(identity, now, entry),
     chosenIndex: null,
     isPrintingConfirmed: isPrintingNamed(edition, identity),
-    copyDetails: parseCopyDetails(edition, identity.work.kind),
+    copyDetails: {
+      ...pick(scan.copyDetails, ['measuredSize']),
+      ...parseCopyDetails(edition, identity.work.kind),
+    },
     previousLabels: {},
   });
 }
