@@ -38,3 +38,26 @@ test('the gain covers only posters with both a value and a price', () => {
 test('one sample estimate marks the totals as sample data', () => {
   expect(totals.isSample).toBe(true);
 });
+
+test('the totals say how much rests on guide or typical prices', () => {
+  const posters = ['guide', 'typical', 'sales'].map(source => ({
+    currentValueCents: 8000,
+    estimate: { method: 'model', source },
+  }));
+  expect(computeTotals(posters)).toMatchObject({
+    opinionCents: 16000,
+    opinionCount: 2,
+  });
+});
+
+test('the totals say how much rests on unconfirmed printings', () => {
+  const posters = [
+    { currentValueCents: 8000, isPrintingConfirmed: false },
+    { currentValueCents: 500, isPrintingConfirmed: true },
+    { currentValueCents: null, isPrintingConfirmed: false },
+  ];
+  expect(computeTotals(posters)).toMatchObject({
+    unconfirmedCents: 8000,
+    unconfirmedCount: 1,
+  });
+});

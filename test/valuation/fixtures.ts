@@ -148,6 +148,13 @@ export function createCopyAndMarket(
     [...work.printings, ...soldPrintings],
     ({ id }) => id,
   );
+  const linkedSales = workSales.map(({ identity, ...sale }) => ({
+    ...sale,
+    identity: identity && {
+      work,
+      printing: work.printings.find(({ id }) => id === identity.printing.id),
+    },
+  }));
   return {
     copy: {
       printing,
@@ -156,7 +163,7 @@ export function createCopyAndMarket(
       approximateYear: null,
     },
     market: createMarket(
-      { work, starterGuideCents, sales: workSales },
+      { work, starterGuideCents, sales: linkedSales },
       models,
       today,
     ),

@@ -52,3 +52,21 @@ test('gives the same real estimate with and without samples of other titles', ()
     isSample: false,
   });
 });
+
+test('does not mark a typical price as sample data', () => {
+  const sales = createSales([100, 200, 300], SAMPLE);
+  expect(
+    getValuation({ sales }, { edition: 'Reproduction' }).estimate,
+  ).toMatchObject({ source: 'typical', isSample: false });
+});
+
+test("lists as left out the samples that a user's own sale displaces", () => {
+  const sales = [
+    createSale(50, { isOwn: true }),
+    ...createSales([100, 200, 300], SAMPLE),
+  ];
+  expect(getValuation({ sales })).toMatchObject({
+    estimate: { compCount: 1, isSample: false },
+    exclusions: [{ reason: 'sample', count: 3 }],
+  });
+});

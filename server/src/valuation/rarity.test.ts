@@ -2,6 +2,7 @@ import {
   createCopyAndMarket,
   createSale,
   createTrainingSales,
+  getValuation,
 } from '../../../test/valuation/fixtures';
 import { rateRarity } from './rarity';
 
@@ -50,4 +51,15 @@ test('does not take a lack of sales as evidence of rarity', () => {
 test("does not depend on the copy's grade", () => {
   const sales = [createSale(1_200)];
   expect(getRating({ sales }, { grade: 'C1' }).rarity).toBe('rare');
+});
+
+test('a guide price counts for a printing that has no sale', () => {
+  const [original] = getValuation(
+    {},
+    { year: 1933, guideDollars: 50_000 },
+  ).printings;
+  expect(original).toMatchObject({
+    rarity: 'very_rare',
+    isRarityEstimated: true,
+  });
 });

@@ -24,6 +24,7 @@ test.each([
   ['reproduction', { edition: 'Reprint' }],
   ['other_printing', { edition: 'Teaser' }],
   ['other_size', { sizeLabel: 'Insert' }],
+  ['duplicate', { doubt: 'duplicate', isLot: true }],
   ['unknown_size', { doubt: 'unknown_size' }],
   ['unverified_original', { doubt: 'unverified_original' }],
 ])('excludes as %s a sale with %j', (reason, fields) => {

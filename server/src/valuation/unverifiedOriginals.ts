@@ -58,6 +58,7 @@ export function flagUnverifiedOriginals(sales: SaleRecord[]): SaleRecord[] {
     genuineSales,
     sale => sale.isUnvouched && sale.priceCents <= maxSuspectCents,
   );
+  if (suspects.length === 0) return sales;
   const getMinCents = memoize(
     (identity: Identity) =>
       getEvidenceCents(identity, otherSales) * MIN_SHARE_OF_EVIDENCE,

@@ -5,7 +5,7 @@ import { isInCompWindow } from '../selectComps';
 import { getQuantile, shrinkEstimate } from '../statistics';
 import type { SaleRecord } from '../types';
 import type { HeldOutWork } from './crossValidation';
-import { COVERAGES, NORMAL_WIDTH_FACTORS } from './defaults';
+import { COVERAGES, DEFAULT_WIDTH_FACTORS, TAIL_WEIGHTS } from './defaults';
 import { MAX_PRINTING_SALE_COUNT, type Evidence } from './evidence';
 import { predictLogPrice, type Predictor } from './predict';
 import { getCurrentLogPrice } from './priceIndex';
@@ -22,7 +22,7 @@ export function calibrateWidths(scores: readonly number[]): Widths {
     shrinkEstimate(
       sortedScores,
       values => getQuantile(values, coverage),
-      NORMAL_WIDTH_FACTORS[key],
+      DEFAULT_WIDTH_FACTORS[key],
     ),
   );
 }
@@ -77,7 +77,7 @@ export function calibrateModel(
       priceIndex,
       saleVariance,
       variances,
-      isHeavyTailed: baseline.priorType !== 'guide',
+      tailWeights: { work: TAIL_WEIGHTS[baseline.priorType], printing: 0 },
       getExpectedLogPrice: memoize((identity: Identity) =>
         applyRegression(work.regression, identity),
       ),

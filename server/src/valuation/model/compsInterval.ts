@@ -4,7 +4,7 @@ import { isInCompWindow } from '../selectComps';
 import { shrinkEstimate } from '../statistics';
 import type { SaleRecord } from '../types';
 import { calibrateWidths, MAX_REPLAYED_SALE_COUNT } from './calibration';
-import { NORMAL_WIDTH_FACTORS } from './defaults';
+import { DEFAULT_WIDTH_FACTORS } from './defaults';
 import { getLogPrice, type SoldPrinting } from './soldPrintings';
 
 /** More replayed printings than this add time but no accuracy. */
@@ -25,7 +25,7 @@ export function getCompsSpread(
   const center = median(logPrices);
   const deviation = shrinkEstimate(
     logPrices.map(
-      logPrice => Math.abs(logPrice - center) / NORMAL_WIDTH_FACTORS.range,
+      logPrice => Math.abs(logPrice - center) / DEFAULT_WIDTH_FACTORS.range,
     ),
     median,
     Math.sqrt(saleVariance),

@@ -9,8 +9,8 @@ import type {
 
 export const COVERAGES: Widths = { range: 0.5, verdict: 0.8 };
 
-/** The half-widths at which a normal distribution has `COVERAGES`. */
-export const NORMAL_WIDTH_FACTORS: Widths = { range: 0.6745, verdict: 1.2816 };
+/** Half-widths for `COVERAGES`. Prices have longer tails than a normal's 1.28. */
+export const DEFAULT_WIDTH_FACTORS: Widths = { range: 0.6745, verdict: 1.4 };
 
 /** A guide price is within a factor of two about half the time. */
 export const DEFAULT_VARIANCES: Record<PriorType | 'none', Variances> = {
@@ -19,10 +19,16 @@ export const DEFAULT_VARIANCES: Record<PriorType | 'none', Variances> = {
   none: { work: 100, printing: 0.2 },
 };
 
+/** A typical price knows nothing of the title, which may be a famous one. */
+export const TAIL_WEIGHTS: Record<PriorType, number> = {
+  guide: 1 / 6,
+  typical: 1,
+};
+
 export const UNFITTED_MODEL: PriceModel = {
   priceIndex: { lastDay: 0, levels: [] },
-  saleVariance: 0.15,
-  compsVerdictFactor: NORMAL_WIDTH_FACTORS.verdict,
+  saleVariance: 0.2,
+  compsVerdictFactor: DEFAULT_WIDTH_FACTORS.verdict,
   fits: { guide: null, typical: null },
 };
 

@@ -38,3 +38,36 @@ test('is absent from an estimate by comps', () => {
   const sales = [...MOVIES, ...createSales([100, 200, 300])];
   expect(getValuation({ sales }).basis).toBeNull();
 });
+
+test('says that a typical price is not from sales', () => {
+  expect(getValuation({}, { kind: 'music', year: 1981 }).basis).toBe(
+    'Typical of 1980s concert posters, from an AI’s general knowledge and not from sales.',
+  );
+});
+
+test("calls a starter guide price an AI's", () => {
+  const { basis } = getValuation(
+    { starterGuideCents: [80_00] },
+    { guideDollars: 80 },
+  );
+  expect(basis).toBe(
+    'A guide price for this poster, from an AI’s general knowledge and not from sales.',
+  );
+});
+
+test("does not call an operator's guide price an AI's", () => {
+  const { basis } = getValuation(
+    { starterGuideCents: [80_00] },
+    { guideDollars: 95 },
+  );
+  expect(basis).toBe(
+    'A guide price for this poster: the catalog’s opinion, not a record of sales.',
+  );
+});
+
+test('marks the sales that the user added', () => {
+  const sales = [createSale(100), createSale(120, { isOwn: true })];
+  expect(getValuation({ sales }, { guideDollars: 80 }).basis).toBe(
+    'Based on 2 sales of this printing (1 added by you) and the catalog’s guide price.',
+  );
+});

@@ -104,7 +104,7 @@ function getWordFeatures(identity: Identity): Feature[] {
   ];
 }
 
-export function getFeatures(identity: Identity): Feature[] {
+function computeFeatures(identity: Identity): Feature[] {
   const { type, variantKey, sizeKey } = identity.printing;
   return [
     ...createFeatures('kind', [identity.work.kind]),
@@ -115,4 +115,13 @@ export function getFeatures(identity: Identity): Feature[] {
     ...createFeatures('edition', [`${type} ${variantKey}`]),
     ...getWordFeatures(identity),
   ];
+}
+
+/** Cross-validation asks for each identity's features a dozen times. */
+const featureCache = new WeakMap<Identity, Feature[]>();
+
+export function getFeatures(identity: Identity): Feature[] {
+  const features = featureCache.get(identity) ?? computeFeatures(identity);
+  featureCache.set(identity, features);
+  return features;
 }

@@ -3,7 +3,11 @@ import type { Identity } from '../../catalog/types';
 import { getPriceModel, type Market } from '../market';
 import { getPrior, type Prior } from '../prior/priorPrice';
 import type { Copy } from '../types';
-import { DEFAULT_VARIANCES, NORMAL_WIDTH_FACTORS } from './defaults';
+import {
+  DEFAULT_VARIANCES,
+  DEFAULT_WIDTH_FACTORS,
+  TAIL_WEIGHTS,
+} from './defaults';
 import { gatherEvidence, hasWorkSales, type Evidence } from './evidence';
 import { countArtistWorks, getFitRelevance } from './peers';
 import { predictLogPrice } from './predict';
@@ -30,7 +34,8 @@ export function forecastPrice(copy: Copy, market: Market): Forecast | null {
     copy.printing,
     market,
   );
-  const storedFit = fits[prior.source === 'guide' ? 'guide' : 'typical'];
+  const priorType = prior.source === 'guide' ? 'guide' : 'typical';
+  const storedFit = fits[priorType];
   const relevance = storedFit ? getFitRelevance(storedFit, identity) : 0;
   const fit = relevance > 0 ? storedFit : null;
   const isArtistKnown = fit !== null && countArtistWorks(fit, identity) > 0;
@@ -41,11 +46,12 @@ export function forecastPrice(copy: Copy, market: Market): Forecast | null {
   const fitShare = prior.source === 'none' ? 1 : relevance;
   const blend = (unfitted: number, getFitted: (fit: PriorFit) => number) =>
     fit ? lerp(unfitted, getFitted(fit), fitShare) : unfitted;
+  const tailWeight = TAIL_WEIGHTS[priorType];
   const { mean, variance } = predictLogPrice(
     {
       priceIndex,
       saleVariance,
-      isHeavyTailed: prior.source !== 'guide',
+      tailWeights: { work: tailWeight, printing: blend(tailWeight, () => 0) },
       getExpectedLogPrice: (other: Identity) =>
         blend(Math.log(getPrior(other).cents), regression =>
           applyRegression(regression, other),
@@ -58,7 +64,7 @@ export function forecastPrice(copy: Copy, market: Market): Forecast | null {
   );
   const history = printingSales.length > 0 ? 'sold' : 'unsold';
   const halfWidths = mapValues(
-    NORMAL_WIDTH_FACTORS,
+    DEFAULT_WIDTH_FACTORS,
     (factor, key) =>
       blend(factor, ({ widthFactors }) => widthFactors[history][key]) *
       Math.sqrt(variance),

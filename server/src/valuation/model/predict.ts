@@ -14,8 +14,8 @@ export interface Predictor extends Pick<
   /** Before any sale of the work is seen. */
   getExpectedLogPrice(identity: Identity): number;
   variances: Variances;
-  /** True when the expectation may be far off: it knows nothing of this title. */
-  isHeavyTailed: boolean;
+  /** How readily the expectation yields to higher sales of the work, or the printing. */
+  tailWeights: { work: number; printing: number };
 }
 
 interface Normal {
@@ -23,13 +23,13 @@ interface Normal {
   variance: number;
 }
 
-/** How fast a printing's price drifts from the market index. */
-const DRIFT_VARIANCE_PER_YEAR = 0.01;
+/** How fast a price drifts from the market index, or with a market that has none. */
+const DRIFT_VARIANCES_PER_YEAR = { indexed: 0.01, unindexed: 0.08 };
 
 /** Another release says less about a printing than another size of its own. */
 const OTHER_RELEASE_VARIANCE_FACTOR = 3;
 
-const DEGREES_OF_FREEDOM = 6;
+const SALE_TAIL_WEIGHT = 1 / 6;
 const REWEIGHTING_COUNT = 8;
 
 /** The precision-weighted mean: each estimate counts as far as it is certain. */
@@ -42,17 +42,22 @@ function combineEstimates(estimates: readonly Normal[]): Normal {
 }
 
 /** Student-t reweighting: the further from `center`, the less an estimate counts. */
-function discountOutlier({ mean, variance }: Normal, center: number): Normal {
+function discountOutlier(
+  { mean, variance }: Normal,
+  center: number,
+  tailWeight: number,
+): Normal {
   return {
     mean,
-    variance: variance + (mean - center) ** 2 / DEGREES_OF_FREEDOM,
+    variance: variance + tailWeight * (mean - center) ** 2,
   };
 }
 
+/** The prior yields only upward, as a far lower price may be a mislabelled copy's. */
 function combineRobustly(
   prior: Normal,
   observations: readonly Normal[],
-  isPriorHeavyTailed: boolean,
+  priorTailWeight: number,
 ): Normal {
   if (observations.length === 0) return prior;
   let posterior = {
@@ -62,8 +67,10 @@ function combineRobustly(
   for (let count = 0; count < REWEIGHTING_COUNT; count += 1) {
     const center = posterior.mean;
     posterior = combineEstimates([
-      isPriorHeavyTailed ? discountOutlier(prior, center) : prior,
-      ...observations.map(observation => discountOutlier(observation, center)),
+      discountOutlier(prior, center, center > prior.mean ? priorTailWeight : 0),
+      ...observations.map(observation =>
+        discountOutlier(observation, center, SALE_TAIL_WEIGHT),
+      ),
     ]);
   }
   return posterior;
@@ -88,7 +95,7 @@ function estimateFromWork(predictor: Predictor, evidence: Evidence): Normal {
         variance: variances.printing * factor + saleVariance / sales.length,
       };
     }),
-    predictor.isHeavyTailed,
+    predictor.tailWeights.work,
   );
   return {
     mean: getExpectedLogPrice(evidence.identity) + workEffect.mean,
@@ -102,16 +109,17 @@ export function predictLogPrice(
   evidence: Evidence,
 ): Normal {
   const { saleVariance, priceIndex } = predictor;
+  const { indexed, unindexed } = DRIFT_VARIANCES_PER_YEAR;
+  const driftVariance = priceIndex.levels.length > 0 ? indexed : unindexed;
   const { mean, variance } = combineRobustly(
     estimateFromWork(predictor, evidence),
     evidence.printingSales.map(sale => ({
       mean: getCurrentLogPrice(sale, priceIndex),
       variance:
         saleVariance +
-        (DRIFT_VARIANCE_PER_YEAR * (evidence.day - sale.soldDay)) /
-          DAYS_PER_YEAR,
+        (driftVariance * (evidence.day - sale.soldDay)) / DAYS_PER_YEAR,
     })),
-    predictor.isHeavyTailed,
+    predictor.tailWeights.printing,
   );
   return { mean, variance: variance + saleVariance };
 }

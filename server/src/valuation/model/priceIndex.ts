@@ -1,12 +1,17 @@
-import { groupBy, mean, median, sum } from 'es-toolkit';
+import { countBy, groupBy, mean, median, range, sum } from 'es-toolkit';
 import { Matrix, solve } from 'ml-matrix';
 import { DAYS_PER_YEAR, type EpochDay } from '../days';
+import { getPrior } from '../prior/priorPrice';
 import type { SaleRecord } from '../types';
+import { UNFITTED_MODEL } from './defaults';
 import { getLogPrice, type SoldPrinting } from './soldPrintings';
 import type { PriceIndex } from './types';
 
 /** A period is one year. Older sales share the last period. */
 const PERIOD_COUNT = 30;
+const PERIODS = range(PERIOD_COUNT);
+
+const MIN_GUIDED_PRINTING_COUNT = 6;
 
 // The prior is a steady trend plus swings that fade over SWING_YEARS.
 // Both variances are relative to that of a single sale.
@@ -20,10 +25,9 @@ function getPeriod(sale: SaleRecord, lastDay: EpochDay): number {
 }
 
 function createPriorCovariance(): Matrix {
-  const ages = Array.from({ length: PERIOD_COUNT }, (_, period) => period);
   return new Matrix(
-    ages.map(first =>
-      ages.map(
+    PERIODS.map(first =>
+      PERIODS.map(
         second =>
           TREND_VARIANCE * first * second +
           SWING_VARIANCE * Math.exp(-Math.abs(first - second) / SWING_YEARS),
@@ -32,15 +36,16 @@ function createPriorCovariance(): Matrix {
   );
 }
 
-/**
- * Fits a repeat-sales index. Only price differences within one printing count,
- * so a season of expensive consignments does not look like a rising market.
- */
-export function fitPriceIndex(
+interface NormalEquations {
+  gram: Matrix;
+  moments: Matrix;
+}
+
+/** From price differences within one printing, after subtracting its mean. */
+function compareRepeatSales(
   printings: readonly SoldPrinting[],
   lastDay: EpochDay,
-): PriceIndex {
-  // The normal equations, after subtracting each printing's mean.
+): NormalEquations {
   const gram = Matrix.zeros(PERIOD_COUNT, PERIOD_COUNT);
   const moments = Matrix.zeros(PERIOD_COUNT, 1);
   for (const { sales } of printings) {
@@ -59,6 +64,51 @@ export function fitPriceIndex(
         gram.set(row, column, gram.get(row, column) + rowSales.length * share);
       }
     }
+  }
+  return { gram, moments };
+}
+
+/**
+ * From how far each printing sold from its guide price, so that one that sold
+ * once counts too. The worse the guide fits, the less these equations weigh.
+ */
+function compareWithGuide(
+  printings: readonly SoldPrinting[],
+  lastDay: EpochDay,
+): NormalEquations | null {
+  const rows = printings.flatMap(({ identity, sales }) => {
+    const { cents, source } = getPrior(identity);
+    if (source !== 'guide') return [];
+    const counts = countBy(sales, sale => getPeriod(sale, lastDay));
+    return {
+      periodShares: PERIODS.map(period => (counts[period] ?? 0) / sales.length),
+      error: mean(sales.map(getLogPrice)) - Math.log(cents),
+    };
+  });
+  if (rows.length < MIN_GUIDED_PRINTING_COUNT) return null;
+  const shares = new Matrix(rows.map(row => row.periodShares)).center('column');
+  const errors = Matrix.columnVector(rows.map(row => row.error)).center();
+  const weight = Math.min(1, UNFITTED_MODEL.saleVariance / errors.variance());
+  const weightedShares = shares.transpose().mul(weight);
+  return {
+    gram: weightedShares.mmul(shares),
+    moments: weightedShares.mmul(errors),
+  };
+}
+
+/**
+ * Compares each sale only with its own printing's sales and guide price, so a
+ * season of expensive consignments does not look like a rising market.
+ */
+export function fitPriceIndex(
+  printings: readonly SoldPrinting[],
+  lastDay: EpochDay,
+): PriceIndex {
+  const { gram, moments } = compareRepeatSales(printings, lastDay);
+  const guided = compareWithGuide(printings, lastDay);
+  if (guided) {
+    gram.add(guided.gram);
+    moments.add(guided.moments);
   }
   const prior = createPriorCovariance();
   const levels = solve(

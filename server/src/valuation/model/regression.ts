@@ -10,7 +10,7 @@ import {
   type TitleIndex,
 } from './similarTitles';
 import type { TrainingRow, TrainingSet } from './trainingSet';
-import type { Regression } from './types';
+import type { PriorType, Regression } from './types';
 
 export type RegressionFitter = (options: {
   /** Whether titles may explain most of the difference between works. */
@@ -19,9 +19,18 @@ export type RegressionFitter = (options: {
 }) => Regression;
 
 // Shares of the variance between printings.
-const WORD_SHARE = { trusted: 0.85, distrusted: 0.05 };
+const DISTRUSTED_WORD_SHARE = 0.05;
 const PRINTING_VARIANCE_SHARE = 0.1;
 const AGE_VARIANCE_SHARE_PER_YEAR = 0.03;
+
+/**
+ * The shares for trusted title words, and for the kernel around a similar title.
+ * A guide price has already accounted for much of what a title says.
+ */
+const TITLE_SHARES: Record<PriorType, { word: number; kernel: number }> = {
+  typical: { word: 0.85, kernel: 0.1 },
+  guide: { word: 0.4, kernel: 0.5 },
+};
 
 /** Bounds the stored model, which every process keeps in memory. */
 const MAX_INDEXED_TITLE_COUNT = 5_000;
@@ -51,7 +60,7 @@ function getEffects(weights: Regression['weights'], identity: Identity) {
 function indexTitles(
   rows: readonly TrainingRow[],
   weights: Regression['weights'],
-  { totalVariance }: TrainingSet,
+  { totalVariance, baseline }: TrainingSet,
 ): TitleIndex {
   const titles = rows
     .toSorted((a, b) => getLastSoldDay(b) - getLastSoldDay(a))
@@ -60,7 +69,9 @@ function indexTitles(
       identity,
       effect: target - getEffects(weights, identity).facts,
     }));
-  return createTitleIndex(titles, totalVariance);
+  const kernelVariance =
+    totalVariance * TITLE_SHARES[baseline.priorType].kernel;
+  return createTitleIndex(titles, totalVariance, kernelVariance);
 }
 
 /** Builds the design matrix once, for all cross-validation folds. */
@@ -72,7 +83,9 @@ export function createRegressionFitter(
   const targets = new Float64Array(rows.map(row => row.target));
 
   return ({ trustsTitles, isIncluded }) => {
-    const wordShare = trustsTitles ? WORD_SHARE.trusted : WORD_SHARE.distrusted;
+    const wordShare = trustsTitles
+      ? TITLE_SHARES[baseline.priorType].word
+      : DISTRUSTED_WORD_SHARE;
     const varianceShares = features
       .map(({ group }) => getVarianceShare(group, wordShare))
       .concat(Array(workCount).fill(1 - wordShare));

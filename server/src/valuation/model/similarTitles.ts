@@ -1,4 +1,4 @@
-import { groupBy, sum } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 import type { Identity } from '../../catalog/types';
 import { getCreditKeys, getTitleWords } from './features';
 
@@ -22,6 +22,8 @@ export interface TitleIndex {
   entriesByArtistWord: Map<string, IndexEntry[]>;
   /** The variance of log price between printings. */
   variance: number;
+  /** The variance of log price between two nearly identical titles. */
+  kernelVariance: number;
 }
 
 /** Bounds the search for a word that many of an artist's titles contain. */
@@ -30,7 +32,6 @@ const MAX_NEIGHBOR_COUNT = 20;
 
 /** The weight of "like none of them", beside a neighbor's squared similarity. */
 const BACKGROUND_WEIGHT = 0.05;
-const KERNEL_VARIANCE_SHARE = 0.1;
 
 /** Log price offsets from -3 to 3 at which the density is evaluated. */
 const OFFSETS = Array.from({ length: 121 }, (_, index) => (index - 60) / 20);
@@ -39,8 +40,8 @@ function getDistinctWords(identity: Identity): string[] {
   return [...new Set(getTitleWords(identity))];
 }
 
-function getArtistWordKey(identity: Identity, word: string): string {
-  return `${getCreditKeys(identity)[0] ?? identity.work.kind}:${word}`;
+function getArtistPrefix(identity: Identity): string {
+  return `${getCreditKeys(identity)[0] ?? identity.work.kind}:`;
 }
 
 /** Inverse document frequency, smoothed to stay above zero. */
@@ -57,6 +58,7 @@ function getNorm(index: TitleIndex, words: readonly string[]): number {
 export function createTitleIndex(
   titles: readonly SoldTitle[],
   variance: number,
+  kernelVariance: number,
 ): TitleIndex {
   const occurrences = groupBy(
     titles.flatMap(({ identity }) => getDistinctWords(identity)),
@@ -69,6 +71,7 @@ export function createTitleIndex(
     ),
     entriesByArtistWord: new Map(),
     variance,
+    kernelVariance,
   };
   for (const { identity, effect } of titles) {
     const words = getDistinctWords(identity);
@@ -77,7 +80,8 @@ export function createTitleIndex(
       effect,
       norm: getNorm(index, words),
     };
-    for (const key of words.map(word => getArtistWordKey(identity, word))) {
+    const prefix = getArtistPrefix(identity);
+    for (const key of words.map(word => prefix + word)) {
       const entries = index.entriesByArtistWord.get(key) ?? [];
       if (entries.length < MAX_ENTRIES_PER_WORD) entries.push(entry);
       index.entriesByArtistWord.set(key, entries);
@@ -89,12 +93,11 @@ export function createTitleIndex(
 /** The artist's other titles with the highest cosine similarity to the identity's. */
 function findNeighbors(index: TitleIndex, identity: Identity) {
   const words = getDistinctWords(identity);
+  const prefix = getArtistPrefix(identity);
   const dotProducts = new Map<IndexEntry, number>();
   for (const word of words) {
     const product = getWordWeight(index, word) ** 2;
-    for (const entry of index.entriesByArtistWord.get(
-      getArtistWordKey(identity, word),
-    ) ?? []) {
+    for (const entry of index.entriesByArtistWord.get(prefix + word) ?? []) {
       dotProducts.set(entry, (dotProducts.get(entry) ?? 0) + product);
     }
   }
@@ -125,17 +128,14 @@ export function refineTitleEffect(
 ): number {
   const neighbors = findNeighbors(index, identity);
   if (neighbors.length === 0) return wordEffect;
-  const kernelVariance = index.variance * KERNEL_VARIANCE_SHARE;
-  const densities = OFFSETS.map(offset => {
-    const weights = neighbors.map(
-      ({ effect, similarity }) =>
-        similarity ** 2 *
-        getGaussianWeight(wordEffect + offset - effect, kernelVariance),
-    );
-    return (
-      getGaussianWeight(offset, index.variance) *
-      (BACKGROUND_WEIGHT + sum(weights))
-    );
-  });
-  return wordEffect + OFFSETS[densities.indexOf(Math.max(...densities))]!;
+  const getDensity = (offset: number) => {
+    let weight = BACKGROUND_WEIGHT;
+    for (const { effect, similarity } of neighbors) {
+      const distance = wordEffect + offset - effect;
+      weight +=
+        similarity ** 2 * getGaussianWeight(distance, index.kernelVariance);
+    }
+    return getGaussianWeight(offset, index.variance) * weight;
+  };
+  return wordEffect + (maxBy(OFFSETS, getDensity) ?? 0);
 }
