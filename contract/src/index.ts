@@ -15,6 +15,7 @@ export * from './posters';
 export * from './printingCheck';
 export * from './sales';
 export * from './scans';
+export * from './sharing';
 export * from './soldPriceSearch';
 export * from './sync';
 export * from './text';

@@ -27,6 +27,7 @@ function doesKindFit(
   { kind, definesWork }: ParsedDescription,
 ): boolean {
   if (kind === null || kind === work.kind) return true;
+  if (work.mergedReleases?.some(merged => merged.kind === kind)) return true;
   if (work.kind === 'other' && work.source === 'sale') return true;
   if (definesWork) return false;
   return kind === 'other' || (work.kind === 'other' && kind !== 'movie');

@@ -53,6 +53,8 @@ export interface CatalogWork {
   year: number | null;
   /** The first US release, where it was later than `year`. */
   usYear: number | null;
+  /** The kinds and years of the works that the operator merged into this one. */
+  mergedReleases?: { kind: Kind; year: number | null }[] | null;
   credits: string[];
   /** The stored printings: public ones first, each in the order of adding. */
   printings: CatalogPrinting[];

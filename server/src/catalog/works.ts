@@ -15,7 +15,11 @@ export function getOriginalYear({ year, usYear }: CatalogWork): number | null {
 }
 
 export function isReleaseYear(work: CatalogWork, year: number): boolean {
-  return year === work.year || year === work.usYear;
+  return (
+    year === work.year ||
+    year === work.usYear ||
+    (work.mergedReleases?.some(merged => merged.year === year) ?? false)
+  );
 }
 
 /** True from the first release to the first US release, within the tolerance. */

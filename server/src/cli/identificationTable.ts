@@ -8,6 +8,7 @@ import {
   type Estimate,
 } from '@foldline/contract';
 import type { FileIdentification } from '../services/recognition/identifyFile';
+import { formatTable } from './formatTable';
 
 const HEADER = ['File', 'Title', 'Year', 'Confidence', 'Fair value', 'Time'];
 
@@ -54,16 +55,5 @@ function formatCells(row: IdentificationRow): string[] {
 }
 
 export function formatIdentificationTable(rows: IdentificationRow[]): string {
-  const lines = [HEADER, ...rows.map(formatCells)];
-  const widths = HEADER.map((_, column) =>
-    Math.max(...lines.map(cells => cells[column]?.length ?? 0)),
-  );
-  return lines
-    .map(cells =>
-      cells
-        .map((cell, column) => cell.padEnd(widths[column] ?? 0))
-        .join('  ')
-        .trimEnd(),
-    )
-    .join('\n');
+  return formatTable(HEADER, rows.map(formatCells));
 }

@@ -24,3 +24,8 @@ export function parseIdArgument(text: string): number {
   if (/^\d{1,9}$/.test(text)) return Number(text);
   throw new InvalidArgumentError('Expected an id, which is a whole number.');
 }
+
+export function parseCountArgument(text: string): number {
+  if (/^[1-9]\d{0,4}$/.test(text)) return Number(text);
+  throw new InvalidArgumentError('Expected a whole number from 1 to 99999.');
+}

@@ -11,6 +11,16 @@ export class CellError extends RowError {
   }
 }
 
+/** Refuses a row of an export that its user has since stopped sharing. */
+export function assertNotWithdrawn(
+  shareKey: string,
+  withdrawnShareKeys?: Set<string>,
+): void {
+  if (withdrawnShareKeys?.has(shareKey)) {
+    throw new RowError('was withdrawn by the user who shared it');
+  }
+}
+
 export interface ImportReport {
   addedCount: number;
   unchangedCount: number;

@@ -148,6 +148,12 @@ describe("with another user's ids", () => {
         createSaleBody({ id: other.sale.id, posterId: own.poster.id }),
       ],
     ],
+    'GET /posters/:id/share': () => [[`/posters/${other.poster.id}/share`]],
+    'POST /posters/:id/share': () => [[`/posters/${other.poster.id}/share`]],
+    'DELETE /posters/:id/share': () => [[`/posters/${other.poster.id}/share`]],
+    'GET /sales/:id/share': () => [[`/sales/${other.sale.id}/share`]],
+    'POST /sales/:id/share': () => [[`/sales/${other.sale.id}/share`]],
+    'DELETE /sales/:id/share': () => [[`/sales/${other.sale.id}/share`]],
     'DELETE /sales/:id': () => [[`/sales/${other.sale.id}`]],
     'GET /exports/posters.csv': () => [
       [`/exports/posters.csv?collectionId=${other.collection.id}`],

@@ -10,6 +10,7 @@ import { posterRoutes } from './posters';
 import { saleRoutes } from './sales';
 import { printingCheckRoutes } from './printingCheck';
 import { scanRoutes } from './scans';
+import { sharingRoutes } from './sharing';
 import { syncRoutes } from './sync';
 import { valuationRoutes } from './valuation';
 
@@ -26,5 +27,6 @@ export const routes: Route[] = [
   ...syncRoutes,
   ...valuationRoutes,
   ...saleRoutes,
+  ...sharingRoutes,
   ...exportRoutes,
 ];

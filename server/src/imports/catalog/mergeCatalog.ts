@@ -5,12 +5,15 @@ import type { CatalogWork } from '../../catalog/types';
 import { createWork } from '../../catalog/works';
 import { recordRefusal, RowError, type ImportReport } from '../report';
 import { applyRow, describeRow, isDatedOriginal } from './applyRows';
+import { findRetitledWorks } from './retitledWorks';
 import type { CatalogRow } from './types';
 
 export interface MergedRow {
   row: CatalogRow;
   work: CatalogWork;
   outcome: 'added' | 'updated' | 'unchanged';
+  /** True when the row's title became an alias of a stored work. */
+  isRetitled: boolean;
 }
 
 function resolveRowWork(
@@ -53,35 +56,41 @@ function mergeRow(
  * could belong to several works is refused in `report`.
  */
 export function mergeCatalog(
-  works: Iterable<CatalogWork>,
+  works: CatalogWork[],
   rows: CatalogRow[],
   report: ImportReport,
+  { hasExactTitles = false } = {},
 ): MergedRow[] {
-  const catalog = new CatalogIndex([...works]);
+  const catalog = new CatalogIndex(works);
+  const parsedRows = rows.map(row => ({ row, description: describeRow(row) }));
+  const originals = parsedRows.filter(({ description }) =>
+    isDatedOriginal(description),
+  );
+  const retitledWorks = findRetitledWorks(
+    hasExactTitles ? [] : originals,
+    works,
+    catalog,
+  );
   const mergedRows = new Map<CatalogRow, MergedRow>();
 
   function addRow(row: CatalogRow, description: ParsedDescription): void {
     try {
-      const work = resolveRowWork(description, catalog);
+      const work =
+        retitledWorks.get(row) ?? resolveRowWork(description, catalog);
       const outcome = mergeRow(work, description, row);
+      const isRetitled = retitledWorks.has(row);
       catalog.addWork(work);
-      if (row.aliases.length > 0) catalog.indexNames(work);
-      mergedRows.set(row, { row, work, outcome });
+      if (row.aliases.length > 0 || isRetitled) catalog.indexNames(work);
+      mergedRows.set(row, { row, work, outcome, isRetitled });
     } catch (error) {
       recordRefusal(report, row.line, error);
     }
   }
 
-  const entries = rows.map(row => ({
-    row,
-    description: describeRow(row),
-  }));
   // Dated originals define the works, wherever they stand in the file.
-  for (const { row, description } of entries) {
-    if (isDatedOriginal(description)) addRow(row, description);
-  }
+  for (const { row, description } of originals) addRow(row, description);
   const previousWorkIds = new Map<string, string>();
-  for (const { row, description } of entries) {
+  for (const { row, description } of parsedRows) {
     if (!isDatedOriginal(description)) {
       // A re-release or variant belongs to the work that is listed before it.
       const previousId =

@@ -1,6 +1,11 @@
 import path from 'node:path';
 import { MAX_LENGTH, parseMoney, type Kind } from '@foldline/contract';
-import { CellError, RowError, type ImportReport } from '../report';
+import {
+  assertNotWithdrawn,
+  CellError,
+  RowError,
+  type ImportReport,
+} from '../report';
 import { openTable, type TableOptions } from '../table/openTable';
 import {
   IDENTITY_ALIASES,
@@ -15,6 +20,8 @@ import {
 import type { CatalogRow, PrintingRow } from './types';
 
 const MAX_HOW_TO_TELL_LENGTH = 500;
+/** An import holds its rows and the whole catalog in memory. */
+const MAX_ROW_COUNT = 100_000;
 
 export const CATALOG_ALIASES = {
   title: ['title', 'poster title', 'film title', 'movie title', 'name', 'work'],
@@ -23,7 +30,7 @@ export const CATALOG_ALIASES = {
   size: [...IDENTITY_ALIASES.size, 'format'],
   us_year: ['us_year', 'us release year'],
   aliases: ['aliases', 'alias', 'aka', 'also known as', 'other titles'],
-  guide_price: ['guide_price'],
+  guide_price: ['guide_price', 'guide', 'guide value', 'guide price usd'],
   rarity: ['rarity', 'rarity tier'],
   how_to_tell: ['how_to_tell'],
   image: ['image', 'image path', 'image file', 'reference image'],
@@ -32,9 +39,14 @@ export const CATALOG_ALIASES = {
 export interface CatalogFileOptions extends TableOptions {
   /** The kind of rows that name none. */
   kind?: Kind;
+  withdrawnShareKeys?: Set<string>;
 }
 
-function resolveImagePath(text: string, filePath: string): string | null {
+function resolveImagePath(
+  text: string,
+  filePath: string,
+  { withdrawnShareKeys }: CatalogFileOptions,
+): string | null {
   if (isPlaceholder(text)) return null;
   if (/^https?:/i.test(text)) {
     throw new CellError(
@@ -43,7 +55,9 @@ function resolveImagePath(text: string, filePath: string): string | null {
       'is a web address; download it and give its path',
     );
   }
-  return path.resolve(path.dirname(filePath), text.replaceAll('\\', '/'));
+  const relativePath = text.replaceAll('\\', '/');
+  assertNotWithdrawn(path.parse(relativePath).name, withdrawnShareKeys);
+  return path.resolve(path.dirname(filePath), relativePath);
 }
 
 function parseGuidePrice(text: string): number | null {
@@ -92,16 +106,26 @@ export function parsePrintingRow(
 export async function readCatalogFile(
   filePath: string,
   options: CatalogFileOptions,
-  report: ImportReport,
+  report: ImportReport & { unreadColumnNames?: string[] },
 ): Promise<CatalogRow[]> {
-  const table = await openTable(filePath, CATALOG_ALIASES, options);
+  const table = await openTable(filePath, CATALOG_ALIASES, {
+    ...options,
+    maxRowCount: MAX_ROW_COUNT,
+  });
   table.requireColumn('title');
   if (!options.kind) table.requireColumn('kind', '--kind KIND');
+  const currencySymbol = table.getHiddenCurrencySymbol();
+  if (currencySymbol && table.getColumnName('guide_price')) {
+    throw new Error(
+      `The workbook shows amounts in ${currencySymbol}, but guide_price must be in dollars.`,
+    );
+  }
+  report.unreadColumnNames = table.getUnreadColumnNames();
   const parsedRows = table.parseRows(
     ({ line, values }) => ({
       ...parsePrintingRow(values, options.kind),
       line,
-      imagePath: resolveImagePath(values.image, filePath),
+      imagePath: resolveImagePath(values.image, filePath, options),
     }),
     report,
   );

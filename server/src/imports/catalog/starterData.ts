@@ -6,8 +6,9 @@ import { mapValues } from 'es-toolkit';
 import type { CatalogWork } from '../../catalog/types';
 import { createWork } from '../../catalog/works';
 import { RowError } from '../report';
-import { describeRow, rebuildWork } from './applyRows';
+import { describeRow } from './applyRows';
 import { CATALOG_ALIASES, parsePrintingRow } from './readCatalogFile';
+import { rebuildWork } from './rebuildWork';
 import type { StarterEntry } from './types';
 
 export const STARTER_DIRECTORY = path.join(__dirname, '../../../data');

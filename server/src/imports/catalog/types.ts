@@ -1,4 +1,5 @@
 import type { Description } from '@foldline/contract';
+import type { ParsedDescription } from '../../catalog/description';
 import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
 
 /** What a catalog states about one printing. `year` is that of the printing. */
@@ -11,6 +12,11 @@ export interface PrintingRow
 export interface CatalogRow extends PrintingRow {
   line: number;
   imagePath: string | null;
+}
+
+export interface ParsedRow<Row extends PrintingRow = PrintingRow> {
+  row: Row;
+  description: ParsedDescription;
 }
 
 /** What one import, the starter data or a merge states about one work. */

@@ -3,6 +3,7 @@ import { COUNTRY_ADJECTIVES } from '../../catalog/countries';
 import { normalizeText } from '../../catalog/normalizeTitle';
 import { findSize } from '../../catalog/sizes';
 import type { SaleDescription } from '../listing/readSale';
+import { assertNotWithdrawn } from '../report';
 import {
   isPlaceholder,
   parseIdentityFields,
@@ -87,6 +88,7 @@ export function parseSaleRow(
     options.premiumPercent,
   );
   const key = parseRowKey(values, format, options);
+  assertNotWithdrawn(key.sourceItemId, options.withdrawnShareKeys);
   const { credits, kind, year, edition, size } = parseIdentityFields({
     kind: values.kind,
     year: values.year,

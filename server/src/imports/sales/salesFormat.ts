@@ -28,6 +28,7 @@ export interface SalesFileOptions extends TableOptions {
   decimalMark?: DecimalMark;
   /** Takes listings that give no sign of their printing as originals. */
   isVouched?: boolean;
+  withdrawnShareKeys?: Set<string>;
   now?: Date;
 }
 

@@ -2,7 +2,7 @@ import { chunk, groupBy, partition } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
 import type { CatalogWork } from '../../catalog/types';
 import { queryRows } from '../../db/connection';
-import { rebuildWork } from '../../imports/catalog/applyRows';
+import { rebuildWork } from '../../imports/catalog/rebuildWork';
 import type { CatalogEntry } from '../../imports/catalog/types';
 import { saveWorks } from './catalogStore';
 import { removeWorks } from './removeWorks';

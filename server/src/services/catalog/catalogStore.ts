@@ -11,11 +11,12 @@ const BATCH_SIZE = 5_000;
 const INSERT_WORKS = `
   INSERT INTO works (
     id, source, owner_id, title, title_key, aliases, name_keys,
-    kind, year, us_year, credits)
+    kind, year, us_year, credits, merged_releases)
   SELECT * FROM json_to_recordset($rows) AS row (
     id uuid, source text, "ownerId" uuid, title text, "titleKey" text,
     aliases text[], "nameKeys" text[],
-    kind text, year integer, "usYear" integer, credits text[])`;
+    kind text, year integer, "usYear" integer, credits text[],
+    "mergedReleases" jsonb)`;
 
 const INSERT_PRINTINGS = `
   INSERT INTO printings (
@@ -31,7 +32,8 @@ const UPSERT_STATEMENTS = {
     source = excluded.source, title = excluded.title,
     title_key = excluded.title_key, aliases = excluded.aliases,
     name_keys = excluded.name_keys, kind = excluded.kind, year = excluded.year,
-    us_year = excluded.us_year, credits = excluded.credits`,
+    us_year = excluded.us_year, credits = excluded.credits,
+    merged_releases = excluded.merged_releases`,
   printings: `${INSERT_PRINTINGS} ON CONFLICT (id) DO UPDATE SET
     is_catalogued = excluded.is_catalogued, year = excluded.year,
     size_key = excluded.size_key, edition = excluded.edition,
@@ -48,7 +50,8 @@ const INSERT_STATEMENTS = {
 /** The columns of a `CatalogWork`, with the printings of every user. */
 export const WORK_COLUMNS = `
   id, source, owner_id AS "ownerId", title, title_key AS "titleKey", aliases,
-  kind, year, us_year AS "usYear", credits, (
+  kind, year, us_year AS "usYear", credits,
+  merged_releases AS "mergedReleases", (
     SELECT coalesce(json_agg(json_build_object(
       'id', id, 'ownerId', owner_id, 'isCatalogued', is_catalogued,
       'type', type, 'variantKey', variant_key, 'year', year,
@@ -191,5 +194,9 @@ export async function incrementCatalogRevision(
     undefined,
     transaction,
   );
-  await queryRows('ANALYZE works, printings', undefined, transaction);
+  await queryRows(
+    'ANALYZE works, printings, catalog_entries',
+    undefined,
+    transaction,
+  );
 }

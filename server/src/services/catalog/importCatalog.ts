@@ -1,9 +1,14 @@
 import path from 'node:path';
+import { difference } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
 import {
   mergeCatalog,
   type MergedRow,
 } from '../../imports/catalog/mergeCatalog';
+import {
+  findNearDuplicates,
+  type NearDuplicate,
+} from '../../imports/catalog/nearDuplicates';
 import {
   readCatalogFile,
   type CatalogFileOptions,
@@ -16,6 +21,7 @@ import {
 } from '../../imports/report';
 import { storeReferenceImages } from '../recognition/storeReferenceImages';
 import { relinkSales } from '../sales/relinkSales';
+import { loadWithdrawnShareKeys } from '../sharing/shareStatus';
 import { applySalesChange } from '../valuation';
 import { recordCatalogImport, type ImportedRow } from './catalogImports';
 import {
@@ -28,18 +34,23 @@ import { runImportTransaction } from './importTransaction';
 
 interface CatalogImportOptions extends CatalogFileOptions {
   isDryRun?: boolean;
+  /** Never takes a new title for another name of a stored work. */
+  hasExactTitles?: boolean;
   /** Worker threads for extracting image features. */
   threadCount?: number;
   now?: Date;
   onProgress?: ProgressListener;
 }
 
-interface CatalogImportReport extends ImportReport {
+export interface CatalogImportReport extends ImportReport {
   /** Rows that added details to a printing that was already stored. */
   updatedCount: number;
   addedWorkCount: number;
   addedImageCount: number;
   relinkedSaleCount: number;
+  retitledRows: MergedRow[];
+  nearDuplicates: NearDuplicate[];
+  unreadColumnNames: string[];
   /** Null when nothing was stored. */
   importId: number | null;
 }
@@ -47,18 +58,20 @@ interface CatalogImportReport extends ImportReport {
 async function storeRows(
   rows: CatalogRow[],
   report: CatalogImportReport,
+  options: CatalogImportOptions,
   transaction: Transaction,
 ): Promise<MergedRow[]> {
-  const storedWorks = new Set(await loadPublicWorks(transaction));
-  const mergedRows = mergeCatalog(storedWorks, rows, report);
+  const storedWorks = await loadPublicWorks(transaction);
+  const mergedRows = mergeCatalog(storedWorks, rows, report, options);
   const changedRows = mergedRows.filter(
     ({ outcome }) => outcome !== 'unchanged',
   );
   const changedWorks = [...new Set(changedRows.map(({ work }) => work))];
   await saveWorks(changedWorks, transaction);
-  report.addedWorkCount = changedWorks.filter(
-    work => !storedWorks.has(work),
-  ).length;
+  const addedWorks = difference(changedWorks, storedWorks);
+  report.addedWorkCount = addedWorks.length;
+  report.nearDuplicates = findNearDuplicates(addedWorks, storedWorks);
+  report.retitledRows = mergedRows.filter(row => row.isRetitled);
   return mergedRows;
 }
 
@@ -105,13 +118,20 @@ export async function importCatalog(
     addedWorkCount: 0,
     addedImageCount: 0,
     relinkedSaleCount: 0,
+    retitledRows: [],
+    nearDuplicates: [],
+    unreadColumnNames: [],
     importId: null,
   };
-  const parsedRows = await readCatalogFile(filePath, options, report);
+  const parsedRows = await readCatalogFile(
+    filePath,
+    { ...options, withdrawnShareKeys: await loadWithdrawnShareKeys() },
+    report,
+  );
   const rows = await filterRowsByImage(parsedRows, report, options.onProgress);
 
   await runImportTransaction(async transaction => {
-    const mergedRows = await storeRows(rows, report, transaction);
+    const mergedRows = await storeRows(rows, report, options, transaction);
     const hasChangedWorks = mergedRows.some(
       ({ outcome }) => outcome !== 'unchanged',
     );

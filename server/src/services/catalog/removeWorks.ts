@@ -7,6 +7,7 @@ import { restrictToUser } from '../../catalog/works';
 import { queryRows } from '../../db/connection';
 import {
   listWorkUsers,
+  lockWorks,
   movePrintingReferences,
   type PrintingMove,
 } from '../identity/printingReferences';
@@ -39,10 +40,7 @@ export async function removeWorks(
   if (works.length === 0) return;
   const workIds = works.map(work => work.id);
   const runQuery = (sql: string) => queryRows(sql, { workIds }, transaction);
-  // Blocks a concurrent save, which would add a reference after the move.
-  await runQuery(
-    'SELECT FROM printings WHERE work_id = ANY($workIds) FOR UPDATE',
-  );
+  await lockWorks(workIds, transaction);
   const usersByWorkId = groupBy(
     await listWorkUsers(workIds, transaction),
     row => row.workId,

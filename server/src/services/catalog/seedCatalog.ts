@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
+import type { CatalogWork } from '../../catalog/types';
 import { queryRows } from '../../db/connection';
 import { adoptWorks } from '../../imports/catalog/adoptWorks';
 import {
@@ -9,27 +10,14 @@ import {
   STARTER_DIRECTORY,
 } from '../../imports/catalog/starterData';
 import type { StarterEntry } from '../../imports/catalog/types';
-import type { CatalogWork } from '../../catalog/types';
-import { relinkSales } from '../sales/relinkSales';
-import { applySalesChange } from '../valuation';
 import {
   insertEntries,
   loadStarterEntries,
   rebuildStoredWorks,
   type StoredEntry,
 } from './catalogEntries';
-import {
-  incrementCatalogRevision,
-  loadPublicWorks,
-  saveWorks,
-} from './catalogStore';
-import { runImportTransaction } from './importTransaction';
-
-interface SeedOptions {
-  directory?: string;
-  isDryRun?: boolean;
-  now?: Date;
-}
+import { loadPublicWorks, saveWorks } from './catalogStore';
+import { changeCatalog, type ChangeOptions } from './changeCatalog';
 
 /** Counts of works. */
 interface SeedReport {
@@ -92,26 +80,23 @@ async function replaceStarterEntries(
  * Loads or updates the starter catalog and its guide prices. Imports and merges
  * keep their effect. Returns null when these files are already loaded.
  */
-export async function seedCatalog(
-  options: SeedOptions = {},
-): Promise<SeedReport | null> {
-  const { directory = STARTER_DIRECTORY, now = new Date() } = options;
-  const report = await runImportTransaction(async transaction => {
-    const [outdatedRevision] = await queryRows(
-      `UPDATE catalog_revision SET starter_digest = $digest
-       WHERE starter_digest IS DISTINCT FROM $digest RETURNING revision`,
-      { digest: computeStarterDigest(directory) },
+export async function seedCatalog({
+  directory = STARTER_DIRECTORY,
+  ...options
+}: ChangeOptions & { directory?: string } = {}): Promise<SeedReport | null> {
+  const digest = computeStarterDigest(directory);
+  const [loadedRevision] = await queryRows(
+    'SELECT revision FROM catalog_revision WHERE starter_digest = $digest',
+    { digest },
+  );
+  if (loadedRevision) return null;
+  const entries = readStarterEntries(directory);
+  return changeCatalog(async transaction => {
+    await queryRows(
+      'UPDATE catalog_revision SET starter_digest = $digest',
+      { digest },
       transaction,
     );
-    if (!outdatedRevision) return null;
-    const counts = await replaceStarterEntries(
-      readStarterEntries(directory),
-      transaction,
-    );
-    await incrementCatalogRevision(transaction);
-    await relinkSales(transaction);
-    return counts;
+    return replaceStarterEntries(entries, transaction);
   }, options);
-  if (report && !options.isDryRun) await applySalesChange(now);
-  return report;
 }

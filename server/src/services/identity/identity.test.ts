@@ -173,6 +173,16 @@ describe('a typed entry', () => {
     },
   );
 
+  test('of a different film stays apart from a re-release of its year', async () => {
+    await addSales([...FOUR_SALES, ...createSales([50], RERELEASE)]);
+    const { id, workId } = await user.createPoster({
+      year: 1982,
+      isDifferentWork: true,
+    });
+    await addSales(FOUR_SALES);
+    expect((await user.getPoster(id)).workId).toBe(workId);
+  });
+
   test('moves to the work that a later catalog lists', async () => {
     const { id } = await user.createPoster();
     await importCatalog(

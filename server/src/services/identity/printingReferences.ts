@@ -73,6 +73,20 @@ export async function movePrintingReferences(
     await queryRows(sql, { rows }, transaction);
 }
 
+/** Blocks new printings and records of `workIds` until `transaction` ends. */
+export async function lockWorks(
+  workIds: string[],
+  transaction: Transaction,
+): Promise<void> {
+  await queryRows(
+    `SELECT count(*) FROM (
+       SELECT FROM works JOIN printings ON work_id = works.id
+       WHERE works.id = ANY($workIds) FOR UPDATE) AS locked`,
+    { workIds },
+    transaction,
+  );
+}
+
 /** Each user who has any record of one of the works `workIds`. */
 export function listWorkUsers(
   workIds: string[],

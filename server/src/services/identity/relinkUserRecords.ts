@@ -4,7 +4,11 @@ import { parseDescription } from '../../catalog/description';
 import { resolvePrinting } from '../../catalog/resolvePrinting';
 import { resolveWork } from '../../catalog/resolveWork';
 import type { CatalogWork } from '../../catalog/types';
-import { isInFirstRun, restrictToUser } from '../../catalog/works';
+import {
+  isInFirstRun,
+  isReleaseYear,
+  restrictToUser,
+} from '../../catalog/works';
 import { queryRows } from '../../db/connection';
 import { WORK_COLUMNS } from '../catalog/catalogStore';
 import {
@@ -22,14 +26,19 @@ const SELECT_PROVISIONAL_WORKS = `
   WHERE source = 'user' OR (source = 'sale' AND NOT has_sales)
     OR id IN (SELECT work_id FROM printings WHERE owner_id IS NOT NULL)`;
 
-/** A later year is not enough: its owner may have meant a different film. */
-function hasYear(work: CatalogWork, year: number | null): boolean {
-  return (
-    year === null ||
-    work.year === null ||
-    isInFirstRun(work, year) ||
-    work.printings.some(printing => printing.year === year)
-  );
+/**
+ * A user's original of a later year may be a different film, also in the year of
+ * a re-release. Only a printing that says it is later makes it the same work.
+ */
+function doesYearFit(work: CatalogWork, publicWork: CatalogWork): boolean {
+  const { year, source, printings } = work;
+  if (year === null || publicWork.year === null) return true;
+  if (isInFirstRun(publicWork, year) || isReleaseYear(publicWork, year)) {
+    return true;
+  }
+  return source === 'user'
+    ? printings.every(printing => printing.type !== 'original')
+    : publicWork.printings.some(printing => printing.year === year);
 }
 
 function findPublicWork(
@@ -38,9 +47,7 @@ function findPublicWork(
 ): CatalogWork | null {
   const namesakes = catalog
     .findNamesakes(work.title)
-    .filter(
-      namesake => namesake.id !== work.id && hasYear(namesake, work.year),
-    );
+    .filter(namesake => namesake.id !== work.id && doesYearFit(work, namesake));
   const resolution = resolveWork(parseDescription(work), namesakes);
   return resolution.status === 'found' ? resolution.work : null;
 }

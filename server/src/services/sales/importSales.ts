@@ -15,6 +15,7 @@ import {
 } from '../../imports/sales/openSalesFile';
 import { saveCatalogChanges } from '../catalog/catalogStore';
 import { runImportTransaction } from '../catalog/importTransaction';
+import { loadWithdrawnShareKeys } from '../sharing/shareStatus';
 import { applySalesChange } from '../valuation';
 import { readLinkedRows } from './readLinkedRows';
 import { loadLinker, relinkProvisionalSales } from './relinkSales';
@@ -125,7 +126,10 @@ export async function importSales(
   options: SalesImportOptions = {},
 ): Promise<SalesImportReport> {
   const { isDryRun = false, now = new Date() } = options;
-  const file = await openSalesFile(filePath, options);
+  const file = await openSalesFile(filePath, {
+    ...options,
+    withdrawnShareKeys: await loadWithdrawnShareKeys(),
+  });
   const report = await runImportTransaction(
     transaction => storeFile(filePath, file, { ...options, now }, transaction),
     options,
