@@ -1,3 +1,4 @@
+import { toUtcDate } from '@foldline/contract';
 import { reportFailure } from '../server/src/cli/runCommand';
 import { createLogger } from '../server/src/config/logger';
 import { connectDatabase } from '../server/src/db/connection';
@@ -11,11 +12,12 @@ import { waitForStopSignal } from '../server/src/stopSignal';
 import { RELAXED_RATE_LIMITS } from '../test/server/testServer';
 import { signInByMail } from '../test/server/TestUser';
 import { localPurchaseVerifier } from './billing/localPurchaseVerifier';
+import { writeSampleFiles } from './samples';
 import { prepareDatabase } from './server/devDatabase';
+import { hasSamplePhotos, importSamples } from './server/sampleData';
 import { Mailbox } from './server/Mailbox';
-import { MEDIA_DIRECTORY } from './server/paths';
+import { MEDIA_DIRECTORY, SAMPLE_DIRECTORY } from './server/paths';
 import { seedCollections } from './server/seedCollections';
-import { seedMarket } from './server/seedMarket';
 import { PREVIEW_PORT, startPreview } from './server/startPreview';
 import { TEST_LOGINS } from './testLogins';
 
@@ -30,8 +32,14 @@ async function runDevServer(): Promise<void> {
     console.log(
       'First start: loading the starter catalog and drawing the sample posters…',
     );
-  await seedCatalog();
-  if (needsSeed) await seedMarket();
+  // The samples are drawn in other threads while the starter catalog loads.
+  const [sampleFiles] = await Promise.all([
+    (needsSeed || !hasSamplePhotos()) &&
+      writeSampleFiles(SAMPLE_DIRECTORY, toUtcDate(new Date())),
+    seedCatalog(),
+  ]);
+  if (needsSeed && sampleFiles)
+    await importSamples(sampleFiles, RECOGNITION_THREAD_COUNT);
 
   const mailbox = new Mailbox();
   const recognizer = await createRecognizer({
@@ -66,6 +74,7 @@ Foldline is ready at http://localhost:${PREVIEW_PORT}
 Test logins: ${TEST_LOGINS.free.email} (free), ${TEST_LOGINS.premium.email} (premium)
 To point the commands at this database:
   export DATABASE_URL=${databaseUrl}
+  export MEDIA_DIR="${MEDIA_DIRECTORY}"
 `);
 
   await waitForStopSignal();
