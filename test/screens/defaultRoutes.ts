@@ -58,6 +58,8 @@ export function createDefaultRoutes(records) {
     'DELETE /posters/:id': ({ params }) => removeRecord(posters, params.id),
     'GET /posters/:id/valuation': createValuation(),
     'GET /posters/:id/trend': createTrend(),
+    'GET /posters/:id/share': { status: 'private', imageKey: null },
+    'GET /sales/:id/share': { status: 'private' },
     'GET /trends': () => createTrendRanking(posters),
     'GET /catalog/works': { works: [] },
 

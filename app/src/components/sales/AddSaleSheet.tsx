@@ -72,7 +72,7 @@ export function AddSaleSheet({
     <>
       <Sheet
         title="Add a sale"
-        description={`${joinDetails(poster.title, poster.year, printingLabel)}. Only you see the sales that you add.`}
+        description={`${joinDetails(poster.title, poster.year, printingLabel)}. Only you see the sales that you add, unless you share one.`}
         onClose={onClose}
         footer={
           <>

@@ -6,6 +6,7 @@ import { formatSoldPrice, joinDetails } from '../../utils/labels';
 import { AppText } from '../AppText';
 import { DividedList } from '../Divider';
 import { Icon } from '../Icon';
+import { ShareSaleButton } from '../sharing/ShareSaleButton';
 import { Touchable } from '../Touchable';
 
 interface OwnSaleListProps {
@@ -36,6 +37,7 @@ export function OwnSaleList({ sales, isDisabled, onRemove }: OwnSaleListProps) {
                 </AppText>
               )}
             </View>
+            <ShareSaleButton sale={sale} />
             <Touchable
               aria-label={`Remove the ${formatSoldPrice(sale)} sale`}
               disabled={isDisabled}
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: colors.pill,
   },
-  row: { paddingVertical: space.sm },
+  row: { gap: 0, paddingVertical: space.sm },
 });

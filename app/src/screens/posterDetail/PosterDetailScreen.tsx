@@ -10,6 +10,7 @@ import { Pill } from '../../components/Pill';
 import { PinnedBar, useScrollState } from '../../components/PinnedBar';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { RejectedEdits } from '../../components/RejectedEdits';
+import { ShareArtworkRow } from '../../components/sharing/ShareArtworkRow';
 import { TopBar } from '../../components/TopBar';
 import { usePoster } from '../../hooks/usePosters';
 import { usePosterValuation } from '../../hooks/useValuation';
@@ -98,6 +99,7 @@ export function PosterDetailScreen({
           <Disclaimer />
           <RecentSales posterId={posterId} resource={valuation} />
           <PosterRecords poster={poster} />
+          <ShareArtworkRow poster={poster} />
         </View>
       </ScrollView>
       {isMenuOpen && (

@@ -1,5 +1,6 @@
 import {
   accountSchema,
+  artworkShareSchema,
   collectionListSchema,
   collectionSchema,
   posterSchema,
@@ -8,6 +9,7 @@ import {
   scanListSchema,
   scanSchema,
   sessionSchema,
+  shareSchema,
   trendRankingSchema,
   trendSchema,
   valuationSchema,
@@ -41,6 +43,11 @@ export function createApi({ sendRequest }: HttpClient) {
   ) => parseBody(schema, await sendRequest('PATCH', path, { data }));
   const deleteResource = (path: string, params?: object) =>
     sendRequest('DELETE', path, { params });
+  const createShareCalls = <T>(schema: z.ZodType<T>, basePath: string) => ({
+    getShare: (id: string) => getJson(schema, `${basePath}/${id}/share`),
+    createShare: (id: string) => postJson(schema, `${basePath}/${id}/share`),
+    deleteShare: (id: string) => deleteResource(`${basePath}/${id}/share`),
+  });
 
   return {
     requestCode: (email: string) =>
@@ -89,6 +96,9 @@ export function createApi({ sendRequest }: HttpClient) {
       getJson(salePageSchema, `${recordPath}/sales`, query),
     addSale: (data: OwnSaleInput) => sendRequest('POST', '/sales', { data }),
     removeSale: (id: string) => deleteResource(`/sales/${id}`),
+
+    artworkShares: createShareCalls(artworkShareSchema, '/posters'),
+    saleShares: createShareCalls(shareSchema, '/sales'),
 
     listScans: async () => (await getJson(scanListSchema, '/scans')).scans,
     startScan: (id: string, imageKey: string) =>
