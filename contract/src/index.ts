@@ -9,6 +9,7 @@ export * from './errors';
 export * from './grades';
 export * from './limits';
 export * from './money';
+export * from './newPosters';
 export * from './notices';
 export * from './ownSales';
 export * from './posters';

@@ -31,9 +31,10 @@ export const posterSchema = descriptionSchema.extend({
   id: z.uuid(),
   userId: z.uuid(),
   collectionId: z.uuid(),
-  imageKey: z.uuid(),
+  /** Null for a poster without a photo. */
+  imageKey: z.uuid().nullable(),
   /** The straightened poster, or `imageKey` when no sheet was found. */
-  displayImageKey: z.uuid(),
+  displayImageKey: z.uuid().nullable(),
   workId: z.uuid().nullable().default(null),
   printingId: printingIdSchema.nullable().default(null),
   printingType: printingTypeSchema.nullable().default(null),
@@ -51,6 +52,15 @@ export const posterSchema = descriptionSchema.extend({
   seller: z.string().nullable(),
   tags: z.array(z.string()),
   notes: z.string(),
+  /** Where the copy is kept. */
+  location: z.string().nullable().default(null),
+  /** The owner's own figure. It never changes a market total. */
+  ownValueCents: z.int().nullable().default(null),
+  /** Who set `ownValueCents`, such as an appraiser. */
+  ownValueSource: z.string().nullable().default(null),
+  ownValueDate: isoDateSchema.nullable().default(null),
+  soldPriceCents: z.int().nullable().default(null),
+  soldDate: isoDateSchema.nullable().default(null),
   currentValueCents: z.int().nullable(),
   estimate: estimateSchema.nullable(),
   valueUpdatedAt: timestampSchema.nullable(),
@@ -90,6 +100,11 @@ const tagsSchema = z
   );
 
 const PRICE_MESSAGE = `Use $0 to ${formatDollars(MAX_PURCHASE_PRICE_CENTS)}`;
+const priceSchema = z
+  .int(PRICE_MESSAGE)
+  .min(0, PRICE_MESSAGE)
+  .max(MAX_PURCHASE_PRICE_CENTS, PRICE_MESSAGE)
+  .nullable();
 
 /** `today` is the phone's local date, or the date at UTC+14 on the server. */
 export function createPosterChangesSchema(today: IsoDate) {
@@ -111,15 +126,17 @@ export function createPosterChangesSchema(today: IsoDate) {
       edition: createNullableTextSchema(MAX_LENGTH.edition),
       sizeLabel: createNullableTextSchema(MAX_LENGTH.sizeLabel),
       conditionGrade: gradeSchema,
-      purchasePriceCents: z
-        .int(PRICE_MESSAGE)
-        .min(0, PRICE_MESSAGE)
-        .max(MAX_PURCHASE_PRICE_CENTS, PRICE_MESSAGE)
-        .nullable(),
+      purchasePriceCents: priceSchema,
       purchaseDate: createPastDateSchema(today).nullable(),
       seller: createNullableTextSchema(MAX_LENGTH.seller),
       tags: tagsSchema,
       notes: createTextSchema(MAX_LENGTH.notes),
+      location: createNullableTextSchema(MAX_LENGTH.copyDetail),
+      ownValueCents: priceSchema,
+      ownValueSource: createNullableTextSchema(MAX_LENGTH.copyDetail),
+      ownValueDate: createPastDateSchema(today).nullable(),
+      soldPriceCents: priceSchema,
+      soldDate: createPastDateSchema(today).nullable(),
       collectionId: z.uuid(),
     })
     .partial();

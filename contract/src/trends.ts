@@ -41,7 +41,7 @@ export const trendRankingQuerySchema = trendQuerySchema.extend({
 const trendRowSchema = priceChangeSchema.extend({
   posterId: z.uuid(),
   title: z.string(),
-  displayImageKey: z.string(),
+  displayImageKey: z.string().nullable(),
   fairCents: z.int().nullable(),
   /** Fair values across the span, oldest first. Empty without history. */
   sparklineCents: z.array(z.int()),

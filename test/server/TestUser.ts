@@ -3,6 +3,7 @@ import type {
   Account,
   Collection,
   ManualEntry,
+  NewPoster,
   Poster,
   PosterChanges,
   Scan,
@@ -138,6 +139,16 @@ export class TestUser extends HttpClient {
       manual: { title: 'Harbor of Glass', year: 1975, ...manual },
     });
     return this.saveScan(scan.id, collectionId);
+  }
+
+  /** Adds a poster without a scan, to Unsorted by default. */
+  addPoster(input: Partial<NewPoster> = {}): Promise<Poster> {
+    return this.requestOk('POST', '/posters', {
+      id: randomUUID(),
+      collectionId: randomUUID(),
+      manual: { title: 'Harbor of Glass', year: 1975 },
+      ...input,
+    });
   }
 
   getPoster(posterId: string): Promise<Poster> {

@@ -4,7 +4,7 @@ import { useDataContext } from './contexts';
 /** The device services that screens use directly. */
 export function useServices(): Pick<
   AppServices,
-  'config' | 'camera' | 'photoPicker' | 'datePicker'
+  'config' | 'camera' | 'photoPicker' | 'datePicker' | 'createId'
 > {
   return useDataContext().services;
 }

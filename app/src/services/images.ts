@@ -26,10 +26,13 @@ export function createImageCache(context: UserContext, serverData: ServerData) {
   const files = createImageFiles(context);
   const failedPrefetches = new Set<string>();
 
-  const getImageOwners = () => [
-    ...(serverData.getPosters() ?? []),
-    ...(serverData.scans.getData() ?? []),
-  ];
+  const getImageOwners = () =>
+    [
+      ...(serverData.getPosters() ?? []),
+      ...(serverData.scans.getData() ?? []),
+    ].flatMap(({ imageKey, displayImageKey }) =>
+      imageKey && displayImageKey ? { imageKey, displayImageKey } : [],
+    );
 
   const prefetchThumbnails = createSyncTask(context, async () => {
     await files.listing;

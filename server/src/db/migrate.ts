@@ -13,6 +13,7 @@ import { createOwnSalesTable } from './migrations/010-own-sales';
 import { addSaleCorrections } from './migrations/011-sale-corrections';
 import { createOperatorTables } from './migrations/012-operator';
 import { createMarkTables } from './migrations/013-marks';
+import { addPosterRecordColumns } from './migrations/014-poster-records';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   '011-sale-corrections': addSaleCorrections,
   '012-operator': createOperatorTables,
   '013-marks': createMarkTables,
+  '014-poster-records': addPosterRecordColumns,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

@@ -1,7 +1,8 @@
 import { getFieldErrors, toUtcDate } from '@foldline/contract';
 import { addHours } from 'date-fns/addHours';
+import { minBy } from 'es-toolkit';
 import type { Request, RequestHandler, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import {
   getBodySchema,
   type PublicInput,
@@ -15,12 +16,24 @@ import { readJsonBody, readUploadedImage } from './readBody';
 
 const MAX_UTC_OFFSET_HOURS = 14;
 
+/** For a union, the error of the member with the fewest invalid top-level fields. */
+function getClosestError(error: z.ZodError): z.ZodError {
+  const [issue] = error.issues;
+  if (issue?.code !== 'invalid_union' || issue.path.length > 0) return error;
+  const closestIssues = minBy(
+    issue.errors,
+    issues => issues.filter(({ path }) => path.length === 1).length,
+  );
+  return new z.ZodError(closestIssues ?? error.issues);
+}
+
 function parseInput(schema: z.ZodType | undefined, value: unknown): unknown {
   const result = schema?.safeParse(value);
   if (result?.error) {
-    const message = result.error.issues[0]?.message ?? 'Check your input';
+    const error = getClosestError(result.error);
+    const message = error.issues[0]?.message ?? 'Check your input';
     throw new ApiError('invalid_input', message, {
-      fields: getFieldErrors(result.error),
+      fields: getFieldErrors(error),
     });
   }
   return result?.data;

@@ -1,4 +1,5 @@
 import {
+  createNewPosterSchema,
   createPosterEditSchema,
   deletePosterQuerySchema,
   posterPageQuerySchema,
@@ -6,20 +7,24 @@ import {
   posterSchema,
   savePosterSchema,
 } from '@foldline/contract';
+import { z } from 'zod';
 import { deletePoster, editPoster } from '../services/posters/editPoster';
 import { getPoster, getPosterPage } from '../services/posters/readPosters';
-import { savePoster } from '../services/posters/savePoster';
+import { addTypedPoster, savePoster } from '../services/posters/savePoster';
 import { defineRoute, idParamsSchema } from './defineRoute';
 
 export const posterRoutes = [
   defineRoute({
     method: 'post',
     path: '/posters',
-    summary: 'Save an identified scan to a collection',
-    body: savePosterSchema,
+    summary: 'Add a typed poster, or save an identified scan',
+    body: today => z.union([createNewPosterSchema(today), savePosterSchema]),
     response: posterSchema,
     errors: ['invalid_state', 'not_found', 'quota_exceeded'],
-    handle: ({ caller, body, now }) => savePoster(caller, body, now),
+    handle: ({ caller, body, now }) =>
+      'manual' in body
+        ? addTypedPoster(caller, body, now)
+        : savePoster(caller, body, now),
   }),
   defineRoute({
     method: 'get',

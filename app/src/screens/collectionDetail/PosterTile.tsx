@@ -37,6 +37,7 @@ export const PosterTile = memo(function PosterTile({
       style={[styles.tile, { width }]}>
       <PosterImage
         imageKey={poster.displayImageKey}
+        cover={poster}
         width={width}
         style={styles.image}
       />

@@ -26,10 +26,11 @@ function Covers({ posters }: Pick<CollectionView, 'posters'>) {
   return (
     <View style={styles.covers}>
       {covers.length === 0 && <PosterFrame uri={null} width={COVER_WIDTH} />}
-      {covers.map(({ id, displayImageKey }, index) => (
+      {covers.map((poster, index) => (
         <PosterImage
-          key={id}
-          imageKey={displayImageKey}
+          key={poster.id}
+          imageKey={poster.displayImageKey}
+          cover={poster}
           width={COVER_WIDTH}
           style={[
             styles.cover,

@@ -11,11 +11,8 @@ import { layout } from '../../styles/layout';
 import { shadows } from '../../styles/shadows';
 import { colors, sizes } from '../../styles/tokens';
 
-export function PosterHero({
-  poster: { imageKey, displayImageKey, title },
-}: {
-  poster: Poster;
-}) {
+export function PosterHero({ poster }: { poster: Poster }) {
+  const { imageKey, displayImageKey, title } = poster;
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const uri = useThumbnailUri(displayImageKey);
@@ -27,6 +24,20 @@ export function PosterHero({
       )}
     </View>
   );
+  if (!imageKey || !displayImageKey) {
+    return (
+      <HeroHeader background={background}>
+        <View style={layout.centered}>
+          <PosterFrame
+            uri={null}
+            cover={poster}
+            width={Math.round(width * 0.38)}
+            style={styles.poster}
+          />
+        </View>
+      </HeroHeader>
+    );
+  }
   return (
     <HeroHeader background={background}>
       <Touchable

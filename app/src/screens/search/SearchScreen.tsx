@@ -22,6 +22,7 @@ function ResultRow({ poster }: { poster: Poster }) {
   return (
     <PosterRow
       imageKey={poster.displayImageKey}
+      cover={poster}
       title={poster.title}
       subtitle={joinDetails(
         poster.year,

@@ -15,6 +15,7 @@ import {
   valuationSchema,
   workListSchema,
   type CollectionFields,
+  type NewPoster,
   type OwnSaleInput,
   type PosterEdit,
   type PurchaseSubmission,
@@ -76,7 +77,7 @@ export function createApi({ sendRequest }: HttpClient) {
     getPosterChanges: (cursor?: string) =>
       getJson(posterSyncPageSchema, '/sync/posters', { cursor }),
     getPoster: (id: string) => getJson(posterSchema, `/posters/${id}`),
-    savePoster: (input: SavePosterInput) =>
+    savePoster: (input: SavePosterInput | NewPoster) =>
       postJson(posterSchema, '/posters', input),
     updatePoster: (id: string, edit: PosterEdit) =>
       patchJson(posterSchema, `/posters/${id}`, edit),

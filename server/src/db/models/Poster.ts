@@ -24,8 +24,8 @@ export class Poster extends Model<
   declare userId: string;
   declare collectionId: string;
   declare scanId: string | null;
-  declare imageKey: string;
-  declare displayImageKey: string;
+  declare imageKey: string | null;
+  declare displayImageKey: string | null;
   declare workId: string;
   declare printingId: string;
   declare isPrintingConfirmed: CreationOptional<boolean>;
@@ -54,6 +54,12 @@ export class Poster extends Model<
   declare seller: string | null;
   declare tags: CreationOptional<string[]>;
   declare notes: CreationOptional<string>;
+  declare location: string | null;
+  declare ownValueCents: number | null;
+  declare ownValueSource: string | null;
+  declare ownValueDate: IsoDate | null;
+  declare soldPriceCents: number | null;
+  declare soldDate: IsoDate | null;
   declare refreshedAt: Date | null;
   declare createdAt: Date;
   declare updatedAt: Date;
@@ -100,6 +106,12 @@ export function initPoster(sequelize: Sequelize): void {
       seller: DataTypes.TEXT,
       tags: DataTypes.ARRAY(DataTypes.TEXT),
       notes: DataTypes.TEXT,
+      location: DataTypes.TEXT,
+      ownValueCents: DataTypes.BIGINT,
+      ownValueSource: DataTypes.TEXT,
+      ownValueDate: DataTypes.DATEONLY,
+      soldPriceCents: DataTypes.BIGINT,
+      soldDate: DataTypes.DATEONLY,
       refreshedAt: DataTypes.DATE,
       createdAt: DataTypes.DATE,
       updatedAt: DataTypes.DATE,

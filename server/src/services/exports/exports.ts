@@ -35,7 +35,7 @@ async function loadPhotos(
   sections: ExportSection[],
 ): Promise<ReportData['photos']> {
   const keys = sections.flatMap(section =>
-    section.posters.map(poster => poster.displayImageKey),
+    section.posters.flatMap(poster => poster.displayImageKey ?? []),
   );
   const photos: ReportData['photos'] = new Map();
   for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {

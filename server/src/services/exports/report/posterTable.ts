@@ -137,7 +137,8 @@ export function drawPosterTables(
     flow.addSpace(22);
     for (const [index, poster] of section.posters.entries()) {
       itemNumber += 1;
-      const photo = photos.get(poster.displayImageKey);
+      const photo =
+        poster.displayImageKey && photos.get(poster.displayImageKey);
       const row = layOutPosterRow(flow, poster, itemNumber, Boolean(photo));
       if (index === 0) flow.breakPageUnlessFits(...headerRows, row);
       if (index === 0 || flow.breakPageUnlessFits(row)) {
