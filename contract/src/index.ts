@@ -12,6 +12,7 @@ export * from './money';
 export * from './newPosters';
 export * from './notices';
 export * from './ownSales';
+export * from './posterColumns';
 export * from './posters';
 export * from './printingCheck';
 export * from './sales';
