@@ -25,7 +25,7 @@ export const ERA_CUES: [RegExp, ...YearRange][] = [
   [/technicolor/, 1935, 1990],
   [/dolby ?stereo/, 1977, 1994],
   [/eastman ?colou?r|color ?by ?de ?luxe/, 1953, 1985],
-  [/in ?(theaters|theatres|cinemas)/, 1988, Infinity],
+  [/in ?(theaters|theatres|cinemas(?!c))/, 1988, Infinity],
   [/\bimax|real ?d ?3d/, 2002, Infinity],
   [/pg-?13/, 1984, Infinity],
   // Studios
@@ -35,7 +35,7 @@ export const ERA_CUES: [RegExp, ...YearRange][] = [
   [/radio ?pict/, 1929, 1958],
   [/universal[ -]?international/, 1946, 1963],
   [/orion ?pict/, 1979, 1998],
-  [/touchstone|tri-?star|miramax/, 1984, 2016],
+  [/touchstone|disney? ?pictures|tri-?star|miramax/, 1984, 2016],
   [/lions ?gate|dreamworks|fox ?searchlight|focus ?features/, 1995, Infinity],
   [/netflix|blumhouse/, 2010, Infinity],
   [/first ?national/, 1918, 1950],

@@ -6,7 +6,7 @@ export {
 export { isTextMirrored } from './mirroredText';
 export { loadOcrModels, type OcrModels } from './ocr/models';
 export { getPrintingHints } from './printingHints';
-export { rankWorks } from './rankWorks';
+export { isTextConclusive, rankWorks } from './rankWorks';
 export { readBorder } from './readBorder';
 export { readPoster, type PosterReading } from './readPoster';
 export type { TextLine } from './types';

@@ -3,9 +3,11 @@ import {
   MAX_ALTERNATIVE_COUNT,
   MIN_CONFIDENCE,
 } from '@foldline/contract';
+import { sumBy } from 'es-toolkit';
 import type { WorkMatch } from '../types';
-import { isCorroborated } from './lookup/corroboration';
-import { isTitleRead } from './lookup/matchTitle';
+import { isContradicted, isCorroborated } from './lookup/corroboration';
+import { getMatchedText } from './lookup/matchedText';
+import { FULLY_READ_SIMILARITY } from './lookup/matchTitle';
 import { findTextEvidence, type TextEvidence } from './lookup/textEvidence';
 import { findWorkById, type TextIndex } from './lookup/textIndex';
 import { getTextOdds } from './lookup/textOdds';
@@ -14,20 +16,86 @@ import type { TextLine } from './types';
 const MAX_CONFIDENCE = 0.995;
 const MAX_UNCERTAIN_CONFIDENCE = MATCH_CONFIDENCE - 0.01;
 /** Text answers below this are wrong too often to be shown as a match. */
-const MIN_FIRM_TEXT_PROBABILITY = 0.8;
+const MIN_FIRM_PROBABILITY = 0.72;
+/** The share of a title's score that weighs between similar designs. */
+const DESIGN_TITLE_WEIGHT = 0.3;
+const DESIGN_YEAR_LOG_ODDS = 2;
+const CONCLUSIVE = { minConfidence: 0.98, minCreditCount: 0.9 };
 const MIN_LISTED_CONFIDENCE = 0.002;
-const MIN_LISTED_CREDIT_WEIGHT = 0.5;
-const MAX_LISTED_CREDIT_COUNT = 3;
 
 /** The probability of a work from the picture alone. */
 type PictureEvidence = Pick<WorkMatch, 'workId' | 'confidence'>;
 
-function getMatchedText({ work, title, credits }: TextEvidence): string[] {
-  const names = credits
-    .filter(({ weight }) => weight >= MIN_LISTED_CREDIT_WEIGHT)
-    .slice(0, MAX_LISTED_CREDIT_COUNT)
-    .map(({ name }) => name);
-  return isTitleRead(title) ? [work.title, ...names] : names;
+/**
+ * Posters of one tour share their artwork. The words and years that differ
+ * between them divide the picture's probability anew.
+ */
+function weighDesigns(
+  pictures: PictureEvidence[],
+  texts: TextEvidence[],
+): Map<string, number> {
+  const designs = pictures.flatMap(({ workId, confidence }) => {
+    const text = texts.find(({ work }) => work.id === workId);
+    if (!text || confidence < MIN_CONFIDENCE) return [];
+    const logOdds =
+      DESIGN_TITLE_WEIGHT * text.title.score +
+      DESIGN_YEAR_LOG_ODDS * Number(text.hasSameYear);
+    return { workId, confidence, weight: confidence * Math.exp(logOdds) };
+  });
+  const scale =
+    sumBy(designs, design => design.confidence) /
+    sumBy(designs, design => design.weight);
+  return new Map([
+    ...pictures.map(({ workId, confidence }) => [workId, confidence] as const),
+    ...designs.map(({ workId, weight }) => [workId, weight * scale] as const),
+  ]);
+}
+
+/** `texts` must hold the evidence for each work of `pictures`. */
+export function rankEvidence(
+  texts: TextEvidence[],
+  pictures: PictureEvidence[],
+): WorkMatch[] {
+  const pictureProbabilities = weighDesigns(pictures, texts);
+  const noPictureProbability = Math.max(
+    1 - MAX_CONFIDENCE,
+    1 - sumBy(pictures, ({ confidence }) => confidence),
+  );
+  const candidates = texts.map(text => {
+    const pictureProbability = pictureProbabilities.get(text.work.id) ?? 0;
+    const pictureOdds = pictureProbability / noPictureProbability;
+    // A noisy OR: either source can identify the work without the other.
+    const odds = (1 + getTextOdds(text, texts)) * (1 + pictureOdds) - 1;
+    return { text, odds, pictureProbability };
+  });
+  const totalOdds = 1 + sumBy(candidates, ({ odds }) => odds);
+  return candidates
+    .filter(({ odds }) => odds / totalOdds >= MIN_LISTED_CONFIDENCE)
+    .sort(
+      (a, b) =>
+        b.odds - a.odds || (a.text.work.year ?? 0) - (b.text.work.year ?? 0),
+    )
+    .slice(0, 1 + MAX_ALTERNATIVE_COUNT)
+    .map(({ text, odds, pictureProbability }) => {
+      const probability = odds / totalOdds;
+      const pictureConfidence =
+        pictures.find(({ workId }) => workId === text.work.id)?.confidence ?? 0;
+      const isArtworkMatch = pictureConfidence >= MIN_CONFIDENCE;
+      const isSupported =
+        pictureConfidence >= MATCH_CONFIDENCE ||
+        (probability >= MIN_FIRM_PROBABILITY &&
+          (pictureProbability >= MATCH_CONFIDENCE ||
+            isCorroborated(text, texts, isArtworkMatch)));
+      const mayBeFirm = isSupported && !isContradicted(text, texts);
+      return {
+        workId: text.work.id,
+        confidence: Math.min(
+          probability,
+          mayBeFirm ? MAX_CONFIDENCE : MAX_UNCERTAIN_CONFIDENCE,
+        ),
+        evidence: { isArtworkMatch, matchedText: getMatchedText(text) },
+      };
+    });
 }
 
 /**
@@ -42,37 +110,18 @@ export function rankWorks(
   const pictureWorks = pictures.flatMap(
     ({ workId }) => findWorkById(index, workId) ?? [],
   );
-  const noPictureProbability = Math.max(
-    1 - MAX_CONFIDENCE,
-    pictures.reduce((rest, { confidence }) => rest - confidence, 1),
+  return rankEvidence(findTextEvidence(index, lines, pictureWorks), pictures);
+}
+
+/** True when `lines` hold a work's title and a credit, and leave no doubt. */
+export function isTextConclusive(index: TextIndex, lines: TextLine[]): boolean {
+  const texts = findTextEvidence(index, lines, []);
+  const [best] = rankEvidence(texts, []);
+  return texts.some(
+    ({ work, title, creditCount }) =>
+      work.id === best?.workId &&
+      best.confidence >= CONCLUSIVE.minConfidence &&
+      title.similarity >= FULLY_READ_SIMILARITY &&
+      creditCount >= CONCLUSIVE.minCreditCount,
   );
-  const texts = findTextEvidence(index, lines, pictureWorks);
-  const candidates = texts.map(text => {
-    const pictureProbability =
-      pictures.find(({ workId }) => workId === text.work.id)?.confidence ?? 0;
-    const pictureOdds = pictureProbability / noPictureProbability;
-    // A noisy OR: either source can identify the work without the other.
-    const odds = (1 + getTextOdds(text, texts)) * (1 + pictureOdds) - 1;
-    return { text, odds, isArtworkMatch: pictureProbability >= MIN_CONFIDENCE };
-  });
-  const totalOdds = candidates.reduce((sum, { odds }) => sum + odds, 1);
-  return candidates
-    .filter(({ odds }) => odds / totalOdds >= MIN_LISTED_CONFIDENCE)
-    .sort((a, b) => b.odds - a.odds)
-    .slice(0, 1 + MAX_ALTERNATIVE_COUNT)
-    .map(({ text, odds, isArtworkMatch }) => {
-      const probability = odds / totalOdds;
-      const mayBeFirm =
-        isArtworkMatch ||
-        (probability >= MIN_FIRM_TEXT_PROBABILITY &&
-          isCorroborated(text, texts));
-      return {
-        workId: text.work.id,
-        confidence: Math.min(
-          probability,
-          mayBeFirm ? MAX_CONFIDENCE : MAX_UNCERTAIN_CONFIDENCE,
-        ),
-        evidence: { isArtworkMatch, matchedText: getMatchedText(text) },
-      };
-    });
 }

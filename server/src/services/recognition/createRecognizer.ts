@@ -12,7 +12,7 @@ async function loadIndexes(pool: RecognitionPool): Promise<CatalogIndexes> {
   // References are read first, so that each one's work is in the text index.
   const pictureIndex = await loadPictureIndex();
   const works = await Work.findAll({
-    attributes: ['id', 'title', 'kind', 'year', 'credits', 'aliases'],
+    attributes: ['id', 'title', 'kind', 'year', 'usYear', 'credits', 'aliases'],
     where: { ownerId: null },
     raw: true,
   });

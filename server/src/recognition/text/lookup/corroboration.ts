@@ -1,96 +1,158 @@
-import { isTitleRead } from './matchTitle';
+import {
+  FULLY_READ_SIMILARITY,
+  HALF_READ_SIMILARITY,
+  isTitleRead,
+} from './matchTitle';
+import { isPartOfLongerTitle } from './relatives';
+import { getMajorWords, hasTrailingNote, parseSequelTitle } from './terms';
 import type { TextEvidence } from './textEvidence';
-import { isPartOfLongerTitle } from './textOdds';
 
-/** One surname, or most of one full name. */
-const MIN_CREDIT_COUNT = 0.5;
+/** In weights of credits: a full name counts 1, and a surname about half. */
+const ONE_SURNAME = 0.5;
+const ONE_FULL_NAME = 0.9;
+const TWO_NAMES = 1.5;
+const THREE_NAMES = 2.5;
 /** Works that share a star need more than one surname to tell them apart. */
 const SHARED_CAST_LEAD = 0.7;
-const HALF_READ_SIMILARITY = 0.45;
-const FULLY_READ_SIMILARITY = 0.8;
-/** About 11 letters. Shorter titles turn up as other posters' phrases. */
-const DISTINCTIVE_TITLE_SCORE = 25;
+/** In years. */
+const DECISIVE_ERA_GAP = 12;
+/** In letters. One word may as well be a band or a destination. */
+const MIN_DISTINCTIVE_LENGTHS = {
+  oneWord: 10,
+  severalWords: 7,
+  onFilmPoster: 4,
+};
+const MIN_FILM_POSTER_SCORE = 2;
+/** A long description need not be read whole if it is most of the lettering. */
+const LONG_DESCRIPTION = { minScore: 35, minAreaShare: 0.55 };
 
-/** A sequel or remake that the names and the dates do not rule out. */
-function isUnresolvedRelative(own: TextEvidence, rival: TextEvidence): boolean {
-  if (rival === own || !rival.title.key.includes(own.title.key)) return false;
+/** True when the names or the dates speak for `own` and against `rival`. */
+function isRuledOut(rival: TextEvidence, own: TextEvidence): boolean {
   const requiredLead =
-    rival.creditCount >= MIN_CREDIT_COUNT ? SHARED_CAST_LEAD : MIN_CREDIT_COUNT;
-  const isRuledOut =
+    rival.creditCount >= ONE_SURNAME ? SHARED_CAST_LEAD : ONE_SURNAME;
+  return (
     own.creditCount - rival.creditCount >= requiredLead ||
     (own.hasSameYear && !rival.hasSameYear) ||
-    rival.isOtherEra;
-  return !isRuledOut;
+    rival.cueGap - own.cueGap >= DECISIVE_ERA_GAP ||
+    rival.careerGap - own.careerGap >= DECISIVE_ERA_GAP
+  );
 }
 
-function isContradicted(
+/** A sequel's number is often drawn as artwork, so its absence proves nothing. */
+function mayBeOtherPart(own: TextEvidence, rivals: TextEvidence[]): boolean {
+  const { text, key, hasUnreadNumber, glyphs } = own.title;
+  const { seriesKey, numerals } = parseSequelTitle(text);
+  const isSubtitleRead = text.includes(':') && glyphs.length > 0.8 * key.length;
+  if (numerals.length > 0 && (!hasUnreadNumber || isSubtitleRead)) return false;
+  const otherParts = rivals.filter(
+    ({ work, title }) =>
+      work.kind === 'movie' &&
+      title.key !== key &&
+      parseSequelTitle(title.text).seriesKey === seriesKey,
+  );
+  // A catalog that lacks the first film cannot rule it out.
+  if (
+    hasUnreadNumber &&
+    !otherParts.some(({ title }) => title.key === seriesKey)
+  )
+    return true;
+  return otherParts.some(part => !isRuledOut(part, own));
+}
+
+/** Works that share a title divide its probability, so only the title is tested. */
+function isDistinctive({ work, title, filmScore }: TextEvidence): boolean {
+  const { oneWord, severalWords, onFilmPoster } = MIN_DISTINCTIVE_LENGTHS;
+  const isFilmPoster =
+    work.kind === 'movie' && filmScore >= MIN_FILM_POSTER_SCORE;
+  const minLength =
+    getMajorWords(title.text).length > 1 ? severalWords : oneWord;
+  return (
+    title.glyphs.length >= (isFilmPoster ? onFilmPoster : minLength) &&
+    title.similarity >= FULLY_READ_SIMILARITY &&
+    !title.isCited &&
+    // A cataloger adds a note where other posters have the same words.
+    !hasTrailingNote(work.title)
+  );
+}
+
+function isFilmCorroborated(
+  evidence: TextEvidence,
+  rivals: TextEvidence[],
+  hasSecondFact: boolean,
+): boolean {
+  const { title, creditCount, otherNameCount, hasOnlyOtherYears } = evidence;
+  const mayBeUnlistedRemake =
+    (otherNameCount >= 2 || hasOnlyOtherYears) && creditCount < ONE_FULL_NAME;
+  const mayBeUnlistedSequel =
+    (title.hasSubtitle || title.isCited) && creditCount < THREE_NAMES;
+  const mayBeOtherKind =
+    evidence.filmScore <= -MIN_FILM_POSTER_SCORE && creditCount < TWO_NAMES;
+  if (
+    mayBeUnlistedRemake ||
+    mayBeUnlistedSequel ||
+    mayBeOtherKind ||
+    mayBeOtherPart(evidence, rivals)
+  )
+    return false;
+  return (
+    isDistinctive(evidence) ||
+    (isTitleRead(title) && (hasSecondFact || evidence.hasSameYear)) ||
+    creditCount >=
+      (title.similarity >= HALF_READ_SIMILARITY ? TWO_NAMES : THREE_NAMES)
+  );
+}
+
+function isDescriptionCorroborated(
+  evidence: TextEvidence,
+  hasSecondFact: boolean,
+): boolean {
+  const { work, title, hasSameYear, hasOnlyOtherYears } = evidence;
+  const isNamedForYear = work.title.includes(String(work.year));
+  if (isNamedForYear && !hasSameYear) return false;
+  // Performers meet again elsewhere, and a band has many posters a year.
+  if (work.kind === 'music' || work.kind === 'sports') {
+    return (
+      title.similarity >= FULLY_READ_SIMILARITY &&
+      (hasSecondFact || isNamedForYear) &&
+      !hasOnlyOtherYears
+    );
+  }
+  const isLongDescription =
+    title.score >= LONG_DESCRIPTION.minScore &&
+    title.areaShare >= LONG_DESCRIPTION.minAreaShare &&
+    !hasTrailingNote(work.title);
+  return (
+    !hasOnlyOtherYears &&
+    (isLongDescription ||
+      isDistinctive(evidence) ||
+      (isTitleRead(title) && hasSecondFact))
+  );
+}
+
+/** True when the text continues a film's title, as a sequel's poster does. */
+export function isContradicted(
   evidence: TextEvidence,
   rivals: TextEvidence[],
 ): boolean {
-  const { work, title, creditCount, hasOnlyOtherYears } = evidence;
-  // A film's re-release has a later year, but the same stars.
-  const mayBeRerelease = work.kind === 'movie' && creditCount > 1.5;
-  const isSeriesListed =
-    work.kind === 'movie' && evidence.isComprehensiveCatalog;
-  return (
-    title.hasSequelSuffix ||
-    (title.hasUnreadNumber && !isSeriesListed) ||
-    (hasOnlyOtherYears && !mayBeRerelease) ||
-    isPartOfLongerTitle(evidence, rivals) ||
-    rivals.some(rival => isUnresolvedRelative(evidence, rival))
-  );
-}
-
-function hasTitleAndSecondFact({
-  work,
-  title,
-  creditCount,
-  hasSameYear,
-}: TextEvidence): boolean {
-  // Performers meet again elsewhere, so the venue in such a title must be read.
-  const isRead =
-    work.kind === 'movie'
-      ? isTitleRead(title)
-      : Math.max(title.similarity, title.wordSimilarity) >=
-        FULLY_READ_SIMILARITY;
-  // A band has many posters a year, and a festival named for its year has one.
-  const isYearSpecific =
-    work.kind !== 'music' || work.title.includes(String(work.year));
-  return (
-    isRead &&
-    !title.isCited &&
-    (creditCount >= MIN_CREDIT_COUNT || (hasSameYear && isYearSpecific))
-  );
-}
-
-/** Valid only where a namesake or a sequel with this cast would be listed too. */
-function isUniqueFilm({
-  work,
-  title,
-  creditCount,
-  isOtherKind,
-}: TextEvidence): boolean {
-  const isDistinctiveTitle =
-    title.score >= DISTINCTIVE_TITLE_SCORE &&
-    title.similarity >= FULLY_READ_SIMILARITY &&
-    !title.isCited &&
-    !isOtherKind;
-  const minCreditCount = title.similarity >= HALF_READ_SIMILARITY ? 2 : 3;
+  const { work, title } = evidence;
   return (
     work.kind === 'movie' &&
-    (isDistinctiveTitle || creditCount >= minCreditCount)
+    isTitleRead(title) &&
+    (title.hasSequelSuffix || isPartOfLongerTitle(evidence, rivals))
   );
 }
 
-/** Whether the text may give a firm match, as opposed to an uncertain one. */
+/**
+ * Whether the text may give a firm match, as opposed to an uncertain one. A weak
+ * match of the artwork counts as one more fact, and overrides no doubt.
+ */
 export function isCorroborated(
   evidence: TextEvidence,
   rivals: TextEvidence[],
+  isArtworkMatch: boolean,
 ): boolean {
-  if (isContradicted(evidence, rivals)) return false;
-  if (evidence.isComprehensiveCatalog)
-    return hasTitleAndSecondFact(evidence) || isUniqueFilm(evidence);
-  const mayBeUnlistedSequel =
-    evidence.work.kind === 'movie' && evidence.title.hasAdjoiningText;
-  return hasTitleAndSecondFact(evidence) && !mayBeUnlistedSequel;
+  const hasSecondFact = isArtworkMatch || evidence.creditCount >= ONE_SURNAME;
+  return evidence.work.kind === 'movie'
+    ? isFilmCorroborated(evidence, rivals, hasSecondFact)
+    : isDescriptionCorroborated(evidence, hasSecondFact);
 }

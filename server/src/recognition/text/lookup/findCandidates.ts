@@ -1,28 +1,27 @@
-import type { WorkSummary } from '@foldline/contract';
+import { union } from 'es-toolkit';
 import { toSearchKey } from '../searchKey';
-import type { Aligner, Alignment } from './alignment';
+import { getSimilarity, type Aligner, type Alignment } from './alignment';
 import type { Glyph } from './glyphs';
-import {
-  countLists,
-  getIntegers,
-  getListLength,
-  getString,
-} from './sharedLists';
+import { countLists, getIntegers, getString } from './sharedLists';
 import {
   getTrigrams,
   getWork,
+  type IndexedWork,
   type TermIndex,
   type TextIndex,
 } from './textIndex';
 
-const MAX_TITLE_COUNT = 120;
-const MAX_NAME_COUNT = 80;
+const MAX_TITLE_COUNT = 100;
+const MAX_NAME_COUNT = 60;
 const MAX_SURNAME_COUNT = 30;
-const MAX_CANDIDATE_COUNT = 50;
+const MAX_WORD_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 36;
+const MAX_DESCRIBED_CANDIDATE_COUNT = 12;
 const MIN_TRIGRAM_SHARE = 0.3;
 /** Among 100,000 names, one often reaches this alignment score by chance. */
 const CHANCE_NAME_SCORE = 12;
 const CHANCE_SURNAME_SCORE = 6;
+const CHANCE_WORD_SCORE = 5;
 
 /** A line with the ends of the lines that lead into it and follow it. */
 interface Passage {
@@ -53,34 +52,47 @@ function createPassages(glyphs: Glyph[]): Passage[] {
     });
 }
 
+export function findTrigrams(glyphs: Glyph[]): Set<number> {
+  return new Set(
+    createPassages(glyphs).flatMap(({ trigrams }) => [...trigrams]),
+  );
+}
+
 /** The terms that share the most trigrams with any one passage. */
 function shortlistTerms(
   index: TermIndex,
   passages: Passage[],
   limit: number,
 ): number[] {
-  const scores = new Map<number, number>();
-  const hitCounts = new Uint16Array(countLists(index.keys));
+  const keyOffsets = index.keys.offsets;
+  const scores = new Float32Array(countLists(index.keys));
+  const hitCounts = new Uint16Array(scores.length);
+  const scoredTerms: number[] = [];
   for (const { trigrams, lineTrigramCount, weight } of passages) {
-    const postings = [...trigrams].map(trigram =>
-      getIntegers(index.termsByTrigram, trigram),
-    );
-    for (const terms of postings) for (const term of terms) hitCounts[term]!++;
-    for (const terms of postings) {
-      for (const term of terms) {
-        const hitCount = hitCounts[term]!;
-        hitCounts[term] = 0;
-        const share =
-          hitCount / Math.max(1, getListLength(index.keys, term) - 2);
-        if (share < MIN_TRIGRAM_SHARE) continue;
-        // A short title has few trigrams, but fills its line.
-        const lineShare = Math.min(1, hitCount / lineTrigramCount);
-        const score = weight * share * (hitCount + 4 * lineShare);
-        scores.set(term, Math.max(score, scores.get(term) ?? 0));
+    const hitTerms: number[] = [];
+    for (const trigram of trigrams) {
+      const terms = getIntegers(index.termsByTrigram, trigram);
+      for (let posting = 0; posting < terms.length; posting++) {
+        const term = terms[posting]!;
+        if (hitCounts[term]!++ === 0) hitTerms.push(term);
       }
     }
+    for (const term of hitTerms) {
+      const hitCount = hitCounts[term]!;
+      hitCounts[term] = 0;
+      const keyLength = keyOffsets[term + 1]! - keyOffsets[term]!;
+      const share = hitCount / Math.max(1, keyLength - 2);
+      if (share < MIN_TRIGRAM_SHARE) continue;
+      // A short title has few trigrams, but fills its line.
+      const lineShare = Math.min(1, hitCount / lineTrigramCount);
+      if (scores[term] === 0) scoredTerms.push(term);
+      scores[term] = Math.max(
+        scores[term]!,
+        weight * share * (hitCount + 4 * lineShare),
+      );
+    }
   }
-  return getBestKeys(scores, limit);
+  return scoredTerms.sort((a, b) => scores[b]! - scores[a]!).slice(0, limit);
 }
 
 function getBestKeys(scores: Map<number, number>, limit: number): number[] {
@@ -97,8 +109,11 @@ function scoreWorks(
   surnames: TermMatch[],
 ): Map<number, number> {
   const scores = new Map<number, number>();
-  for (const { score, glyphs, workIndexes } of titles) {
-    const titleScore = score * (0.5 + glyphs[0]!.prominence);
+  for (const { key, score, glyphs, workIndexes } of titles) {
+    const titleScore =
+      score *
+      (0.5 + glyphs[0]!.prominence) *
+      (0.2 + getSimilarity(score, key.length));
     for (const workIndex of workIndexes) {
       scores.set(workIndex, Math.max(titleScore, scores.get(workIndex) ?? 0));
     }
@@ -113,6 +128,20 @@ function scoreWorks(
     addScore(name, Math.min(6, name.score - CHANCE_NAME_SCORE));
   for (const name of surnames)
     addScore(name, Math.min(4, name.score - CHANCE_SURNAME_SCORE));
+  return scores;
+}
+
+/** Large words that few titles contain count for the most. */
+function scoreDescribedWorks(words: TermMatch[]): Map<number, number> {
+  const scores = new Map<number, number>();
+  for (const { score, glyphs, workIndexes } of words) {
+    if (score <= CHANCE_WORD_SCORE) continue;
+    const wordScore =
+      ((score - CHANCE_WORD_SCORE) * (0.3 + glyphs[0]!.prominence)) /
+      (2 + Math.log(workIndexes.length));
+    for (const workIndex of workIndexes)
+      scores.set(workIndex, wordScore + (scores.get(workIndex) ?? 0));
+  }
   return scores;
 }
 
@@ -132,7 +161,7 @@ export function findCandidates(
   index: TextIndex,
   glyphs: Glyph[],
   align: Aligner,
-): { works: WorkSummary[]; names: Alignment[] } {
+): { works: IndexedWork[]; names: TermMatch[] } {
   const matchTerms = createTermMatcher(glyphs, align);
   const names = matchTerms(index.names, MAX_NAME_COUNT);
   const scores = scoreWorks(
@@ -140,10 +169,15 @@ export function findCandidates(
     names,
     matchTerms(index.surnames, MAX_SURNAME_COUNT),
   );
+  const wordScores = scoreDescribedWorks(
+    matchTerms(index.words, MAX_WORD_COUNT),
+  );
+  const workIndexes = union(
+    getBestKeys(scores, MAX_CANDIDATE_COUNT),
+    getBestKeys(wordScores, MAX_DESCRIBED_CANDIDATE_COUNT),
+  );
   return {
-    works: getBestKeys(scores, MAX_CANDIDATE_COUNT).map(workIndex =>
-      getWork(index, workIndex),
-    ),
+    works: workIndexes.map(workIndex => getWork(index, workIndex)),
     names,
   };
 }

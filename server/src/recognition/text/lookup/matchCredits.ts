@@ -1,11 +1,16 @@
-import { PERFECT_SYMBOL_SCORE, type Aligner } from './alignment';
+import { clamp } from 'es-toolkit';
+import { PERFECT_SYMBOL_SCORE } from './alignment';
 import type { Glyph } from './glyphs';
+import type { PosterEvidence } from './posterEvidence';
 import { getNameKey, getSurnameKey } from './terms';
+import { getTrigrams, STAR_COUNT } from './textIndex';
 
 const MAX_CREDIT_COUNT = 12;
 /** Many people share a surname, so alone it counts for less than a full name. */
 const SURNAME_WEIGHT = 0.6;
 const MIN_NEW_GLYPH_COUNT = 3;
+/** A name that shares fewer with the poster is not worth aligning. */
+const MIN_SHARED_TRIGRAM_COUNT = 2;
 
 export interface CreditMatch {
   name: string;
@@ -14,17 +19,35 @@ export interface CreditMatch {
   glyphs: Glyph[];
 }
 
+/** From 0 at `low` to 1 at `high`. */
 function interpolate(value: number, low: number, high: number): number {
-  return Math.min(1, Math.max(0, (value - low) / (high - low)));
+  return clamp((value - low) / (high - low), 0, 1);
 }
 
-function matchCredit(name: string, align: Aligner): CreditMatch {
+function matchCredit(
+  name: string,
+  isStar: boolean,
+  { align, trigrams, names }: PosterEvidence,
+): CreditMatch {
   const nameKey = getNameKey(name);
+  const sharedTrigrams = getTrigrams(nameKey).filter(trigram =>
+    trigrams.has(trigram),
+  );
+  if (
+    sharedTrigrams.length <
+    Math.min(MIN_SHARED_TRIGRAM_COUNT, nameKey.length - 2)
+  )
+    return { name, weight: 0, glyphs: [] };
   const full = align(nameKey);
   const fullWeight = interpolate(full.score, 8, 16);
   const surnameKey = getSurnameKey(name);
   const surname = align(surnameKey);
+  const isOtherPerson = names.some(
+    ({ key, glyphs }) => key !== nameKey && glyphs.includes(surname.glyphs[0]!),
+  );
   const isSurnameRead =
+    isStar &&
+    !isOtherPerson &&
     surname.score >= surnameKey.length * PERFECT_SYMBOL_SCORE * 0.6;
   const surnameWeight = isSurnameRead
     ? SURNAME_WEIGHT * interpolate(surname.score, 6, 11)
@@ -43,11 +66,11 @@ function matchCredit(name: string, align: Aligner): CreditMatch {
 export function matchCredits(
   credits: string[],
   titleGlyphs: Glyph[],
-  align: Aligner,
+  poster: PosterEvidence,
 ): CreditMatch[] {
   const candidates = credits
     .slice(0, MAX_CREDIT_COUNT)
-    .map(name => matchCredit(name, align))
+    .map((name, index) => matchCredit(name, index < STAR_COUNT, poster))
     .filter(({ weight }) => weight > 0)
     .sort((a, b) => b.weight - a.weight);
   const usedGlyphs = new Set(titleGlyphs);

@@ -1,53 +1,87 @@
+import { maxBy, uniq } from 'es-toolkit';
+import { getSimilarity, PHRASE_COST, type Alignment } from './alignment';
+import type { Glyph } from './glyphs';
+import type { PosterEvidence } from './posterEvidence';
 import {
-  PERFECT_SYMBOL_SCORE,
-  type Aligner,
-  type Alignment,
-} from './alignment';
-import { getMajorWords, getTitleSpellings } from './terms';
+  getQuotedParts,
+  getSpellings,
+  getTitleParts,
+  isMinorWord,
+  splitWords,
+} from './terms';
+import { getTitles, type IndexedWork } from './textIndex';
 
-/** What a word must score to count without its neighbors, which is its cost. */
-const SCATTERED_WORD_COST = 4.5;
 const MIN_SIMILARITY = 0.6;
+export const FULLY_READ_SIMILARITY = 0.8;
+export const HALF_READ_SIMILARITY = 0.45;
+
+/** How much of the title was looked for, and whether in one piece. */
+type TitleForm = 'whole' | 'majorWords' | 'part' | 'phrases';
 
 export interface TitleMatch extends Alignment {
-  /** The score as a share of that of a flawless reading, from 0 to 1. */
+  /** The work's title or one of its aliases. */
+  text: string;
+  form: TitleForm;
+  /** `glyphs`, divided where they are not adjacent on the poster. */
+  phrases: Glyph[][];
   similarity: number;
-  /** The same for the title's words, wherever on the poster they stand. */
-  wordSimilarity: number;
 }
 
-function getSimilarity(score: number, symbolCount: number): number {
-  return Math.max(0, score) / (Math.max(1, symbolCount) * PERFECT_SYMBOL_SCORE);
+/** A stylized title is often repeated, more legibly, in the small print. */
+function alignTitle(key: string, poster: PosterEvidence): Alignment {
+  const best = poster.align(key);
+  if (getSimilarity(best.score, key.length) < MIN_SIMILARITY) return best;
+  const { score, glyphs } = poster.alignHeadline(key);
+  return getSimilarity(score, key.length) >= HALF_READ_SIMILARITY
+    ? { score: best.score, glyphs }
+    : best;
 }
 
-/** Suits titles that describe a poster, such as a band and a venue. */
-function matchScatteredWords(title: string, align: Aligner) {
-  const words = [...new Set(getMajorWords(title))];
-  const alignments = words
-    .filter(
-      word => getSimilarity(align(word).score, word.length) >= MIN_SIMILARITY,
-    )
-    .map(align)
-    .filter(({ score }) => score > SCATTERED_WORD_COST);
-  const scoreSum = alignments.reduce((sum, { score }) => sum + score, 0);
-  return {
-    score: scoreSum - alignments.length * SCATTERED_WORD_COST,
-    glyphs: alignments.flatMap(({ glyphs }) => glyphs),
-    similarity: getSimilarity(scoreSum, words.join('').length),
-  };
+function matchForms(
+  text: string,
+  isFilm: boolean,
+  poster: PosterEvidence,
+): TitleMatch[] {
+  const matchWords = (form: TitleForm, words: string[]) =>
+    getSpellings(words).map(key => {
+      const { score, glyphs } = alignTitle(key, poster);
+      const similarity = getSimilarity(score, key.length);
+      return { text, form, score, glyphs, phrases: [glyphs], similarity };
+    });
+  const words = splitWords(text);
+  const { score, phrases } = poster.alignPhrases(words);
+  return [
+    ...matchWords('whole', words),
+    ...matchWords(
+      'majorWords',
+      words.filter(word => !isMinorWord(word)),
+    ),
+    ...(isFilm ? getTitleParts(text) : getQuotedParts(text)).flatMap(part =>
+      matchWords('part', part),
+    ),
+    {
+      text,
+      form: 'phrases',
+      score,
+      glyphs: uniq(phrases.flat()),
+      phrases,
+      similarity: getSimilarity(
+        score + phrases.length * PHRASE_COST,
+        words.join('').length,
+      ),
+    },
+  ];
 }
 
-export function matchTitle(title: string, align: Aligner): TitleMatch {
-  const matches = getTitleSpellings(title).map(key => {
-    const alignment = align(key);
-    return {
-      ...alignment,
-      similarity: getSimilarity(alignment.score, key.length),
-    };
-  });
-  const scattered = matchScatteredWords(title, align);
-  const best = matches.reduce((a, b) => (b.score > a.score ? b : a), scattered);
-  return { ...best, wordSimilarity: scattered.similarity };
+/** The best occurrence of the work's title or of one of its aliases. */
+export function matchTitle(
+  work: IndexedWork,
+  poster: PosterEvidence,
+): TitleMatch {
+  const matches = getTitles(work).flatMap(text =>
+    matchForms(text, work.kind === 'movie', poster),
+  );
+  return maxBy(matches, ({ score }) => score)!;
 }
 
 export function isTitleRead({ similarity }: TitleMatch): boolean {

@@ -4,7 +4,7 @@ export interface SharedLists<Values extends Uint8Array | Uint32Array> {
   values: Values;
 }
 
-function createSharedIntegers(length: number): Uint32Array {
+export function createSharedIntegers(length: number): Uint32Array {
   return new Uint32Array(
     new SharedArrayBuffer(length * Uint32Array.BYTES_PER_ELEMENT),
   );
@@ -38,13 +38,6 @@ export function countLists({
   offsets,
 }: SharedLists<Uint8Array | Uint32Array>): number {
   return offsets.length - 1;
-}
-
-export function getListLength(
-  { offsets }: SharedLists<Uint8Array | Uint32Array>,
-  index: number,
-): number {
-  return offsets[index + 1]! - offsets[index]!;
 }
 
 export function getIntegers(

@@ -1,58 +1,33 @@
-import type { Kind, WorkSummary } from '@foldline/contract';
+import { sumBy, uniqBy } from 'es-toolkit';
+import { getSupport, scoreWords, SUBJECTS } from '../../naming/cues';
 import { isOverlapping } from '../boxes';
-import { findKind } from '../kind';
-import { selectDistinctLines } from '../layout';
 import type { TextLine } from '../types';
-import { findYears, isOtherEra } from '../years';
-import { createAligner, type Aligner } from './alignment';
-import { findCandidates } from './findCandidates';
-import { createGlyphs, getLines, type Glyph } from './glyphs';
+import { compareEra, type EraEvidence } from './eraEvidence';
+import { getLines, type Glyph } from './glyphs';
 import { matchCredits, type CreditMatch } from './matchCredits';
 import { matchTitle, type TitleMatch } from './matchTitle';
-import type { TextIndex } from './textIndex';
+import { findPosterEvidence, type PosterEvidence } from './posterEvidence';
+import type { IndexedWork, TextIndex } from './textIndex';
 import { describeTitle, type TitleEvidence } from './titleEvidence';
 
-/** The alignment score from which a name is taken to be on the poster. */
-const CERTAIN_NAME_SCORE = 18;
-const MEAN_NAME_LENGTH = 12;
-
-interface PosterText {
-  lines: TextLine[];
-  /** Without repeated readings of one region. */
-  distinctLines: TextLine[];
-  glyphs: Glyph[];
-  align: Aligner;
-  /** The glyphs that spell a name credited anywhere in the catalog. */
-  nameGlyphs: Set<Glyph>;
-  years: number[];
-  kind: Kind | null;
-  isComprehensiveCatalog: boolean;
-}
-
-export interface TextEvidence {
-  work: WorkSummary;
+export interface TextEvidence extends EraEvidence {
+  work: IndexedWork;
   title: TitleEvidence;
   credits: CreditMatch[];
   /** The sum of the weights of `credits`. */
   creditCount: number;
-  /** About how many names were read that only other works credit. */
+  /** How many names were read that only other works credit. */
   otherNameCount: number;
-  hasSameYear: boolean;
-  hasOnlyOtherYears: boolean;
-  isOtherEra: boolean;
-  isOtherKind: boolean;
-  isComprehensiveCatalog: boolean;
+  /** About the log odds that the poster's other words give for a film poster. */
+  filmScore: number;
 }
 
-/** The glyphs that neither the title nor the credits account for. */
+/** The glyphs that are not `matchedGlyphs`, with each region counted once. */
 function findOtherGlyphs(
-  poster: PosterText,
+  poster: PosterEvidence,
   title: TitleMatch,
-  credits: CreditMatch[],
+  matchedGlyphs: Set<Glyph>,
 ): Glyph[] {
-  const matchedGlyphs = new Set(
-    [title, ...credits].flatMap(({ glyphs }) => glyphs),
-  );
   const titleLines = getLines(title.glyphs);
   const otherLines = poster.distinctLines.filter(
     line => !titleLines.some(({ box }) => isOverlapping(box, line.box)),
@@ -63,42 +38,39 @@ function findOtherGlyphs(
   );
 }
 
-function compareYears(
-  { title, kind, year }: WorkSummary,
-  { lines, years }: PosterText,
-) {
-  if (year === null)
-    return { hasSameYear: false, hasOnlyOtherYears: false, isOtherEra: false };
-  // A film's copyright may date from the year before its release.
-  const tolerance = kind === 'movie' ? 1 : 0;
-  const isOtherYear = (printedYear: number) =>
-    Math.abs(printedYear - year) > tolerance &&
-    !title.includes(String(printedYear));
-  return {
-    hasSameYear: years.includes(year),
-    hasOnlyOtherYears: years.length > 0 && years.every(isOtherYear),
-    isOtherEra: isOtherEra(lines, year),
-  };
+/** Words of a film's own title, as in "Grand Prix", say nothing against it. */
+function getFilmScore(work: IndexedWork, { cues }: PosterEvidence): number {
+  const titleScores = scoreWords(work.kind === 'movie' ? work.title : '');
+  const otherScores = SUBJECTS.filter(subject => subject !== 'film').map(
+    subject => getSupport(cues, subject) - titleScores[subject],
+  );
+  return cues.scores.film - Math.max(0, ...otherScores);
 }
 
-function getTextEvidence(work: WorkSummary, poster: PosterText): TextEvidence {
-  const { lines, align, nameGlyphs, kind } = poster;
-  const title = matchTitle(work.title, align);
-  const credits = matchCredits(work.credits, title.glyphs, align);
-  const otherGlyphs = findOtherGlyphs(poster, title, credits);
-  const unnamedGlyphs = otherGlyphs.filter(glyph => !nameGlyphs.has(glyph));
-  // A name says nothing against a work whose credits are unknown.
-  const otherNameLength =
-    work.credits.length > 0 ? otherGlyphs.length - unnamedGlyphs.length : 0;
+function getTextEvidence(
+  work: IndexedWork,
+  poster: PosterEvidence,
+): TextEvidence {
+  const title = matchTitle(work, poster);
+  const credits = matchCredits(work.credits, title.glyphs, poster);
+  const matchedGlyphs = new Set(
+    [title, ...credits].flatMap(({ glyphs }) => glyphs),
+  );
+  const unnamedGlyphs = findOtherGlyphs(poster, title, matchedGlyphs).filter(
+    glyph => !poster.nameGlyphs.has(glyph),
+  );
+  const otherNames = poster.names.filter(
+    ({ glyphs }) => !glyphs.some(glyph => matchedGlyphs.has(glyph)),
+  );
   return {
     work,
-    title: describeTitle(work.title, title, unnamedGlyphs, lines),
+    title: describeTitle(title, unnamedGlyphs, poster),
     credits,
-    creditCount: credits.reduce((sum, { weight }) => sum + weight, 0),
-    otherNameCount: otherNameLength / MEAN_NAME_LENGTH,
-    ...compareYears(work, poster),
-    isOtherKind: kind !== null && kind !== work.kind,
-    isComprehensiveCatalog: poster.isComprehensiveCatalog,
+    creditCount: sumBy(credits, ({ weight }) => weight),
+    // A name says nothing against a work whose credits are unknown.
+    otherNameCount: work.credits.length > 0 ? otherNames.length : 0,
+    ...compareEra(work, poster),
+    filmScore: getFilmScore(work, poster),
   };
 }
 
@@ -106,24 +78,10 @@ function getTextEvidence(work: WorkSummary, poster: PosterText): TextEvidence {
 export function findTextEvidence(
   index: TextIndex,
   lines: TextLine[],
-  extraWorks: WorkSummary[],
+  extraWorks: IndexedWork[],
 ): TextEvidence[] {
-  const glyphs = createGlyphs(lines);
-  const align = createAligner(glyphs);
-  const { works, names } = findCandidates(index, glyphs, align);
-  const certainNames = names.filter(({ score }) => score >= CERTAIN_NAME_SCORE);
-  const poster = {
-    lines,
-    distinctLines: selectDistinctLines(lines),
-    glyphs,
-    align,
-    nameGlyphs: new Set(certainNames.flatMap(name => name.glyphs)),
-    years: findYears(lines),
-    kind: findKind(lines),
-    isComprehensiveCatalog: index.isComprehensive,
-  };
-  const worksById = new Map(
-    [...works, ...extraWorks].map(work => [work.id, work]),
+  const poster = findPosterEvidence(index, lines);
+  return uniqBy([...poster.candidates, ...extraWorks], work => work.id).map(
+    work => getTextEvidence(work, poster),
   );
-  return [...worksById.values()].map(work => getTextEvidence(work, poster));
 }

@@ -1,17 +1,26 @@
 import type { WorkSummary } from '@foldline/contract';
+import { memoize } from 'es-toolkit';
 import { SYMBOL_COUNT } from './glyphs';
 import {
   countLists,
+  createSharedIntegers,
   getString,
   shareIntegerLists,
   shareStrings,
   type SharedLists,
 } from './sharedLists';
-import { getNameKey, getSurnameKey, getTitleTerms } from './terms';
+import { getNameKey, getSurnameKey, getTitleTerms, splitWords } from './terms';
 
-const STAR_COUNT = 5;
-/** A catalog of this many films lists most of those that have a US poster. */
-export const COMPREHENSIVE_FILM_COUNT = 20_000;
+/** Only a work's first credits are billed by surname alone. */
+export const STAR_COUNT = 5;
+const MIN_INDEXED_WORD_LENGTH = 4;
+
+export interface IndexedWork extends WorkSummary {
+  /** Other release titles. */
+  aliases?: string[];
+  /** The year of a film's US release, where it differs from `year`. */
+  usYear?: number | null;
+}
 
 /** An inverted file from trigrams to terms, and from terms to works. */
 export interface TermIndex {
@@ -23,8 +32,11 @@ export interface TermIndex {
 export interface TextIndex {
   /** Each work as JSON, sorted by id. */
   works: SharedLists<Uint8Array>;
-  isComprehensive: boolean;
+  /** Each work's year, or 0. */
+  years: Uint32Array;
   titles: TermIndex;
+  /** The words of titles that describe a poster, which may print them apart. */
+  words: TermIndex;
   names: TermIndex;
   /** Posters often bill their stars by surname alone. */
   surnames: TermIndex;
@@ -65,26 +77,49 @@ export function buildTermIndex(keysByWork: string[][]): TermIndex {
   };
 }
 
-export function buildTextIndex(works: WorkSummary[]): TextIndex {
+export function getTitles({ title, aliases = [] }: IndexedWork): string[] {
+  return [title, ...aliases];
+}
+
+function getIndexedWords(work: IndexedWork): string[] {
+  if (work.kind === 'movie') return [];
+  return getTitles(work)
+    .flatMap(splitWords)
+    .filter(word => word.length >= MIN_INDEXED_WORD_LENGTH);
+}
+
+export function buildTextIndex(works: IndexedWork[]): TextIndex {
   const sorted = works.toSorted((a, b) => (a.id < b.id ? -1 : 1));
+  const years = createSharedIntegers(sorted.length);
+  years.set(sorted.map(work => work.year ?? 0));
+  // Most names are credited in several works.
+  const getCachedNameKey = memoize(getNameKey);
+  const getCachedSurnameKey = memoize(getSurnameKey);
   return {
     works: shareStrings(sorted.map(work => JSON.stringify(work))),
-    isComprehensive:
-      works.filter(work => work.kind === 'movie').length >=
-      COMPREHENSIVE_FILM_COUNT,
-    titles: buildTermIndex(sorted.map(work => getTitleTerms(work.title))),
-    names: buildTermIndex(sorted.map(work => work.credits.map(getNameKey))),
+    years,
+    titles: buildTermIndex(
+      sorted.map(work => getTitles(work).flatMap(getTitleTerms)),
+    ),
+    words: buildTermIndex(sorted.map(getIndexedWords)),
+    names: buildTermIndex(
+      sorted.map(work => work.credits.map(name => getCachedNameKey(name))),
+    ),
     surnames: buildTermIndex(
-      sorted.map(work => work.credits.slice(0, STAR_COUNT).map(getSurnameKey)),
+      sorted.map(work =>
+        work.credits
+          .slice(0, STAR_COUNT)
+          .map(name => getCachedSurnameKey(name)),
+      ),
     ),
   };
 }
 
-export function getWork(index: TextIndex, workIndex: number): WorkSummary {
+export function getWork(index: TextIndex, workIndex: number): IndexedWork {
   return JSON.parse(getString(index.works, workIndex));
 }
 
-export function findWorkById(index: TextIndex, id: string): WorkSummary | null {
+export function findWorkById(index: TextIndex, id: string): IndexedWork | null {
   let [low, high] = [0, countLists(index.works)];
   while (low < high) {
     const middle = (low + high) >> 1;

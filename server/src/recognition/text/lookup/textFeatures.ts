@@ -1,0 +1,109 @@
+import { clamp } from 'es-toolkit';
+import { hasShorterReading, isPartOfLongerTitle, isRemake } from './relatives';
+import type { TextEvidence } from './textEvidence';
+
+const LEAD_CREDIT_COUNT = 3;
+/** Shop signs and watermarks are narrower than this, in long edges of the sheet. */
+const MIN_TITLE_WIDTH = 0.22;
+
+/** From 0 for a gap of `freeYears` or less, to 1 for one of 25 years more. */
+function scaleGap(gap: number, freeYears: number): number {
+  return clamp((gap - freeYears) / 25, 0, 1);
+}
+
+function getTitleInformation({ title }: TextEvidence): number {
+  return Math.log1p(Math.max(0, title.score) / 5);
+}
+
+function getCommonFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
+  const { work, title, credits } = evidence;
+  return {
+    titleNarrowness:
+      credits.length === 0 &&
+      clamp(2 * (1 - title.width / MIN_TITLE_WIDTH), 0, 1),
+    isAlias: title.text !== work.title,
+    isPartOfLongerTitle: isPartOfLongerTitle(evidence, rivals),
+    hasSameYear: evidence.hasSameYear,
+    hasOnlyOtherYears: evidence.hasOnlyOtherYears,
+    cueGap: scaleGap(evidence.cueGap, 2),
+  };
+}
+
+function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
+  const { work, title, credits, filmScore } = evidence;
+  const creditInformation = Math.log1p(Math.min(evidence.creditCount, 6));
+  const leadCount = credits
+    .filter(({ name }) => work.credits.indexOf(name) < LEAD_CREDIT_COUNT)
+    .reduce((sum, { weight }) => sum + Math.min(1, 2 * weight), 0);
+  const unreadLeadShare =
+    1 - leadCount / clamp(work.credits.length, 1, LEAD_CREDIT_COUNT);
+  return {
+    isFilm: true,
+    // Few posters survive from the early decades.
+    recency: (Math.min(work.year ?? 1950, 1950) - 1950) / 30,
+    isRemake: isRemake(evidence, rivals),
+    careerGap: scaleGap(evidence.careerGap, 5),
+    titleInformation: getTitleInformation(evidence),
+    titleClarity: title.similarity ** 4,
+    titleProminence: title.similarity * title.prominence,
+    titleBlockShare: title.similarity * title.blockShare,
+    titleAreaShare: clamp(title.score / 10, 0, 1) * title.areaShare,
+    titleNameShare: title.similarity * title.nameShare,
+    isShortened: title.form === 'part' && title.similarity,
+    hasShorterReading: hasShorterReading(evidence, rivals),
+    // Misread letters leave a glyph each. Whole words that are absent leave none.
+    absentLetterShare:
+      title.similarity *
+      clamp((title.key.length - title.glyphs.length - 1) / 3, 0, 1),
+    isScattered: title.form === 'phrases' && title.similarity,
+    isCited: title.isCited && title.similarity,
+    hasSequelSuffix: title.hasSequelSuffix && title.similarity,
+    hasUnreadNumber: title.hasUnreadNumber && title.similarity,
+    creditInformation,
+    castWithoutTitle:
+      clamp(evidence.creditCount - 1, 0, 4) * (1 - title.similarity),
+    // A poster whose names are legible shows the film's leads among them. One
+    // other name is often only the director's.
+    unreadLeads:
+      work.credits.length > 0 &&
+      unreadLeadShare *
+        Math.log1p(
+          Math.max(0, evidence.otherNameCount - 0.8) + evidence.creditCount,
+        ),
+    otherNameCount:
+      Math.log1p(evidence.otherNameCount) * (1 - title.similarity),
+    otherKindScore: clamp(-filmScore / 3, 0, 2),
+  };
+}
+
+/** Such a title describes its poster, and its words stand anywhere on it. */
+function getDescriptionFeatures(evidence: TextEvidence) {
+  const { title, creditCount, filmScore } = evidence;
+  return {
+    isDescribed: true,
+    descriptionInformation: getTitleInformation(evidence),
+    descriptionShare: title.similarity,
+    isQuotationOnly: title.form === 'part' && title.similarity,
+    descriptionProminence: clamp(title.score / 15, 0, 1) * title.prominence,
+    descriptionAreaShare: clamp(title.score / 15, 0, 1) * title.areaShare,
+    descriptionCreditInformation: Math.log1p(creditCount),
+    filmScore: clamp(filmScore / 3, 0, 2),
+  };
+}
+
+export type Feature = keyof (ReturnType<typeof getCommonFeatures> &
+  ReturnType<typeof getFilmFeatures> &
+  ReturnType<typeof getDescriptionFeatures>);
+
+/** The features that apply to the work's kind, with their values. */
+export function getFeatures(
+  evidence: TextEvidence,
+  rivals: TextEvidence[],
+): [Feature, number][] {
+  return Object.entries({
+    ...getCommonFeatures(evidence, rivals),
+    ...(evidence.work.kind === 'movie'
+      ? getFilmFeatures(evidence, rivals)
+      : getDescriptionFeatures(evidence)),
+  }).map(([name, value]) => [name as Feature, Number(value)]);
+}
