@@ -11,6 +11,7 @@ import { hasReplacedTitle } from './replacedTitle';
 import { estimateAspectRatio } from './sheet/aspectRatio';
 import {
   findWorkById,
+  isTextConclusive,
   isTextMirrored,
   rankWorks,
   readPoster,
@@ -176,7 +177,9 @@ export async function identifyPoster(
   const byPicture = await identifyByPicture(search, context);
   if (byPicture) return byPicture;
 
-  const reading = await readPoster(ocrModels, search.photo);
+  const isSufficient = (lines: TextLine[]) =>
+    isTextConclusive(context.textIndex, lines);
+  const reading = await readPoster(ocrModels, search.photo, isSufficient);
   if (
     search.hasFoundArtwork() ||
     !(await isTextMirrored(ocrModels, photo, reading))
@@ -188,7 +191,7 @@ export async function identifyPoster(
     (await identifyByPicture(search, context)) ??
     identifyByReading(
       search,
-      await readPoster(ocrModels, search.photo),
+      await readPoster(ocrModels, search.photo, isSufficient),
       context,
     )
   );

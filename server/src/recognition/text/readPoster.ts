@@ -20,9 +20,6 @@ import type { TextLine } from './types';
 
 /** In pixel columns of the recognizer. What a stage leaves passes to the next. */
 const COLUMN_BUDGETS = { firstReading: 4000, headlines: 3000, longLines: 1000 };
-/** The bottom margin starts at this share of the view's height. */
-const BORDER_TOP = 0.92;
-const MAX_BORDER_LINE_HEIGHT = 0.02;
 /** Border text lies outside the outline when paper and wall look alike. */
 const SHEET_MARGIN = { left: -0.03, top: -0.03, right: 1.03, bottom: 1.05 };
 
@@ -53,14 +50,7 @@ async function readLines(
     ...(await readBoxesOnce(recognizer, view, largeBoxes)),
     ...(await readBoxes(recognizer, view, shortBoxes)),
   ];
-  if (isSufficient(lines)) {
-    // The border still has to tell the printing.
-    const borderBoxes = longBoxes.filter(
-      ({ center, height }) =>
-        center.y > BORDER_TOP * view.height && height < MAX_BORDER_LINE_HEIGHT,
-    );
-    return readBoxes(recognizer, view, borderBoxes, lines);
-  }
+  if (isSufficient(lines)) return lines;
 
   recognizer.addBudget(COLUMN_BUDGETS.headlines);
   const headlines = await runHeadlinePasses(models, mainPass);
