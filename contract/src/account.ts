@@ -27,6 +27,9 @@ export const createSessionSchema = z.object({
 const planSchema = z.enum(['free', 'premium']);
 export type Plan = z.infer<typeof planSchema>;
 
+/** The product of a plan that the operator granted, which no store knows. */
+export const GRANT_PRODUCT_ID = 'operator-grant';
+
 export const entitlementSchema = z.object({
   productId: z.string().nullable(),
   status: z.enum(['active', 'grace', 'expired', 'none']),

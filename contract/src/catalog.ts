@@ -58,11 +58,7 @@ export const descriptionSchema = z.object({
 });
 export type Description = z.infer<typeof descriptionSchema>;
 
-export const workQuerySchema = z.object({ query: titleSchema });
-
-const workSummarySchema = descriptionSchema
+export const workSummarySchema = descriptionSchema
   .pick({ title: true, kind: true, year: true, credits: true })
   .extend({ id: z.uuid() });
 export type WorkSummary = z.infer<typeof workSummarySchema>;
-
-export const workListSchema = z.object({ works: z.array(workSummarySchema) });

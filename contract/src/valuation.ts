@@ -38,6 +38,13 @@ export const printingTypeSchema = z.enum([
 ]);
 export type PrintingType = z.infer<typeof printingTypeSchema>;
 
+/** Follows the value of a printing that the user has not confirmed. */
+export const PRINTING_CONDITIONS: Record<PrintingType, string> = {
+  original: 'if original',
+  rerelease: 'if a re-release',
+  reproduction: 'if a reproduction',
+};
+
 /** The id of an entry in a valuation's `printings`. */
 export const printingIdSchema = z.string().min(1).max(64);
 

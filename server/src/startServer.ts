@@ -6,6 +6,7 @@ import type { Recognizer } from './recognition/types';
 import { routes } from './routes';
 import { healthRoutes } from './routes/health';
 import type { ServerDependencies, ServiceContext } from './services/context';
+import { createSearchIndexCache } from './services/lookUp/searchIndexCache';
 import { createRateLimiter, type RateLimits } from './services/rateLimiter';
 import { createThreadPools } from './services/threadPools';
 
@@ -53,8 +54,17 @@ export async function startServer({
     ...dependencies,
     jobQueue: createJobQueue(boss),
     rateLimiter: createRateLimiter(rateLimits, dependencies.appSecret),
+    searchIndex: createSearchIndexCache(),
     threadPools: createThreadPools(),
   };
+  if (isApiEnabled) {
+    // In the background, so that neither the start nor the first search waits.
+    context.searchIndex
+      .getCurrent()
+      .catch((error: Error) =>
+        context.logger.warn({ err: error }, 'The search index did not load'),
+      );
+  }
   const closeContext = () =>
     Promise.all([boss.stop(), context.threadPools.close()]);
 

@@ -11,6 +11,7 @@ import { createWork } from '../../server/src/catalog/works';
 import { Sale } from '../../server/src/db/models/Sale';
 import { SaleImport } from '../../server/src/db/models/SaleImport';
 import {
+  incrementCatalogRevision,
   loadNamesakes,
   saveCatalogChanges,
   saveWorks,
@@ -30,6 +31,7 @@ export async function insertWork(fields: WorkFields): Promise<CatalogWork> {
   const work = buildWork(fields);
   await runImportTransaction(async transaction => {
     await saveWorks([work], transaction);
+    await incrementCatalogRevision(transaction);
     await relinkUserRecords(new CatalogIndex([work]), transaction);
   });
   return work;

@@ -1,9 +1,10 @@
+import type { CoverSubject } from '@foldline/contract';
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 import { useThumbnailUri } from '../hooks/useImages';
 import { useLandscapeRatio } from '../hooks/useLandscapeRatio';
 import { layout } from '../styles/layout';
 import { colors, radius } from '../styles/tokens';
-import { TypographicCover, type CoverSubject } from './cover/TypographicCover';
+import { TypographicCover } from './cover/TypographicCover';
 import { Icon } from './Icon';
 
 export const POSTER_ASPECT_RATIO = 2 / 3;

@@ -1,10 +1,10 @@
+import type { CoverSubject } from '@foldline/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThumbnailUri } from '../hooks/useImages';
 import { layout } from '../styles/layout';
 import { space } from '../styles/tokens';
 import { AppText } from './AppText';
-import type { CoverSubject } from './cover/TypographicCover';
 import { Icon } from './Icon';
 import { PosterFrame } from './PosterImage';
 import { Touchable } from './Touchable';

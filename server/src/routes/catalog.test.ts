@@ -1,5 +1,10 @@
 import { expectError } from '../../../test/server/expectError';
 import { createImportFiles } from '../../../test/server/importFiles';
+import {
+  FOUR_SALES,
+  insertSales,
+  insertWork,
+} from '../../../test/server/market';
 import { createJpeg } from '../../../test/server/photos';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { importCatalog } from '../services/catalog/importCatalog';
@@ -42,7 +47,7 @@ test.each([
   ['ca', ['Casablanca']],
   ['ame', ['Amélie']],
   ['casblanca', ['Casablanca']],
-  ['jwas', ['Jaws']],
+  ['jwas', ['Jaws', 'In the Jaws of Hell', 'The Jaws of Death']],
   ['%', ['%']],
   ['_', []],
   ['\\', []],
@@ -52,6 +57,28 @@ test.each([
 
 test('suggests at most ten works', async () => {
   expect(await requestWorks('rocky')).toHaveLength(10);
+});
+
+test('serves the remaining works on the next page', async () => {
+  expect(
+    await user.requestOk('GET', '/catalog/works?query=rocky&offset=10'),
+  ).toMatchObject({ works: { length: 2 }, nextOffset: null });
+});
+
+test('finds a work that only a later sales import names, with its estimate', async () => {
+  await insertSales(
+    { title: 'Zephyr Line', year: 1975, kind: 'movie' },
+    FOUR_SALES,
+  );
+  expect(await requestWorks('zephyr')).toMatchObject([
+    { title: 'Zephyr Line', estimate: { method: 'comps', compCount: 4 } },
+  ]);
+});
+
+test('omits a title that only another user typed', async () => {
+  await (await server.signIn()).createPoster({ title: 'Quill Family Reunion' });
+  await insertWork({ title: 'Quill' });
+  expect(await requestWorks('quill')).toMatchObject([{ title: 'Quill' }]);
 });
 
 test('refuses a blank query', async () => {

@@ -1,6 +1,6 @@
 import { workListSchema, workQuerySchema } from '@foldline/contract';
 import { createNotFoundError } from '../services/ApiError';
-import { suggestWorks } from '../services/catalog/suggestWorks';
+import { searchWorks } from '../services/lookUp/searchWorks';
 import { getWorkThumbnail } from '../services/recognition/references';
 import { defineRoute, idParamsSchema } from './defineRoute';
 
@@ -8,10 +8,10 @@ export const catalogRoutes = [
   defineRoute({
     method: 'get',
     path: '/catalog/works',
-    summary: 'Suggest catalog works for a partly typed title',
+    summary: 'Search the catalog by title, alias, credit and year',
     query: workQuerySchema,
     response: workListSchema,
-    handle: async ({ query }) => ({ works: await suggestWorks(query.query) }),
+    handle: ({ context, caller, query }) => searchWorks(context, caller, query),
   }),
   defineRoute({
     method: 'get',

@@ -28,7 +28,10 @@ async function createRecords(user: TestUser) {
     createSaleBody({ posterId: poster.id }),
   );
   await user.requestOk('POST', '/close-ups', { imageKey: scan.imageKey });
-  return { user, collection, poster, scan, sale };
+  const wanted = await user.requestOk('POST', '/wanted-posters', {
+    workId: poster.workId,
+  });
+  return { user, collection, poster, scan, sale, wanted };
 }
 type Records = Awaited<ReturnType<typeof createRecords>>;
 
@@ -136,6 +139,20 @@ describe("with another user's ids", () => {
     'GET /scans/:id/sales': () => [[`/scans/${other.scan.id}/sales`]],
     'GET /catalog/works/:id/valuation': () => [
       [`/catalog/works/${other.poster.workId}/valuation`],
+    ],
+    'GET /catalog/works/:id/trend': () => [
+      [`/catalog/works/${other.poster.workId}/trend`],
+    ],
+    'GET /trends': () => [[`/trends?collectionId=${other.collection.id}`]],
+    'POST /wanted-posters': () => [
+      ['/wanted-posters', { workId: other.poster.workId }],
+    ],
+    'DELETE /wanted-posters/:id': () => [
+      [`/wanted-posters/${other.wanted.id}`],
+    ],
+    'GET /scans/:id/card.jpg': () => [[`/scans/${other.scan.id}/card.jpg`]],
+    'GET /posters/:id/card.jpg': () => [
+      [`/posters/${other.poster.id}/card.jpg`],
     ],
     'GET /catalog/works/:id/sales': () => [
       [`/catalog/works/${other.poster.workId}/sales`],

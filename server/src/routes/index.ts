@@ -11,8 +11,10 @@ import { saleRoutes } from './sales';
 import { printingCheckRoutes } from './printingCheck';
 import { scanRoutes } from './scans';
 import { sharingRoutes } from './sharing';
+import { shareCardRoutes } from './shareCards';
 import { syncRoutes } from './sync';
 import { valuationRoutes } from './valuation';
+import { wantedPosterRoutes } from './wantedPosters';
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -21,6 +23,7 @@ export const routes: Route[] = [
   ...imageRoutes,
   ...scanRoutes,
   ...catalogRoutes,
+  ...wantedPosterRoutes,
   ...collectionRoutes,
   ...posterRoutes,
   ...printingCheckRoutes,
@@ -28,5 +31,6 @@ export const routes: Route[] = [
   ...valuationRoutes,
   ...saleRoutes,
   ...sharingRoutes,
+  ...shareCardRoutes,
   ...exportRoutes,
 ];

@@ -7,7 +7,7 @@ import {
   valuationSchema,
   workValuationQuerySchema,
 } from '@foldline/contract';
-import { getTrend } from '../services/valuation/getTrend';
+import { getPosterTrend, getWorkTrend } from '../services/valuation/getTrend';
 import { loadPosterCopy, loadWorkCopy } from '../services/valuation/loadCopies';
 import { refreshValue } from '../services/valuation/posterValue';
 import { rankTrends } from '../services/valuation/rankTrends';
@@ -51,15 +51,27 @@ export const valuationRoutes = [
     query: trendQuerySchema,
     response: trendSchema,
     handle: ({ caller, params, query, now }) =>
-      getTrend(caller, params.id, query.window, now),
+      getPosterTrend(caller, params.id, query.window, now),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/catalog/works/:id/trend',
+    summary:
+      "Get a catalog work's price history (the latest point on the free plan)",
+    params: idParamsSchema,
+    query: workValuationQuerySchema.extend(trendQuerySchema.shape),
+    response: trendSchema,
+    handle: ({ caller, params, query, now }) =>
+      getWorkTrend(caller, params.id, query, now),
   }),
   defineRoute({
     method: 'get',
     path: '/trends',
-    summary: "Rank the user's posters by percent change",
+    summary:
+      "Rank the user's posters by percent change, with their daily total",
     query: trendRankingQuerySchema,
     response: trendRankingSchema,
-    errors: ['premium_required'],
+    errors: ['premium_required', 'not_found'],
     handle: ({ caller, query, now }) => rankTrends(caller, query, now),
   }),
 ];

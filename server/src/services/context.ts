@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { JobQueue } from '../jobs/jobQueue';
 import type { PurchaseVerifier } from './accounts/PurchaseVerifier';
 import type { MediaStore } from './images/mediaStore';
+import type { SearchIndexCache } from './lookUp/searchIndexCache';
 import type { Mailer } from './mailer';
 import type { RateLimiter } from './rateLimiter';
 import type { ThreadPools } from './threadPools';
@@ -26,5 +27,6 @@ export interface ServerDependencies {
 export interface ServiceContext extends ServerDependencies {
   jobQueue: JobQueue;
   rateLimiter: RateLimiter;
+  searchIndex: SearchIndexCache;
   threadPools: ThreadPools;
 }

@@ -1,28 +1,33 @@
-import { computePriceChange, NO_PRICE_CHANGE } from './priceChange';
+import { encodePoints } from './pointRuns';
+import {
+  findMarketSpan,
+  selectMarketRuns,
+  sumDailyValues,
+  toPriceChange,
+} from './priceChange';
 
-function createPoint(
-  day,
-  fairCents,
-  method = 'comps',
-  cumulativeSaleCount = 3,
-) {
-  return {
-    day,
-    lowCents: fairCents,
-    fairCents,
-    highCents: fairCents,
-    method,
-    cumulativeSaleCount,
-  };
+/** Each point is [day, fairCents, method, cumulativeSaleCount]. */
+function createSpan(points, oldestDay = 0) {
+  const runs = encodePoints(
+    points.map(
+      ([day, fairCents, method = 'comps', cumulativeSaleCount = 3]) => ({
+        day,
+        fairCents,
+        method,
+        cumulativeSaleCount,
+      }),
+    ),
+  );
+  return findMarketSpan(selectMarketRuns(runs), oldestDay);
 }
 
 test('compares the latest point with the earliest, over their real span', () => {
-  const points = [
-    createPoint(10, 200),
-    createPoint(15, 900),
-    createPoint(22, 225, 'comps', 5),
-  ];
-  expect(computePriceChange(points)).toEqual({
+  const span = createSpan([
+    [10, 200],
+    [15, 900],
+    [22, 225, 'comps', 5],
+  ]);
+  expect(toPriceChange(span)).toEqual({
     percentChange: 12.5,
     changeCents: 25,
     spanDays: 12,
@@ -30,30 +35,62 @@ test('compares the latest point with the earliest, over their real span', () => 
   });
 });
 
-test('needs two points', () => {
-  expect(computePriceChange([createPoint(1, 200)])).toEqual(NO_PRICE_CHANGE);
+test('needs two points within the window', () => {
+  expect(
+    createSpan(
+      [
+        [1, 200],
+        [2, 200],
+      ],
+      2,
+    ),
+  ).toBeNull();
 });
 
 test('skips earlier points from the model', () => {
-  const points = [
-    createPoint(1, 50, 'model'),
-    createPoint(2, 200),
-    createPoint(3, 100),
-  ];
-  expect(computePriceChange(points).percentChange).toBe(-50);
+  const span = createSpan([
+    [1, 50, 'model'],
+    [2, 200],
+    [3, 100],
+  ]);
+  expect(toPriceChange(span).percentChange).toBe(-50);
 });
 
 test('gives no change while the model values the poster', () => {
-  const points = [
-    createPoint(1, 100),
-    createPoint(2, 200),
-    createPoint(3, 300, 'model'),
-  ];
-  expect(computePriceChange(points)).toEqual(NO_PRICE_CHANGE);
+  expect(
+    createSpan([
+      [1, 100],
+      [2, 200],
+      [3, 300, 'model'],
+    ]),
+  ).toBeNull();
 });
 
 test('gives no percentage from a value of zero', () => {
   expect(
-    computePriceChange([createPoint(1, 0), createPoint(2, 100)]).percentChange,
+    toPriceChange(
+      createSpan([
+        [1, 0],
+        [2, 100],
+      ]),
+    ).percentChange,
   ).toBeNull();
+});
+
+test('a history that starts late or has a gap does not move the sum', () => {
+  const spans = [
+    createSpan([
+      [1, 100],
+      [2, 110],
+      [3, 5, 'model'],
+      [4, 110],
+    ]),
+    createSpan([
+      [3, 1000],
+      [4, 1001],
+    ]),
+  ];
+  expect(sumDailyValues(spans).map(value => value.fairCents)).toEqual([
+    1100, 1110, 1110, 1111,
+  ]);
 });

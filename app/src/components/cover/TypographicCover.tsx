@@ -1,23 +1,17 @@
-import { KIND_LABELS, type Description } from '@foldline/contract';
+import {
+  COVER_MOTIF_RATIO,
+  getCoverDesign,
+  KIND_LABELS,
+  type CoverSubject,
+} from '@foldline/contract';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fonts } from '../../styles/tokens';
 import { joinDetails } from '../../utils/labels';
 import { fitTitle, getMonogram } from './fitTitle';
-import { MOTIF_SIZE, MOTIFS } from './motifs';
-import { getEraPalettes } from './palettes';
-
-export type CoverSubject = Pick<Description, 'title' | 'kind' | 'year'>;
 
 /** A narrower cover shows the title's initials. */
 const MIN_TITLE_WIDTH = 72;
-
-function hashText(text: string): number {
-  return Array.from(text).reduce(
-    (hash, character) => (hash * 31 + character.charCodeAt(0)) % 1_000_003,
-    0,
-  );
-}
 
 interface TypographicCoverProps {
   subject: CoverSubject;
@@ -25,23 +19,23 @@ interface TypographicCoverProps {
   height: number;
 }
 
-/** Artwork for a poster with no image: its kind's motif in its era's colors. */
+/** Stands in for the image of a poster that has none. */
 export function TypographicCover({
-  subject: { title, kind, year },
+  subject,
   width,
   height,
 }: TypographicCoverProps) {
-  const hash = hashText(title.toLowerCase());
-  const motifs = MOTIFS[kind];
-  const motif = motifs[hash % motifs.length]!;
-  const palettes = getEraPalettes(year);
-  const [backgroundColor, color, primary, secondary] =
-    palettes[Math.floor(hash / motifs.length) % palettes.length]!;
-
+  const { title, kind, year } = subject;
+  const {
+    backgroundColor,
+    textColor: color,
+    viewBox,
+    shapes,
+  } = getCoverDesign(subject);
   const hasFullTitle = width >= MIN_TITLE_WIDTH;
   const text = hasFullTitle ? title.toUpperCase() : getMonogram(title);
   const margin = width * 0.08;
-  const motifHeight = height * 0.53;
+  const motifHeight = height * COVER_MOTIF_RATIO;
   const captionSize = hasFullTitle ? Math.max(7, width * 0.052) : 0;
   const { lineCount, ...titleSize } = fitTitle(
     text,
@@ -54,10 +48,16 @@ export function TypographicCover({
       <Svg
         width={width}
         height={motifHeight}
-        viewBox={`0 0 ${MOTIF_SIZE.width} ${MOTIF_SIZE.height}`}
+        viewBox={viewBox}
         preserveAspectRatio="xMidYMax slice">
-        <Path d={motif.back} fill={secondary} fillRule="evenodd" />
-        <Path d={motif.front} fill={primary} fillRule="evenodd" />
+        {shapes.map(shape => (
+          <Path
+            key={shape.path}
+            d={shape.path}
+            fill={shape.color}
+            fillRule="evenodd"
+          />
+        ))}
       </Svg>
       <View style={[styles.textBlock, { paddingHorizontal: margin }]}>
         <Text

@@ -2,6 +2,7 @@ import {
   formatDollars,
   INSUFFICIENT_DATA_LABEL,
   isOpinionEstimate,
+  PRINTING_CONDITIONS,
   type Estimate,
   type PrintingType,
   type Valuation,
@@ -19,16 +20,10 @@ import { ModelEstimateNote, SampleCaption } from './EstimateLabels';
 import { EvidenceLink } from './EvidenceLink';
 import { RangeBar } from './RangeBar';
 
-const CONDITIONS: Record<PrintingType, string> = {
-  original: 'if original',
-  rerelease: 'if a re-release',
-  reproduction: 'if a reproduction',
-};
-
 function Condition({ type }: { type: PrintingType }) {
   return (
     <AppText variant="label" color="caution">
-      {CONDITIONS[type]}
+      {PRINTING_CONDITIONS[type]}
     </AppText>
   );
 }
@@ -40,7 +35,7 @@ function describeAlternative(assumedType: PrintingType, valuation?: Valuation) {
     printing => printing.type === type,
   )?.estimate;
   return estimate
-    ? `, ${formatDollars(estimate.fairCents)} ${CONDITIONS[type]}`
+    ? `, ${formatDollars(estimate.fairCents)} ${PRINTING_CONDITIONS[type]}`
     : '';
 }
 

@@ -1,9 +1,11 @@
-import type { Account, IsoDate } from '@foldline/contract';
+import {
+  GRANT_PRODUCT_ID,
+  type Account,
+  type IsoDate,
+} from '@foldline/contract';
 import type { Transaction } from 'sequelize';
 import { Entitlement } from '../../db/models/Entitlement';
 import { queryModels } from '../../db/queryModels';
-
-const GRANT_PRODUCT_ID = 'operator-grant';
 
 export interface EntitlementState {
   status: Entitlement['status'] | null;

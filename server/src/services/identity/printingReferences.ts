@@ -4,7 +4,13 @@ import { queryRows } from '../../db/connection';
 import { storeIdentities } from '../catalog/catalogStore';
 
 /** Every table with the columns work_id and printing_id. */
-const REFERRING_TABLES = ['posters', 'scans', 'sales', 'own_sales'];
+const REFERRING_TABLES = [
+  'posters',
+  'scans',
+  'sales',
+  'own_sales',
+  'wanted_posters',
+];
 /** Each has the column user_id. */
 const USER_TABLES = REFERRING_TABLES.filter(table => table !== 'sales');
 const TABLES_WITH_PREVIOUS_LABELS = ['posters', 'scans'];

@@ -8,6 +8,8 @@ import {
 import type { RgbImage } from '../../recognition/types';
 import type { ImageVariant } from './variants';
 
+export { renderCard } from '../shareCard/renderCard';
+
 /** A column of a two-column grid is up to 192 points wide, at 3 pixels each. */
 const THUMBNAIL_SHORT_EDGE = 576;
 const REPORT_LONG_EDGE = 300;

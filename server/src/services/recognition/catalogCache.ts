@@ -16,10 +16,11 @@ async function getCatalogRevision(): Promise<number> {
 export async function createCatalogCache<Value>(
   load: () => Promise<Value>,
   reloadTimeoutMs: number,
+  getRevision: () => Promise<unknown> = getCatalogRevision,
 ) {
   // The revision is read first, so an import during a load causes another load.
   const loadSnapshot = async () => ({
-    revision: await getCatalogRevision(),
+    revision: await getRevision(),
     value: await load(),
   });
   let snapshot = await loadSnapshot();
@@ -34,7 +35,7 @@ export async function createCatalogCache<Value>(
   }
 
   async function getCurrent(): Promise<Value> {
-    if ((await getCatalogRevision()) !== snapshot.revision) {
+    if ((await getRevision()) !== snapshot.revision) {
       pendingReload ??= Promise.race([
         reloadSnapshot(),
         setTimeout(reloadTimeoutMs, undefined, { ref: false }),

@@ -1,18 +1,29 @@
-import type { PricePoint, Trend, TrendWindow } from '@foldline/contract';
+import type {
+  PricePoint,
+  Trend,
+  TrendWindow,
+  WorkValuationQuery,
+} from '@foldline/contract';
 import { adjustPrice } from '../../valuation/compsRule';
-import { toEpochDay, toIsoDate, type EpochDay } from '../../valuation/days';
-import type { HistoryPoint } from '../../valuation/history';
+import { toIsoDate } from '../../valuation/days';
 import {
-  computePriceChange,
-  NO_PRICE_CHANGE,
+  computeHistoryUpdate,
+  type HistoryPoint,
+} from '../../valuation/history';
+import { encodePoints } from '../../valuation/pointRuns';
+import {
+  findMarketSpan,
+  selectMarketRuns,
+  toPriceChange,
+  type MarketSpan,
 } from '../../valuation/priceChange';
 import {
   getValuedCopy,
   selectMatchingSales,
 } from '../../valuation/selectComps';
 import type { Caller } from '../accounts/caller';
-import { findOwnPoster } from '../posters/findOwnPoster';
-import { loadCopy, type StoredCopy } from './loadMarket';
+import { loadPosterCopy, loadWorkCopy } from './loadCopies';
+import type { CopyInMarket } from './loadMarket';
 import { loadPoints } from './loadPoints';
 
 /** More dots than this cannot be told apart on a phone's chart. */
@@ -23,16 +34,13 @@ function toPricePoint(point: HistoryPoint): PricePoint {
   return { date: toIsoDate(day), lowCents, fairCents, highCents, method };
 }
 
-/** A sale on `firstDay` is part of the starting value, not of the change. */
-async function loadChartSales(
-  poster: StoredCopy,
-  firstDay: EpochDay,
-  now: Date,
-): Promise<Trend['sales']> {
-  const { copy, market } = await loadCopy(poster, now);
+function listChartSales(
+  { copy, market }: CopyInMarket,
+  { firstDay, lastDay }: MarketSpan,
+): Trend['sales'] {
   const valuedCopy = getValuedCopy(copy, market.sales, market.today);
   return selectMatchingSales(valuedCopy, market.sales)
-    .filter(sale => sale.soldDay > firstDay)
+    .filter(({ soldDay }) => soldDay > firstDay && soldDay <= lastDay)
     .slice(-MAX_CHART_SALE_COUNT)
     .map(sale => ({
       soldAt: toIsoDate(sale.soldDay),
@@ -40,28 +48,45 @@ async function loadChartSales(
     }));
 }
 
-/** The poster's history in the window. A free user gets only the latest point. */
-export async function getTrend(
+/** `points` are those of the window. A free user gets only the latest. */
+function buildTrend(
+  caller: Caller,
+  copyInMarket: CopyInMarket,
+  points: HistoryPoint[],
+): Trend {
+  const isLocked = caller.plan === 'free';
+  const visiblePoints = isLocked ? points.slice(-1) : points;
+  const span = findMarketSpan(selectMarketRuns(encodePoints(visiblePoints)), 0);
+  return {
+    ...toPriceChange(span),
+    isLocked,
+    points: visiblePoints.map(toPricePoint),
+    sales: span ? listChartSales(copyInMarket, span) : [],
+  };
+}
+
+export async function getPosterTrend(
   caller: Caller,
   posterId: string,
   window: TrendWindow,
   now: Date,
 ): Promise<Trend> {
-  const poster = await findOwnPoster(caller, posterId);
-  const firstDay = toEpochDay(now) - window;
-  const points = (await loadPoints([poster.id], firstDay)).get(poster.id) ?? [];
-  if (caller.plan === 'free') {
-    return {
-      ...NO_PRICE_CHANGE,
-      isLocked: true,
-      points: points.slice(-1).map(toPricePoint),
-      sales: [],
-    };
-  }
-  return {
-    ...computePriceChange(points),
-    isLocked: false,
-    points: points.map(toPricePoint),
-    sales: await loadChartSales(poster.get(), firstDay, now),
-  };
+  const copyInMarket = await loadPosterCopy(caller, posterId, now);
+  const points = await loadPoints(posterId, copyInMarket.market.today - window);
+  return buildTrend(caller, copyInMarket, points);
+}
+
+/** The history that a copy of the work would get if it were saved now. */
+export async function getWorkTrend(
+  caller: Caller,
+  workId: string,
+  query: WorkValuationQuery & { window: TrendWindow },
+  now: Date,
+): Promise<Trend> {
+  const copyInMarket = await loadWorkCopy(caller, workId, query, now);
+  const { copy, market } = copyInMarket;
+  const points = computeHistoryUpdate(copy, market, null).points.filter(
+    ({ day }) => day >= market.today - query.window,
+  );
+  return buildTrend(caller, copyInMarket, points);
 }

@@ -28,11 +28,10 @@ let user;
 let poster;
 
 async function loadPointDates(posters) {
-  const pointsByPoster = await loadPoints(
-    posters.map(({ id }) => id),
-    -Infinity,
+  const histories = await Promise.all(
+    posters.map(({ id }) => loadPoints(id, -Infinity)),
   );
-  return [...pointsByPoster.values()].flat().map(({ day }) => toIsoDate(day));
+  return histories.flat().map(({ day }) => toIsoDate(day));
 }
 
 beforeEach(async () => {

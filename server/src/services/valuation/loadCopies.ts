@@ -1,7 +1,9 @@
 // Each function checks the caller's access, and loads the market as they see it.
 import { ASSUMED_GRADE, type WorkValuationQuery } from '@foldline/contract';
 import { listPrintings } from '../../catalog/printings';
+import type { CatalogPrinting } from '../../catalog/types';
 import { toEpochDay } from '../../valuation/days';
+import type { Copy } from '../../valuation/types';
 import type { Caller } from '../accounts/caller';
 import { createNotFoundError } from '../ApiError';
 import { loadWorksById } from '../catalog/catalogStore';
@@ -27,11 +29,18 @@ export async function loadScanCopy(
   return loadCopy(getSelection(await findOwnScan(caller, scanId)), now);
 }
 
+export function createUnsignedCopy(
+  printing: CatalogPrinting,
+  grade = ASSUMED_GRADE,
+): Copy {
+  return { printing, grade, isAutographed: false, approximateYear: null };
+}
+
 /** An unsigned copy, by default of the first printing at the assumed grade. */
 export async function loadWorkCopy(
   caller: Caller,
   workId: string,
-  { printingId, conditionGrade = ASSUMED_GRADE }: WorkValuationQuery,
+  { printingId, conditionGrade }: WorkValuationQuery,
   now: Date,
 ): Promise<CopyInMarket> {
   const [[work], { getWorkMarket }] = await Promise.all([
@@ -44,12 +53,7 @@ export async function loadWorkCopy(
   );
   if (!printing) throw createNotFoundError('printing');
   return {
-    copy: {
-      printing,
-      grade: conditionGrade,
-      isAutographed: false,
-      approximateYear: null,
-    },
+    copy: createUnsignedCopy(printing, conditionGrade),
     market: getWorkMarket(work, caller.id, toEpochDay(now)),
   };
 }

@@ -3,21 +3,16 @@ import type { EpochDay } from '../../valuation/days';
 import type { HistoryPoint } from '../../valuation/history';
 import { decodePoints, type PointRun } from '../../valuation/pointRuns';
 
-/** Each poster's points from `firstDay`, oldest first. None while it is unvalued. */
+/** The poster's points from `oldestDay`, oldest first. None while it is unvalued. */
 export async function loadPoints(
-  posterIds: string[],
-  firstDay: EpochDay,
-): Promise<Map<string, HistoryPoint[]>> {
-  const rows = await queryPreparedRows<{
-    posterId: string;
-    pointRuns: PointRun[];
-  }>(
-    `SELECT poster_id AS "posterId", point_runs AS "pointRuns"
+  posterId: string,
+  oldestDay: EpochDay,
+): Promise<HistoryPoint[]> {
+  const [row] = await queryPreparedRows<{ pointRuns: PointRun[] }>(
+    `SELECT point_runs AS "pointRuns"
      FROM value_estimates JOIN price_histories USING (poster_id)
-     WHERE poster_id = ANY($posterIds)`,
-    { posterIds },
+     WHERE poster_id = $posterId`,
+    { posterId },
   );
-  return new Map(
-    rows.map(row => [row.posterId, decodePoints(row.pointRuns, firstDay)]),
-  );
+  return decodePoints(row?.pointRuns ?? [], oldestDay);
 }

@@ -1,110 +1,148 @@
-import type { TrendRanking, TrendRow, TrendWindow } from '@foldline/contract';
-import { queryPreparedRows } from '../../db/preparedQuery';
-import { EPOCH_DATE, toEpochDay } from '../../valuation/days';
-import type { HistoryPoint } from '../../valuation/history';
 import {
-  computePriceChange,
   getPercentChange,
-  selectMarketPoints,
+  isExpiryChange,
+  type TrendRanking,
+  type TrendRankingQuery,
+  type TrendRow,
+} from '@foldline/contract';
+import { keyBy, sumBy, uniqBy } from 'es-toolkit';
+import { queryPreparedRows } from '../../db/preparedQuery';
+import { toEpochDay, toIsoDate } from '../../valuation/days';
+import {
+  findMarketSpan,
+  sumDailyValues,
+  toPriceChange,
+  type MarketRun,
+  type MarketSpan,
 } from '../../valuation/priceChange';
 import type { Caller } from '../accounts/caller';
 import { ApiError } from '../ApiError';
-import { loadPoints } from './loadPoints';
+import { getCollection } from '../collections/readCollections';
 
 const PAGE_SIZE = 50;
 
-type RankedPoster = Pick<
-  TrendRow,
-  'posterId' | 'title' | 'displayImageKey' | 'fairCents'
->;
+const HOLDINGS_SQL = `
+  SELECT id, printing_id AS "printingId", fair_cents AS "fairCents",
+    estimate.is_sample AS "isSample", market_runs AS "marketRuns"
+  FROM posters
+  LEFT JOIN value_estimates AS estimate ON estimate.poster_id = posters.id
+  LEFT JOIN price_histories AS history ON history.poster_id = estimate.poster_id
+  WHERE user_id = $userId
+    AND ($collectionId::uuid IS NULL OR collection_id = $collectionId)`;
 
-interface RankingRow {
-  page: RankedPoster[];
-  posterCount: number;
-  /** The remaining fields cover only posters that have history. */
-  historyCount: number;
-  startCents: number;
-  endCents: number;
-  isSample: boolean;
+interface HoldingRow {
+  id: string;
+  printingId: string;
+  /** This and the following fields are null for an unvalued poster. */
+  fairCents: number | null;
+  isSample: boolean | null;
+  marketRuns: MarketRun[] | null;
 }
 
-// "startCents" is null exactly where selectMarketPoints() returns no points.
-const RANKING_SQL = `
-  WITH changes AS (
-    SELECT posters.id AS "posterId", title,
-      display_image_key AS "displayImageKey", estimate.fair_cents AS "fairCents",
-      estimate.is_sample AS "isSample",
-      CASE WHEN estimate.method = 'comps' THEN (
-        SELECT (run -> 'fairCents')::bigint
-        FROM jsonb_array_elements(
-          (SELECT point_runs FROM price_histories WHERE poster_id = posters.id)
-        ) WITH ORDINALITY AS runs(run, position)
-        WHERE (run -> 'lastDay')::integer >= $firstDay AND run ->> 'method' = 'comps'
-          AND greatest((run -> 'firstDay')::integer, $firstDay)
-            < (estimate.computed_at AT TIME ZONE 'UTC')::date - DATE '${EPOCH_DATE}'
-        ORDER BY position LIMIT 1
-      ) END AS "startCents"
-    FROM posters
-    LEFT JOIN value_estimates AS estimate ON estimate.poster_id = posters.id
-    WHERE user_id = $userId
-  )
-  SELECT
-    to_json(ARRAY(
-      SELECT changes FROM changes
-      ORDER BY "fairCents"::float8 / nullif("startCents", 0) DESC NULLS LAST,
-        "fairCents" DESC NULLS LAST, "posterId"
-      LIMIT ${PAGE_SIZE} OFFSET $offset
-    )) AS page,
-    (SELECT count(*) FROM changes) AS "posterCount",
-    count(*) AS "historyCount",
-    coalesce(sum("startCents"), 0)::bigint AS "startCents",
-    coalesce(sum("fairCents"), 0)::bigint AS "endCents",
-    coalesce(bool_or("isSample"), false) AS "isSample"
-  FROM changes WHERE "startCents" IS NOT NULL`;
+interface Holding {
+  poster: HoldingRow;
+  span: MarketSpan | null;
+}
 
-function toTrendRow(poster: RankedPoster, points: HistoryPoint[]): TrendRow {
-  const { posterId, title, displayImageKey, fairCents } = poster;
+/** Below that of any real change, which is at least -100. */
+const NO_HISTORY_SORT_KEY = -101;
+
+function getSortKey({ span }: Holding): number {
+  const percent = span && getPercentChange(span.startCents, span.changeCents);
+  return percent ?? NO_HISTORY_SORT_KEY;
+}
+
+function compareHoldings(first: Holding, second: Holding): number {
+  return (
+    getSortKey(second) - getSortKey(first) ||
+    (second.poster.fairCents ?? -1) - (first.poster.fairCents ?? -1) ||
+    (first.poster.id < second.poster.id ? -1 : 1)
+  );
+}
+
+function sumHoldings(
+  holdings: Holding[],
+): Pick<TrendRanking, 'total' | 'points'> {
+  const spans = holdings.map(({ span }) => span).filter(span => span !== null);
+  const startCents = sumBy(spans, span => span.startCents);
+  const changeCents = sumBy(spans, span => span.changeCents);
+  const constantCents = sumBy(holdings, ({ poster, span }) =>
+    span ? 0 : (poster.fairCents ?? 0),
+  );
+  // Copies of one printing share their sales, unless one has autographed comps.
+  const distinctMarkets = uniqBy(
+    holdings,
+    ({ poster, span }) => `${poster.printingId} ${span?.saleCount}`,
+  );
   return {
-    posterId,
-    title,
-    displayImageKey,
-    fairCents,
-    ...computePriceChange(points),
-    sparklineCents: selectMarketPoints(points).map(point => point.fairCents),
+    total: {
+      startCents,
+      changeCents,
+      percentChange: getPercentChange(startCents, changeCents),
+      expiryChangeCents: sumBy(
+        spans.filter(isExpiryChange),
+        span => span.changeCents,
+      ),
+      posterCount: spans.length,
+      saleCount: sumBy(distinctMarkets, ({ span }) => span?.saleCount ?? 0),
+      isSample: holdings.some(({ poster }) => poster.isSample),
+    },
+    points: sumDailyValues(spans).map(({ day, fairCents }) => ({
+      date: toIsoDate(day),
+      fairCents: fairCents + constantCents,
+    })),
   };
+}
+
+async function loadTrendRows(holdings: Holding[]): Promise<TrendRow[]> {
+  const labels = await queryPreparedRows<
+    Pick<TrendRow, 'posterId' | 'title' | 'displayImageKey'>
+  >(
+    `SELECT id AS "posterId", title, display_image_key AS "displayImageKey"
+     FROM posters WHERE id = ANY($posterIds)`,
+    { posterIds: holdings.map(({ poster }) => poster.id) },
+  );
+  const labelsById = keyBy(labels, ({ posterId }) => posterId);
+  return holdings.flatMap(({ poster, span }) => {
+    const label = labelsById[poster.id];
+    // The poster was deleted between the two queries.
+    if (!label) return [];
+    return {
+      ...label,
+      ...toPriceChange(span),
+      fairCents: poster.fairCents,
+      sparklineCents: sumDailyValues(span ? [span] : []).map(
+        value => value.fairCents,
+      ),
+    };
+  });
 }
 
 /** One page of the caller's posters by percent change, those without history last. */
 export async function rankTrends(
   caller: Caller,
-  { window, offset }: { window: TrendWindow; offset: number },
+  { window, offset, collectionId }: TrendRankingQuery,
   now: Date,
 ): Promise<TrendRanking> {
+  if (collectionId) await getCollection(caller, collectionId);
   if (caller.plan === 'free') {
     throw new ApiError('premium_required', 'Trends are part of Premium.');
   }
-  const firstDay = toEpochDay(now) - window;
-  const [ranking] = await queryPreparedRows<RankingRow>(RANKING_SQL, {
+  const posters = await queryPreparedRows<HoldingRow>(HOLDINGS_SQL, {
     userId: caller.id,
-    firstDay,
-    offset,
+    collectionId: collectionId ?? null,
   });
-  if (!ranking) throw new Error('RANKING_SQL returned no aggregate row');
-  const { page, posterCount, historyCount, startCents, endCents } = ranking;
-  const pointsByPoster = await loadPoints(
-    page.map(poster => poster.posterId),
-    firstDay,
-  );
+  const oldestDay = toEpochDay(now) - window;
+  const holdings = posters
+    .map(poster => ({
+      poster,
+      span: findMarketSpan(poster.marketRuns ?? [], oldestDay),
+    }))
+    .sort(compareHoldings);
+  const nextOffset = offset + PAGE_SIZE;
   return {
-    total: {
-      changeCents: endCents - startCents,
-      percentChange: getPercentChange(startCents, endCents),
-      posterCount: historyCount,
-      isSample: ranking.isSample,
-    },
-    rows: page.map(poster =>
-      toTrendRow(poster, pointsByPoster.get(poster.posterId) ?? []),
-    ),
-    nextOffset: offset + PAGE_SIZE < posterCount ? offset + PAGE_SIZE : null,
+    ...sumHoldings(holdings),
+    rows: await loadTrendRows(holdings.slice(offset, nextOffset)),
+    nextOffset: nextOffset < holdings.length ? nextOffset : null,
   };
 }

@@ -3,6 +3,7 @@ import { getDatabase } from '../../db/connection';
 import { EPOCH_DATE } from '../../valuation/days';
 import type { HistoryState } from '../../valuation/historyState';
 import type { PointRun } from '../../valuation/pointRuns';
+import { selectMarketRuns } from '../../valuation/priceChange';
 import type { DayEstimate } from '../../valuation/types';
 
 export interface StoredHistory extends HistoryState {
@@ -31,16 +32,17 @@ const UPSERT_ESTIMATES_SQL = `
 
 const UPSERT_HISTORIES_SQL = `
   INSERT INTO price_histories (poster_id, last_date, is_sample,
-    last_sale_id, sales_checksum, point_runs)
+    last_sale_id, sales_checksum, point_runs, market_runs)
   SELECT "posterId", DATE '${EPOCH_DATE}' + "lastDay", "isSample",
-    "lastSaleId", "salesChecksum", "pointRuns"
+    "lastSaleId", "salesChecksum", "pointRuns", "marketRuns"
   FROM jsonb_to_recordset($rows) AS history("posterId" uuid, "lastDay" integer,
     "isSample" boolean, "lastSaleId" bigint, "salesChecksum" text,
-    "pointRuns" jsonb)
+    "pointRuns" jsonb, "marketRuns" json)
   ON CONFLICT (poster_id) DO UPDATE SET last_date = excluded.last_date,
     is_sample = excluded.is_sample,
     last_sale_id = excluded.last_sale_id,
-    sales_checksum = excluded.sales_checksum, point_runs = excluded.point_runs`;
+    sales_checksum = excluded.sales_checksum, point_runs = excluded.point_runs,
+    market_runs = excluded.market_runs`;
 
 async function deleteEstimates(
   posterIds: string[],
@@ -81,6 +83,7 @@ export async function storeUpdates(
   const historyRows = updates.map(({ posterId, history }) => ({
     posterId,
     ...history,
+    marketRuns: selectMarketRuns(history.pointRuns),
   }));
   await deleteEstimates(unvaluedIds, transaction);
   await upsertRows(UPSERT_ESTIMATES_SQL, estimateRows, transaction);

@@ -58,6 +58,33 @@ describe('GET /posters/{id}/trend', () => {
     ]);
   });
 
+  test('draws the sales that it counts when history starts inside the window', async () => {
+    const sales = [25, 20, 15, 5].map(daysAgo => ({
+      priceCents: 100_00,
+      daysAgo,
+    }));
+    await addSales(sales, 'Newcomer');
+    const newcomer = await user.createPoster({ title: 'Newcomer' });
+    expect(await fetchTrend(user, newcomer)).toMatchObject({
+      spanDays: 15,
+      saleCount: 1,
+      sales: [{ soldAt: getDate(-5) }],
+    });
+  });
+
+  test.each(['active', 'expired'])(
+    "equals its work's trend at the same grade, with an %s subscription",
+    async status => {
+      await user.setEntitlement({ status });
+      expect(
+        await user.requestOk(
+          'GET',
+          `/catalog/works/${poster.workId}/trend?conditionGrade=C8`,
+        ),
+      ).toEqual(await fetchTrend(user, poster));
+    },
+  );
+
   test('does not show a change of grade as a market move', async () => {
     const { currentValueCents } = await user.editPoster(poster, {
       conditionGrade: 'C3',
@@ -160,10 +187,54 @@ describe('GET /trends', () => {
     );
     await addPosters(['First Sold Today']);
     expect((await fetchRanking('window=90')).total).toEqual({
+      startCents: 600_00,
       changeCents: 20_00,
       percentChange: expect.closeTo(3.33),
+      expiryChangeCents: 0,
       posterCount: 3,
+      saleCount: 3,
       isSample: false,
+    });
+  });
+
+  test('charts the total of each day', async () => {
+    const { points, rows } = await fetchRanking();
+    const unsoldCents = rows.at(-1).fairCents ?? 0;
+    expect(points.map(point => point.fairCents)).toEqual(
+      [...Array(25).fill(650_00), ...Array(6).fill(620_00)].map(
+        cents => cents + unsoldCents,
+      ),
+    );
+  });
+
+  test('adding a poster raises every day of the chart alike', async () => {
+    const { points } = await fetchRanking();
+    await addPosters(['Early Rise']);
+    expect((await fetchRanking()).points).toEqual(
+      points.map(point => ({ ...point, fairCents: point.fairCents + 250_00 })),
+    );
+  });
+
+  test('counts a sale once for two copies of its printing', async () => {
+    await addPosters(['Late Rise']);
+    expect((await fetchRanking()).total.saleCount).toBe(2);
+  });
+
+  test('attributes a change with no new sale to an expired sale', async () => {
+    await addSales(
+      [...OLD_COMPS, { priceCents: 400_00, daysAgo: 370 }],
+      'Aging',
+    );
+    await addPosters(['Aging']);
+    expect((await fetchRanking()).total.expiryChangeCents).toBe(-50_00);
+  });
+
+  test('covers one collection when asked', async () => {
+    const { id } = await user.createCollection('Hallway');
+    await user.createPoster({ title: 'Fall', collectionId: id });
+    expect(await fetchRanking(`collectionId=${id}`)).toMatchObject({
+      total: { changeCents: -50_00, posterCount: 1 },
+      rows: [{ title: 'Fall' }],
     });
   });
 

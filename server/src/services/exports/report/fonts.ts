@@ -24,10 +24,14 @@ export interface FontRun {
 
 const openedFonts = new Map<string, Font>();
 
-function hasGlyph(fontPath: string, character: string): boolean {
+export function openFont(fontPath: string): Font {
   const font = openedFonts.get(fontPath) ?? (openSync(fontPath) as Font);
   openedFonts.set(fontPath, font);
-  return font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+  return font;
+}
+
+function hasGlyph(fontPath: string, character: string): boolean {
+  return openFont(fontPath).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 }
 
 const getFontPath = (fileName: string) => path.join(FONT_DIRECTORY, fileName);

@@ -1,8 +1,8 @@
 import { isRightToLeft, splitIntoRuns, type FontRun } from './fonts';
 import type { TextStyle } from './theme';
+import { wrapText } from './wrapText';
 
 const LINE_SPACING = 1.4;
-const graphemeSegmenter = new Intl.Segmenter('en');
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -30,36 +30,6 @@ function measureLine(pdf: Pdf, line: string, style: TextStyle): number {
     (width, run) => width + measureRun(pdf, run, style),
     0,
   );
-}
-
-/** Breaks at spaces, and inside a word only when it is wider than `width`. */
-function wrapText(
-  pdf: Pdf,
-  text: string,
-  style: TextStyle,
-  width: number,
-): string[] {
-  const isWithinWidth = (line: string) =>
-    measureLine(pdf, line.trimEnd(), style) <= width;
-  if (isWithinWidth(text)) return [text];
-
-  const tokens = text
-    .split(/(?<= )/)
-    .flatMap(word =>
-      isWithinWidth(word)
-        ? word
-        : Array.from(graphemeSegmenter.segment(word), part => part.segment),
-    );
-  const lines: string[] = [];
-  let line = '';
-  for (const token of tokens) {
-    if (line && !isWithinWidth(line + token)) {
-      lines.push(line.trimEnd());
-      line = '';
-    }
-    line += token;
-  }
-  return [...lines, line];
 }
 
 function drawLine(
@@ -93,8 +63,8 @@ export function layOutText(
   let height = 0;
   for (const [text, style] of paragraphs) {
     if (!text) continue;
-    const normalizedText = text.normalize('NFC').replace(/\s+/g, ' ');
-    for (const line of wrapText(pdf, normalizedText, style, column.width)) {
+    const measureWidth = (line: string) => measureLine(pdf, line, style);
+    for (const line of wrapText(text, measureWidth, column.width)) {
       lines.push({ line, style, offset: height });
       height += style.size * LINE_SPACING;
     }

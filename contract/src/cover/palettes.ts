@@ -7,7 +7,7 @@ export type Palette = [
 ];
 
 /** Ink colors typical of each era of poster printing, oldest first. */
-export const ERAS: { lastYear: number; palettes: Palette[] }[] = [
+const ERAS: { lastYear: number; palettes: Palette[] }[] = [
   {
     lastYear: 1919,
     palettes: [

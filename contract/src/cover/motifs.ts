@@ -1,5 +1,4 @@
-import type { Kind } from '@foldline/contract';
-import { range } from 'es-toolkit';
+import type { Kind } from '../catalog';
 
 /** The size of the SVG view box that the paths are drawn in. */
 export const MOTIF_SIZE = { width: 100, height: 80 };
@@ -20,7 +19,7 @@ function drawRings(x: number, y: number, radii: number[]): string {
 }
 
 function drawRepeated(count: number, draw: (index: number) => string): string {
-  return range(count).map(draw).join('');
+  return [...Array(count).keys()].map(draw).join('');
 }
 
 function drawRays(x: number, y: number, rayCount: number): string {
