@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { raritySchema } from './catalog';
-import { isoDateSchema, timestampSchema } from './dates';
+import { timestampSchema } from './dates';
 import { gradeSchema } from './grades';
 import {
   exclusionReasonSchema,

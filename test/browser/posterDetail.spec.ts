@@ -25,8 +25,10 @@ test.describe('a valued poster', () => {
     await checkScreen(page, 'poster-limited');
   });
 
-  test('one tap switches the printing', async ({ app }) => {
+  test('switching the printing changes the value', async ({ app }) => {
+    await app.tap('Check the printing');
     await app.tapItem('Reproduction', 'radio');
+    await app.tap('It’s a reproduction');
     await expect(app.getControl(/fair \$20,/, 'img')).toBeVisible();
   });
 

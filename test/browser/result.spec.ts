@@ -20,7 +20,7 @@ test.describe('a firm match', () => {
     await app.tap('Check the printing');
     await app.tapItem('Reproduction', 'radio');
     await checkScreen(page, 'result-printing');
-    await app.tap('Use this printing');
+    await app.tap('It’s a reproduction');
 
     await expect(app.getControl(/fair \$20,/, 'img')).toBeVisible();
     await app.expectText('Fair market value');

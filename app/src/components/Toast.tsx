@@ -8,23 +8,41 @@ import { shadows } from '../styles/shadows';
 import { colors, radius, sizes, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { TextLink } from './TextLink';
 import { TOP_BAR_HEIGHT } from './TopBar';
 
 const TOAST_TYPES = {
   success: { icon: 'circle-check', durationMs: 3000 },
   notice: { icon: 'circle-exclamation', durationMs: 6000 },
+  undoable: { icon: 'circle-check', durationMs: 10_000 },
 } as const;
 
 interface Toast {
   message: string;
   type: keyof typeof TOAST_TYPES;
+  onUndo?: () => void;
 }
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-export function showToast(message: string, type: Toast['type'] = 'success') {
-  useToastStore.setState({ toast: { message, type } });
-  AccessibilityInfo.announceForAccessibility(message);
+function setToast(toast: Toast | null) {
+  useToastStore.setState({ toast });
+  if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function showToast(
+  message: string,
+  type: 'success' | 'notice' = 'success',
+) {
+  setToast({ message, type });
+}
+
+export function showUndoToast(message: string, undoChange: () => void) {
+  function onUndo() {
+    setToast(null);
+    undoChange();
+  }
+  setToast({ message, type: 'undoable', onUndo });
 }
 
 export function showErrorToast(error: unknown) {
@@ -38,7 +56,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
-      () => useToastStore.setState({ toast: null }),
+      () => setToast(null),
       TOAST_TYPES[toast.type].durationMs,
     );
     return () => clearTimeout(timer);
@@ -59,6 +77,14 @@ export function ToastHost() {
       <AppText variant="label" color="white" style={layout.fill}>
         {toast.message}
       </AppText>
+      {toast.onUndo && (
+        <TextLink
+          label="Undo"
+          variant="label"
+          color="accentOnInk"
+          onPress={toast.onUndo}
+        />
+      )}
     </View>
   );
 }
@@ -77,4 +103,9 @@ const styles = StyleSheet.create({
   // A short confirmation fits between the top bar's buttons.
   success: { top: space.sm, marginHorizontal: sizes.touchTarget + space.sm },
   notice: { top: TOP_BAR_HEIGHT },
+  undoable: {
+    top: TOP_BAR_HEIGHT,
+    paddingVertical: space.xs,
+    pointerEvents: 'auto',
+  },
 });

@@ -72,6 +72,8 @@ export interface Camera {
 export interface PhotoPicker {
   /** Resolves with the photo's URI, or null when the user cancels. */
   pickPhoto(): Promise<string | null>;
+  /** The same, from the system's camera. Needs the camera permission. */
+  takePhoto(): Promise<string | null>;
 }
 
 export interface PhotoResizer {

@@ -9,6 +9,7 @@ const MESSAGES = {
   too_large: 'This photo is too large. Choose one under 12 MB.',
   storage_full:
     'This could not be saved on your phone. Free up some space and try again.',
+  camera_denied: 'Allow the camera in Settings, or choose from your library.',
   photo_unreadable: 'This photo could not be opened. Take or choose another.',
   share_failed: 'Your phone could not share this file. Try again.',
   store_unavailable: 'The store could not be reached. Try again in a moment.',

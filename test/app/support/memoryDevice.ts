@@ -35,7 +35,7 @@ export function createMemoryDevice(apiUrl: string) {
       openSettings: async () => {},
       Preview: () => null,
     },
-    photoPicker: { pickPhoto: async () => null },
+    photoPicker: { pickPhoto: async () => null, takePhoto: async () => null },
     photoResizer: { resizePhoto: async (uri: string) => uri },
     photoFiles: new MemoryPhotoFiles(),
     uploader: new TestUploader(),

@@ -60,9 +60,9 @@ export class AppDriver {
       await expect(this.getText(text).first()).toBeVisible();
   }
 
-  async pickPhoto(buffer: Buffer) {
+  async pickPhoto(buffer: Buffer, buttonName = 'Choose from library') {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.tap('Choose from library');
+    await this.tap(buttonName);
     await (
       await chooser
     ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });

@@ -2,17 +2,24 @@ import type { Printing, Valuation } from '@foldline/contract';
 import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import {
+  useChangePrinting,
+  type PrintingChanges,
+} from '../../hooks/usePrintingCheck';
+import type { OwnRecord } from '../../hooks/useSales';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { formatSize, joinDetails } from '../../utils/labels';
 import {
   formatPrintingCondition,
   formatPrintingValue,
+  getSelectedPrinting,
 } from '../../utils/printings';
 import { AppText } from '../AppText';
 import { Divider } from '../Divider';
 import { Panel } from '../Panel';
 import { Pill } from '../Pill';
+import { showErrorToast, showUndoToast } from '../Toast';
 import { PrintingSheet } from './PrintingSheet';
 
 function describePrinting({ name, type, sizeLabel }: Printing): string {
@@ -32,36 +39,68 @@ function listAlternatives(selected: Printing, printings: Printing[]) {
   return others.filter(printing => alternatives.includes(printing));
 }
 
+/** Null when `changes` leave the printing and its confirmation as they are. */
+function describeChange(
+  previous: PrintingChanges,
+  changes: PrintingChanges,
+): string | null {
+  if (changes.printingId && changes.printingId !== previous.printingId)
+    return 'Printing changed';
+  if (changes.isPrintingConfirmed === previous.isPrintingConfirmed) return null;
+  return changes.isPrintingConfirmed
+    ? 'Printing confirmed'
+    : 'Marked as not sure';
+}
+
 interface PrintingPanelProps {
+  record: OwnRecord;
   valuation: Valuation;
   /** Differs from the valuation's while an edit is queued. */
   printingId: string;
   isConfirmed: boolean;
   /** Why the printing was preselected. */
   evidence?: string | null;
-  onSelect: (printingId: string) => void;
 }
 
 /** The poster's printing, and what it would be worth as another. */
 export function PrintingPanel({
+  record,
   valuation,
   printingId,
   isConfirmed,
   evidence,
-  onSelect,
 }: PrintingPanelProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selected = valuation.printings.find(({ id }) => id === printingId);
+  const changePrinting = useChangePrinting(record);
+  // The valuation lacks a new printing until the queued edit has been sent.
+  const selected =
+    valuation.printings.find(({ id }) => id === printingId) ??
+    getSelectedPrinting(valuation);
   if (!selected) return null;
+
+  async function submitChanges(changes: PrintingChanges) {
+    const previous = { printingId, isPrintingConfirmed: isConfirmed };
+    const message = describeChange(previous, changes);
+    if (message || changes.measuredSize || changes.copyNumber) {
+      await changePrinting.mutateAsync(changes);
+    }
+    setIsSheetOpen(false);
+    if (!message) return;
+    showUndoToast(message, () =>
+      changePrinting.mutateAsync(previous).catch(showErrorToast),
+    );
+  }
+
+  const status = isConfirmed
+    ? 'Printing confirmed by you'
+    : 'Printing not confirmed';
   return (
     <Panel style={styles.panel}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <AppText variant="strong">{describePrinting(selected)}</AppText>
           <AppText variant="detail" color="secondary">
-            {isConfirmed
-              ? 'Printing confirmed by you'
-              : 'Printing not confirmed'}
+            {selected.id === printingId ? status : 'Changing the printing…'}
           </AppText>
         </View>
         <Pill
@@ -94,8 +133,10 @@ export function PrintingPanel({
       {isSheetOpen && (
         <PrintingSheet
           valuation={valuation}
-          initialId={printingId}
-          onSelect={onSelect}
+          record={record}
+          currentId={selected.id}
+          isSubmitting={changePrinting.isPending}
+          onSubmit={changes => submitChanges(changes).catch(showErrorToast)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

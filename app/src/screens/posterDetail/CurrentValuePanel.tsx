@@ -101,12 +101,10 @@ export function CurrentValuePanel({
       )}
       {valuation && (
         <PrintingPanel
+          record={record}
           valuation={valuation}
           printingId={poster.printingId ?? valuation.printingId}
           isConfirmed={isPrintingConfirmed}
-          onSelect={printingId =>
-            changePoster({ printingId, isPrintingConfirmed: true })
-          }
         />
       )}
       {valuation && (

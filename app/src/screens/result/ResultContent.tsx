@@ -50,11 +50,11 @@ export function ResultContent({
   const printingPanel = (
     <PrintingPanel
       key="printing"
+      record={record}
       valuation={valuation}
       printingId={valuation.printingId}
       isConfirmed={isPrintingConfirmed}
       evidence={scan.printingEvidence}
-      onSelect={printingId => onChange({ printingId })}
     />
   );
   const salesPanel = (

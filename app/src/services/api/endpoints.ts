@@ -1,10 +1,12 @@
 import {
   accountSchema,
   artworkShareSchema,
+  closeUpSchema,
   collectionListSchema,
   collectionSchema,
   posterSchema,
   posterSyncPageSchema,
+  printingCheckSchema,
   salePageSchema,
   scanListSchema,
   scanSchema,
@@ -18,6 +20,7 @@ import {
   type NewPoster,
   type OwnSaleInput,
   type PosterEdit,
+  type PrintingCheckQuery,
   type PurchaseSubmission,
   type SalePageQuery,
   type SavePosterInput,
@@ -100,6 +103,12 @@ export function createApi({ sendRequest }: HttpClient) {
 
     artworkShares: createShareCalls(artworkShareSchema, '/posters'),
     saleShares: createShareCalls(shareSchema, '/sales'),
+
+    checkPrinting: (recordPath: string, query: PrintingCheckQuery) =>
+      getJson(printingCheckSchema, `${recordPath}/printing-check`, query),
+    startCloseUp: (imageKey: string) =>
+      postJson(closeUpSchema, '/close-ups', { imageKey }),
+    getCloseUp: (id: string) => getJson(closeUpSchema, `/close-ups/${id}`),
 
     listScans: async () => (await getJson(scanListSchema, '/scans')).scans,
     startScan: (id: string, imageKey: string) =>

@@ -32,6 +32,13 @@ function describePosterChanges(changes: PosterChanges, records: Records) {
     describeField('Year', changes.year),
     describeField('Edition', changes.edition),
     describeField('Size', changes.sizeLabel),
+    describeField(
+      'Printing',
+      changes.isPrintingConfirmed ?? changes.printingId,
+      isChosen => (isChosen ? 'Chosen by you' : 'Not sure'),
+    ),
+    describeField('Measured size', changes.measuredSize),
+    describeField('Copy number', changes.copyNumber),
     describeField('Condition', changes.conditionGrade),
     describeField('Purchase price', changes.purchasePriceCents, formatCents),
     describeField('Purchase date', changes.purchaseDate, formatDate),

@@ -1,14 +1,20 @@
 import { Platform } from 'react-native';
-import { launchImageLibrary } from 'react-native-image-picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { photoPicker } from './photoPicker';
 
 jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
 
 test('resolves with the URI of the chosen photo', async () => {
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a.jpg' }] });
   expect(await photoPicker.pickPhoto()).toBe('file:///a.jpg');
+});
+
+test('resolves with the URI of a photo from the system camera', async () => {
+  launchCamera.mockResolvedValue({ assets: [{ uri: 'file:///b.jpg' }] });
+  expect(await photoPicker.takePhoto()).toBe('file:///b.jpg');
 });
 
 test('only iOS converts a HEIC photo in the picker', async () => {

@@ -1,6 +1,21 @@
 import { Platform } from 'react-native';
-import { launchImageLibrary } from 'react-native-image-picker';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
 import type { PhotoPicker } from '../device';
+
+function getPhotoUri(response: ImagePickerResponse): string | null {
+  if (response.didCancel) return null;
+
+  const uri = response.assets?.[0]?.uri;
+  if (uri === undefined) {
+    const reason = response.errorMessage ?? response.errorCode;
+    throw new Error(`The image picker returned no photo: ${reason}`);
+  }
+  return uri;
+}
 
 /** Uses the system picker, which needs no permission on either platform. */
 export const photoPicker: PhotoPicker = {
@@ -11,13 +26,11 @@ export const photoPicker: PhotoPicker = {
       // size. The resizer subsamples it instead.
       assetRepresentationMode: Platform.OS === 'ios' ? 'compatible' : 'current',
     });
-    if (response.didCancel) return null;
+    return getPhotoUri(response);
+  },
 
-    const uri = response.assets?.[0]?.uri;
-    if (uri === undefined) {
-      const reason = response.errorMessage ?? response.errorCode;
-      throw new Error(`launchImageLibrary returned no photo: ${reason}`);
-    }
-    return uri;
+  // The system's camera has the zoom and close focus that small print needs.
+  async takePhoto() {
+    return getPhotoUri(await launchCamera({ mediaType: 'photo' }));
   },
 };

@@ -2,6 +2,7 @@ import type { Account } from '@foldline/contract';
 import { createApi } from '../api/endpoints';
 import type { HttpClient } from '../api/httpClient';
 import { loadPurchases } from '../billing/purchases';
+import { createCloseUpReader } from '../closeUps';
 import { createCollectionActions } from '../edits/collectionActions';
 import { loadEditQueue } from '../edits/editQueue';
 import { createPosterActions } from '../edits/posterActions';
@@ -80,6 +81,7 @@ export async function loadUserServices(
     purchases,
     collections: createCollectionActions(context, recordsView, editQueue),
     posters: createPosterActions(recordsView, editQueue),
+    readCloseUp: createCloseUpReader(context),
     rejectedEdits: createRejectedEditActions(recordsView, editQueue),
     shareExport: (request: ExportRequest) =>
       shareExport(context, editQueue, request),

@@ -1,5 +1,6 @@
 import type { CatalogWork } from '../types';
 import { isInFirstRun } from '../works';
+import { interpretCopyNumber } from './editionFindings';
 import type { Interpretation, MarkOfType } from './types';
 
 /** The two-digit years of NSS numbers with a slash. */
@@ -45,18 +46,28 @@ export function interpretNssNumber(
     : interpretRereleaseYear(year, reason);
 }
 
-/** Null when `mark` cannot be an NSS number. */
+/** Null when `mark` is neither an NSS number nor a copy number. */
 export function interpretNssFraction(
-  { numerator, denominator }: MarkOfType<'fraction'>,
+  mark: MarkOfType<'fraction'>,
   work: CatalogWork,
 ): Interpretation | null {
+  const { numerator, denominator } = mark;
   const isNssNumber =
     numerator >= SLASH_YEARS.first &&
     numerator <= SLASH_YEARS.last &&
     denominator < 1000;
-  return isNssNumber
-    ? interpretNssNumber({ year: 1900 + numerator, isRerelease: false }, work)
-    : null;
+  if (isNssNumber) {
+    return interpretNssNumber(
+      { year: 1900 + numerator, isRerelease: false },
+      work,
+    );
+  }
+  return (
+    interpretCopyNumber(mark) && {
+      meaning:
+        'This is no NSS number. Written by hand, it marks a limited-edition print, not a theater’s poster.',
+    }
+  );
 }
 
 /** Null when the work has only one known design. */

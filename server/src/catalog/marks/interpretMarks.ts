@@ -100,7 +100,7 @@ function interpretMark(mark: Mark, work: CatalogWork): Interpretation | null {
       return isFilm
         ? interpretReproductionMark(
             mark,
-            'A printed barcode marks a poster made for shops, not for theaters.',
+            'A barcode marks a poster made for shops, unless it is on a sticker.',
             work,
           )
         : interpretDate(mark.year, `Barcodes came in ${mark.year}`, work);
