@@ -29,10 +29,12 @@ export interface WorkMatch {
   /** The calibrated probability that the photo shows this work. */
   confidence: number;
   evidence: MatchEvidence;
+  /** The alias that the poster prints in place of the work's title. */
+  printedTitle?: string;
 }
 
 /** What a poster calls itself, for when the catalog lacks it. */
-export interface PosterName extends Omit<WorkMatch, 'workId'> {
+export interface PosterName extends Pick<WorkMatch, 'confidence' | 'evidence'> {
   title: string;
   kind: Kind;
   year: number | null;

@@ -57,6 +57,24 @@ test.each([
   },
 );
 
+test.each([
+  ['its year', { year: 1981 }],
+  ['its implied decade', { year: null, decade: 1930 }],
+])('a name is valued by %s', async (_, fields) => {
+  expect((await scanName(fields)).estimate).toMatchObject({
+    method: 'model',
+    source: 'typical',
+  });
+});
+
+test("a poster that prints a film's other title is saved under it, as that film", async () => {
+  server.recognizer.queuedResults.push({
+    matches: [{ ...createMatch(film), printedTitle: 'Harvest of Fear' }],
+  });
+  const poster = await user.saveScan((await user.runScan()).id);
+  expect(poster).toMatchObject({ title: 'Harvest of Fear', workId: film.id });
+});
+
 test('a name below 0.2 is no match', async () => {
   expect(await scanName({ confidence: 0.19 })).toMatchObject({
     errorCode: 'no_match',

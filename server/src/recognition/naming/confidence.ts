@@ -1,6 +1,7 @@
 import { meanBy } from 'es-toolkit';
-import { countLetters, getBlockSize, getKnownShare } from './layout/blocks';
-import { getMargin } from './cues';
+import { getKnownShare, getWords } from './layout/blocks';
+import { isFragment } from './layout/slogan';
+import { getMargin, type Subject } from './cues';
 import type { Headline } from './layout/headline';
 import { isOnPoster, type Frame } from './isOnPoster';
 import type { PosterText } from './posterText';
@@ -8,28 +9,34 @@ import type { ComposedTitle } from './subjects/composeTitle';
 
 /** What each feature of a headline adds to the log odds that it is the title. */
 const HEADLINE_WEIGHTS = {
-  intercept: 2,
-  unknownWordShare: -1.5,
-  readingDoubt: -8,
-  rivalShare: -1.5,
-  isShort: -1.5,
-  isOtherRole: -2,
-  hasNoSubject: -0.5,
+  intercept: 2.6,
+  unknownWordShare: -2.2,
+  readingDoubt: -12,
+  rivalShare: -2,
+  isFragment: -1.5,
+  isLong: -1,
+  isOtherRole: -1.5,
+  hasNoSubject: -0.8,
+  // Most films are listed, so one that the lookup missed was probably misread.
+  isFilm: -1.8,
 };
+const MAX_USUAL_WORD_COUNT = 10;
 const MAX_LEAD_LOG_ODDS = 3;
 
 function getHeadlineLogOdds(
   { rows, role, rivalShare }: Headline,
-  hasSubject: boolean,
+  subject: Subject | null,
 ): number {
   const features: Record<keyof typeof HEADLINE_WEIGHTS, number | boolean> = {
     intercept: 1,
     unknownWordShare: 1 - getKnownShare(rows),
     readingDoubt: 1 - meanBy(rows, row => row.confidence),
     rivalShare,
-    isShort: countLetters(rows) < 6,
+    isFragment: isFragment(rows),
+    isLong: getWords(rows).length > MAX_USUAL_WORD_COUNT,
     isOtherRole: role !== 'text',
-    hasNoSubject: !hasSubject,
+    hasNoSubject: subject === null,
+    isFilm: subject === 'film',
   };
   return Object.entries(HEADLINE_WEIGHTS).reduce(
     (sum, [name, weight]) =>
@@ -52,7 +59,7 @@ export function getTitleProbability(
       lead.logOdds + getMargin(poster.cues, subject),
     );
   } else if (headline) {
-    logOdds = getHeadlineLogOdds(headline, subject !== null);
+    logOdds = getHeadlineLogOdds(headline, subject);
   }
   return isOnPoster(composed, poster, frame) ? 1 / (1 + Math.exp(-logOdds)) : 0;
 }

@@ -56,7 +56,7 @@ const CUES: Record<Subject, { strong: RegExp; weak: RegExp }> = {
   public: {
     strong:
       /playhouse|matinee|\b(?:\d|one|two|three) ?acts?\b|\ba ?(?:new ?)?play\b|the ?musical|marionette|vaudeville|war ?(?:bonds|savings)|liberty ?(?:loan|bond)|civil(?:ian)? ?defen[cs]e|recruiting|public ?library|(?:department|dept\.?|board) ?of|printing ?office/g,
-    weak: /\bdrama\b|\bcomedy|\bballet|\bcircus|\benlist|\bhealth|\bsafety|\bclasses|\blecture|\bschool|\bzoo\b|red ?cross|\bprevent|\bprotect|\bpublic\b|\bforum\b|\beducation|\btraining|\bvolunteer|\bvote\b|\bdisease|your ?doctor|\bpatented/g,
+    weak: /\bdrama\b|\bcomedy|\bballet|\bcircus|\benlist|\bhealth|\bsafety|\bclasses|\blecture|\bschool|\bzoo\b|red ?cross|\bprevent|\bprotect|\bpublic\b|\bforum\b|\beducation|\btraining|\bvolunteer|\bvote\b|\bdisease|\bopening|\bfederal|\bauspices|\brecreation|\blibrary|your ?doctor|\bpatented/g,
   },
   concert: {
     strong:

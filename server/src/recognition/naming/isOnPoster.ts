@@ -50,8 +50,10 @@ export function isOnPoster(
     Math.max(getExtent(lead?.spans ?? []), getExtent(headline?.rows ?? [])) /
     MIN_TITLE_EXTENT;
   if (subject && getMargin(poster.cues, subject) >= MIN_SUBJECT_SCORE) {
-    return extent >= (hasPosterShape ? 0.5 : 1);
+    return hasPosterShape || extent >= 1;
   }
+  // Gig posters often set the band's name small.
+  if (lead && hasPosterShape) return extent >= 0.5 && !readsLikeSign(poster);
   return (
     aspectRatio <= max &&
     extent >= (hasPosterShape ? 1 : 2) &&

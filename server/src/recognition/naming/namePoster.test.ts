@@ -78,6 +78,15 @@ describe("beside the catalog's matches", () => {
     );
   });
 
+  test.each([
+    ['HARVEST OF FEAR', 'Harvest of Fear'],
+    ['LE VERGER', undefined],
+  ])('a film that prints its alias %s is retitled %s', (text, expected) => {
+    expect(
+      nameBesideMatch([[text, LARGE]], 'Night Orchard', 0.9).match.printedTitle,
+    ).toBe(expected);
+  });
+
   test('a firm match leaves no name', () => {
     expect(
       nameBesideMatch([['LE VERGER', LARGE]], 'Night Orchard', 0.9).name,

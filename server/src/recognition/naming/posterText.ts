@@ -17,8 +17,8 @@ import { findRows, type Row } from './layout/rows';
 import { isSpannedBy, type Span } from './names/spans';
 import { splitWords } from './words/vocabulary';
 
-const WPA_INITIALS =
-  /(?<![a-z])w[.·, ]{0,2}p[.·, ]{0,2}a(?![a-z])|\bw\.[rb][. ]+a\.|wpa.?(art|fed)/i;
+const WPA_MARK =
+  /(?<![a-z])w[.·, ]{0,2}p[.·, ]{0,2}a(?![a-z])|\bw\.[rb][. ]+a\.|wpa.?(art|fed)|federal ?(art|theat|music|writers)|art ?project/i;
 const WPA_IMPRINTS = [
   'Federal Art Project',
   'Federal Music Project',
@@ -82,7 +82,7 @@ export function selectCarriers(names: NameMatch[]): NameMatch[] {
 
 function findWpaImprint(lines: TextLine[], align: Aligner): boolean {
   return (
-    lines.some(line => WPA_INITIALS.test(line.text)) ||
+    lines.some(line => WPA_MARK.test(line.text)) ||
     WPA_IMPRINTS.some(
       key =>
         align(key).score >=

@@ -6,7 +6,11 @@ import {
 import { meanBy } from 'es-toolkit';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
 import { getMajorWords } from '../text/lookup/terms';
-import { findWorkById, type TextIndex } from '../text/lookup/textIndex';
+import {
+  findWorkById,
+  type IndexedWork,
+  type TextIndex,
+} from '../text/lookup/textIndex';
 import { toSearchKey } from '../text/searchKey';
 import type { WorkMatch } from '../types';
 import {
@@ -18,11 +22,23 @@ import {
 } from './cues';
 import type { PosterText } from './posterText';
 import type { ComposedTitle } from './subjects/composeTitle';
+import { isKnownWord, splitWords } from './words/vocabulary';
 
 /** Costs are subtracted from a match's log odds. */
 const PARTIAL_TITLE_COST = 2;
 const OTHER_EVENT_COST = 2;
 const MIN_READ_WORD_SHARE = 0.75;
+
+function getTitleKey(title: string): string {
+  return toSearchKey(normalizeTitle(title));
+}
+
+function isEnglish(title: string): boolean {
+  return (
+    splitWords(title).every(isKnownWord) &&
+    !/\b(l[ae]s?|el|il|d[eiu]|der|das)\b/i.test(title)
+  );
+}
 
 /** Catalogs file one advertisement or sports poster under art, and another not. */
 function getKindGroup(kind: Kind): Kind {
@@ -41,9 +57,7 @@ function getKindCost(
   if (!subject || workSubjects.includes(subject)) return 0;
   const workText = toSearchKey([work.title, ...work.credits].join(' '));
   const leadLogOdds =
-    lead && !workText.includes(toSearchKey(normalizeTitle(lead.text)))
-      ? lead.logOdds
-      : 0;
+    lead && !workText.includes(getTitleKey(lead.text)) ? lead.logOdds : 0;
   const cost =
     getSupport(cues, subject) +
     Math.max(0, leadLogOdds) -
@@ -85,6 +99,19 @@ function getTitleCost(
   return isOtherEvent(work, poster) ? OTHER_EVENT_COST : 0;
 }
 
+/** A foreign title is not taken, since US collectors use the catalog's. */
+function findPrintedTitle(
+  work: IndexedWork,
+  { title }: ComposedTitle,
+): string | undefined {
+  const [key, workKey] = [getTitleKey(title), getTitleKey(work.title)];
+  if (work.kind !== 'movie' || key.includes(workKey) || workKey.includes(key))
+    return;
+  return work.aliases?.find(
+    alias => getTitleKey(alias) === key && isEnglish(alias),
+  );
+}
+
 /** Lowers the text matches that the poster's own name speaks against. Best first. */
 export function weighMatches(
   matches: WorkMatch[],
@@ -101,7 +128,8 @@ export function weighMatches(
         (match.confidence < MATCH_CONFIDENCE
           ? getTitleCost(work, composed, poster)
           : 0);
-      if (cost === 0) return match;
+      if (cost === 0)
+        return { ...match, printedTitle: findPrintedTitle(work, composed) };
       const odds =
         (match.confidence / (1 - match.confidence)) * Math.exp(-cost);
       return { ...match, confidence: odds / (1 + odds) };

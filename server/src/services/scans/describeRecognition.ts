@@ -79,7 +79,7 @@ export async function describeRecognition(
     findWorkIdsWithReferences(workIds),
   ]);
 
-  const results = ranked.map(({ work, ...match }) => {
+  const results = ranked.map(({ work, printedTitle, ...match }) => {
     const market = markets.getWorkMarket(work, userId, toEpochDay(now));
     const { description, printingEvidence, estimate } = describeWork(
       market,
@@ -90,7 +90,13 @@ export async function describeRecognition(
     );
     const hasThumbnail = workIdsWithReferences.has(work.id);
     return {
-      candidate: { ...description, ...match, printingEvidence, hasThumbnail },
+      candidate: {
+        ...description,
+        ...match,
+        title: printedTitle ?? description.title,
+        printingEvidence,
+        hasThumbnail,
+      },
       estimate,
     };
   });

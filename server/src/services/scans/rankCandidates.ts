@@ -23,6 +23,7 @@ interface RankedWork extends Pick<
 > {
   work: CatalogWork;
   decade: number | null;
+  printedTitle?: string;
 }
 
 /** A play is not the film of its name, and a remake is not that film's re-release. */

@@ -68,6 +68,12 @@ describe('a headline', () => {
     expect(readLines(line)).toBe('Winter Carnival');
   });
 
+  test('stops before an illegible word', () => {
+    const line = createLine('VISIT THE AQUARIUM TXQDY', 0.33, 0.1);
+    line.distributions.fill({ x: 0.7 }, -5);
+    expect(readLines(line)).toBe('Visit the Aquarium');
+  });
+
   test('is no title when it is longer than the form accepts', () => {
     expect(
       nameRows([

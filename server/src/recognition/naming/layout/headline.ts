@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 import { toSearchKey } from '../../text/searchKey';
 import {
   countLetters,
@@ -13,7 +13,7 @@ import type { Subject } from '../cues';
 import type { PosterText } from '../posterText';
 import { getRowRole, type RowRole } from './rowRoles';
 import type { Row } from './rows';
-import { extendSlogan } from './slogan';
+import { extendSlogan, isFragment } from './slogan';
 import { isKnownWord } from '../words/vocabulary';
 
 const ROLE_WEIGHTS: Record<RowRole, number> = {
@@ -24,6 +24,7 @@ const ROLE_WEIGHTS: Record<RowRole, number> = {
 };
 const MAX_COUNTED_LETTERS = 14;
 const TAGLINE_WEIGHT = 0.6;
+const FRAGMENT_WEIGHT = 0.4;
 const REPEATED_TITLE_WEIGHT = 1.5;
 
 export interface Headline {
@@ -69,6 +70,11 @@ function scoreBlock(block: Block, rows: Row[], isFilm: boolean): number {
   );
 }
 
+/** The other subjects' headlines are names, which are set as one block. */
+export function hasSlogan(subject: Subject | null): boolean {
+  return subject === 'public' || subject === null;
+}
+
 export function findHeadline(
   poster: PosterText,
   subject: Subject | null,
@@ -85,16 +91,19 @@ export function findHeadline(
       })),
     )
     .sort((a, b) => b.score - a.score);
-  const [best] = blocks;
+  const isPublic = subject === 'public';
+  const options = blocks.map(block => {
+    if (!hasSlogan(subject)) return block;
+    const slogan = extendSlogan(block.rows, blocks, isPublic);
+    const weight = isPublic && isFragment(slogan) ? FRAGMENT_WEIGHT : 1;
+    return { ...block, rows: slogan, score: weight * block.score };
+  });
+  const best = maxBy(options, option => option.score);
   if (!best) return null;
-  const isSlogan = subject === null || subject === 'public';
-  const headline = isSlogan
-    ? extendSlogan(best.rows, blocks, subject === 'public')
-    : best.rows;
-  const rival = blocks.find(block => !headline.includes(block.rows[0]!));
+  const rival = blocks.find(block => !best.rows.includes(block.rows[0]!));
   return {
-    rows: headline,
+    rows: best.rows,
     role: best.role,
-    rivalShare: (rival?.score ?? 0) / best.score,
+    rivalShare: Math.min(1, (rival?.score ?? 0) / best.score),
   };
 }

@@ -8,16 +8,18 @@ import {
   type Block,
 } from './blocks';
 import type { RowRole } from './rowRoles';
+import type { Row } from './rows';
 import { isConnective } from '../words/letterCase';
 
 const MAX_SLOGAN_WORD_COUNT = 9;
 /** In line heights. */
 const MAX_PHRASE_GAP = 0.5;
-const MIN_TITLE_LETTER_COUNT = 5;
+const MIN_EDGE_ROW_CONFIDENCE = 0.88;
 const MIN_COMPLETE_LETTER_COUNT = 8;
 /** The least letter size of a continuation, relative to the lead's. */
 const MIN_SIZE_RATIOS = {
   unfinished: 0.25,
+  short: 0.4,
   oneWord: 0.5,
   complete: 0.75,
   title: 0.85,
@@ -26,6 +28,31 @@ const MIN_SIZE_RATIOS = {
 export interface RoleBlock {
   rows: Block;
   role: RowRole;
+}
+
+/** True for too few letters to tell one poster from another. */
+export function isFragment(block: Block): boolean {
+  return countLetters(block) < MIN_COMPLETE_LETTER_COUNT;
+}
+
+/** A slogan reads better one row short than with a guess at its start or end. */
+function trimDoubtfulRows(block: Block): Block {
+  const isClear = (row: Row) => row.confidence >= MIN_EDGE_ROW_CONFIDENCE;
+  const clearRows = block.slice(
+    block.findIndex(isClear),
+    block.findLastIndex(isClear) + 1,
+  );
+  return isFragment(clearRows) ? block : clearRows;
+}
+
+/** A long block has run on into the text below, which is in smaller type. */
+function trimBodyText(block: Block): Block {
+  if (getWords(block).length <= MAX_SLOGAN_WORD_COUNT) return block;
+  const largestSize = Math.max(...block.map(row => row.letterSize));
+  const end = block.findLastIndex(
+    row => row.letterSize >= MIN_SIZE_RATIOS.complete * largestSize,
+  );
+  return block.slice(0, end + 1);
 }
 
 function getMinSizeRatio(
@@ -38,13 +65,10 @@ function getMinSizeRatio(
     /^(for|of|and|or|to)$/.test(getWords(second)[0] ?? '');
   if (isConnected)
     return isPublic ? MIN_SIZE_RATIOS.unfinished : MIN_SIZE_RATIOS.oneWord;
+  if (isFragment(slogan))
+    return isPublic ? MIN_SIZE_RATIOS.unfinished : MIN_SIZE_RATIOS.short;
   // Without a sign of a public poster, one word may be a film's whole title.
-  if (!isPublic)
-    return countLetters(slogan) < MIN_TITLE_LETTER_COUNT
-      ? MIN_SIZE_RATIOS.oneWord
-      : MIN_SIZE_RATIOS.title;
-  if (countLetters(slogan) < MIN_COMPLETE_LETTER_COUNT)
-    return MIN_SIZE_RATIOS.unfinished;
+  if (!isPublic) return MIN_SIZE_RATIOS.title;
   return getWords(slogan).length === 1
     ? MIN_SIZE_RATIOS.oneWord
     : MIN_SIZE_RATIOS.complete;
@@ -91,5 +115,5 @@ export function extendSlogan(
       slogan = pair.flat();
     }
   }
-  return slogan;
+  return trimDoubtfulRows(trimBodyText(slogan));
 }

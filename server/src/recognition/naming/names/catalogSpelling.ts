@@ -4,7 +4,7 @@ import { createTermMatcher } from '../../text/lookup/findCandidates';
 import { createGlyphs } from '../../text/lookup/glyphs';
 import { getWork, type TextIndex } from '../../text/lookup/textIndex';
 import { toSearchKey } from '../../text/searchKey';
-import type { Block } from '../layout/blocks';
+import { getWords, type Block } from '../layout/blocks';
 
 const MAX_SHORTLIST_LENGTH = 5;
 /** Shorter titles, such as Alien and Aliens, are too close to each other. */
@@ -27,7 +27,8 @@ export function findCatalogSpelling(
       distributions: headline.flatMap(row => row.distributions),
     },
   ]);
-  if (glyphs.length < MIN_LETTER_COUNT) return null;
+  if (glyphs.length < MIN_LETTER_COUNT || getWords(headline).length < 2)
+    return null;
   const align = createAligner(glyphs);
   const titles = createTermMatcher(glyphs, align)(
     index.titles,

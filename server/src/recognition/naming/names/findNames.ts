@@ -22,7 +22,7 @@ const MIN_EVIDENCE = 7.5;
 const MAX_EVIDENCE_OVER_SCORE = 3;
 /** The words of a phrase predict each other, so all but its rarest count less. */
 const FURTHER_WORD_WEIGHT = 0.4;
-/** Beyond the aligner's own. Losing a letter seldom leaves English words. */
+/** Beyond the aligner's own. Losing several letters seldom leaves English words. */
 const LOST_LETTER_COSTS = { inWords: 3, other: 1.5 };
 
 export interface NameMatch extends NameEntry {
@@ -96,9 +96,10 @@ function getMisreadingCost(
   { score, glyphs }: Alignment,
 ): number {
   const lostLetterCount = Math.max(0, key.length - glyphs.length);
-  const lostLetterCost = splitWords(text).every(isKnownWord)
-    ? LOST_LETTER_COSTS.inWords
-    : LOST_LETTER_COSTS.other;
+  const lostLetterCost =
+    lostLetterCount > 1 && splitWords(text).every(isKnownWord)
+      ? LOST_LETTER_COSTS.inWords
+      : LOST_LETTER_COSTS.other;
   return (
     sumBy(glyphs, glyph => Math.max(...glyph.symbolScores)) -
     score +
@@ -134,7 +135,9 @@ function isExplainedBy(match: NameMatch, better: NameMatch): boolean {
   const isOtherMeaning = better.key === match.key && better.list !== match.list;
   return (
     !isOtherMeaning &&
-    (better.isExact || !match.isExact) &&
+    (better.isExact ||
+      !match.isExact ||
+      better.key.length > match.key.length + 2) &&
     isSpannedBy(match.spans, better.spans)
   );
 }

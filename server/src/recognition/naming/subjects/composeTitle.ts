@@ -1,20 +1,17 @@
 import { maxBy, uniq } from 'es-toolkit';
 import type { TextIndex } from '../../text/lookup/textIndex';
 import { findBestSubject, getMargin, SUBJECTS, type Subject } from '../cues';
-import { getKnownShare, getWords } from '../layout/blocks';
+import { getBlockText, getKnownShare, getWords } from '../layout/blocks';
 import { findCatalogSpelling } from '../names/catalogSpelling';
-import { findHeadline, type Headline } from '../layout/headline';
+import { findHeadline, hasSlogan, type Headline } from '../layout/headline';
 import type { PosterText } from '../posterText';
 import { getSpannedShare, isSpannedBy } from '../names/spans';
+import { getLegiblePhrase } from '../words/legiblePhrase';
+import { formatTitle } from '../words/letterCase';
 import { CONCERT_RULES } from './concert';
 import { EXHIBITION_RULES } from './exhibition';
 import { SPORTS_RULES } from './sports';
-import {
-  describeRows,
-  type Lead,
-  type SubjectRules,
-  type TitlePart,
-} from './titlePart';
+import { type Lead, type SubjectRules, type TitlePart } from './titlePart';
 import { TRAVEL_RULES } from './travel';
 
 /** Films and public posters are named by their headline alone. */
@@ -70,9 +67,17 @@ function removeRepeats(parts: TitlePart[]): TitlePart[] {
   );
 }
 
-function describeHeadline({ rows }: Headline, index: TextIndex): TitlePart {
-  const part = describeRows(rows);
-  return { ...part, text: findCatalogSpelling(rows, index) ?? part.text };
+function describeHeadline(
+  { rows }: Headline,
+  subject: Subject | null,
+  index: TextIndex,
+): TitlePart {
+  const text = hasSlogan(subject) ? getLegiblePhrase(rows) : getBlockText(rows);
+  return {
+    text: findCatalogSpelling(rows, index) ?? formatTitle(text),
+    quotes: [rows.map(row => row.quote).join(' ')],
+    spans: rows,
+  };
 }
 
 export function composeTitle(
@@ -86,7 +91,11 @@ export function composeTitle(
   if (headline && (!named || addsToLead(headline, named.lead, poster))) {
     // Collectors file concerts and exhibitions by name, and the rest by headline.
     const isNameFirst = subject === 'concert' || subject === 'exhibition';
-    parts.splice(isNameFirst ? 1 : 0, 0, describeHeadline(headline, index));
+    parts.splice(
+      isNameFirst ? 1 : 0,
+      0,
+      describeHeadline(headline, subject, index),
+    );
   }
   if (subject && parts.length > 0) {
     const names = poster.names.filter(

@@ -146,6 +146,12 @@ describe('a travel poster', () => {
     });
   });
 
+  test('of a fair or a park has its full name', () => {
+    expect(readName(['NEW YORK', LARGE], ["WORLD'S FAIR", MEDIUM]).title).toBe(
+      "New York World's Fair",
+    );
+  });
+
   test('of Chicago is not of the band', () => {
     expect(readName(['CHICAGO', LARGE], ['FLY TWA', MEDIUM])).toMatchObject({
       title: 'Chicago, TWA',

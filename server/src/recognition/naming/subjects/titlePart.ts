@@ -2,21 +2,17 @@ import { uniqBy } from 'es-toolkit';
 import type { NameMatch } from '../names/findNames';
 import type { NameList } from '../names/nameLists';
 import { selectNames, type PosterText } from '../posterText';
-import { getConfidence } from '../layout/joinLines';
 import type { Row } from '../layout/rows';
 import { getSpannedShare, isSpannedBy, type Region } from '../names/spans';
-import { getBlockText } from '../layout/blocks';
-import { formatTitle } from '../words/letterCase';
-import { isKnownWord } from '../words/vocabulary';
 
 /** The evidence at which a headline is as likely a name as ordinary words. */
 const NEUTRAL_EVIDENCE = 11;
 /** An exactly read name such as Yes or Love needs this much from other cues. */
 const MIN_EXACT_LOG_ODDS = -1.9;
 const MAX_NAME_LOG_ODDS = 5;
-const MIN_UNKNOWN_WORD_CONFIDENCE = 0.85;
 const EMBEDDED_NAME_COST = 4;
-const SMALL_TYPE_COST = 2;
+/** Small print has many words, so one of them resembles a name by chance. */
+const SMALL_TYPE_COSTS = { exact: 2, misread: 4 };
 const NAME_START =
   /(?:^|[^\p{L}' ]|\b(?:and|with|plus|the|presents?|featuring|guests?|vs|fly|visit|to|by|via|annual)) ?$/iu;
 const NAME_END =
@@ -42,24 +38,6 @@ export function describeName({ name, spans }: NameMatch): TitlePart {
     text: name,
     quotes: [spans.map(span => span.text).join(' ')],
     spans,
-  };
-}
-
-/** A slogan reads better one word short than with nonsense at its end. */
-function trimIllegibleEnd(text: string, { words, distributions }: Row): string {
-  const lastWord = words.at(-1) ?? '';
-  const isIllegible =
-    !isKnownWord(lastWord) &&
-    getConfidence(distributions.slice(-lastWord.length)) <
-      MIN_UNKNOWN_WORD_CONFIDENCE;
-  return isIllegible ? text.replace(/(?<= \S+ \S+) \D\S*$/, '') : text;
-}
-
-export function describeRows(rows: Row[]): TitlePart {
-  return {
-    text: formatTitle(trimIllegibleEnd(getBlockText(rows), rows.at(-1)!)),
-    quotes: [rows.map(row => row.quote).join(' ')],
-    spans: rows,
   };
 }
 
@@ -95,7 +73,8 @@ function createLead(
     credits: [match.name],
     logOdds:
       Math.min(MAX_NAME_LOG_ODDS, readingLogOdds - embeddingCost) +
-      SMALL_TYPE_COST * Math.log(match.prominence),
+      SMALL_TYPE_COSTS[match.isExact ? 'exact' : 'misread'] *
+        Math.log(match.prominence),
   };
 }
 

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { selectCarriers, type PosterText } from '../posterText';
 import type { Row } from '../layout/rows';
 import { findPhrase } from './eventDetails';
@@ -12,22 +11,24 @@ import {
 
 /** Casablanca and Niagara are also films, so a place needs a carrier or a cue. */
 const PLACE_NAME_COST = 2;
-const ATTRACTION = /world'?s fair|national (park|monument)/;
+const ATTRACTION = /^(world'?s fair|national (park|monument))$/;
 
 function listLeads(poster: PosterText, headline: Row[]): Lead[] {
+  const attraction = findPhrase(poster, ATTRACTION);
   return findLeads(poster, headline, 'destinations', 'cities').map(lead => ({
-    ...lead,
-    credits: selectCarriers(poster.names).map(carrier => carrier.name),
+    text:
+      attraction && !lead.text.includes(attraction.text)
+        ? `${lead.text} ${attraction.text}`
+        : lead.text,
+    quotes: [...lead.quotes, ...(attraction?.quotes ?? [])],
+    spans: lead.spans,
+    credits: listDetails(poster).map(carrier => carrier.text),
     logOdds: Math.min(lead.logOdds, -PLACE_NAME_COST),
   }));
 }
 
-function listDetails(poster: PosterText): TitlePart[] {
-  const [carrier] = selectCarriers(poster.names);
-  return compact([
-    findPhrase(poster, ATTRACTION),
-    carrier && describeName(carrier),
-  ]);
+function listDetails({ names }: PosterText): TitlePart[] {
+  return selectCarriers(names).slice(0, 1).map(describeName);
 }
 
 /** "Bermuda, Pan American World Airways". */

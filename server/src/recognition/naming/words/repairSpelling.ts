@@ -124,7 +124,7 @@ function repairDigits(text: string): string {
   return text
     .replace(/(?<=[a-z])0(?=[a-z])|\b0(?=[a-z]{2})/gi, 'O')
     .replace(/(?<=\d)O(?=[\dO]|\b)/gi, '0')
-    .replace(/\b[Il](?=\d)|(?<=\d)[Il](?=\d|\b)/g, '1');
+    .replace(/\b[Il](?=\d)|(?<=\d)[Il](?=\d|t?h|\b)/g, '1');
 }
 
 /** Restores a first or last letter that the line's box cut off. */
