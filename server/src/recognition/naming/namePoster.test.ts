@@ -26,6 +26,7 @@ const index = buildTextIndex(
     kind,
     year,
     credits: [],
+    aliases: title === 'Night Orchard' ? ['Harvest of Fear', 'Le Verger'] : [],
   })),
 );
 

@@ -16,6 +16,7 @@ const MAX_SHORTLIST_LENGTH = 100;
 const MAX_LOGO_COUNT = 20;
 const MIN_LOGO_PROMINENCE = 0.6;
 const MIN_LOGO_LENGTH = 6;
+const MAX_SIMILAR_LENGTH_DIFFERENCE = 2;
 /** A name read with less evidence, and not exactly, is taken for chance. */
 const MIN_EVIDENCE = 7.5;
 /** How far the evidence for a short name may exceed its alignment score. */
@@ -133,13 +134,12 @@ function createMatch(entry: NameEntry, alignment: Alignment): NameMatch {
 /** "Denver" is no city in "John Denver", but "Boston" stays a city and a band. */
 function isExplainedBy(match: NameMatch, better: NameMatch): boolean {
   const isOtherMeaning = better.key === match.key && better.list !== match.list;
-  return (
-    !isOtherMeaning &&
-    (better.isExact ||
-      !match.isExact ||
-      better.key.length > match.key.length + 2) &&
-    isSpannedBy(match.spans, better.spans)
-  );
+  const extraLength = better.key.length - match.key.length;
+  const isAsGood =
+    Math.abs(extraLength) > MAX_SIMILAR_LENGTH_DIFFERENCE
+      ? extraLength > 0
+      : better.isExact || !match.isExact;
+  return !isOtherMeaning && isAsGood && isSpannedBy(match.spans, better.spans);
 }
 
 /** The listed names that the poster may spell, with the best evidence first. */

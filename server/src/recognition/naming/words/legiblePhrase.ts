@@ -7,7 +7,7 @@ import { isConnective } from './letterCase';
 import { getWordCost, isKnownWord, splitWords } from './vocabulary';
 
 /** The least confidence of a word, by how far the word list can vouch for it. */
-const MIN_CONFIDENCES = { known: 0.7, unknown: 0.93 };
+const MIN_CONFIDENCES = { known: 0.78, unknown: 0.95 };
 /** Noise spells a rarer word of one or two letters too often. */
 const MAX_SHORT_WORD_COST = 8;
 const MIN_PHRASE_LENGTH = 8;
@@ -20,7 +20,7 @@ interface Word {
 
 function isVouchedFor(text: string): boolean {
   const words = splitWords(text);
-  if (words.length === 0) return false;
+  if (words.length === 0 || /[/\\|#]/.test(text)) return false;
   return text.length <= 2
     ? getWordCost(words[0]!) <= MAX_SHORT_WORD_COST
     : words.every(isKnownWord);
