@@ -1,5 +1,11 @@
 import path from 'node:path';
-import { MAX_LENGTH, parseMoney, type Kind } from '@foldline/contract';
+import {
+  formatDollars,
+  MAX_LENGTH,
+  MAX_PURCHASE_PRICE_CENTS,
+  type Kind,
+} from '@foldline/contract';
+import { attempt } from 'es-toolkit';
 import {
   assertNotWithdrawn,
   CellError,
@@ -17,6 +23,7 @@ import {
   parseTextList,
   parseYear,
 } from '../values/fields';
+import { detectDecimalMark, parsePrice } from '../values/price';
 import type { CatalogRow, PrintingRow } from './types';
 
 const MAX_HOW_TO_TELL_LENGTH = 500;
@@ -62,12 +69,15 @@ function resolveImagePath(
 
 function parseGuidePrice(text: string): number | null {
   if (isPlaceholder(text)) return null;
-  const price = parseMoney(text);
-  if (price.status === 'valid') return price.cents || null;
+  // parsePrice's own messages name options that only sales:import has.
+  const [, price] = attempt(() =>
+    parsePrice(text, detectDecimalMark(text) ?? 'point'),
+  );
+  if (price && (price.currency ?? 'USD') === 'USD') return price.cents || null;
   throw new CellError(
     'guide_price',
     text,
-    'is not a dollar amount such as 1,250.00',
+    `is not a dollar amount such as 1,250.00, up to ${formatDollars(MAX_PURCHASE_PRICE_CENTS)}`,
   );
 }
 
