@@ -19,6 +19,13 @@ export function toUtcDate(instant: Date): IsoDate {
   return instant.toISOString().slice(0, 10);
 }
 
+const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
+
+/** The latest date that is "today" in any time zone. */
+export function getLatestToday(now: Date): IsoDate {
+  return toUtcDate(new Date(now.getTime() + MAX_UTC_OFFSET_MS));
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return toUtcDate(new Date(Date.parse(date) + dayCount * MS_PER_DAY));
 }

@@ -14,6 +14,7 @@ export * from './newPosters';
 export * from './notices';
 export * from './ownSales';
 export * from './posterColumns';
+export * from './posterImports';
 export * from './posters';
 export * from './printingCheck';
 export * from './sales';

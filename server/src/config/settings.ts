@@ -47,6 +47,7 @@ const RATE_LIMIT_SCHEMAS = {
   LIMIT_UPLOADS_PER_USER: createIntegerSchema(1).default(1_000),
   LIMIT_SCANS_PER_USER: createIntegerSchema(1).default(1_000),
   LIMIT_CLOSE_UPS_PER_USER: createIntegerSchema(1).default(120),
+  LIMIT_IMPORTS_PER_USER: createIntegerSchema(1).default(500),
   LIMIT_EXPORTS_PER_USER: createIntegerSchema(1).default(100),
   LIMIT_CARDS_PER_USER: createIntegerSchema(1).default(200),
 };

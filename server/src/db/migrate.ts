@@ -14,6 +14,7 @@ import { addSaleCorrections } from './migrations/011-sale-corrections';
 import { createOperatorTables } from './migrations/012-operator';
 import { createMarkTables } from './migrations/013-marks';
 import { addPosterRecordColumns } from './migrations/014-poster-records';
+import { createPosterImportTables } from './migrations/015-poster-imports';
 import { createBuyerTables } from './migrations/016-buyer';
 
 const MIGRATIONS = {
@@ -30,6 +31,7 @@ const MIGRATIONS = {
   '012-operator': createOperatorTables,
   '013-marks': createMarkTables,
   '014-poster-records': addPosterRecordColumns,
+  '015-poster-imports': createPosterImportTables,
   '016-buyer': createBuyerTables,
 };
 

@@ -1,5 +1,4 @@
-import { getFieldErrors, toUtcDate } from '@foldline/contract';
-import { addHours } from 'date-fns/addHours';
+import { getFieldErrors, getLatestToday } from '@foldline/contract';
 import { minBy } from 'es-toolkit';
 import type { Request, RequestHandler, Response } from 'express';
 import { z } from 'zod';
@@ -12,9 +11,7 @@ import { ApiError, createNotFoundError } from '../services/ApiError';
 import type { ServiceContext } from '../services/context';
 import { authenticateRequest } from './authenticate';
 import { getClientAddress } from './clientAddress';
-import { readJsonBody, readUploadedImage } from './readBody';
-
-const MAX_UTC_OFFSET_HOURS = 14;
+import { readJsonBody, readUploadedFile } from './readBody';
 
 /** For a union, the error of the member with the fewest invalid top-level fields. */
 function getClosestError(error: z.ZodError): z.ZodError {
@@ -50,14 +47,13 @@ async function readInput(
   if (params?.error) throw createNotFoundError('item');
 
   const body = route.fileField
-    ? await readUploadedImage(request, response, route.fileField)
+    ? await readUploadedFile(request, response, route.fileField)
     : route.body && (await readJsonBody(request, response));
   const now = context.clock.now();
-  const latestToday = toUtcDate(addHours(now, MAX_UTC_OFFSET_HOURS));
   return {
     params: params?.data,
     query: parseInput(route.query, request.query),
-    body: parseInput(getBodySchema(route, latestToday), body),
+    body: parseInput(getBodySchema(route, getLatestToday(now)), body),
     clientAddress: getClientAddress(request),
     now,
     context,

@@ -1,25 +1,35 @@
 import { promisify } from 'node:util';
-import { MAX_IMAGE_BYTES } from '@foldline/contract';
+import {
+  IMPORT_TOO_LARGE_MESSAGE,
+  MAX_IMAGE_BYTES,
+  MAX_IMPORT_BYTES,
+} from '@foldline/contract';
 import { json, type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { ImageError } from '../recognition/image';
+import type { FileField, UploadedFile } from '../routes/defineRoute';
 import { ApiError, createFieldError } from '../services/ApiError';
-import { toUploadError } from '../services/images/images';
 
 const MAX_JSON_BYTES = 100 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
 const parseJson = promisify(json({ limit: MAX_JSON_BYTES }));
-const upload = multer({
-  limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1024 },
-});
+
+const UPLOAD_RULES = {
+  image: {
+    maxBytes: MAX_IMAGE_BYTES,
+    tooLargeMessage: new ImageError('too_many_bytes').message,
+    missingMessage: 'Attach one photo',
+  },
+  file: {
+    maxBytes: MAX_IMPORT_BYTES,
+    tooLargeMessage: IMPORT_TOO_LARGE_MESSAGE,
+    missingMessage: 'Attach one file',
+  },
+};
 
 export function createUnreadableRequestError(): ApiError {
   return new ApiError('invalid_input', "We couldn't read this request.");
-}
-
-function createImageTooLargeError(): ApiError {
-  return toUploadError(new ImageError('too_many_bytes'));
 }
 
 export async function readJsonBody(
@@ -36,25 +46,31 @@ export async function readJsonBody(
   return request.body ?? {};
 }
 
-export async function readUploadedImage(
+export async function readUploadedFile(
   request: Request,
   response: Response,
-  fieldName: string,
-): Promise<Buffer> {
+  fieldName: FileField,
+): Promise<UploadedFile> {
+  const { maxBytes, tooLargeMessage, missingMessage } = UPLOAD_RULES[fieldName];
   // multer reads a refused body to its end before it reports the error.
   if (
     Number(request.get('Content-Length')) >
-    MAX_IMAGE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES
+    maxBytes + MAX_MULTIPART_OVERHEAD_BYTES
   ) {
-    throw createImageTooLargeError();
+    throw new ApiError('too_large', tooLargeMessage);
   }
+  const upload = multer({
+    limits: { fileSize: maxBytes, files: 1, fields: 8, fieldSize: 1024 },
+    defParamCharset: 'utf8',
+  });
   try {
     await promisify(upload.single(fieldName))(request, response);
   } catch (error) {
     if (!(error instanceof MulterError)) throw createUnreadableRequestError();
-    if (error.code === 'LIMIT_FILE_SIZE') throw createImageTooLargeError();
-    throw createFieldError(fieldName, 'Attach one photo');
+    throw error.code === 'LIMIT_FILE_SIZE'
+      ? new ApiError('too_large', tooLargeMessage)
+      : createFieldError(fieldName, missingMessage);
   }
-  if (!request.file) throw createFieldError(fieldName, 'Attach one photo');
-  return request.file.buffer;
+  if (!request.file) throw createFieldError(fieldName, missingMessage);
+  return { fileName: request.file.originalname, bytes: request.file.buffer };
 }

@@ -5,6 +5,14 @@ import type { ServiceContext } from '../services/context';
 
 export const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 
+export type FileField = 'image' | 'file';
+
+export const uploadedFileSchema = z.object({
+  fileName: z.string(),
+  bytes: z.instanceof(Buffer),
+});
+export type UploadedFile = z.infer<typeof uploadedFileSchema>;
+
 /** Declares a binary response. The handler returns the bytes. */
 interface FileResponse {
   contentType: string;
@@ -47,8 +55,8 @@ interface RouteSpec<Params, Query, Body, Response, ExtraInput> {
   query?: z.ZodType<Query>;
   /** A function receives the latest date that is "today" in any time zone. */
   body?: z.ZodType<Body> | ((today: IsoDate) => z.ZodType<Body>);
-  /** Makes the body multipart, with the file's bytes in this field. */
-  fileField?: string;
+  /** Makes the body multipart, with an `UploadedFile` in this field. */
+  fileField?: FileField;
   /** Without it, the route answers 204. */
   response?: Response;
   /** Error codes beyond those of validation and authentication. */

@@ -1,7 +1,6 @@
 import { imageQuerySchema, imageUploadSchema } from '@foldline/contract';
-import { z } from 'zod';
 import { readImage, uploadImage } from '../services/images/images';
-import { defineRoute } from './defineRoute';
+import { defineRoute, uploadedFileSchema } from './defineRoute';
 
 export const imageRoutes = [
   defineRoute({
@@ -9,10 +8,11 @@ export const imageRoutes = [
     path: '/images',
     summary: 'Upload a JPEG, PNG, WebP or HEIC photo',
     fileField: 'image',
-    body: z.instanceof(Buffer),
+    body: uploadedFileSchema,
     response: imageUploadSchema,
     errors: ['invalid_image', 'quota_exceeded', 'rate_limited', 'unavailable'],
-    handle: ({ context, caller, body }) => uploadImage(context, caller, body),
+    handle: ({ context, caller, body }) =>
+      uploadImage(context, caller, body.bytes),
   }),
   defineRoute({
     method: 'get',

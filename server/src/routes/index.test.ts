@@ -3,6 +3,7 @@ import { z } from 'zod';
 import openApiDocument from '../../../docs/openapi.json';
 import { expectError } from '../../../test/server/expectError';
 import { HttpClient } from '../../../test/server/HttpClient';
+import { uploadSheet } from '../../../test/server/posterImports';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { createPosterEdit, type TestUser } from '../../../test/server/TestUser';
 import { createSaleBody } from '../../../test/valuation/ownSales';
@@ -31,7 +32,8 @@ async function createRecords(user: TestUser) {
   const wanted = await user.requestOk('POST', '/wanted-posters', {
     workId: poster.workId,
   });
-  return { user, collection, poster, scan, sale, wanted };
+  const posterImport = await uploadSheet(user, 'Title\nTide');
+  return { user, collection, poster, posterImport, scan, sale, wanted };
 }
 type Records = Awaited<ReturnType<typeof createRecords>>;
 
@@ -113,6 +115,22 @@ describe("with another user's ids", () => {
     'POST /posters': () => [
       ['/posters', { scanId: other.scan.id, collectionId: own.collection.id }],
       ['/posters', { scanId: own.scan.id, collectionId: other.collection.id }],
+    ],
+    'POST /poster-imports/:id/preview': () => [
+      [`/poster-imports/${other.posterImport.id}/preview`, {}],
+    ],
+    'POST /poster-imports/:id/apply': () => [
+      [
+        `/poster-imports/${other.posterImport.id}/apply`,
+        { collectionId: own.collection.id },
+      ],
+      [
+        `/poster-imports/${own.posterImport.id}/apply`,
+        { collectionId: other.collection.id },
+      ],
+    ],
+    'DELETE /poster-imports/:id': () => [
+      [`/poster-imports/${other.posterImport.id}`],
     ],
     'GET /posters/:id': () => [[`/posters/${other.poster.id}`]],
     'PATCH /posters/:id': () => [

@@ -6,6 +6,7 @@ import type { Route } from './defineRoute';
 import { exportRoutes } from './exports';
 import { healthRoutes } from './health';
 import { imageRoutes } from './images';
+import { posterImportRoutes } from './posterImports';
 import { posterRoutes } from './posters';
 import { saleRoutes } from './sales';
 import { printingCheckRoutes } from './printingCheck';
@@ -26,6 +27,7 @@ export const routes: Route[] = [
   ...wantedPosterRoutes,
   ...collectionRoutes,
   ...posterRoutes,
+  ...posterImportRoutes,
   ...printingCheckRoutes,
   ...syncRoutes,
   ...valuationRoutes,

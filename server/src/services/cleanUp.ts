@@ -11,6 +11,7 @@ import type { ServerDependencies } from './context';
 import { measureUnsizedImages } from './images/measureImages';
 import { removeUnusedIdentities } from './identity/printingReferences';
 import { removeUnusedImages } from './images/removeImages';
+import { removeUnusedImports } from './posterImports/importStore';
 import { removeOldPosterChanges } from './sync/syncPosters';
 
 /** A poster edit that is repeated later than this is reported as a conflict. */
@@ -34,6 +35,7 @@ export async function removeExpiredData({
   });
   await removeOldDeletedAccountTokens(now);
   await removeOldPosterChanges();
+  await removeUnusedImports(now);
   await removeUnusedImages(mediaStore, now);
   await measureUnsizedImages(mediaStore);
   await runImportTransaction(removeUnusedIdentities);

@@ -2,12 +2,13 @@ import { Piscina } from 'piscina';
 // sharp's manual requires the main thread to load it before any worker thread.
 import 'sharp';
 
-const EXPORT_IDLE_TIMEOUT_MS = 5 * 60_000;
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 /** Separate pools, so that a long report never delays an upload. */
 export interface ThreadPools {
   images: Piscina;
   exports: Piscina;
+  imports: Piscina;
   close(): Promise<void>;
 }
 
@@ -27,13 +28,27 @@ export function createThreadPools(): ThreadPools {
     name: 'renderReport',
     minThreads: 0,
     maxThreads: 2,
-    idleTimeout: EXPORT_IDLE_TIMEOUT_MS,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+  const importPool = new Piscina({
+    filename: require.resolve('../imports/posters/worker'),
+    name: 'runPlanTask',
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    // A small workbook can declare billions of empty cells.
+    resourceLimits: { maxOldGenerationSizeMb: 512 },
   });
   return {
     images: imagePool,
     exports: exportPool,
+    imports: importPool,
     async close() {
-      await Promise.all([imagePool.destroy(), exportPool.destroy()]);
+      await Promise.all([
+        imagePool.destroy(),
+        exportPool.destroy(),
+        importPool.destroy(),
+      ]);
     },
   };
 }

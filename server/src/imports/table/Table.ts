@@ -12,7 +12,7 @@ const PLAIN_ASCII = /^[ -~]*$/;
 const NOTE_CELL =
   /^(?:(?:grand |sub)?totals?(?:$| ?[:(]| \d)|sum$|seller id\b|(?:\d+ )?(?:record\(s\)|records|rows)(?: |$)|(?:report )?(?:exported|generated|downloaded|printed)\b|page \d|end of report|```)/i;
 
-function cleanCell(text: string): string {
+export function cleanCell(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.trim();
   return stripVTControlCharacters(text)
     .normalize('NFC')
@@ -150,7 +150,7 @@ export class Table<Field extends string> {
 }
 
 /** A row whose first text, after any counts, marks a total or a footer. */
-function isNoteRow({ cells }: FileRecord): boolean {
+export function isNoteRow({ cells }: FileRecord): boolean {
   const textCells = cells.filter(cell => /[\p{L}`]/u.test(cell));
   return textCells.length <= 2 && NOTE_CELL.test(textCells[0]?.trim() ?? '');
 }

@@ -126,7 +126,9 @@ describe('a workbook', () => {
 
   test('with too many rows is refused before it is parsed', async () => {
     const bytes = zipSync({
-      'xl/worksheets/sheet1.xml': Buffer.from('<row></row>'.repeat(101_000)),
+      'xl/worksheets/sheet1.xml': Buffer.from(
+        '<row><v>1</v></row>'.repeat(102_000),
+      ),
     });
     await expect(readTable(bytes, { fileName: 'table.xlsx' })).rejects.toThrow(
       'limited to 100,000 rows',

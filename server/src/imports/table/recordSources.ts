@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
 import { openFilmList } from './filmList';
 import type { FileRecord, RecordSource } from './types';
@@ -16,7 +17,7 @@ const MAX_RECORD_BYTES = 1_000_000;
 const MAX_MEGABYTES: Record<string, number> = { '.xlsx': 20, '.json': 100 };
 
 async function* readDelimitedRecords(
-  filePath: string,
+  openInput: () => Readable,
   delimiter: string,
 ): AsyncIterable<FileRecord> {
   const parser = parse({
@@ -29,7 +30,7 @@ async function* readDelimitedRecords(
     // Inch marks, as in 27" x 41", are often left unescaped.
     relax_quotes: true,
   });
-  const input = createReadStream(filePath);
+  const input = openInput();
   input.on('error', error => parser.destroy(error));
   let line = 1;
   try {
@@ -46,6 +47,16 @@ async function* readDelimitedRecords(
   } finally {
     input.destroy();
   }
+}
+
+/** One source for each delimiter. */
+export function createDelimitedSources(
+  openInput: () => Readable,
+): RecordSource[] {
+  return DELIMITERS.map(delimiter => ({
+    delimiter,
+    readRecords: () => readDelimitedRecords(openInput, delimiter),
+  }));
 }
 
 export async function openRecordSources(
@@ -67,10 +78,7 @@ export async function openRecordSources(
       `${extension} files cannot be read. Save the table as .xlsx or CSV.`,
     );
   }
-  if (extension === '.xlsx') return openWorkbook(filePath);
+  if (extension === '.xlsx') return openWorkbook(await readFile(filePath));
   if (extension === '.json') return openFilmList(filePath);
-  return DELIMITERS.map(delimiter => ({
-    delimiter,
-    readRecords: () => readDelimitedRecords(filePath, delimiter),
-  }));
+  return createDelimitedSources(() => createReadStream(filePath));
 }

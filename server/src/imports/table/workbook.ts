@@ -1,8 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import type { RecordSource } from './types';
-import { assertWorkbookSize, WorkbookSizeError } from './workbookSize';
+import {
+  assertWorkbookSize,
+  WorkbookSizeError,
+  type WorkbookLimits,
+} from './workbookSize';
 
 const STYLES_PATH = 'xl/styles.xml';
 
@@ -23,9 +26,9 @@ function findFormatCurrencySymbol(bytes: Uint8Array): string | undefined {
   )?.[1];
 }
 
-async function readSheets(bytes: Buffer) {
+async function readSheets(bytes: Buffer, limits?: WorkbookLimits) {
   try {
-    assertWorkbookSize(bytes);
+    assertWorkbookSize(bytes, limits);
     return await readWorkbook(bytes);
   } catch (error) {
     if (error instanceof WorkbookSizeError) throw error;
@@ -36,9 +39,11 @@ async function readSheets(bytes: Buffer) {
   }
 }
 
-export async function openWorkbook(filePath: string): Promise<RecordSource[]> {
-  const bytes = await readFile(filePath);
-  const sheets = await readSheets(bytes);
+export async function openWorkbook(
+  bytes: Buffer,
+  limits?: WorkbookLimits,
+): Promise<RecordSource[]> {
+  const sheets = await readSheets(bytes, limits);
   const hiddenCurrencySymbol = findFormatCurrencySymbol(bytes);
   return sheets.map(({ sheet, data }) => ({
     sheetName: sheet,

@@ -1,14 +1,20 @@
 import { Unzip, UnzipInflate } from 'fflate';
 
-export const MAX_WORKBOOK_ROW_COUNT = 100_000;
-const MAX_UNPACKED_MEGABYTES = 200;
+const DEFAULT_LIMITS = { rowCount: 100_000, unpackedMegabytes: 200 };
+export type WorkbookLimits = typeof DEFAULT_LIMITS;
+
 /** Allows for titles, headers and totals. */
 const EXTRA_ROW_COUNT = 100;
 const CHUNK_BYTES = 16_384;
-const ROW_END = /<\/(?:\w+:)?row>/g;
+const ROW_END = /<\/(?:\w+:)?row>/;
+/** A row that is only formatted has no value. */
+const VALUE_END = /<\/(?:\w+:)?(?:v|is)>/;
 
 /** Unpacks only until a limit is passed, and so ends long before a parser would. */
-export function assertWorkbookSize(bytes: Uint8Array): void {
+export function assertWorkbookSize(
+  bytes: Uint8Array,
+  limits = DEFAULT_LIMITS,
+): void {
   let rowCount = 0;
   let unpackedBytes = 0;
   const unzip = new Unzip(file => {
@@ -17,7 +23,8 @@ export function assertWorkbookSize(bytes: Uint8Array): void {
       if (error) throw error;
       unpackedBytes += chunk.length;
       const text = Buffer.from(chunk).toString('latin1');
-      rowCount += text.match(ROW_END)?.length ?? 0;
+      const rows = text.split(ROW_END).slice(0, -1);
+      rowCount += rows.filter(row => VALUE_END.test(row)).length;
     };
     file.start();
   });
@@ -26,11 +33,11 @@ export function assertWorkbookSize(bytes: Uint8Array): void {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     unzip.push(bytes.subarray(offset, offset + CHUNK_BYTES));
     if (
-      rowCount > MAX_WORKBOOK_ROW_COUNT + EXTRA_ROW_COUNT ||
-      unpackedBytes > MAX_UNPACKED_MEGABYTES * 2 ** 20
+      rowCount > limits.rowCount + EXTRA_ROW_COUNT ||
+      unpackedBytes > limits.unpackedMegabytes * 2 ** 20
     ) {
       throw new WorkbookSizeError(
-        `A workbook is limited to ${MAX_WORKBOOK_ROW_COUNT.toLocaleString('en-US')} rows and ${MAX_UNPACKED_MEGABYTES} MB unpacked. Save the table as CSV, or split it.`,
+        `A workbook is limited to ${limits.rowCount.toLocaleString('en-US')} rows and ${limits.unpackedMegabytes} MB unpacked. Save the table as CSV, or split it.`,
       );
     }
   }

@@ -75,10 +75,14 @@ export function parseOptionalText(
   return isPlaceholder(text) ? null : parseRequiredText(field, text, maxLength);
 }
 
+export function findKind(text: string): Kind | null {
+  const name = normalizeText(text);
+  return KINDS.find(kind => KIND_NAMES[kind].test(name)) ?? null;
+}
+
 function parseKind(text: string): Kind | null {
   if (isPlaceholder(text)) return null;
-  const name = normalizeText(text);
-  const kind = KINDS.find(candidate => KIND_NAMES[candidate].test(name));
+  const kind = findKind(text);
   if (kind) return kind;
   throw new CellError('kind', text, `is not one of ${KINDS.join(', ')}`);
 }
