@@ -1,4 +1,11 @@
-import { KIND_LABELS, type Poster } from '@foldline/contract';
+import {
+  BACKING_LABELS,
+  COMPUTED_COLUMNS,
+  GRADE_SOURCE_CELLS,
+  KIND_LABELS,
+  POSTER_COLUMNS,
+  type Poster,
+} from '@foldline/contract';
 import { stringify } from 'csv-stringify/sync';
 import { getBasisLabels, getPrintingLabel, getRarityLabel } from './labels';
 import type { ExportSection } from './types';
@@ -8,30 +15,51 @@ function formatAmount(cents: number | null = null): string | null {
   return cents === null ? null : (cents / 100).toFixed(2);
 }
 
+const formatAnswer = (isTrue: boolean) => (isTrue ? 'Yes' : 'No');
+
+const HEADERS = { ...POSTER_COLUMNS, ...COMPUTED_COLUMNS };
+type ColumnName = Exclude<keyof typeof HEADERS, 'collectionId'>;
+
+// The columns of release 1.0 keep their positions.
 const COLUMNS: Record<
-  string,
+  ColumnName,
   (poster: Poster) => string | number | null | undefined
 > = {
-  Title: poster => poster.title,
-  Kind: poster => KIND_LABELS[poster.kind],
-  Year: poster => poster.year,
-  Printing: getPrintingLabel,
-  Size: poster => poster.sizeLabel,
-  Credits: poster => poster.credits.join('; '),
-  Rarity: getRarityLabel,
-  Condition: poster => poster.conditionGrade,
-  'Purchase price (USD)': poster => formatAmount(poster.purchasePriceCents),
-  'Purchase date': poster => poster.purchaseDate,
-  Seller: poster => poster.seller,
-  'Estimated fair value (USD)': poster =>
-    formatAmount(poster.currentValueCents),
-  'Low estimate (USD)': poster => formatAmount(poster.estimate?.lowCents),
-  'High estimate (USD)': poster => formatAmount(poster.estimate?.highCents),
-  Basis: poster => getBasisLabels(poster).join('; '),
-  'Valued on': poster => poster.valueUpdatedAt?.slice(0, 10),
-  Tags: poster => poster.tags.join('; '),
-  Notes: poster => poster.notes,
-  'Added on': poster => poster.createdAt.slice(0, 10),
+  title: poster => poster.title,
+  kind: poster => KIND_LABELS[poster.kind],
+  year: poster => poster.year,
+  edition: getPrintingLabel,
+  sizeLabel: poster => poster.sizeLabel,
+  credits: poster => poster.credits.join('; '),
+  rarity: getRarityLabel,
+  conditionGrade: poster => poster.conditionGrade,
+  purchasePriceCents: poster => formatAmount(poster.purchasePriceCents),
+  purchaseDate: poster => poster.purchaseDate,
+  seller: poster => poster.seller,
+  fairValue: poster => formatAmount(poster.currentValueCents),
+  lowValue: poster => formatAmount(poster.estimate?.lowCents),
+  highValue: poster => formatAmount(poster.estimate?.highCents),
+  basis: poster => getBasisLabels(poster).join('; '),
+  valuedOn: poster => poster.valueUpdatedAt?.slice(0, 10),
+  tags: poster => poster.tags.join('; '),
+  notes: poster => poster.notes,
+  createdAt: poster => poster.createdAt.slice(0, 10),
+  decade: poster => poster.decade && `${poster.decade}s`,
+  isPrintingConfirmed: poster => formatAnswer(poster.isPrintingConfirmed),
+  gradeSource: poster => GRADE_SOURCE_CELLS[poster.gradeSource],
+  backing: poster => poster.backing && BACKING_LABELS[poster.backing],
+  restoration: poster => poster.restoration,
+  frame: poster => poster.frame,
+  isSigned: poster => formatAnswer(poster.isSigned),
+  signedBy: poster => poster.signedBy,
+  copyNumber: poster => poster.copyNumber,
+  measuredSize: poster => poster.measuredSize,
+  location: poster => poster.location,
+  ownValueCents: poster => formatAmount(poster.ownValueCents),
+  ownValueSource: poster => poster.ownValueSource,
+  ownValueDate: poster => poster.ownValueDate,
+  soldPriceCents: poster => formatAmount(poster.soldPriceCents),
+  soldDate: poster => poster.soldDate,
 };
 
 export function renderCsv(sections: ExportSection[]): Uint8Array {
@@ -42,7 +70,9 @@ export function renderCsv(sections: ExportSection[]): Uint8Array {
       ...cellReaders.map(readCell => readCell(poster)),
     ]),
   );
-  const csv = stringify([['Collection', ...Object.keys(COLUMNS)], ...rows], {
+  const names = Object.keys(COLUMNS) as ColumnName[];
+  const headers = [HEADERS.collectionId, ...names.map(name => HEADERS[name])];
+  const csv = stringify([headers, ...rows], {
     // Excel reads a file without a byte order mark in the local code page.
     bom: true,
     escape_formulas: true,
