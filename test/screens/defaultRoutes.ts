@@ -62,6 +62,9 @@ export function createDefaultRoutes(records) {
     'GET /sales/:id/share': { status: 'private' },
     'GET /trends': () => createTrendRanking(posters),
     'GET /catalog/works': { works: [] },
+    'GET /catalog/works/:id/valuation': createValuation(),
+    'GET /catalog/works/:id/trend': createTrend(),
+    'GET /wanted-posters': { wantedPosters: [] },
 
     'POST /images': () => ({ imageKey: randomUUID() }),
     'GET /images/:imageKey': {},

@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import type { AppError } from '../services/errors';
 
@@ -32,4 +33,27 @@ export function useResource<T>(source: ResourceSource<T>): Resource<T> {
   const hasData = data !== undefined;
   const error = hasData ? null : source.error;
   return { data, isLoading: !hasData && !error, error, refetch, isRefetching };
+}
+
+export interface PagedResource<T> extends Resource<T> {
+  isLoadingMore: boolean;
+  hasMore: boolean;
+  loadMore(): void;
+  /** Undefined after a failure, which the list's resizing would otherwise repeat. */
+  onEndReached?(): void;
+}
+
+export function usePagedResource<T>(
+  query: UseInfiniteQueryResult<T>,
+): PagedResource<T> {
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+  return {
+    ...useResource(query),
+    isLoadingMore: query.isFetchingNextPage,
+    hasMore: query.hasNextPage,
+    loadMore,
+    onEndReached: query.isFetchNextPageError ? undefined : loadMore,
+  };
 }

@@ -5,7 +5,7 @@ import { ignoreNotFound } from '../services/errors';
 import { MARKET_QUERY_KEY, SCANS_QUERY_KEY } from '../services/queryClient';
 import type { UserServices } from '../services/session/userServices';
 import { useDataContext, useUserServices } from './contexts';
-import { useResource } from './useResource';
+import { usePagedResource } from './useResource';
 
 /** A record that a sale can be added to. */
 export type OwnRecord = { scanId: string } | { posterId: string };
@@ -14,7 +14,7 @@ export type OwnRecord = { scanId: string } | { posterId: string };
 export type ValuedRecord =
   OwnRecord | { workId: string; printingId?: string; conditionGrade?: Grade };
 
-function getSalesRequest(record: ValuedRecord) {
+export function getRecordRequest(record: ValuedRecord) {
   if ('scanId' in record) return { path: `/scans/${record.scanId}` };
   if ('posterId' in record) return { path: `/posters/${record.posterId}` };
   const { workId, ...params } = record;
@@ -27,7 +27,7 @@ export function useRelatedSales(
   filter: SalePageQuery['filter'],
 ) {
   const { api } = useUserServices();
-  const { path, params } = getSalesRequest(record);
+  const { path, params } = getRecordRequest(record);
   const query = useInfiniteQuery({
     queryKey: [...MARKET_QUERY_KEY, 'sales', record, filter],
     queryFn: ({ pageParam: offset }) =>
@@ -38,12 +38,7 @@ export function useRelatedSales(
     // The reasons depend on the record's printing, which the key does not hold.
     gcTime: 0,
   });
-  return {
-    ...useResource(query),
-    loadNextPage() {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
-  };
+  return usePagedResource(query);
 }
 
 /** An own sale revalues every scan and poster of its work. */

@@ -1,28 +1,28 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { DataContext } from './contexts';
-import { usePosterTrend, useTrendRanking } from './useTrends';
+import { useTrend, useTrendRanking } from './useTrends';
 
 // react-query's garbage collection timers would otherwise keep Jest running.
 jest.useFakeTimers();
 
 /** The response for the 90-day window never arrives. */
-function loadWindow(window) {
+function loadWindow({ window }) {
   return window === 30 ? Promise.resolve({ rows: [] }) : new Promise(() => {});
 }
 
 const api = {
   getTrendRanking: loadWindow,
-  getTrend: (_posterId, window) => loadWindow(window),
+  getTrend: (_path, query) => loadWindow(query),
 };
 
-function useTrend(window) {
-  return usePosterTrend('id', window);
+function usePosterTrend(window) {
+  return useTrend({ posterId: 'id' }, window);
 }
 
 test.each([
   ['the ranking', useTrendRanking],
-  ["a poster's trend", useTrend],
+  ["a poster's trend", usePosterTrend],
 ])(
   '%s has no 30-day figures while the 90-day ones load',
   async (_name, useHook) => {

@@ -12,6 +12,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
 import { SignInEmailScreen } from '../screens/signIn/SignInEmailScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { WorkScreen } from '../screens/work/WorkScreen';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
 
@@ -46,6 +47,7 @@ export function RootNavigator() {
       />
       <Stack.Screen name="PosterDetail" component={PosterDetailScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Work" component={WorkScreen} />
       <Stack.Group screenOptions={{ animation: 'fade' }}>
         <Stack.Screen name="Processing" component={ProcessingScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />

@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { showToast } from '../components/Toast';
 import { useRejectionListener } from '../hooks/useRejectedEdits';
 import { CollectionsScreen } from '../screens/collections/CollectionsScreen';
+import { LookUpScreen } from '../screens/lookUp/LookUpScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TrendsScreen } from '../screens/trends/TrendsScreen';
 import { colors, space, typography } from '../styles/tokens';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const TAB_BAR_HEIGHT = 60;
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Collections: 'layer-group',
+  LookUp: 'magnifying-glass',
   Trends: 'chart-line',
   Settings: 'gear',
 };
@@ -53,6 +55,11 @@ export function TabNavigator() {
         ),
       })}>
       <Tabs.Screen name="Collections" component={CollectionsScreen} />
+      <Tabs.Screen
+        name="LookUp"
+        component={LookUpScreen}
+        options={{ title: 'Look up' }}
+      />
       <Tabs.Screen name="Trends" component={TrendsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

@@ -1,4 +1,4 @@
-import type { TrendWindow } from '@foldline/contract';
+import type { TrendWindow, ValuedWork } from '@foldline/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -6,6 +6,7 @@ export type PaywallReason = 'scan_limit' | 'trends' | 'refresh' | 'settings';
 
 export type TabRoutes = {
   Collections: undefined;
+  LookUp: undefined;
   Trends: undefined;
   Settings: undefined;
 };
@@ -22,6 +23,8 @@ export type StackRoutes = {
   ManualEntry: { scanId: string };
   CollectionDetail: { collectionId: string };
   Search: undefined;
+  /** Takes the work itself, so that its page opens at once and offline. */
+  Work: { work: ValuedWork; printingId?: string };
   PosterDetail: { posterId: string; window?: TrendWindow };
   PhotoViewer: { imageKey: string; displayImageKey: string; title: string };
   EditPoster: { posterId: string };

@@ -9,6 +9,9 @@ const VALUATION_FIELDS = [
   ...VALUATION_INPUTS,
   'currentValueCents',
   'valueUpdatedAt',
+  // These two decide which total of Trends a poster is in.
+  'collectionId',
+  'soldDate',
 ] as const;
 
 function hasValuationChange(previous: Poster[], next: Poster[]): boolean {

@@ -64,10 +64,14 @@ export function formatMainFigure(estimate: Estimate | null): string {
     : formatValue(estimate?.fairCents ?? null);
 }
 
+/** "$95" or "$12.99". */
+export function formatPrice(cents: number): string {
+  return cents % 100 === 0 ? formatDollars(cents) : formatCents(cents);
+}
+
 /** "$95", "$12.99" or "GBP 400". */
 export function formatSoldPrice({ soldPriceCents, currency }: Sale): string {
-  const formatAmount = soldPriceCents % 100 === 0 ? formatDollars : formatCents;
-  const amount = formatAmount(soldPriceCents);
+  const amount = formatPrice(soldPriceCents);
   return currency === 'USD' ? amount : amount.replace('$', `${currency} `);
 }
 

@@ -6,12 +6,19 @@ import {
   type Valuation,
 } from '@foldline/contract';
 import { lowerFirst } from 'es-toolkit';
+import { formatSize, joinDetails } from './labels';
 
 export function getSelectedPrinting({
   printings,
   printingId,
 }: Valuation): Printing | undefined {
   return printings.find(({ id }) => id === printingId);
+}
+
+/** "Original · One sheet 27×41". */
+export function describeSelectedPrinting(valuation: Valuation): string {
+  const printing = getSelectedPrinting(valuation);
+  return formatSize(joinDetails(printing?.name, printing?.sizeLabel));
 }
 
 /** "original" or "a 1963 re-release", to follow the word "if". */

@@ -11,6 +11,8 @@ import {
   trendRankingSchema,
   trendSchema,
   valuationSchema,
+  valuedWorkSchema,
+  wantedPosterSchema,
 } from '@foldline/contract';
 import { completeRecord, CREATED_AT } from './completeRecord';
 
@@ -147,6 +149,23 @@ export function createScan(fields = {}) {
   });
 }
 
+export function createWork(fields = {}) {
+  return completeRecord(valuedWorkSchema, {
+    ...IDENTITY,
+    estimate: createEstimate(),
+    ...fields,
+  });
+}
+
+export function createWantedPoster(fields = {}) {
+  return completeRecord(wantedPosterSchema, {
+    work: createWork(),
+    printingId: randomUUID(),
+    estimate: createEstimate(),
+    ...fields,
+  });
+}
+
 const PRICE_CHANGE = {
   percentChange: 25,
   changeCents: 50_00,
@@ -172,8 +191,14 @@ export function createTrendRanking(posters) {
   return completeRecord(trendRankingSchema, {
     total: completeRecord(total, {
       ...PRICE_CHANGE,
+      startCents: posters.length * 200_00,
+      changeCents: posters.length * 50_00,
       posterCount: posters.length,
     }),
+    points: createTrend().points.map(({ date, fairCents }) => ({
+      date,
+      fairCents: posters.length * fairCents,
+    })),
     rows: posters.map(poster =>
       completeRecord(rows.element, {
         ...poster,

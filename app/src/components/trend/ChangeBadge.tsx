@@ -1,21 +1,25 @@
+import { isExpiryChange, type PriceChange } from '@foldline/contract';
 import type { Tone } from '../../styles/tokens';
 import { formatPercentChange } from '../../utils/labels';
 import { getDirection } from '../../utils/priceDirection';
 import { Badge } from '../Badge';
 
-export function ChangeBadge({
-  percent,
-  tone,
-}: {
-  percent: number;
+interface ChangeBadgeProps {
+  change: Omit<PriceChange, 'spanDays'>;
   tone?: Tone;
-}) {
-  const direction = getDirection(percent);
+}
+
+/** Neutral for a change with no new sale. Draws nothing without history. */
+export function ChangeBadge({ change, tone }: ChangeBadgeProps) {
+  if (change.percentChange === null) return null;
+  const direction = isExpiryChange(change)
+    ? null
+    : getDirection(change.percentChange);
   return (
     <Badge
-      icon={direction.icon}
-      tone={tone ?? direction.tone}
-      label={formatPercentChange(percent)}
+      icon={direction?.icon}
+      tone={tone ?? direction?.tone}
+      label={formatPercentChange(change.percentChange)}
     />
   );
 }

@@ -31,7 +31,7 @@ export function LeftOutSalesSheet({
       onClose={onClose}
       list={{
         data: sales.data ?? [],
-        onEndReached: sales.loadNextPage,
+        onEndReached: sales.onEndReached,
         renderItem: ({ item }) => (
           <>
             <SaleRow sale={item} grade={grade} />

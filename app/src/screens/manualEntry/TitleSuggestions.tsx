@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListPanel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
-import { useCatalogSuggestions } from '../../hooks/useCatalogSuggestions';
+import { useWorkSearch } from '../../hooks/useWorks';
 import { space } from '../../styles/tokens';
 import { describeWork } from '../../utils/labels';
 
@@ -16,8 +16,8 @@ export function TitleSuggestions({
   text: string;
   onSelect: (work: WorkSummary) => void;
 }) {
-  const works = useCatalogSuggestions(text).slice(0, MAX_SUGGESTION_COUNT);
-  if (works.length === 0) return null;
+  const works = useWorkSearch(text).data?.slice(0, MAX_SUGGESTION_COUNT);
+  if (text.trim() === '' || !works?.length) return null;
   return (
     <ListPanel>
       {works.map(work => (

@@ -2,11 +2,49 @@ import { FREE_SCANS_PER_MONTH } from '@foldline/contract';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
+import { PosterImage } from '../../components/PosterImage';
+import { usePreviewPosters } from '../../components/trend/LockedRanking';
 import { useAccount } from '../../hooks/useAccount';
 import type { PaywallReason } from '../../navigation/types';
 import { layout } from '../../styles/layout';
+import { shadows } from '../../styles/shadows';
 import { colors, space } from '../../styles/tokens';
 import { formatResetTime } from '../../utils/labels';
+
+const COVER_WIDTH = 56;
+const FAN_STEP_DEGREES = 9;
+
+/** A fan of the user's own posters, or the brand mark while there are none. */
+function Emblem() {
+  const posters = usePreviewPosters(3);
+  if (posters.length === 0) {
+    return (
+      <View style={[layout.centered, styles.mark]}>
+        <BrandMark height={44} color="accentOnInk" />
+      </View>
+    );
+  }
+  const middleIndex = (posters.length - 1) / 2;
+  return (
+    <View style={styles.fan}>
+      {posters.map((poster, index) => {
+        const rotate = `${(index - middleIndex) * FAN_STEP_DEGREES}deg`;
+        return (
+          <PosterImage
+            key={poster.id}
+            imageKey={poster.displayImageKey}
+            cover={poster}
+            width={COVER_WIDTH}
+            style={[
+              shadows.panel,
+              { transform: [{ rotate }], transformOrigin: 'bottom' },
+            ]}
+          />
+        );
+      })}
+    </View>
+  );
+}
 
 export function PaywallHeader({ reason }: { reason: PaywallReason }) {
   const { account } = useAccount();
@@ -18,9 +56,7 @@ export function PaywallHeader({ reason }: { reason: PaywallReason }) {
   };
   return (
     <View style={[layout.centered, layout.stack]}>
-      <View style={[layout.centered, styles.mark]}>
-        <BrandMark height={44} color="accentOnInk" />
-      </View>
+      <Emblem />
       <AppText role="heading" variant="title" align="center">
         Foldline Premium
       </AppText>
@@ -30,6 +66,7 @@ export function PaywallHeader({ reason }: { reason: PaywallReason }) {
 }
 
 const styles = StyleSheet.create({
+  fan: { flexDirection: 'row', marginTop: -space.xl },
   mark: {
     width: 72,
     height: 72,

@@ -13,6 +13,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { TextLink } from '../../components/TextLink';
 import { showToast } from '../../components/Toast';
 import { TopBar } from '../../components/TopBar';
+import { LockedRanking } from '../../components/trend/LockedRanking';
 import { useAccount } from '../../hooks/useAccount';
 import {
   usePlans,
@@ -145,6 +146,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           onSelect={setRequestedPlanId}
         />
       )}
+      <LockedRanking rowCount={3} />
     </HeroScreen>
   );
 }

@@ -10,8 +10,10 @@ import { Pill } from '../../components/Pill';
 import { PinnedBar, useScrollState } from '../../components/PinnedBar';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { RejectedEdits } from '../../components/RejectedEdits';
+import { ShareCardButton } from '../../components/ShareCardButton';
 import { ShareArtworkRow } from '../../components/sharing/ShareArtworkRow';
 import { TopBar } from '../../components/TopBar';
+import { TrendSection } from '../../components/trend/TrendSection';
 import { usePoster } from '../../hooks/usePosters';
 import { usePosterValuation } from '../../hooks/useValuation';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,7 +24,6 @@ import { PosterHero } from './PosterHero';
 import { PosterMenu } from './PosterMenu';
 import { PosterRecords } from './PosterRecords';
 import { RecentSales } from './RecentSales';
-import { TrendSection } from './TrendSection';
 
 export function PosterDetailScreen({
   navigation,
@@ -53,12 +54,15 @@ export function PosterDetailScreen({
           surface={surface}
           title={isScrolled && poster.title}
           action={
-            <IconButton
-              icon="ellipsis"
-              label="Poster options"
-              surface={surface}
-              onPress={() => setIsMenuOpen(true)}
-            />
+            <View style={layout.wrapRow}>
+              <ShareCardButton record={{ posterId }} surface={surface} />
+              <IconButton
+                icon="ellipsis"
+                label="Poster options"
+                surface={surface}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            </View>
           }
         />
       </PinnedBar>
@@ -95,7 +99,11 @@ export function PosterDetailScreen({
           )}
           <RejectedEdits targetId={posterId} />
           <CurrentValuePanel poster={poster} valuation={valuation.data} />
-          <TrendSection poster={poster} initialWindow={window} />
+          <TrendSection
+            record={{ posterId }}
+            estimate={poster.estimate}
+            initialWindow={window}
+          />
           <Disclaimer />
           <RecentSales posterId={posterId} resource={valuation} />
           <PosterRecords poster={poster} />

@@ -2,13 +2,13 @@ import type { Valuation } from '@foldline/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { InlineLoadError } from '../../components/InlineLoadError';
 import { Pill } from '../../components/Pill';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton } from '../../components/Skeleton';
 import { EvidenceSheet } from '../../components/value/EvidenceSheet';
 import { SaleList } from '../../components/value/SaleList';
 import type { Resource } from '../../hooks/useResource';
-import { InlineLoadError } from './InlineLoadError';
 
 const SHOWN_SALE_COUNT = 3;
 

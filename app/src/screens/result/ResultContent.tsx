@@ -10,12 +10,14 @@ import { DecadePrompt } from '../../components/value/DecadePrompt';
 import { DifferentFilmPanel } from '../../components/value/DifferentFilmPanel';
 import { PrintingPanel } from '../../components/value/PrintingPanel';
 import { ValuePanel } from '../../components/value/ValuePanel';
+import { OwnedRow } from '../../components/work/OwnershipRows';
 import { getSelectedPrinting, needsDecade } from '../../utils/printings';
 import { getInitialEntry } from '../manualEntry/useManualEntryForm';
 import { AskingPriceRow } from './AskingPriceRow';
 import { ObservationsPanel } from './ObservationsPanel';
 import { OtherMatches } from './OtherMatches';
 import { RetakeTip } from './RetakeTip';
+import { WantListLink, WantListOffer } from './WantListRows';
 
 interface ResultContentProps {
   scan: Scan;
@@ -88,6 +90,8 @@ export function ResultContent({
           onChangeText={onChangeAskingPrice}
         />
       </ValuePanel>
+      <OwnedRow workId={valuation.workId} printingId={valuation.printingId} />
+      <WantListLink valuation={valuation} />
       {chosenIndex === null && kind === 'movie' && !isPrintingConfirmed && (
         <DifferentFilmPanel
           valuation={valuation}
@@ -97,6 +101,7 @@ export function ResultContent({
       {valuation.estimate?.method === 'comps'
         ? [printingPanel, salesPanel]
         : [salesPanel, printingPanel]}
+      <WantListOffer title={title} valuation={valuation} />
       <OtherMatches
         scan={scan}
         onChoose={index => onChange({ chosenIndex: index })}

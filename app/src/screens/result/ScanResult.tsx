@@ -15,6 +15,7 @@ import { Button } from '../../components/Button';
 import { Disclaimer } from '../../components/Disclaimer';
 import { HeroScreen } from '../../components/HeroScreen';
 import { DiscardScanButton } from '../../components/scan/DiscardScanButton';
+import { ShareCardButton } from '../../components/ShareCardButton';
 import { showErrorToast } from '../../components/Toast';
 import { TopBar } from '../../components/TopBar';
 import { GradeSheet } from '../../components/value/GradeSheet';
@@ -62,8 +63,10 @@ export function ScanResult({
       surface="gradient"
       title="Result"
       action={
-        updateScan.isPending && (
+        updateScan.isPending ? (
           <ActivityIndicator aria-label="Updating" color={colors.ink} />
+        ) : (
+          <ShareCardButton record={{ scanId }} surface="gradient" />
         )
       }
     />

@@ -1,3 +1,4 @@
+import { Linking, Platform } from 'react-native';
 import {
   fillField,
   press,
@@ -36,4 +37,28 @@ test('Restore while offline says that it needs a connection', async () => {
   await press('Restore purchases');
 
   expect(screen.getByText(/needs a connection/)).toBeVisible();
+});
+
+function renderWithProduct(productId) {
+  const entitlement = { productId, status: 'active', expiresAt: null };
+  return renderScreen('Settings', {
+    account: { plan: 'premium', entitlement },
+  });
+}
+
+test("a subscriber reaches the store's subscription page", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await renderWithProduct('premium.yearly');
+
+  await press('Manage subscription');
+
+  expect(new URL(openUrl.mock.lastCall[0]).host).toBe(
+    Platform.OS === 'ios' ? 'apps.apple.com' : 'play.google.com',
+  );
+});
+
+test('a plan that the operator granted has no store page', async () => {
+  await renderWithProduct('operator-grant');
+
+  expect(screen.queryByText('Manage subscription')).toBeNull();
 });

@@ -1,5 +1,6 @@
-import { FREE_SCANS_PER_MONTH } from '@foldline/contract';
+import { FREE_SCANS_PER_MONTH, GRANT_PRODUCT_ID } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
+import { Linking, Platform } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { DetailRow } from '../../components/DetailRow';
 import { MenuRow } from '../../components/MenuRow';
@@ -10,12 +11,18 @@ import { createOutcome } from '../../services/billing/outcomes';
 import { formatLocalDate, formatResetTime } from '../../utils/labels';
 import { SettingsGroup } from './SettingsGroup';
 
+const STORE_SUBSCRIPTIONS_URL =
+  Platform.OS === 'ios'
+    ? 'https://apps.apple.com/account/subscriptions'
+    : 'https://play.google.com/store/account/subscriptions';
+
 export function SubscriptionGroup() {
   const navigation = useNavigation();
   const { account, isPremium } = useAccount();
   const restore = useRestorePurchases();
   const { scansThisMonth, scansResetAt } = account;
-  const { status, expiresAt } = account.entitlement;
+  const { status, expiresAt, productId } = account.entitlement;
+  const hasStorePurchase = productId !== null && productId !== GRANT_PRODUCT_ID;
   const premiumLabel = expiresAt
     ? `Premium until ${formatLocalDate(expiresAt)}`
     : 'Premium';
@@ -62,6 +69,15 @@ export function SubscriptionGroup() {
             label="Get Premium"
             onPress={() =>
               navigation.navigate('Paywall', { reason: 'settings' })
+            }
+          />
+        )}
+        {hasStorePurchase && (
+          <MenuRow
+            icon="arrow-up-right-from-square"
+            label="Manage subscription"
+            onPress={() =>
+              Linking.openURL(STORE_SUBSCRIPTIONS_URL).catch(showErrorToast)
             }
           />
         )}

@@ -1,9 +1,8 @@
 import {
   formatCount,
   formatSignedDollars,
+  isExpiryChange,
   SAMPLE_DATA_LABEL,
-  type TrendRanking,
-  type TrendWindow,
 } from '@foldline/contract';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -13,36 +12,56 @@ import { ChangeBadge } from '../../components/trend/ChangeBadge';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { joinDetails } from '../../utils/labels';
+import type { RankingView } from './applyRecords';
 
-interface TrendsHeaderProps {
-  window: TrendWindow;
-  total?: TrendRanking['total'];
-  isLoading: boolean;
+function TotalChange({ total, points, isSaleCountKnown }: RankingView) {
+  const isExpiry = isExpiryChange(total);
+  const span = formatCount(points.length - 1, 'day');
+  return (
+    <>
+      <AppText variant="label">{`${isExpiry ? 'Change' : 'Market change'}, ${span}`}</AppText>
+      <View style={layout.wrapRow}>
+        <Figure>{formatSignedDollars(total.changeCents)}</Figure>
+        <ChangeBadge tone="glass" change={total} />
+      </View>
+      <AppText variant="detail">
+        {joinDetails(
+          `on ${formatCount(total.posterCount, 'poster')} with history`,
+          isSaleCountKnown && !isExpiry && formatCount(total.saleCount, 'sale'),
+          total.isSample && SAMPLE_DATA_LABEL,
+        )}
+      </AppText>
+      {total.expiryChangeCents !== 0 && (
+        <AppText variant="detail">
+          {isExpiry
+            ? 'No new sale. An old one left the past year.'
+            : `${formatSignedDollars(total.expiryChangeCents)} of it from old sales leaving the past year`}
+        </AppText>
+      )}
+    </>
+  );
 }
 
-export function TrendsHeader({ window, total, isLoading }: TrendsHeaderProps) {
+export function TrendsHeader({
+  ranking,
+  isLoading,
+}: {
+  ranking?: RankingView;
+  isLoading: boolean;
+}) {
+  const hasHistory = ranking !== undefined && ranking.points.length > 0;
   return (
     <HeroHeader>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        style={(isLoading || hasHistory) && styles.title}>
         Trends
       </AppText>
       {isLoading && <FigureSkeleton />}
-      {total && (
-        <>
-          <AppText variant="label">{`Market change, ${window} days`}</AppText>
-          <View style={layout.wrapRow}>
-            <Figure>{formatSignedDollars(total.changeCents)}</Figure>
-            {total.percentChange !== null && (
-              <ChangeBadge tone="glass" percent={total.percentChange} />
-            )}
-          </View>
-          <AppText variant="detail">
-            {joinDetails(
-              `on ${formatCount(total.posterCount, 'poster')} with history`,
-              total.isSample && SAMPLE_DATA_LABEL,
-            )}
-          </AppText>
-        </>
+      {hasHistory && <TotalChange {...ranking} />}
+      {!isLoading && !hasHistory && (
+        <AppText>Which of your posters are on the move?</AppText>
       )}
     </HeroHeader>
   );

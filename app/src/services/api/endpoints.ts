@@ -15,6 +15,8 @@ import {
   trendRankingSchema,
   trendSchema,
   valuationSchema,
+  wantedPosterListSchema,
+  wantedPosterSchema,
   workListSchema,
   type CollectionFields,
   type NewPoster,
@@ -25,7 +27,11 @@ import {
   type SalePageQuery,
   type SavePosterInput,
   type ScanChanges,
+  type TrendRankingQuery,
   type TrendWindow,
+  type WantedPosterInput,
+  type WorkQuery,
+  type WorkValuationQuery,
 } from '@foldline/contract';
 import type { z } from 'zod';
 import type { HttpClient } from './httpClient';
@@ -91,10 +97,10 @@ export function createApi({ sendRequest }: HttpClient) {
       getJson(valuationSchema, `/posters/${id}/valuation`),
     refreshValue: (id: string) =>
       postJson(posterSchema, `/posters/${id}/refresh-value`),
-    getTrend: (id: string, window: TrendWindow) =>
-      getJson(trendSchema, `/posters/${id}/trend`, { window }),
-    getTrendRanking: (window: TrendWindow, offset: number) =>
-      getJson(trendRankingSchema, '/trends', { window, offset }),
+    getTrend: (recordPath: string, query: { window: TrendWindow }) =>
+      getJson(trendSchema, `${recordPath}/trend`, query),
+    getTrendRanking: (query: TrendRankingQuery) =>
+      getJson(trendRankingSchema, '/trends', query),
 
     getSalePage: (recordPath: string, query: SalePageQuery) =>
       getJson(salePageSchema, `${recordPath}/sales`, query),
@@ -119,8 +125,16 @@ export function createApi({ sendRequest }: HttpClient) {
     retryScan: (id: string) => postJson(scanSchema, `/scans/${id}/retry`),
     discardScan: (id: string) => deleteResource(`/scans/${id}`),
 
-    searchWorks: async (query: string) =>
-      (await getJson(workListSchema, '/catalog/works', { query })).works,
+    searchWorks: (query: WorkQuery) =>
+      getJson(workListSchema, '/catalog/works', query),
+    getWorkValuation: (id: string, query: WorkValuationQuery) =>
+      getJson(valuationSchema, `/catalog/works/${id}/valuation`, query),
+
+    listWantedPosters: async () =>
+      (await getJson(wantedPosterListSchema, '/wanted-posters')).wantedPosters,
+    saveWantedPoster: (input: WantedPosterInput) =>
+      postJson(wantedPosterSchema, '/wanted-posters', input),
+    removeWantedPoster: (id: string) => deleteResource(`/wanted-posters/${id}`),
   };
 }
 

@@ -3,6 +3,8 @@ import type {
   Collection,
   Poster,
   ScanSummary,
+  ValuedWork,
+  WantedPoster,
 } from '@foldline/contract';
 import { ignoreNotFound } from '../errors';
 import type { UserContext } from '../session/userContext';
@@ -49,8 +51,21 @@ export async function loadServerData(
           ? context.timing.scanListPollIntervalMs
           : false,
     }),
+    loadCachedQuery<WantedPoster[]>(context, {
+      name: 'wantedPosters',
+      cache: createSingleValueCache(storage, 'wantedPosters'),
+      fetchData: api.listWantedPosters,
+    }),
+    // Only this phone knows them, so a refetch keeps the list.
+    loadCachedQuery<ValuedWork[]>(context, {
+      name: 'recentWorks',
+      cache: createSingleValueCache(storage, 'recentWorks'),
+      fetchData: async current => current ?? [],
+      getInitialData: cached => cached ?? [],
+    }),
   ]);
-  const [account, collections, posters, scans] = queries;
+  const [account, collections, posters, scans, wantedPosters, recentWorks] =
+    queries;
 
   const storeAccount = (latest: Account) => account.updateData(() => latest);
   const updatePosters = (update: (items: Poster[]) => Poster[]) =>
@@ -65,6 +80,8 @@ export async function loadServerData(
     collections,
     posters,
     scans,
+    wantedPosters,
+    recentWorks,
     storeAccount,
     storePoster,
     removePoster,

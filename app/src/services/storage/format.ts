@@ -12,6 +12,8 @@ export const CACHE_TABLES = [
   'posters',
   'posterCursor',
   'scans',
+  'wantedPosters',
+  'recentWorks',
 ] as const;
 export const UNSENT_TABLES = [
   'edits',

@@ -1,4 +1,5 @@
-import MiniSearch, { type QueryCombination } from 'minisearch';
+import { intersection, union } from 'es-toolkit';
+import SearchableMap from 'minisearch/SearchableMap';
 import { getNames } from '../nameKeys';
 import type { CatalogWork } from '../types';
 import {
@@ -37,56 +38,12 @@ function getMaxEditDistance(term: string): number {
   return term.length < MIN_TWO_TYPO_LENGTH ? 1 : 2;
 }
 
-function buildWordQuery(
-  word: string,
-  isLast: boolean,
-  allowsTypos: boolean,
-): QueryCombination {
-  const fuzzy = allowsTypos ? getMaxEditDistance(word) : 0;
-  // The last word may be unfinished.
-  const prefix = isLast && word.length >= MIN_PREFIX_LENGTH;
-  return {
-    combineWith: 'OR',
-    queries: [
-      { queries: [word], prefix, fuzzy },
-      ...getSpellings(word).slice(1),
-      ...(fuzzy > 0 ? getTranspositions(word) : []),
-    ],
-  };
-}
-
-/** Matches every word, or all of them joined into one name. */
-function buildIndexQuery(
-  { words, key }: SearchQuery,
-  allowsTypos: boolean,
-): QueryCombination {
-  const wordQueries = words.map((word, index) =>
-    buildWordQuery(word, index === words.length - 1, allowsTypos),
-  );
-  // As a prefix, one letter matches too much. The ranking still uses it.
-  const hasUnfinishedLetter =
-    words.length > 1 && /^[a-z]$/.test(words.at(-1) ?? '');
-  return {
-    combineWith: 'OR',
-    queries: [
-      {
-        combineWith: 'AND',
-        queries: hasUnfinishedLetter ? wordQueries.slice(0, -1) : wordQueries,
-      },
-      ...(words.length > 1 ? [buildWordQuery(key, true, allowsTypos)] : []),
-    ],
-  };
-}
-
 /** Finds works by title, alias, credit and year, despite typos. */
 export class SearchIndex {
-  private readonly entries: IndexEntry[] = [];
-  // Terms are made here and joined by newlines, since a name key may hold a space.
-  private readonly index = new MiniSearch<{ id: number; terms: string }>({
-    fields: ['terms'],
-    tokenize: text => text.split('\n'),
-    processTerm: term => term,
-  });
+  private readonly entriesByTerm = new Map<string, IndexEntry[]>();
+  /** The same lists in a radix tree, for prefixes and typos. It is slower to fill. */
+  private readonly termTree = new SearchableMap<IndexEntry[]>();
+  private workCount = 0;
 
   addWork(work: SearchableWork): void {
     const names = getNames(work);
@@ -95,24 +52,64 @@ export class SearchIndex {
     const terms = new Set([
       ...[...names, ...work.credits].flatMap(getIndexTerms),
       ...nameKeys,
-      ...years,
+      ...years.map(String),
     ]);
-    const position = this.entries.length;
-    this.index.add({ id: position, terms: [...terms].join('\n') });
-    this.entries.push({
+    const entry = {
       workId: work.id,
-      position,
+      position: this.workCount,
       nameKeys,
       creditKeys: work.credits.map(getSearchKey),
       years,
       popularityScore: scorePopularity(work),
-    });
+    };
+    this.workCount += 1;
+    for (const term of terms) {
+      const entries = this.entriesByTerm.get(term) ?? [];
+      if (entries.length === 0) {
+        this.entriesByTerm.set(term, entries);
+        this.termTree.set(term, entries);
+      }
+      entries.push(entry);
+    }
   }
 
-  private findEntries(query: SearchQuery, allowsTypos: boolean): IndexEntry[] {
-    return this.index
-      .search(buildIndexQuery(query, allowsTypos))
-      .map(({ id }) => this.entries[id]!);
+  /** The last word of a query may be unfinished. The result may hold duplicates. */
+  private findByWord(
+    word: string,
+    isLast: boolean,
+    allowsTypos: boolean,
+  ): IndexEntry[] {
+    const maxDistance = allowsTypos ? getMaxEditDistance(word) : 0;
+    const terms = [
+      ...getSpellings(word),
+      ...(maxDistance > 0 ? getTranspositions(word) : []),
+    ];
+    if (maxDistance > 0)
+      terms.push(...this.termTree.fuzzyGet(word, maxDistance).keys());
+    const isPrefix = isLast && word.length >= MIN_PREFIX_LENGTH;
+    return [
+      ...terms.map(term => this.entriesByTerm.get(term) ?? []),
+      ...(isPrefix ? this.termTree.atPrefix(word).values() : []),
+    ].flat();
+  }
+
+  /** Matches every word, or all of them joined into one name. */
+  private findEntries(
+    { words, key }: SearchQuery,
+    allowsTypos: boolean,
+  ): IndexEntry[] {
+    // As a prefix, one letter matches too much. The ranking still uses it.
+    const hasUnfinishedLetter =
+      words.length > 1 && /^[a-z]$/.test(words.at(-1) ?? '');
+    const wordMatches = (hasUnfinishedLetter ? words.slice(0, -1) : words)
+      .map((word, index) =>
+        this.findByWord(word, index === words.length - 1, allowsTypos),
+      )
+      .reduce((common, entries) => intersection(entries, common));
+    return union(
+      wordMatches,
+      words.length > 1 ? this.findByWord(key, true, allowsTypos) : [],
+    );
   }
 
   /** The ids of the works that match `text`, best first. */

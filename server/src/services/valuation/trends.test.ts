@@ -215,6 +215,16 @@ describe('GET /trends', () => {
     );
   });
 
+  test('selling a poster takes it out of every day of the chart', async () => {
+    const rankingBefore = await fetchRanking();
+    const poster = await user.createPoster({ title: 'Fall' });
+    await user.editPoster(poster, {
+      soldDate: getDate(0),
+      soldPriceCents: 100_00,
+    });
+    expect(await fetchRanking()).toEqual(rankingBefore);
+  });
+
   test('counts a sale once for two copies of its printing', async () => {
     await addPosters(['Late Rise']);
     expect((await fetchRanking()).total.saleCount).toBe(2);

@@ -1,27 +1,21 @@
-import type { PricePoint, Trend } from '@foldline/contract';
 import { Canvas, Circle, Group, Line, Path } from '@shopify/react-native-skia';
 import { colors } from '../../styles/tokens';
-import type { ChartScale } from './chartScale';
+import type { ChartPoint, ChartScale } from './chartScale';
 
 interface ChartCanvasProps {
-  points: PricePoint[];
-  sales: Trend['sales'];
+  points: ChartPoint[];
   scale: ChartScale;
-  markedPoint: PricePoint;
+  markedPoint: ChartPoint;
 }
 
-export function ChartCanvas({
-  points,
-  sales,
-  scale,
-  markedPoint,
-}: ChartCanvasProps) {
-  const { width, height, ticks, toX, toY } = scale;
-  const listVertices = (field: 'lowCents' | 'fairCents' | 'highCents') =>
-    points.map(point => `${toX(point.date)} ${toY(point[field])}`);
+export function ChartCanvas({ points, scale, markedPoint }: ChartCanvasProps) {
+  const { width, height, ticks, saleDots, toX, toY } = scale;
+  const listVertices = (getCents: (point: ChartPoint) => number) =>
+    points.map(point => `${toX(point.date)} ${toY(getCents(point))}`);
+  // Without a low and a high, the band is the area under the line.
   const bandVertices = [
-    ...listVertices('highCents'),
-    ...listVertices('lowCents').reverse(),
+    ...listVertices(point => point.highCents ?? point.fairCents),
+    ...listVertices(point => point.lowCents ?? ticks[0]).reverse(),
   ];
   const markerX = toX(markedPoint.date);
 
@@ -48,22 +42,17 @@ export function ChartCanvas({
         strokeWidth={1}
       />
       <Path
-        path={`M${listVertices('fairCents').join('L')}`}
+        path={`M${listVertices(point => point.fairCents).join('L')}`}
         color={colors.ink}
         style="stroke"
         strokeWidth={2.5}
         strokeCap="round"
         strokeJoin="round"
       />
-      {sales.map(({ soldAt, adjustedCents }, index) => (
-        <Group
-          key={index}
-          transform={[
-            { translateX: toX(soldAt) },
-            { translateY: toY(adjustedCents) },
-          ]}>
-          <Circle cx={0} cy={0} r={4.5} color={colors.violet} />
-          <Circle cx={0} cy={0} r={2.5} color={colors.white} />
+      {saleDots.map(({ x, y }, index) => (
+        <Group key={index}>
+          <Circle cx={x} cy={y} r={4.5} color={colors.violet} />
+          <Circle cx={x} cy={y} r={2.5} color={colors.white} />
         </Group>
       ))}
       <Circle

@@ -4,18 +4,17 @@ import {
   formatCount,
   formatDollars,
   formatMonthDay,
-  type PricePoint,
   type Trend,
 } from '@foldline/contract';
 import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../AppText';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { ChartCanvas } from './ChartCanvas';
-import { createChartScale } from './chartScale';
+import { createChartScale, type ChartPoint } from './chartScale';
 
 const CHART_HEIGHT = 140;
 
@@ -27,14 +26,22 @@ function AxisLabel({ children }: { children: string }) {
   );
 }
 
-/** Fair value, its low-to-high band and the sales. Needs at least two points. */
+interface TrendChartProps {
+  /** What the line is, for screen readers. */
+  subject: string;
+  /** At least two. */
+  points: ChartPoint[];
+  sales?: Trend['sales'];
+  formatAmount?: (cents: number) => string;
+}
+
+/** A value by day, with its low-to-high band and its sales where it has them. */
 export function TrendChart({
+  subject,
   points,
   sales,
-}: {
-  points: PricePoint[];
-  sales: Trend['sales'];
-}) {
+  formatAmount = formatDollars,
+}: TrendChartProps) {
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
   const dragGesture = useMemo(
@@ -56,12 +63,13 @@ export function TrendChart({
     first.date,
     Math.floor(countDaysBetween(first.date, last.date) / 2),
   );
-  const plottedSales = sales.filter(
-    ({ soldAt }) => soldAt >= first.date && soldAt <= last.date,
-  );
-  const scale = createChartScale(points, plottedSales, width, CHART_HEIGHT);
+  const scale = createChartScale(points, sales ?? [], width, CHART_HEIGHT);
   const markedPoint = touchX === null ? last : scale.findNearestPoint(touchX);
-  const summary = `Fair value went from ${formatDollars(first.fairCents)} on ${formatMonthDay(first.date)} to ${formatDollars(last.fairCents)} on ${formatMonthDay(last.date)}, with ${formatCount(plottedSales.length, 'sale')}.`;
+  const { lowCents, highCents } = markedPoint;
+  const describePoint = ({ fairCents, date }: ChartPoint) =>
+    `${formatAmount(fairCents)} on ${formatMonthDay(date)}`;
+  const salesText = sales ? `, with ${formatCount(sales.length, 'sale')}` : '';
+  const summary = `${subject} went from ${describePoint(first)} to ${describePoint(last)}${salesText}.`;
 
   return (
     <View
@@ -70,8 +78,13 @@ export function TrendChart({
       aria-label={`Price chart. ${summary}`}
       style={layout.stack}>
       <AppText variant="caption" color="secondary" numberOfLines={1}>
-        <AppText variant="badge">{`${formatMonthDay(markedPoint.date)}: ${formatDollars(markedPoint.fairCents)}`}</AppText>
-        {` · Low ${formatDollars(markedPoint.lowCents)} · High ${formatDollars(markedPoint.highCents)}`}
+        <AppText
+          variant={
+            sales ? 'badge' : 'label'
+          }>{`${formatMonthDay(markedPoint.date)}: ${formatAmount(markedPoint.fairCents)}`}</AppText>
+        {lowCents !== undefined &&
+          highCents !== undefined &&
+          ` · Low ${formatAmount(lowCents)} · High ${formatAmount(highCents)}`}
       </AppText>
       <View style={styles.plotRow}>
         <View style={layout.fill}>
@@ -84,7 +97,6 @@ export function TrendChart({
                 {width > 0 && (
                   <ChartCanvas
                     points={points}
-                    sales={plottedSales}
                     scale={scale}
                     markedPoint={markedPoint}
                   />

@@ -1,5 +1,5 @@
-import { Banner } from '../../components/Banner';
-import type { Resource } from '../../hooks/useResource';
+import { Banner } from './Banner';
+import type { Resource } from '../hooks/useResource';
 
 /** The error or offline state of one part of a screen. */
 export function InlineLoadError({
