@@ -49,15 +49,16 @@ export function createProgressPrinter(): ProgressListener {
   };
 }
 
-/** Sets the exit code to 1 when every row was refused. */
+/** Sets the exit code to 1 when every row was refused and nothing changed. */
 export function printReport(
-  report: ImportReport & { updatedCount?: number },
+  report: ImportReport & { updatedCount?: number; removedCount?: number },
   notes: string[],
   { dryRun }: ImportFlags,
 ): void {
   const {
     addedCount,
     updatedCount = 0,
+    removedCount = 0,
     unchangedCount,
     refusedCount,
     refusals,
@@ -75,7 +76,10 @@ export function printReport(
   );
   if (dryRun) lines.push('Dry run: nothing was stored.');
   console.log(lines.join('\n'));
-  if (refusedCount > 0 && addedCount + updatedCount + unchangedCount === 0) {
+  if (
+    refusedCount > 0 &&
+    addedCount + updatedCount + unchangedCount + removedCount === 0
+  ) {
     process.exitCode = 1;
   }
 }

@@ -1,5 +1,4 @@
 import type { ExclusionReason, Grade, IsoDate, Kind } from '@foldline/contract';
-import { decodeHTMLStrict } from 'entities';
 import type { CatalogIndex } from '../../catalog/CatalogIndex';
 import {
   parseDescription,
@@ -10,6 +9,7 @@ import { resolveWork } from '../../catalog/resolveWork';
 import { FORMAT_NAME } from '../../catalog/sizes';
 import type { CatalogWork } from '../../catalog/types';
 import { createWork } from '../../catalog/works';
+import { stripHtml } from '../values/html';
 import { describesAutograph, describesLot, describesPoster } from './copyFacts';
 import {
   describeSale,
@@ -144,7 +144,7 @@ export function readSale(
 ): SaleReading {
   const { source, conditionText, statedFacts } = sale;
   // Release 1.0 stored titles with their HTML entities.
-  const text = decodeHTMLStrict(sale.title);
+  const text = stripHtml(sale.title);
   const context = createContext(sale);
   const title = parseTitle(text, context, catalog);
   const { terms } = title;

@@ -14,6 +14,14 @@ function toDescription(sale: SaleDescription): SaleDescription {
   return { source, title, credits, soldAt, conditionText, statedFacts };
 }
 
+/** Only variants and later years affect a reading. The rest is half the catalog's size. */
+function omitRegularPrintings(work: CatalogWork): CatalogWork {
+  const printings = work.printings.filter(
+    ({ variantKey, year }) => variantKey !== '' || year !== work.year,
+  );
+  return { ...work, printings };
+}
+
 function toReading(
   { match, facts }: SentReading,
   worksById: Map<string, CatalogWork>,
@@ -43,7 +51,7 @@ export function createSaleReader(
   const pool = new Piscina<string, string>({
     filename: require.resolve('./readerWorker'),
     name: 'readSales',
-    workerData: JSON.stringify(works),
+    workerData: JSON.stringify(works.map(omitRegularPrintings)),
     minThreads: threadCount,
     maxThreads: threadCount,
     // A queued batch keeps a thread busy while this one is.

@@ -77,6 +77,7 @@ test.each([
     { 'Country of Origin': 'Spain' },
     { country: 'US', statedFacts: { origin: 'spanish' } },
   ],
+  [{ title: '<b>R&B</b>' }, { title: 'R&B' }],
   [{ source_item_id: '12.0' }, { sourceItemId: '12' }],
   [{ url: 'https://example.com/1' }, { url: 'https://example.com/1' }],
   [{ url: 'javascript:alert(1)' }, { url: null, isUrlDropped: true }],

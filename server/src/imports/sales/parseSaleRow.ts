@@ -1,4 +1,3 @@
-import { decodeHTMLStrict } from 'entities';
 import { COUNTRY_ADJECTIVES } from '../../catalog/countries';
 import { normalizeText } from '../../catalog/normalizeTitle';
 import { findSize } from '../../catalog/sizes';
@@ -10,6 +9,7 @@ import {
   parseOptionalText,
   parseRequiredText,
 } from '../values/fields';
+import { stripHtml } from '../values/html';
 import type { SaleValues } from './columns';
 import { parseRowKey, type RowKey, type SaleKey } from './saleKey';
 import { parseSalePrice, type SalePrice } from './salePrice';
@@ -65,7 +65,7 @@ function selectSizeText({ size, format, variations }: SaleValues): string {
   if (format && !SELLING_FORMAT.test(format) && (!size || findSize(format))) {
     return format;
   }
-  return size || (SIZE_VARIATION.exec(decodeHTMLStrict(variations))?.[1] ?? '');
+  return size || (SIZE_VARIATION.exec(stripHtml(variations))?.[1] ?? '');
 }
 
 /** `orderLines` are the lines of the row's order, with the row itself. */
@@ -78,7 +78,7 @@ export function parseSaleRow(
   assertSold(values);
   const title = parseRequiredText(
     'title',
-    decodeHTMLStrict(values.title).trim(),
+    stripHtml(values.title),
     MAX_LENGTH.title,
   );
   const price = parseSalePrice(
@@ -92,9 +92,9 @@ export function parseSaleRow(
   const { credits, kind, year, edition, size } = parseIdentityFields({
     kind: values.kind,
     year: values.year,
-    edition: decodeHTMLStrict(values.edition),
-    size: decodeHTMLStrict(selectSizeText(values)),
-    credits: decodeHTMLStrict(values.credits),
+    edition: stripHtml(values.edition),
+    size: stripHtml(selectSizeText(values)),
+    credits: stripHtml(values.credits),
   });
   const country = parseCountry(values.country);
   const url = parseWebUrl(values.url);

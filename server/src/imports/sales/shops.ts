@@ -76,7 +76,13 @@ const SHOPIFY: Shop = {
       completed[field] ||=
         orderLines.find(other => other[field])?.[field] ?? '';
     }
-    completed.source_item_id ||= `line-${orderLines.indexOf(line) + 1}`;
+    const sku = line.source_item_id;
+    if (
+      !sku ||
+      orderLines.find(other => other.source_item_id === sku) !== line
+    ) {
+      completed.source_item_id = `line-${orderLines.indexOf(line) + 1}`;
+    }
     return completed;
   },
 };

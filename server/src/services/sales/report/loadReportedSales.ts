@@ -19,6 +19,7 @@ interface SaleDetails extends StatedSale {
   importId: number;
   workId: string | null;
   grade: Grade | null;
+  isExcluded: boolean;
 }
 
 export type ReportedReason = ExclusionReason | 'unlinked' | 'zero_price';
@@ -53,7 +54,8 @@ export async function loadReportedSales(
   transaction?: Transaction,
 ): Promise<ReportedSale[]> {
   const sales = await queryRows<SaleDetails>(
-    `SELECT id, import_id AS "importId", work_id AS "workId", grade, ${SELECT_STATED_FIELDS}
+    `SELECT id, import_id AS "importId", work_id AS "workId", grade,
+       is_excluded AS "isExcluded", ${SELECT_STATED_FIELDS}
      FROM sales WHERE ${conditionSql} ORDER BY id`,
     bind,
     transaction,
@@ -70,7 +72,9 @@ export async function loadReportedSales(
 
   return sales.map(sale => {
     if (sale.soldPriceCents === 0) return { ...sale, reason: 'zero_price' };
-    if (sale.workId === null) return { ...sale, reason: 'unlinked' };
+    if (sale.workId === null) {
+      return { ...sale, reason: sale.isExcluded ? 'excluded' : 'unlinked' };
+    }
     const record = recordsById.get(sale.id);
     return {
       ...sale,
