@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from './dates';
-import { SIGN_IN_CODE_LENGTH } from './limits';
+import { MAX_LENGTH, SIGN_IN_CODE_LENGTH } from './limits';
+import { createNullableTextSchema } from './text';
 
 const EMAIL_MESSAGE = 'Enter a valid e-mail address';
 
@@ -40,6 +41,9 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 export const accountSchema = z.object({
   id: z.uuid(),
   email: z.string(),
+  /** Printed on the insurance report. */
+  ownerName: z.string().nullable().default(null),
+  ownerAddress: z.string().nullable().default(null),
   createdAt: timestampSchema,
   plan: planSchema,
   scansThisMonth: z.int(),
@@ -49,6 +53,14 @@ export const accountSchema = z.object({
   entitlement: entitlementSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export const accountChangesSchema = z
+  .strictObject({
+    ownerName: createNullableTextSchema(MAX_LENGTH.ownerName),
+    ownerAddress: createNullableTextSchema(MAX_LENGTH.ownerAddress),
+  })
+  .partial();
+export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
 export const sessionSchema = z.object({
   token: z.string(),

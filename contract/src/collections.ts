@@ -51,8 +51,3 @@ export const collectionEditSchema = z.object({
 export const deleteCollectionQuerySchema = z.object({
   editId: z.uuid().optional(),
 });
-
-/** Without `collectionId`, an export covers every collection. */
-export const exportQuerySchema = z.object({
-  collectionId: z.uuid().optional(),
-});

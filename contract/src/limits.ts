@@ -34,6 +34,8 @@ export const MAX_LENGTH = {
   sizeLabel: 60,
   copyDetail: 120,
   seller: 200,
+  ownerName: 120,
+  ownerAddress: 300,
   saleSource: 60,
   url: 2000,
   tag: 30,

@@ -43,9 +43,18 @@ export function formatDollars(cents: number): string {
   return dollarsFormat.format(Math.round(cents / 100));
 }
 
-/** "+$540" or "−$75", for gains and changes. */
-export function formatSignedDollars(cents: number): string {
-  const amount = formatDollars(Math.abs(cents));
-  if (amount === '$0') return amount;
+function formatSigned(cents: number, formatAmount: (cents: number) => string) {
+  const amount = formatAmount(Math.abs(cents));
+  if (amount === formatAmount(0)) return amount;
   return `${cents < 0 ? '−' : '+'}${amount}`;
+}
+
+/** "+$540" or "−$75", for changes in an estimate. */
+export function formatSignedDollars(cents: number): string {
+  return formatSigned(cents, formatDollars);
+}
+
+/** "+$540.25", for gains, which are totals less money paid. */
+export function formatSignedCents(cents: number): string {
+  return formatSigned(cents, formatCents);
 }

@@ -17,6 +17,7 @@ import {
 import { gradeSchema, gradeSourceSchema } from './grades';
 import { MAX_LENGTH, MAX_PURCHASE_PRICE_CENTS, MAX_TAG_COUNT } from './limits';
 import { formatDollars } from './money';
+import { posterPhotosSchema } from './photos';
 import { createNewPrintingSchema } from './printingCheck';
 import { createNullableTextSchema, createTextSchema } from './text';
 import {
@@ -28,13 +29,10 @@ import {
 // Each default applies to a poster that release 1.0 cached on the phone.
 export const posterSchema = descriptionSchema.extend({
   ...copyDetailsSchema.shape,
+  ...posterPhotosSchema.shape,
   id: z.uuid(),
   userId: z.uuid(),
   collectionId: z.uuid(),
-  /** Null for a poster without a photo. */
-  imageKey: z.uuid().nullable(),
-  /** The straightened poster, or `imageKey` when no sheet was found. */
-  displayImageKey: z.uuid().nullable(),
   workId: z.uuid().nullable().default(null),
   printingId: printingIdSchema.nullable().default(null),
   printingType: printingTypeSchema.nullable().default(null),
@@ -69,6 +67,11 @@ export const posterSchema = descriptionSchema.extend({
   updatedAt: timestampSchema,
 });
 export type Poster = z.infer<typeof posterSchema>;
+
+/** A sold poster keeps its record and leaves every total. */
+export function isSold(poster: Pick<Poster, 'soldDate' | 'soldPriceCents'>) {
+  return poster.soldDate !== null || poster.soldPriceCents !== null;
+}
 
 export const posterPageQuerySchema = z.object({ cursor: z.uuid().optional() });
 

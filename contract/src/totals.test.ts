@@ -1,6 +1,7 @@
 import { computeTotals } from './totals';
 
-const totals = computeTotals([
+const UNSOLD = { ownValueCents: null, soldDate: null, soldPriceCents: null };
+const POSTERS = [
   {
     currentValueCents: 12000,
     purchasePriceCents: 5000,
@@ -17,7 +18,8 @@ const totals = computeTotals([
     estimate: { method: 'comps', isSample: true },
   },
   { currentValueCents: null, purchasePriceCents: 3000, estimate: null },
-]);
+].map(poster => ({ ...UNSOLD, ...poster }));
+const totals = computeTotals(POSTERS);
 
 test('the total counts an unvalued poster as zero', () => {
   expect(totals).toMatchObject({
@@ -44,7 +46,9 @@ test('the totals say how much rests on guide or typical prices', () => {
     currentValueCents: 8000,
     estimate: { method: 'model', source },
   }));
-  expect(computeTotals(posters)).toMatchObject({
+  expect(
+    computeTotals(posters.map(poster => ({ ...UNSOLD, ...poster }))),
+  ).toMatchObject({
     opinionCents: 16000,
     opinionCount: 2,
   });
@@ -56,8 +60,21 @@ test('the totals say how much rests on unconfirmed printings', () => {
     { currentValueCents: 500, isPrintingConfirmed: true },
     { currentValueCents: null, isPrintingConfirmed: false },
   ];
-  expect(computeTotals(posters)).toMatchObject({
+  expect(
+    computeTotals(posters.map(poster => ({ ...UNSOLD, ...poster }))),
+  ).toMatchObject({
     unconfirmedCents: 8000,
     unconfirmedCount: 1,
   });
+});
+
+test('a sold poster changes no total', () => {
+  const sold = { ...POSTERS[0], soldDate: '2026-05-04', soldPriceCents: 15000 };
+  expect(computeTotals([...POSTERS, sold])).toEqual(totals);
+});
+
+test("an owner's own value changes only the insured total", () => {
+  expect(
+    computeTotals([{ ...POSTERS[0], ownValueCents: 20000 }, POSTERS[1]]),
+  ).toMatchObject({ totalCents: 20000, insuredCents: 28000 });
 });

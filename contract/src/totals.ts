@@ -1,4 +1,4 @@
-import type { Poster } from './posters';
+import { isSold, type Poster } from './posters';
 import { isOpinionEstimate } from './valuation';
 
 export interface Totals {
@@ -12,6 +12,9 @@ export interface Totals {
   /** The part of `totalCents` whose printing the owner has not confirmed. */
   unconfirmedCents: number;
   unconfirmedCount: number;
+  /** Like `totalCents`, but with the owner's own value where there is one. */
+  insuredCents: number;
+  ownValueCount: number;
   costCents: number;
   purchaseCount: number;
   /** Covers only the `gainCount` posters that have a value and a price. */
@@ -26,9 +29,14 @@ type PricedPoster = Pick<
   | 'purchasePriceCents'
   | 'estimate'
   | 'isPrintingConfirmed'
+  | 'ownValueCents'
+  | 'soldDate'
+  | 'soldPriceCents'
 >;
 
-export function computeTotals(posters: readonly PricedPoster[]): Totals {
+/** Leaves out sold posters. */
+export function computeTotals(allPosters: readonly PricedPoster[]): Totals {
+  const posters = allPosters.filter(poster => !isSold(poster));
   const totals: Totals = {
     posterCount: posters.length,
     totalCents: 0,
@@ -38,6 +46,8 @@ export function computeTotals(posters: readonly PricedPoster[]): Totals {
     opinionCount: 0,
     unconfirmedCents: 0,
     unconfirmedCount: 0,
+    insuredCents: 0,
+    ownValueCount: 0,
     costCents: 0,
     purchaseCount: 0,
     gainCents: 0,
@@ -47,6 +57,8 @@ export function computeTotals(posters: readonly PricedPoster[]): Totals {
   for (const poster of posters) {
     const { currentValueCents, purchasePriceCents, estimate } = poster;
     totals.totalCents += currentValueCents ?? 0;
+    totals.insuredCents += poster.ownValueCents ?? currentValueCents ?? 0;
+    if (poster.ownValueCents !== null) totals.ownValueCount += 1;
     totals.costCents += purchasePriceCents ?? 0;
     if (currentValueCents === null) totals.unvaluedCount += 1;
     if (purchasePriceCents !== null) totals.purchaseCount += 1;

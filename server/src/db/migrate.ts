@@ -16,6 +16,7 @@ import { createMarkTables } from './migrations/013-marks';
 import { addPosterRecordColumns } from './migrations/014-poster-records';
 import { createPosterImportTables } from './migrations/015-poster-imports';
 import { createBuyerTables } from './migrations/016-buyer';
+import { addPhotosAndOwner } from './migrations/017-photos-and-owner';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -33,6 +34,7 @@ const MIGRATIONS = {
   '014-poster-records': addPosterRecordColumns,
   '015-poster-imports': createPosterImportTables,
   '016-buyer': createBuyerTables,
+  '017-photos-and-owner': addPhotosAndOwner,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

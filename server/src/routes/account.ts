@@ -1,5 +1,13 @@
-import { accountSchema, submitPurchaseSchema } from '@foldline/contract';
-import { deleteAccount, getAccount } from '../services/accounts/accounts';
+import {
+  accountChangesSchema,
+  accountSchema,
+  submitPurchaseSchema,
+} from '@foldline/contract';
+import {
+  deleteAccount,
+  editAccount,
+  getAccount,
+} from '../services/accounts/accounts';
 import { submitPurchase } from '../services/accounts/purchases';
 import { defineRoute } from './defineRoute';
 
@@ -10,6 +18,14 @@ export const accountRoutes = [
     summary: "Get the account, its plan and this month's scan count",
     response: accountSchema,
     handle: ({ caller, now }) => getAccount(caller.id, now),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/me',
+    summary: "Set the owner's name and address for the insurance report",
+    body: accountChangesSchema,
+    response: accountSchema,
+    handle: ({ caller, body, now }) => editAccount(caller, body, now),
   }),
   defineRoute({
     method: 'post',

@@ -1,5 +1,9 @@
-import { exportQuerySchema } from '@foldline/contract';
-import { exportCsv, exportReport } from '../services/exports/exports';
+import {
+  exportQuerySchema,
+  reportQuerySchema,
+  WORKBOOK_CONTENT_TYPE,
+} from '@foldline/contract';
+import { exportReport, exportSpreadsheet } from '../services/exports/exports';
 import { defineRoute } from './defineRoute';
 
 export const exportRoutes = [
@@ -11,19 +15,32 @@ export const exportRoutes = [
     response: { contentType: 'text/csv', fileName: 'foldline-posters.csv' },
     errors: ['not_found', 'rate_limited'],
     handle: ({ context, caller, query }) =>
-      exportCsv(context, caller, query.collectionId),
+      exportSpreadsheet(context, caller, query, 'renderCsv'),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/exports/posters.xlsx',
+    summary: 'Export the records as an Excel workbook',
+    query: exportQuerySchema,
+    response: {
+      contentType: WORKBOOK_CONTENT_TYPE,
+      fileName: 'foldline-posters.xlsx',
+    },
+    errors: ['not_found', 'rate_limited'],
+    handle: ({ context, caller, query }) =>
+      exportSpreadsheet(context, caller, query, 'renderWorkbook'),
   }),
   defineRoute({
     method: 'get',
     path: '/exports/report.pdf',
     summary: 'Export the insurance report',
-    query: exportQuerySchema,
+    query: reportQuerySchema,
     response: {
       contentType: 'application/pdf',
       fileName: 'foldline-report.pdf',
     },
     errors: ['not_found', 'rate_limited'],
     handle: ({ context, caller, query }) =>
-      exportReport(context, caller, query.collectionId),
+      exportReport(context, caller, query),
   }),
 ];

@@ -193,6 +193,9 @@ describe("with another user's ids", () => {
     'GET /exports/posters.csv': () => [
       [`/exports/posters.csv?collectionId=${other.collection.id}`],
     ],
+    'GET /exports/posters.xlsx': () => [
+      [`/exports/posters.xlsx?collectionId=${other.collection.id}`],
+    ],
     'GET /exports/report.pdf': () => [
       [`/exports/report.pdf?collectionId=${other.collection.id}`],
     ],

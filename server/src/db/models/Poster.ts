@@ -4,6 +4,8 @@ import type {
   GradeSource,
   IsoDate,
   Kind,
+  PhotoLabel,
+  PosterPhoto,
   Rarity,
 } from '@foldline/contract';
 import {
@@ -26,6 +28,8 @@ export class Poster extends Model<
   declare scanId: string | null;
   declare imageKey: string | null;
   declare displayImageKey: string | null;
+  declare coverLabel: CreationOptional<PhotoLabel>;
+  declare otherPhotos: CreationOptional<PosterPhoto[]>;
   declare workId: string;
   declare printingId: string;
   declare isPrintingConfirmed: CreationOptional<boolean>;
@@ -78,6 +82,8 @@ export function initPoster(sequelize: Sequelize): void {
       scanId: DataTypes.UUID,
       imageKey: DataTypes.UUID,
       displayImageKey: DataTypes.UUID,
+      coverLabel: { type: DataTypes.TEXT, defaultValue: 'front' },
+      otherPhotos: { type: DataTypes.JSONB, defaultValue: [] },
       workId: DataTypes.UUID,
       printingId: DataTypes.UUID,
       isPrintingConfirmed: { type: DataTypes.BOOLEAN, defaultValue: false },

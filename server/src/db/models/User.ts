@@ -14,6 +14,8 @@ export class User extends Model<
   declare id: CreationOptional<string>;
   declare authSubject: string;
   declare email: string;
+  declare ownerName: string | null;
+  declare ownerAddress: string | null;
   declare scansThisMonth: CreationOptional<number>;
   declare scanMonth: string;
   declare createdAt: Date;
@@ -29,6 +31,8 @@ export function initUser(sequelize: Sequelize): void {
       },
       authSubject: DataTypes.TEXT,
       email: DataTypes.TEXT,
+      ownerName: DataTypes.TEXT,
+      ownerAddress: DataTypes.TEXT,
       scansThisMonth: DataTypes.INTEGER,
       scanMonth: DataTypes.TEXT,
       createdAt: DataTypes.DATE,

@@ -1,4 +1,4 @@
-import type { Account } from '@foldline/contract';
+import type { Account, AccountChanges } from '@foldline/contract';
 import { Poster } from '../../db/models/Poster';
 import { Scan } from '../../db/models/Scan';
 import { SignInCode } from '../../db/models/SignInCode';
@@ -21,12 +21,23 @@ export async function getAccount(userId: string, now: Date): Promise<Account> {
   return {
     id: user.id,
     email: user.email,
+    ownerName: user.ownerName,
+    ownerAddress: user.ownerAddress,
     createdAt: user.createdAt.toISOString(),
     scansThisMonth: countScansThisMonth(user, now),
     scanMonth: toUtcMonth(now),
     scansResetAt: getNextMonthStart(now).toISOString(),
     ...(await getSubscription(userId, now)),
   };
+}
+
+export async function editAccount(
+  caller: Caller,
+  changes: AccountChanges,
+  now: Date,
+): Promise<Account> {
+  await User.update(changes, { where: { id: caller.id } });
+  return getAccount(caller.id, now);
 }
 
 /** Deletes the rows at once, and queues the job that removes the images. */

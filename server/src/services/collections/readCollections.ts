@@ -21,6 +21,7 @@ async function queryCollections(
        coalesce(sum(e.fair_cents), 0)::bigint AS "totalCents"
      FROM collections c
      LEFT JOIN posters p ON p.collection_id = c.id
+       AND p.sold_date IS NULL AND p.sold_price_cents IS NULL
      LEFT JOIN value_estimates e ON e.poster_id = p.id
      WHERE c.user_id = $userId AND ($collectionId::uuid IS NULL OR c.id = $collectionId)
      GROUP BY c.id

@@ -7,12 +7,24 @@ import {
   type Poster,
 } from '@foldline/contract';
 
+const PRINTING_TYPE_LABELS = {
+  original: 'Original',
+  rerelease: 'Re-release',
+  reproduction: 'Reproduction',
+};
+
+const MODEL_SOURCE_LABELS = {
+  sales: 'From related sales',
+  guide: 'Guide price, not from sales',
+  typical: 'Typical price, not from sales',
+};
+
 export function getRarityLabel({ rarity, isRarityEstimated }: Poster): string {
   return `${RARITY_LABELS[rarity]}${isRarityEstimated ? ' (estimated)' : ''}`;
 }
 
-export function getPrintingLabel({ edition }: Poster): string {
-  return edition ?? 'Original';
+export function getPrintingLabel({ edition, printingType }: Poster): string {
+  return edition ?? PRINTING_TYPE_LABELS[printingType ?? 'original'];
 }
 
 /** What the poster's value rests on, as short phrases. */
@@ -21,6 +33,15 @@ export function getBasisLabels({ estimate }: Poster): string[] {
   const labels =
     estimate.method === 'comps'
       ? [formatCount(estimate.compCount, 'comparable sale')]
-      : [INSUFFICIENT_DATA_LABEL, MODEL_ESTIMATE_LABEL];
+      : [
+          INSUFFICIENT_DATA_LABEL,
+          MODEL_ESTIMATE_LABEL,
+          MODEL_SOURCE_LABELS[estimate.source],
+        ];
+  if (estimate.ownCompCount > 0) {
+    labels.push(
+      `${formatCount(estimate.ownCompCount, 'sale')} added by the owner`,
+    );
+  }
   return estimate.isSample ? [...labels, SAMPLE_DATA_LABEL] : labels;
 }

@@ -7,7 +7,10 @@ import {
 import { parse } from 'csv-parse/sync';
 import { openSync, type Font } from 'fontkit';
 import { Piscina } from 'piscina';
+import { readSheet } from 'read-excel-file/node';
+import { createPoster } from '../../../../test/app/support/builders';
 import { renderCsv } from './renderCsv';
+import { renderWorkbook } from './renderWorkbook';
 import { splitIntoRuns } from './report/fonts';
 import type { ReportData } from './types';
 
@@ -17,34 +20,24 @@ const ESTIMATE: Estimate = {
   highCents: 32_500,
   compCount: 4,
   method: 'comps',
+  source: 'sales',
   isSample: false,
   computedAt: '2026-05-04T00:05:00.000Z',
 };
 
 function createSections(overrides: Partial<Poster>[]) {
-  const posters = overrides.map(
-    ({ estimate = ESTIMATE, ...fields }) =>
-      ({
-        title: 'Harbor of Glass',
-        kind: 'movie',
-        year: 1975,
-        edition: null,
-        sizeLabel: 'One sheet',
-        credits: [],
-        rarity: 'rare',
-        conditionGrade: 'C8',
-        purchasePriceCents: 1999,
-        purchaseDate: '2024-03-23',
-        seller: 'Marlowe Paper',
-        tags: [],
-        notes: '',
-        estimate,
-        currentValueCents: estimate?.fairCents ?? null,
-        valueUpdatedAt: estimate?.computedAt ?? null,
-        createdAt: ESTIMATE.computedAt,
-        ...fields,
-      }) as Poster,
-  );
+  const posters = overrides.map(({ estimate = ESTIMATE, ...fields }) => ({
+    ...createPoster({
+      sizeLabel: 'One sheet',
+      purchasePriceCents: 1999,
+      purchaseDate: '2024-03-23',
+      seller: 'Marlowe Paper',
+      estimate,
+      ...fields,
+    }),
+    addedDate: '2026-05-04',
+    valuedDate: estimate && '2026-05-04',
+  }));
   return [{ collectionName: 'Vintage', posters }];
 }
 
@@ -95,10 +88,18 @@ describe('the CSV', () => {
     ).toMatchObject([
       {
         Basis:
-          'Insufficient sales data; AI estimate, low confidence; Sample data',
+          'Insufficient sales data; AI estimate, low confidence; From related sales; Sample data',
       },
     ]);
   });
+});
+
+test('the workbook keeps text that looks like a formula without an apostrophe', async () => {
+  const workbook = await renderWorkbook(
+    createSections([{ notes: '- pinholes', seller: '@seller' }]),
+  );
+  const [, row] = await readSheet(Buffer.from(workbook));
+  expect(row).toEqual(expect.arrayContaining(['- pinholes', '@seller', 19.99]));
 });
 
 describe('the report', () => {
@@ -106,13 +107,22 @@ describe('the report', () => {
   const pool = new Piscina({ minThreads: 1, maxThreads: 1 });
   afterAll(() => pool.destroy());
 
-  async function getDrawnLines(posters: Partial<Poster>[]): Promise<string[]> {
+  async function getDrawnLines(
+    posters: Partial<Poster>[],
+    fields: Partial<ReportData> = {},
+  ): Promise<string[]> {
     const data: ReportData = {
       collectionName: null,
-      ownerEmail: 'maren@example.com',
+      owner: {
+        email: 'maren@example.com',
+        ownerName: 'Maren Holt',
+        ownerAddress: '12 Pier Road\nCalloway',
+      },
+      includeNotes: false,
       date: '2026-05-05',
       sections: createSections(posters),
       photos: new Map(),
+      ...fields,
     };
     const pdf = await pool.run(data, {
       filename: require.resolve('./worker'),
@@ -130,9 +140,7 @@ describe('the report', () => {
         'Harbor of Glass',
         'Movie · 1975 · Original · One sheet',
         'Condition: C8 Very fine',
-        '$19.99',
-        'Mar 23, 2024',
-        'Marlowe Paper',
+        'Bought: $19.99 · Mar 23, 2024 · Marlowe Paper',
         '$250.00',
         '$175 to $325',
         '4 comparable sales',
@@ -152,7 +160,7 @@ describe('the report', () => {
         '$500.00',
         '3 posters, 1 AI estimate, 1 unvalued',
         '$39.98',
-        '+$230',
+        '+$230.01',
         'on 1 of 3 posters',
       ]),
     );
@@ -174,8 +182,60 @@ describe('the report', () => {
     );
   });
 
+  test('has the notes on request', async () => {
+    const lines = await getDrawnLines([{ notes: 'Overpaid' }], {
+      includeNotes: true,
+    });
+    expect(lines).toContain('Notes on No. 1: Overpaid');
+  });
+
+  test("has the owner's name and address", async () => {
+    expect(await getDrawnLines([])).toEqual(
+      expect.arrayContaining([
+        'All collections · Prepared for Maren Holt',
+        '12 Pier Road, Calloway',
+      ]),
+    );
+  });
+
+  test('describes the copy', async () => {
+    const lines = await getDrawnLines([
+      { backing: 'linen', signedBy: 'Lenore Quist' },
+    ]);
+    expect(lines).toContain('This copy: Linen-backed · Signed by Lenore Quist');
+  });
+
+  test('says what is unconfirmed', async () => {
+    const lines = await getDrawnLines([
+      { isPrintingConfirmed: false, gradeSource: 'assumed' },
+    ]);
+    expect(lines).toContain('Printing not confirmed · Grade assumed');
+  });
+
+  test('says how much of the total is not from sales', async () => {
+    const estimate = { ...ESTIMATE, method: 'model', source: 'guide' };
+    expect(await getDrawnLines([{}, { estimate }])).toContain(
+      '$250.00 of the market value (1 poster) rests on guide or typical prices, not on sales.',
+    );
+  });
+
+  test('has the insured total beside the market total', async () => {
+    const lines = await getDrawnLines([{}, { ownValueCents: 3_200_00 }]);
+    expect(lines).toEqual(expect.arrayContaining(['$500.00', '$3,450.00']));
+  });
+
+  test('is made although a photo is damaged', async () => {
+    const { displayImageKey } = createPoster();
+    const photos = new Map([
+      [displayImageKey, Uint8Array.of(0xff, 0xd8, 0xff)],
+    ]);
+    expect(await getDrawnLines([{ displayImageKey }], { photos })).toContain(
+      'Photo unavailable',
+    );
+  });
+
   test('has the notices and a number on every page', async () => {
-    const lines = await getDrawnLines(Array(10).fill({}));
+    const lines = await getDrawnLines(Array(3).fill({}));
     const footerLines = lines.filter(line =>
       /^(Prices are|Foldline is|Page) /.test(line),
     );

@@ -1,2 +1,3 @@
 export { renderCsv } from './renderCsv';
 export { renderReport } from './report/renderReport';
+export { renderWorkbook } from './renderWorkbook';

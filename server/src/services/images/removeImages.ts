@@ -23,6 +23,10 @@ async function markUnreferencedImages(now: Date): Promise<void> {
        SELECT FROM (
          SELECT unnest(ARRAY[image_key, display_image_key]) AS key FROM posters
          UNION ALL
+         SELECT unnest(ARRAY["imageKey", "displayImageKey"])
+         FROM posters, jsonb_to_recordset(other_photos)
+           AS photo ("imageKey" uuid, "displayImageKey" uuid)
+         UNION ALL
          SELECT unnest(ARRAY[image_key, display_image_key]) FROM scans
          WHERE status NOT IN ('saved', 'discarded')
        ) AS referenced

@@ -27,6 +27,8 @@ const SELECT_POSTER_FIELDS = `
     p.collection_id AS "collectionId",
     p.image_key AS "imageKey",
     p.display_image_key AS "displayImageKey",
+    p.cover_label AS "coverLabel",
+    p.other_photos AS "otherPhotos",
     p.size_label AS "sizeLabel",
     p.is_rarity_estimated AS "isRarityEstimated",
     p.condition_grade AS "conditionGrade",

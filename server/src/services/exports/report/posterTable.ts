@@ -1,93 +1,33 @@
-import {
-  computeTotals,
-  formatCents,
-  formatCount,
-  formatDate,
-  formatDollars,
-  GRADE_DESCRIPTIONS,
-  KIND_LABELS,
-  type Poster,
-} from '@foldline/contract';
-import { getBasisLabels, getPrintingLabel, getRarityLabel } from '../labels';
-import type { ExportSection, ReportData } from '../types';
+import { computeTotals, formatCents, formatCount } from '@foldline/contract';
+import type { ExportPoster, ExportSection, ReportData } from '../types';
+import { describeRecord, describeValues } from './describePoster';
 import type { PageFlow, Row } from './PageFlow';
-import type { Paragraph, Pdf } from './text';
+import { drawPhoto, drawPhotoRows } from './photos';
 import { CONTENT, STYLES } from './theme';
 
-const MAX_CREDIT_COUNT = 3;
-const PHOTO_HEIGHT = 78;
+const COVER_HEIGHT = 156;
 const COLUMNS = {
   number: { x: CONTENT.x, width: 26 },
-  photo: { x: CONTENT.x + 26, width: 58 },
-  identity: { x: CONTENT.x + 96, width: 186 },
-  purchase: { x: CONTENT.x + 294, width: 100 },
-  value: { x: CONTENT.x + 400, width: 116, isRightAligned: true },
+  photo: { x: CONTENT.x + 26, width: 112 },
+  record: { x: CONTENT.x + 148, width: 228 },
+  value: { x: CONTENT.x + 386, width: 130, isRightAligned: true },
+  notes: { x: CONTENT.x + 26, width: CONTENT.width - 26 },
 };
-
-function describeIdentity(poster: Poster): Paragraph[] {
-  const { title, credits, kind, year, sizeLabel, conditionGrade } = poster;
-  const facts = [KIND_LABELS[kind], year, getPrintingLabel(poster), sizeLabel];
-  return [
-    [title, STYLES.strong],
-    [credits.slice(0, MAX_CREDIT_COUNT).join(', '), STYLES.caption],
-    [facts.filter(Boolean).join(' · '), STYLES.body],
-    [
-      `Condition: ${conditionGrade} ${GRADE_DESCRIPTIONS[conditionGrade].name}`,
-      STYLES.body,
-    ],
-    [`Rarity: ${getRarityLabel(poster)}`, STYLES.caption],
-  ];
-}
-
-function describePurchase({
-  purchasePriceCents,
-  purchaseDate,
-  seller,
-}: Poster): Paragraph[] {
-  return [
-    purchasePriceCents === null
-      ? ['No price recorded', STYLES.caption]
-      : [formatCents(purchasePriceCents), STYLES.body],
-    [purchaseDate && formatDate(purchaseDate), STYLES.caption],
-    [seller, STYLES.caption],
-  ];
-}
-
-function describeValue(poster: Poster): Paragraph[] {
-  const { estimate } = poster;
-  const basisStyle =
-    estimate?.method === 'model' ? STYLES.caution : STYLES.caption;
-  const basis = getBasisLabels(poster).map((label): Paragraph => [
-    label,
-    basisStyle,
-  ]);
-  if (!estimate) return [['Unvalued', STYLES.body], ...basis];
-  return [
-    [formatCents(estimate.fairCents), STYLES.strong],
-    [
-      `${formatDollars(estimate.lowCents)} to ${formatDollars(estimate.highCents)}`,
-      STYLES.body,
-    ],
-    ...basis,
-    [`As of ${formatDate(estimate.computedAt.slice(0, 10))}`, STYLES.caption],
-  ];
-}
 
 function layOutPosterRow(
   flow: PageFlow,
-  poster: Poster,
+  poster: ExportPoster,
   itemNumber: number,
-  hasPhoto: boolean,
 ): Row {
+  const hasPhoto = poster.displayImageKey !== null;
   return flow.layOutRow(
     [
       [COLUMNS.number, [String(itemNumber), STYLES.caption]],
       [COLUMNS.photo, [hasPhoto ? null : 'No photo', STYLES.caption]],
-      [COLUMNS.identity, ...describeIdentity(poster)],
-      [COLUMNS.purchase, ...describePurchase(poster)],
-      [COLUMNS.value, ...describeValue(poster)],
+      [COLUMNS.record, ...describeRecord(poster)],
+      [COLUMNS.value, ...describeValues(poster)],
     ],
-    { padding: 6, minContentHeight: PHOTO_HEIGHT, hasDivider: true },
+    { padding: 7, minContentHeight: hasPhoto ? COVER_HEIGHT : 0 },
   );
 }
 
@@ -111,8 +51,7 @@ function layOutHeader(
       [
         [COLUMNS.number, ['No.', STYLES.caption]],
         [COLUMNS.photo, ['Photo', STYLES.caption]],
-        [COLUMNS.identity, ['Identification', STYLES.caption]],
-        [COLUMNS.purchase, ['Purchase', STYLES.caption]],
+        [COLUMNS.record, ['Description', STYLES.caption]],
         [COLUMNS.value, ['Estimated value and range', STYLES.caption]],
       ],
       { padding: 4, hasDivider: true },
@@ -120,16 +59,10 @@ function layOutHeader(
   ];
 }
 
-function drawPhoto(pdf: Pdf, photo: Uint8Array, top: number): void {
-  pdf.image(Buffer.from(photo), COLUMNS.photo.x, top, {
-    fit: [COLUMNS.photo.width, PHOTO_HEIGHT],
-  });
-}
-
-/** One table per collection, with its header repeated on every page. */
+/** One table per collection, with its header repeated where a poster starts a page. */
 export function drawPosterTables(
   flow: PageFlow,
-  { sections, photos }: ReportData,
+  { sections, photos, includeNotes }: ReportData,
 ): void {
   let itemNumber = 0;
   for (const section of sections) {
@@ -137,15 +70,28 @@ export function drawPosterTables(
     flow.addSpace(22);
     for (const [index, poster] of section.posters.entries()) {
       itemNumber += 1;
-      const photo =
-        poster.displayImageKey && photos.get(poster.displayImageKey);
-      const row = layOutPosterRow(flow, poster, itemNumber, Boolean(photo));
+      const row = layOutPosterRow(flow, poster, itemNumber);
       if (index === 0) flow.breakPageUnlessFits(...headerRows, row);
       if (index === 0 || flow.breakPageUnlessFits(row)) {
         for (const headerRow of headerRows) flow.drawRow(headerRow);
       }
       const top = flow.drawRow(row);
-      if (photo) drawPhoto(flow.pdf, photo, top);
+      if (poster.displayImageKey) {
+        const frame = { ...COLUMNS.photo, top, height: COVER_HEIGHT };
+        drawPhoto(flow.pdf, photos.get(poster.displayImageKey), frame);
+      }
+      if (includeNotes && poster.notes) {
+        const notes = `Notes on No. ${itemNumber}: ${poster.notes}`;
+        flow.addRow([[COLUMNS.notes, [notes, STYLES.body]]], { padding: 4 });
+      }
+      drawPhotoRows(
+        flow,
+        itemNumber,
+        poster.otherPhotos,
+        photos,
+        COLUMNS.photo.x,
+      );
+      flow.addRow([], { hasDivider: true });
     }
   }
 }
