@@ -31,7 +31,7 @@ function interpretDate(
   const originalYear = getOriginalYear(work);
   const conclusion = isTooEarly(originalYear, year)
     ? `, too late for an original of ${originalYear}.`
-    : '. A copy can show the same.';
+    : '. An original and a copy can both show it.';
   return {
     meaning: fact + conclusion,
     allowsPrinting: printing => !isTooEarly(printing.year, year),
