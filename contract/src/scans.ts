@@ -10,7 +10,7 @@ import {
 import { copyChangesSchema } from './copyDetails';
 import { timestampSchema } from './dates';
 import { gradeSchema, gradeSourceSchema } from './grades';
-import { MAX_ALTERNATIVE_COUNT, MAX_LENGTH } from './limits';
+import { MATCH_CONFIDENCE, MAX_ALTERNATIVE_COUNT, MAX_LENGTH } from './limits';
 import { createNewPrintingSchema } from './printingCheck';
 import { createNullableTextSchema } from './text';
 import { estimateSchema, printingIdSchema, valuationSchema } from './valuation';
@@ -95,6 +95,11 @@ export const scanSummarySchema = z.object({
   retriesLeft: z.int(),
   /** What saving would record. Null until a match is chosen or typed. */
   identity: descriptionSchema.nullable(),
+  // Each default applies to a scan that release 1.0 cached on the phone.
+  isMatchUncertain: z.boolean().default(true),
+  /** False until the user has chosen or typed a printing. */
+  isPrintingConfirmed: z.boolean().default(false),
+  estimate: estimateSchema.nullable().default(null),
   createdAt: timestampSchema,
 });
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
@@ -117,8 +122,6 @@ export const scanSchema = scanSummarySchema.extend({
   photoProblem: photoProblemSchema.nullable(),
   /** Values the scan while neither it nor its printing has a year. */
   decade: z.int().nullable().default(null),
-  /** False until the user has chosen or typed a printing. */
-  isPrintingConfirmed: z.boolean(),
   /** A sentence on what in the photo led to the preselected printing. */
   printingEvidence: z.string().nullable(),
   rarity: raritySchema.nullable(),
@@ -126,11 +129,20 @@ export const scanSchema = scanSummarySchema.extend({
   conditionGrade: gradeSchema,
   gradeSource: gradeSourceSchema,
   conditionFindings: z.array(conditionFindingSchema),
-  estimate: estimateSchema.nullable(),
   /** Null while `identity` is null. */
   valuation: valuationSchema.nullable(),
 });
 export type Scan = z.infer<typeof scanSchema>;
+
+/** True for a weak match that the user has neither confirmed nor replaced. */
+export function isUncertainMatch({
+  candidates,
+  chosenIndex,
+  isMatchConfirmed,
+}: Pick<Scan, 'candidates' | 'chosenIndex' | 'isMatchConfirmed'>): boolean {
+  if (isMatchConfirmed || chosenIndex === null) return false;
+  return (candidates[chosenIndex]?.confidence ?? 0) < MATCH_CONFIDENCE;
+}
 
 export const scanListSchema = z.object({ scans: z.array(scanSummarySchema) });
 

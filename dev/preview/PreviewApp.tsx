@@ -4,6 +4,7 @@ import type { AppServices } from '../../app/src/services/device';
 import { billing } from './device/billing';
 import { camera } from './device/camera';
 import { datePicker } from './device/datePicker';
+import { filePicker } from './device/filePicker';
 import { imageLoader, photoFiles } from './device/files';
 import { network } from './device/network';
 import { photoPicker, photoResizer } from './device/photos';
@@ -19,6 +20,7 @@ const services: AppServices = {
   },
   camera,
   photoPicker,
+  filePicker,
   photoResizer,
   photoFiles,
   uploader,

@@ -43,7 +43,7 @@ test('an offline scan survives a restart and is identified later', async ({
   await checkScreen(page, 'collections-offline');
   await app.setSwitches({ isOffline: false });
 
-  await app.expectText('Scans to review', FILM.title, 'Ready to review');
+  await app.expectText('Scans to review', `${FILM.title} · Ready to review`);
 });
 
 test('a conflict shows the text that lost and can apply it again', async ({

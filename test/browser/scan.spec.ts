@@ -148,9 +148,9 @@ test('a scan that finishes after the user left waits for review', async ({
 
   server.recognizer.release();
 
-  await app.expectText('Scans to review', 'Ready to review');
+  await app.expectText(`${FILM.title} · Ready to review`);
   await checkScreen(page, 'collections-review');
-  await app.tapItem(FILM.title);
+  await app.tapItem('Scans to review');
   await app.expectText('94% match');
 });
 

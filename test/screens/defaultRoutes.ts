@@ -45,9 +45,9 @@ export function createDefaultRoutes(records) {
       completeRecord(posterSyncPageSchema, { isReset: true, posters }),
     'GET /posters/:id': ({ params }) => findRecord(posters, params.id),
     'POST /posters': ({ body }) => {
-      const { identity, estimate } = updateRecord(scans, body.scanId, {
-        status: 'saved',
-      });
+      const { identity, estimate } = body.scanId
+        ? updateRecord(scans, body.scanId, { status: 'saved' })
+        : { estimate: null };
       return addRecord(
         posters,
         createPoster({ ...identity, estimate, ...body.manual, ...body }),

@@ -1,11 +1,12 @@
 import type { PrintingCheckQuery, ScanChanges } from '@foldline/contract';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { createError } from '../services/errors';
 import { MARKET_QUERY_KEY } from '../services/queryClient';
-import { useDataContext, useUserServices } from './contexts';
+import { useUserServices } from './contexts';
+import { useCapturePhoto } from './useCapturePhoto';
 import { useResource } from './useResource';
 import type { OwnRecord } from './useSales';
 import { useUpdateScan } from './useScanResult';
+import { useServices } from './useServices';
 
 /** The fields that a scan and a poster both accept. */
 export type PrintingChanges = Pick<
@@ -36,26 +37,9 @@ export function usePrintingCheck(record: OwnRecord, query: PrintingCheckQuery) {
 
 /** Takes or picks a close-up and has it read. Cancelling keeps the previous one. */
 export function useCloseUp() {
-  const { camera, photoPicker, photoResizer } = useDataContext().services;
+  const { camera } = useServices();
   const reading = useMutation({ mutationFn: useUserServices().readCloseUp });
-  const capture = useMutation({
-    async mutationFn(source: 'camera' | 'library') {
-      if (source === 'camera' && !(await camera.requestPermission())) {
-        throw createError('camera_denied');
-      }
-      try {
-        const uri = await (source === 'camera'
-          ? photoPicker.takePhoto()
-          : photoPicker.pickPhoto());
-        return uri && (await photoResizer.resizePhoto(uri));
-      } catch (error) {
-        throw createError('photo_unreadable', error);
-      }
-    },
-    onSuccess(uri) {
-      if (uri) reading.mutate(uri);
-    },
-  });
+  const capture = useCapturePhoto(reading.mutate);
   return {
     id: reading.data,
     photoUri: reading.variables,

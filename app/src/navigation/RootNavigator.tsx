@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AddPosterScreen } from '../screens/addPoster/AddPosterScreen';
 import { CollectionDetailScreen } from '../screens/collectionDetail/CollectionDetailScreen';
 import { EditPosterScreen } from '../screens/editPoster/EditPosterScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
@@ -8,6 +10,7 @@ import { PosterDetailScreen } from '../screens/posterDetail/PosterDetailScreen';
 import { ProcessingScreen } from '../screens/processing/ProcessingScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
+import { ScanReviewScreen } from '../screens/scanReview/ScanReviewScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
 import { SignInEmailScreen } from '../screens/signIn/SignInEmailScreen';
@@ -41,6 +44,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="ScanReview" component={ScanReviewScreen} />
       <Stack.Screen
         name="CollectionDetail"
         component={CollectionDetailScreen}
@@ -55,6 +59,8 @@ export function RootNavigator() {
       </Stack.Group>
       <Stack.Group screenOptions={MODAL_OPTIONS}>
         <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="AddPoster" component={AddPosterScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
         <Stack.Screen name="EditPoster" component={EditPosterScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />

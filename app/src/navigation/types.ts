@@ -16,7 +16,12 @@ export type StackRoutes = {
   SignInEmail: undefined;
   SignInCode: { email: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Scan: { collectionId?: string } | undefined;
+  /** With `isBatch`, the camera stays open after each photo. */
+  Scan: { collectionId?: string; isBatch?: boolean } | undefined;
+  /** `skippedCount` picked photos were past the free plan's limit. */
+  ScanReview: { collectionId?: string; skippedCount?: number } | undefined;
+  AddPoster: { collectionId?: string } | undefined;
+  Import: { collectionId?: string } | undefined;
   /** `collectionId` preselects where the result is saved. */
   Processing: { scanId: string; collectionId?: string };
   Result: { scanId: string; collectionId?: string };
@@ -29,7 +34,7 @@ export type StackRoutes = {
   PhotoViewer: { imageKey: string; displayImageKey: string; title: string };
   EditPoster: { posterId: string };
   /** With `nextScan`, subscribing continues to the camera. */
-  Paywall: { reason: PaywallReason; nextScan?: { collectionId?: string } };
+  Paywall: { reason: PaywallReason; nextScan?: StackRoutes['Scan'] };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -6,6 +6,7 @@ export interface AppServices {
   config: AppConfig;
   camera: Camera;
   photoPicker: PhotoPicker;
+  filePicker: FilePicker;
   photoResizer: PhotoResizer;
   photoFiles: PhotoFiles;
   uploader: Uploader;
@@ -74,6 +75,23 @@ export interface PhotoPicker {
   pickPhoto(): Promise<string | null>;
   /** The same, from the system's camera. Needs the camera permission. */
   takePhoto(): Promise<string | null>;
+  /** Empty when the user cancels. Android's older pickers ignore `maxCount`. */
+  pickPhotos(maxCount: number): Promise<string[]>;
+}
+
+interface PickedFile {
+  /** A temporary copy, for `Uploader`. */
+  uri: string;
+  name: string;
+  /** Null when the file's provider does not tell. */
+  byteCount: number | null;
+}
+
+export interface FilePicker {
+  /** Resolves with null when the user cancels. */
+  pickSpreadsheet(): Promise<PickedFile | null>;
+  /** Deletes the temporary copy. */
+  releaseFile(uri: string): Promise<void>;
 }
 
 export interface PhotoResizer {
@@ -98,6 +116,9 @@ export interface PhotoFiles {
 export interface UploadRequest extends AuthorizedRequest {
   fieldName: string;
   fileUri: string;
+  /** This and `mimeType` default to those of a JPEG photo. */
+  fileName?: string;
+  mimeType?: string;
   signal: AbortSignal;
   /** `fraction` runs from 0 to 1. */
   onProgress(fraction: number): void;
@@ -105,7 +126,7 @@ export interface UploadRequest extends AuthorizedRequest {
 
 export interface Uploader {
   /**
-   * POSTs a JPEG as multipart form data. Resolves for every HTTP status.
+   * POSTs a file as multipart form data. Resolves for every HTTP status.
    * Rejects on a network failure and on abort. The caller sets the timeout.
    */
   uploadFile(request: UploadRequest): Promise<HttpResponse>;

@@ -11,6 +11,7 @@ const MESSAGES = {
     'This could not be saved on your phone. Free up some space and try again.',
   camera_denied: 'Allow the camera in Settings, or choose from your library.',
   photo_unreadable: 'This photo could not be opened. Take or choose another.',
+  file_unreadable: 'This file could not be opened. Choose another.',
   share_failed: 'Your phone could not share this file. Try again.',
   store_unavailable: 'The store could not be reached. Try again in a moment.',
   scan_limit: 'You have used all of your free scans this month.',

@@ -3,28 +3,21 @@ import type {
   PhotoResizer,
 } from '../../../app/src/services/device';
 import { encodeJpeg, fetchBlob } from './blobs';
+import { chooseFiles } from './filePicker';
 
-function choosePhoto(attributes: { capture?: string }): Promise<string | null> {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-      hidden: true,
-      ...attributes,
-    });
-    input.onchange = input.oncancel = () => {
-      const file = input.files?.[0];
-      input.remove();
-      resolve(file ? URL.createObjectURL(file) : null);
-    };
-    document.body.append(input);
-    input.click();
-  });
+async function choosePhotos(attributes: {
+  capture?: string;
+  multiple?: boolean;
+}) {
+  const files = await chooseFiles({ accept: 'image/*', ...attributes });
+  return files.map(file => URL.createObjectURL(file));
 }
 
 export const photoPicker: PhotoPicker = {
-  pickPhoto: () => choosePhoto({}),
-  takePhoto: () => choosePhoto({ capture: 'environment' }),
+  pickPhoto: async () => (await choosePhotos({}))[0] ?? null,
+  takePhoto: async () =>
+    (await choosePhotos({ capture: 'environment' }))[0] ?? null,
+  pickPhotos: () => choosePhotos({ multiple: true }),
 };
 
 export const photoResizer: PhotoResizer = {

@@ -4,9 +4,17 @@ import { fetchBlob } from './blobs';
 import { assertSwitchedOnline } from './network';
 
 export const uploader: Uploader = {
-  async uploadFile({ url, headers, fieldName, fileUri, signal, onProgress }) {
+  async uploadFile({
+    url,
+    headers,
+    fieldName,
+    fileUri,
+    fileName,
+    signal,
+    onProgress,
+  }) {
     const form = new FormData();
-    form.append(fieldName, await fetchBlob(fileUri), 'photo.jpg');
+    form.append(fieldName, await fetchBlob(fileUri), fileName ?? 'photo.jpg');
     const response = await axios.post<string>(url, form, {
       headers,
       signal,

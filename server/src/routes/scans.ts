@@ -28,7 +28,9 @@ export const scanRoutes = [
     path: '/scans',
     summary: 'List the scans that are neither saved nor discarded',
     response: scanListSchema,
-    handle: async ({ caller }) => ({ scans: await listOpenScans(caller) }),
+    handle: async ({ caller, now }) => ({
+      scans: await listOpenScans(caller, now),
+    }),
   }),
   defineRoute({
     method: 'get',

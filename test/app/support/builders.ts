@@ -141,6 +141,7 @@ export function createScan(fields = {}) {
     identity: completeRecord(scanSchema.shape.identity.unwrap(), IDENTITY),
     candidates: [createCandidate()],
     chosenIndex: 0,
+    isMatchUncertain: false,
     rarity: 'common',
     conditionGrade: 'C8',
     estimate: createEstimate(),

@@ -35,7 +35,15 @@ export function createMemoryDevice(apiUrl: string) {
       openSettings: async () => {},
       Preview: () => null,
     },
-    photoPicker: { pickPhoto: async () => null, takePhoto: async () => null },
+    photoPicker: {
+      pickPhoto: async () => null,
+      takePhoto: async () => null,
+      pickPhotos: async () => [],
+    },
+    filePicker: {
+      pickSpreadsheet: async () => null,
+      releaseFile: async () => {},
+    },
     photoResizer: { resizePhoto: async (uri: string) => uri },
     photoFiles: new MemoryPhotoFiles(),
     uploader: new TestUploader(),

@@ -60,12 +60,19 @@ export class AppDriver {
       await expect(this.getText(text).first()).toBeVisible();
   }
 
-  async pickPhoto(buffer: Buffer, buttonName = 'Choose from library') {
+  async chooseFiles(
+    buttonName: string,
+    files: { name: string; mimeType: string; buffer: Buffer }[],
+  ) {
     const chooser = this.page.waitForEvent('filechooser');
     await this.tap(buttonName);
-    await (
-      await chooser
-    ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+    await (await chooser).setFiles(files);
+  }
+
+  pickPhoto(buffer: Buffer, buttonName = 'Choose from library') {
+    return this.chooseFiles(buttonName, [
+      { name: 'photo.jpg', mimeType: 'image/jpeg', buffer },
+    ]);
   }
 
   async takePhoto() {

@@ -66,11 +66,45 @@ test('only the first of 300 collections are mounted', async () => {
   expect(screen.getAllByText(/^Shelf/).length).toBeLessThan(30);
 });
 
-test('only the first of 100 scans to review are mounted', async () => {
-  const scans = Array.from({ length: 100 }, () => createScan());
+test('many scans take one strip, which opens their list', async () => {
+  const scans = [
+    createScan(),
+    createScan(),
+    createScan({ isMatchUncertain: true }),
+  ];
   await renderScreen('Collections', { scans, isOnline: false });
 
-  await press('Show all 100');
+  await press('2 ready · 1 needs a look');
 
-  expect(screen.getAllByText('Ready to review')).toHaveLength(10);
+  expect(screen.getByText('3 scans')).toBeVisible();
+});
+
+test('a single scan opens from the strip', async () => {
+  await renderScreen('Collections', { scans: [createScan()] });
+
+  await press('Scans to review');
+
+  expect(
+    screen.getByRole('heading', { name: 'Harbor of Glass' }),
+  ).toBeVisible();
+});
+
+test('only an unconfirmed original of $10,000 or more is flagged', async () => {
+  const createOriginal = (currentValueCents, isPrintingConfirmed) =>
+    createPoster({
+      printingType: 'original',
+      currentValueCents,
+      isPrintingConfirmed,
+    });
+  await renderScreen('Collections', {
+    posters: [
+      createOriginal(10_000_00, false),
+      createOriginal(9_999_99, false),
+      createOriginal(20_000_00, true),
+    ],
+  });
+
+  await press('Check');
+
+  expect(screen.getAllByText(/\d if original$/)).toHaveLength(1);
 });

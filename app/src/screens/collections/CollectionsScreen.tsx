@@ -15,8 +15,10 @@ import {
   ScanButton,
 } from '../../components/scan/ScanButton';
 import { SectionTitle } from '../../components/SectionTitle';
+import { PostersToCheck } from '../../components/value/PostersToCheck';
 import { useRecords } from '../../hooks/useRecords';
 import { space } from '../../styles/tokens';
+import { AddActions } from './AddActions';
 import { CollectionRow } from './CollectionRow';
 import { CollectionsHeader } from './CollectionsHeader';
 import { CostAndGain } from './CostAndGain';
@@ -55,7 +57,9 @@ export function CollectionsScreen() {
         }}>
         {records.data && <OfflineBanner />}
         <RejectedEdits />
+        <AddActions />
         <ScansToReview />
+        <PostersToCheck />
         {records.isLoading && <RowSkeletons count={3} />}
         <LoadError resource={records} />
         {isEmpty && <NoCollections onCreate={startCreating} />}

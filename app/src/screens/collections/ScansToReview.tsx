@@ -1,54 +1,33 @@
 import { formatCount } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { ListPanel } from '../../components/Panel';
-import { Pill } from '../../components/Pill';
-import { SectionTitle } from '../../components/SectionTitle';
-import { Sheet } from '../../components/Sheet';
-import { ThumbnailRow } from '../../components/ThumbnailRow';
-import { useThumbnailUri } from '../../hooks/useImages';
+import { Icon } from '../../components/Icon';
+import { Panel } from '../../components/Panel';
+import { ScanThumbnail } from '../../components/scan/ScanThumbnail';
+import { Touchable } from '../../components/Touchable';
 import { useScansToReview } from '../../hooks/useScans';
-import type {
-  ScanProgress,
-  ScanStage,
-} from '../../services/scans/scanProgress';
+import { useOpenScan } from '../../navigation/useOpenScan';
+import { layout } from '../../styles/layout';
+import { colors, space } from '../../styles/tokens';
+import { joinDetails } from '../../utils/labels';
+import {
+  getReviewStatus,
+  getScanTitle,
+  REVIEW_LABELS,
+  summarizeScans,
+} from '../../utils/scanReview';
 
-/** A longer list would push the collections off the screen. */
-const COLLAPSED_ROW_COUNT = 3;
+const THUMBNAIL_COUNT = 3;
 
-const STAGE_LABELS: Record<ScanStage, string> = {
-  offline: 'Waiting for a connection',
-  uploading: 'Uploading…',
-  identifying: 'Identifying…',
-  identified: 'Ready to review',
-  limit: 'Waiting: no free scans left',
-  failed: 'Needs another try',
-};
-
-function ScanRow({ scan }: { scan: ScanProgress }) {
-  const navigation = useNavigation();
-  const serverUri = useThumbnailUri(scan.imageKey);
-  const isIdentified = scan.stage === 'identified';
-  return (
-    <ThumbnailRow
-      uri={serverUri ?? scan.photoUri}
-      title={scan.title ?? (isIdentified ? 'No match found' : 'New photo')}
-      subtitle={STAGE_LABELS[scan.stage]}
-      onPress={() =>
-        navigation.navigate(isIdentified ? 'Result' : 'Processing', {
-          scanId: scan.id,
-        })
-      }
-    />
-  );
-}
-
+/** One strip, however many scans wait. A single scan opens without the list. */
 export function ScansToReview() {
+  const navigation = useNavigation();
+  const openScan = useOpenScan();
   const scans = useScansToReview();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (isSheetOpen && scans.length === 0) setIsSheetOpen(false);
   if (scans.length === 0) return null;
+  const onlyScan = scans.length === 1 ? scans[0] : undefined;
   const offlineCount = scans.filter(scan => scan.stage === 'offline').length;
   return (
     <>
@@ -59,32 +38,43 @@ export function ScansToReview() {
           message={`${formatCount(offlineCount, 'photo is', 'photos are')} safe on this phone.`}
         />
       )}
-      <SectionTitle
-        title="Scans to review"
-        action={
-          scans.length > COLLAPSED_ROW_COUNT && (
-            <Pill
-              label={`Show all ${scans.length}`}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          )
-        }
-      />
-      <ListPanel>
-        {scans.slice(0, COLLAPSED_ROW_COUNT).map(scan => (
-          <ScanRow key={scan.id} scan={scan} />
-        ))}
-      </ListPanel>
-      {isSheetOpen && (
-        <Sheet
-          title="Scans to review"
-          list={{
-            data: scans,
-            renderItem: ({ item }) => <ScanRow scan={item} />,
-          }}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      <Panel isList>
+        <Touchable
+          onPress={() =>
+            onlyScan ? openScan(onlyScan) : navigation.navigate('ScanReview')
+          }
+          style={[layout.row, styles.strip]}>
+          <View style={styles.thumbnails}>
+            {scans.slice(0, THUMBNAIL_COUNT).map((scan, index) => (
+              <ScanThumbnail
+                key={scan.id}
+                scan={scan}
+                width={30}
+                style={[styles.thumbnail, index > 0 && styles.overlap]}
+              />
+            ))}
+          </View>
+          <View style={layout.fill}>
+            <AppText variant="strong">Scans to review</AppText>
+            <AppText variant="caption" color="secondary" numberOfLines={2}>
+              {onlyScan
+                ? joinDetails(
+                    getScanTitle(onlyScan),
+                    REVIEW_LABELS[getReviewStatus(onlyScan)],
+                  )
+                : summarizeScans(scans)}
+            </AppText>
+          </View>
+          <Icon name="chevron-right" size={12} color="secondary" />
+        </Touchable>
+      </Panel>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { paddingVertical: space.md },
+  thumbnails: { flexDirection: 'row' },
+  thumbnail: { borderWidth: 1.5, borderColor: colors.white, borderRadius: 6 },
+  overlap: { marginLeft: -space.lg },
+});

@@ -1,6 +1,7 @@
 import {
   formatConfidence,
   KIND_LABELS,
+  isUncertainMatch,
   type Description,
   type Scan,
 } from '@foldline/contract';
@@ -12,7 +13,7 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { formatRarity, joinDetails } from '../../utils/labels';
 import { ScanPhoto } from './ScanPhoto';
-import { getChosenCandidate, isUncertainMatch } from './scanStatus';
+import { getChosenCandidate } from './scanStatus';
 
 /** On a narrower phone the badges go below the photo, where they wrap less. */
 const MIN_SIDE_BY_SIDE_WIDTH = 360;

@@ -32,6 +32,12 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
 
   function showSavedPoster(poster: Poster) {
     showToast('Poster saved');
+    if (
+      navigation.getState().routes.some(({ name }) => name === 'ScanReview')
+    ) {
+      navigation.popTo('ScanReview', { collectionId: poster.collectionId });
+      return;
+    }
     // Closes a screen that the user opened above this one during the request.
     navigation.popTo('Result', route.params);
     navigation.popTo('CollectionDetail', { collectionId: poster.collectionId });

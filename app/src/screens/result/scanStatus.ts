@@ -1,8 +1,4 @@
-import {
-  MATCH_CONFIDENCE,
-  type Candidate,
-  type Scan,
-} from '@foldline/contract';
+import type { Candidate, Scan } from '@foldline/contract';
 
 /** Undefined when nothing matched, and after manual entry. */
 export function getChosenCandidate({
@@ -10,13 +6,4 @@ export function getChosenCandidate({
   chosenIndex,
 }: Scan): Candidate | undefined {
   return chosenIndex === null ? undefined : candidates[chosenIndex];
-}
-
-export function isUncertainMatch(scan: Scan): boolean {
-  const candidate = getChosenCandidate(scan);
-  return (
-    !scan.isMatchConfirmed &&
-    candidate !== undefined &&
-    candidate.confidence < MATCH_CONFIDENCE
-  );
 }

@@ -7,28 +7,33 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
-import { showErrorToast } from '../../components/Toast';
+import { ScanLimitBanner } from '../../components/scan/ScanLimitBanner';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { TopBar } from '../../components/TopBar';
-import { useAccount } from '../../hooks/useAccount';
-import { useScansToReview, useStartScan } from '../../hooks/useScans';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import type { CameraHandle, CameraStatus } from '../../services/device';
-import { colors, sizes, space } from '../../styles/tokens';
+import { layout } from '../../styles/layout';
+import { colors, space } from '../../styles/tokens';
 import { CameraUnavailable } from './CameraUnavailable';
 import { FramingGuide } from './FramingGuide';
+import { ReviewButton } from './ReviewButton';
 import { ShutterButton } from './ShutterButton';
 import { useCameraPermission } from './useCameraPermission';
 import { useIsAppActive } from './useIsAppActive';
+import { useSubmitPhotos } from './useSubmitPhotos';
+
+const MODES = [
+  { value: 'single', label: 'One poster' },
+  { value: 'batch', label: 'Many' },
+];
 
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
-  const { camera, photoPicker } = useServices();
-  const { scansLeft } = useAccount();
-  const waitingCount = useScansToReview().filter(
-    scan => scan.stage === 'offline',
-  ).length;
-  const startScan = useStartScan();
+  const isBatch = route.params?.isBatch ?? false;
+  const { camera } = useServices();
+  const { isBusy, availableCount, takePhoto, pickPhotos, openReview } =
+    useSubmitPhotos({ navigation, route });
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -36,34 +41,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const cameraRef = useRef<CameraHandle>(null);
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>('starting');
-  const [isBusy, setIsBusy] = useState(false);
-
-  async function submitPhoto(photoUri: string) {
-    const result = await startScan.mutateAsync(photoUri);
-    if (!navigation.isFocused()) return;
-    if (result.status === 'limit')
-      navigation.navigate('Paywall', { reason: 'scan_limit' });
-    else if (result.status === 'queued')
-      navigation.popTo('Tabs', { screen: 'Collections' });
-    else
-      navigation.replace('Processing', {
-        ...route.params,
-        scanId: result.scanId,
-      });
-  }
-
-  async function scanPhoto(pendingUri: Promise<string | null> | undefined) {
-    setIsBusy(true);
-    try {
-      const photoUri = await pendingUri;
-      if (photoUri) await submitPhoto(photoUri);
-    } catch (error) {
-      showErrorToast(error);
-    }
-    setIsBusy(false);
-  }
-
-  const pickPhoto = () => scanPhoto(photoPicker.pickPhoto());
+  const isBatchFull = isBatch && availableCount === 0;
 
   if (permission === 'denied' || cameraStatus === 'failed') {
     return (
@@ -71,7 +49,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         reason={permission === 'denied' ? 'denied' : 'failed'}
         isBusy={isBusy}
         onRetry={() => setCameraStatus('starting')}
-        onPickPhoto={pickPhoto}
+        onPickPhoto={pickPhotos}
       />
     );
   }
@@ -97,10 +75,10 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         exit="close"
         surface="photo"
         title={
-          scansLeft !== null && (
+          availableCount !== null && (
             <Badge
               tone="ink"
-              label={`${Math.max(0, scansLeft - waitingCount)} of ${FREE_SCANS_PER_MONTH} free scans left`}
+              label={`${availableCount} of ${FREE_SCANS_PER_MONTH} free scans left`}
             />
           )
         }
@@ -116,20 +94,38 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         }
       />
       <FramingGuide isInterrupted={cameraStatus === 'interrupted'} />
+      <View style={isBatchFull ? styles.limit : styles.modes}>
+        {isBatchFull ? (
+          <ScanLimitBanner title="That was your last free scan" />
+        ) : (
+          <SegmentedControl
+            label="Posters to scan"
+            segments={MODES}
+            value={isBatch ? 'batch' : 'single'}
+            onChange={mode =>
+              navigation.setParams({ isBatch: mode === 'batch' })
+            }
+          />
+        )}
+      </View>
       <View style={styles.controls}>
-        <IconButton
-          icon="images"
-          label="Choose from library"
-          surface="photo"
-          disabled={isBusy}
-          onPress={pickPhoto}
-        />
+        <View style={[layout.fill, layout.centered]}>
+          <IconButton
+            icon="images"
+            label="Choose from library"
+            surface="photo"
+            disabled={isBusy || isBatchFull}
+            onPress={pickPhotos}
+          />
+        </View>
         <ShutterButton
-          isReady={cameraStatus === 'ready'}
+          isReady={cameraStatus === 'ready' && !isBatchFull}
           isBusy={isBusy}
-          onPress={() => scanPhoto(cameraRef.current?.capturePhoto())}
+          onPress={() => takePhoto(cameraRef.current)}
         />
-        <View style={styles.spacer} />
+        <View style={[layout.fill, layout.centered]}>
+          {isBatch && <ReviewButton disabled={isBusy} onPress={openReview} />}
+        </View>
       </View>
     </SafeAreaView>
   );
@@ -140,8 +136,8 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-evenly',
     paddingVertical: space.lg,
   },
-  spacer: { width: sizes.touchTarget },
+  modes: { alignSelf: 'center', minWidth: 200 },
+  limit: { paddingHorizontal: space.lg },
 });

@@ -1,9 +1,12 @@
 import {
   accountSchema,
+  appliedImportListSchema,
+  appliedImportSchema,
   artworkShareSchema,
   closeUpSchema,
   collectionListSchema,
   collectionSchema,
+  importPreviewSchema,
   posterSchema,
   posterSyncPageSchema,
   printingCheckSchema,
@@ -14,11 +17,14 @@ import {
   shareSchema,
   trendRankingSchema,
   trendSchema,
+  undoneImportSchema,
   valuationSchema,
   wantedPosterListSchema,
   wantedPosterSchema,
   workListSchema,
+  type ApplyImportInput,
   type CollectionFields,
+  type ImportOptions,
   type NewPoster,
   type OwnSaleInput,
   type PosterEdit,
@@ -82,6 +88,18 @@ export function createApi({ sendRequest }: HttpClient) {
     ) => patchJson(collectionSchema, `/collections/${id}`, { editId, changes }),
     deleteCollection: (id: string, editId: string) =>
       deleteResource(`/collections/${id}`, { editId }),
+
+    listImports: async () =>
+      (await getJson(appliedImportListSchema, '/poster-imports')).imports,
+    previewImport: (id: string, options: ImportOptions) =>
+      postJson(importPreviewSchema, `/poster-imports/${id}/preview`, options),
+    applyImport: (id: string, input: ApplyImportInput) =>
+      postJson(appliedImportSchema, `/poster-imports/${id}/apply`, input),
+    undoImport: async (id: string) =>
+      parseBody(
+        undoneImportSchema,
+        await deleteResource(`/poster-imports/${id}`),
+      ),
 
     getPosterChanges: (cursor?: string) =>
       getJson(posterSyncPageSchema, '/sync/posters', { cursor }),

@@ -10,6 +10,7 @@ import {
   setRequestHandler,
 } from '../../../../test/native/blobUtilModule';
 import '../../../../test/native/datePickerModules';
+import '../../../../test/native/documentPickerModule';
 import '../../../../test/native/keychain';
 import { mockCamera } from '../../../../test/native/visionCamera';
 import {

@@ -3,6 +3,7 @@ import type { AppServices } from '../device';
 import { camera } from './camera';
 import { createId } from './createId';
 import { datePicker } from './datePicker';
+import { filePicker } from './filePicker';
 import { imageLoader } from './imageLoader';
 import { network } from './network';
 import { photoFiles } from './photoFiles';
@@ -20,6 +21,7 @@ export function createNativeServices({
     config,
     camera,
     photoPicker,
+    filePicker,
     photoResizer,
     photoFiles,
     uploader,

@@ -39,3 +39,14 @@ test('rejects when the library resolves with an error', async () => {
     'Unsupported file type',
   );
 });
+
+test('pickPhotos resolves with every chosen photo', async () => {
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }],
+  });
+  expect(await photoPicker.pickPhotos(50)).toEqual([
+    'file:///a.jpg',
+    'file:///b.jpg',
+  ]);
+  expect(launchImageLibrary.mock.lastCall[0].selectionLimit).toBe(50);
+});

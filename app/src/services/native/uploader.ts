@@ -5,13 +5,22 @@ import { toFilePath } from './fileSystem';
 const PROGRESS_INTERVAL_MS = 100;
 
 export const uploader: Uploader = {
-  async uploadFile({ url, headers, fieldName, fileUri, signal, onProgress }) {
+  async uploadFile({
+    url,
+    headers,
+    fieldName,
+    fileUri,
+    fileName = 'photo.jpg',
+    mimeType = 'image/jpeg',
+    signal,
+    onProgress,
+  }) {
     if (signal.aborted) throw new Error(`POST ${url} was aborted`);
 
     const filePart = {
       name: fieldName,
-      filename: 'photo.jpg',
-      type: 'image/jpeg',
+      filename: fileName,
+      type: mimeType,
       data: BlobUtil.wrap(toFilePath(fileUri)),
     };
     const task = BlobUtil.fetch(

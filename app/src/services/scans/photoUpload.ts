@@ -1,9 +1,9 @@
 import { imageUploadSchema } from '@foldline/contract';
-import { withTimeout } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { parseBody } from '../api/responses';
-import type { AuthorizedRequest } from '../device';
 import type { UserContext } from '../session/userContext';
+import { sendUpload } from '../uploads';
 
 interface UploadState {
   /** The scan whose photo is being uploaded, or was uploaded last. */
@@ -12,33 +12,10 @@ interface UploadState {
 }
 
 /** Uploads one photo at a time, with progress and a total deadline. */
-export function createPhotoUpload({
-  http,
-  services,
-  timing,
-  lifecycle,
-}: UserContext) {
+export function createPhotoUpload(context: UserContext) {
   const store = createStore<UploadState>(() => ({ scanId: null, fraction: 0 }));
   let controller = new AbortController();
-  lifecycle.addCleanup(() => controller.abort());
-
-  async function sendFile(request: AuthorizedRequest, fileUri: string) {
-    controller = new AbortController();
-    const uploadFile = () =>
-      services.uploader.uploadFile({
-        ...request,
-        fieldName: 'image',
-        fileUri,
-        signal: controller.signal,
-        onProgress: fraction => store.setState({ fraction }),
-      });
-    try {
-      return await withTimeout(uploadFile, timing.uploadTimeoutMs);
-    } catch (error) {
-      controller.abort();
-      throw error;
-    }
-  }
+  context.lifecycle.addCleanup(() => controller.abort());
 
   return {
     store,
@@ -46,8 +23,13 @@ export function createPhotoUpload({
     /** Resolves with the image key. */
     async uploadPhoto(scanId: string, fileUri: string): Promise<string> {
       store.setState({ scanId, fraction: 0 });
-      const body = await http.sendWithTransport('/images', request =>
-        sendFile(request, fileUri),
+      controller = new AbortController();
+      const onProgress = (fraction: number) => store.setState({ fraction });
+      const body = await sendUpload(
+        context,
+        '/images',
+        { fieldName: 'image', fileUri, onProgress },
+        controller,
       );
       return parseBody(imageUploadSchema, body).imageKey;
     },
@@ -56,4 +38,17 @@ export function createPhotoUpload({
       if (store.getState().scanId === scanId) controller.abort();
     },
   };
+}
+
+/** Uploads a photo that belongs to no scan. Resolves with the image key. */
+export async function uploadImage(
+  context: UserContext,
+  fileUri: string,
+): Promise<string> {
+  const body = await sendUpload(context, '/images', {
+    fieldName: 'image',
+    fileUri,
+    onProgress: noop,
+  });
+  return parseBody(imageUploadSchema, body).imageKey;
 }

@@ -21,6 +21,8 @@ export interface ScanProgress {
   imageKey: string | null;
   /** Null until a match is found or typed. */
   title: string | null;
+  /** Null until the server has the scan. */
+  summary: ScanSummary | null;
   /** Set in the "failed" and "limit" stages. */
   error: Failure | null;
   /** False when only another photo can help. */
@@ -107,6 +109,7 @@ export function listScanProgress(sources: ScanSources): ScanProgress[] {
       photoUri: sources.getPhotoUri(scan.id),
       imageKey: null,
       title: null,
+      summary: null,
       ...getPendingState(scan, sources),
     }));
   const serverProgress = differenceBy(
@@ -119,6 +122,7 @@ export function listScanProgress(sources: ScanSources): ScanProgress[] {
     photoUri: pendingById.has(scan.id) ? sources.getPhotoUri(scan.id) : null,
     imageKey: scan.displayImageKey,
     title: scan.identity?.title ?? null,
+    summary: scan,
     ...getServerState(scan, sources),
   }));
   return [...localProgress, ...serverProgress].sort(compareNewestFirst);

@@ -13,7 +13,9 @@ import { watchMarketInputs } from '../market';
 import { createQueryClient } from '../queryClient';
 import { createRecordsView } from '../records/recordsView';
 import { loadServerData } from '../records/serverData';
+import { uploadImage } from '../scans/photoUpload';
 import { loadScanService } from '../scans/scanService';
+import { uploadSpreadsheet } from '../spreadsheets';
 import { CACHE_TABLES, UNSENT_TABLES } from '../storage/format';
 import { createUserStorage } from '../storage/userStorage';
 import { createLifecycle } from '../tasks/lifecycle';
@@ -81,6 +83,8 @@ export async function loadUserServices(
     purchases,
     collections: createCollectionActions(context, recordsView, editQueue),
     posters: createPosterActions(recordsView, editQueue),
+    uploadImage: (fileUri: string) => uploadImage(context, fileUri),
+    uploadSpreadsheet: () => uploadSpreadsheet(context),
     readCloseUp: createCloseUpReader(context),
     rejectedEdits: createRejectedEditActions(recordsView, editQueue),
     shareExport: (request: ExportRequest) =>

@@ -1,21 +1,21 @@
 import {
+  isUncertainMatch,
   MAX_RETRY_COUNT,
+  type Estimate,
   type Scan as ScanReply,
   type ScanSummary,
 } from '@foldline/contract';
-import type { Scan } from '../../db/models/Scan';
-import { queryPreparedRows } from '../../db/preparedQuery';
+import { Scan } from '../../db/models/Scan';
+import { queryModels } from '../../db/queryModels';
+import { toEpochDay } from '../../valuation/days';
+import { estimateValue } from '../../valuation/estimate';
 import type { Caller } from '../accounts/caller';
 import { valueStoredCopy } from '../valuation';
+import { loadMarkets, toCopy } from '../valuation/loadMarket';
 import { findOwnScan } from './findOwnScan';
 import { findSelection } from './selection';
 
-type SummaryRow = Pick<
-  Scan,
-  Exclude<keyof ScanSummary, 'retriesLeft'> | 'retryCount'
->;
-
-function toScanSummary(scan: SummaryRow): ScanSummary {
+function toScanSummary(scan: Scan, estimate: Estimate | null): ScanSummary {
   return {
     id: scan.id,
     userId: scan.userId,
@@ -25,6 +25,9 @@ function toScanSummary(scan: SummaryRow): ScanSummary {
     errorCode: scan.errorCode,
     retriesLeft: MAX_RETRY_COUNT - scan.retryCount,
     identity: scan.identity,
+    isMatchUncertain: isUncertainMatch(scan),
+    isPrintingConfirmed: scan.isPrintingConfirmed,
+    estimate,
     createdAt: scan.createdAt.toISOString(),
   };
 }
@@ -38,7 +41,7 @@ export async function toScanReply(scan: Scan, now: Date): Promise<ScanReply> {
   const chosen =
     scan.chosenIndex === null ? null : scan.candidates[scan.chosenIndex];
   return {
-    ...toScanSummary(scan),
+    ...toScanSummary(scan, valuation?.estimate ?? null),
     candidates: scan.candidates.map(
       ({ printingEvidence, ...candidate }) => candidate,
     ),
@@ -47,14 +50,12 @@ export async function toScanReply(scan: Scan, now: Date): Promise<ScanReply> {
     prefill: scan.prefill,
     photoProblem: scan.photoProblem,
     decade: scan.decade,
-    isPrintingConfirmed: scan.isPrintingConfirmed,
     printingEvidence: chosen?.printingEvidence ?? null,
     rarity: printing?.rarity ?? null,
     isRarityEstimated: printing?.isRarityEstimated ?? false,
     conditionGrade: scan.conditionGrade,
     gradeSource: scan.gradeSource,
     conditionFindings: scan.conditionFindings,
-    estimate: valuation?.estimate ?? null,
     valuation,
   };
 }
@@ -68,15 +69,28 @@ export async function getScan(
 }
 
 /** Lists the scans that are neither saved nor discarded, newest first. */
-export async function listOpenScans(caller: Caller): Promise<ScanSummary[]> {
-  const scans = await queryPreparedRows<SummaryRow>(
-    `SELECT id, user_id AS "userId", image_key AS "imageKey",
-       display_image_key AS "displayImageKey", status, error_code AS "errorCode",
-       retry_count AS "retryCount", identity, created_at AS "createdAt"
-     FROM scans
-     WHERE user_id = $userId AND status IN ('identifying', 'identified', 'failed')
+export async function listOpenScans(
+  caller: Caller,
+  now: Date,
+): Promise<ScanSummary[]> {
+  const scans = await queryModels(
+    Scan,
+    `WHERE user_id = $userId AND status IN ('identifying', 'identified', 'failed')
      ORDER BY created_at DESC, id`,
     { userId: caller.id },
   );
-  return scans.map(toScanSummary);
+  if (scans.length === 0) return [];
+  const { getMarket } = await loadMarkets(
+    scans.flatMap(scan => scan.workId ?? []),
+    [caller.id],
+  );
+
+  function estimateScan(scan: Scan): Estimate | null {
+    const selection = findSelection(scan);
+    if (!selection) return null;
+    const market = getMarket(selection.workId, caller.id, toEpochDay(now));
+    const estimate = estimateValue(toCopy(selection, market), market);
+    return estimate && { ...estimate, computedAt: now.toISOString() };
+  }
+  return scans.map(scan => toScanSummary(scan, estimateScan(scan)));
 }
