@@ -7,16 +7,18 @@ import { MIN_TITLE_COUNT } from '../../valuation/model/fitModels';
 import type { PriceModels } from '../../valuation/model/types';
 import { SELECT_WORK_SALES } from './workSalesSql';
 
-/** Bounds a refit's time and memory, for real and sample sales separately. */
-const MAX_TRAINING_SALE_COUNT = 200_000;
+/** Bounds a refit's time and memory, for each kind of real or sample sales. */
+const MAX_TRAINING_SALE_COUNT = 60_000;
 
 // Above the bound, whole titles are sampled, which keeps their repeat sales.
 const TRAINING_WORKS_SQL = `
-  WITH totals AS (SELECT is_sample, count(*) AS sale_count FROM sales GROUP BY 1)
+  WITH totals AS (
+    SELECT is_sample, kind, count(*) AS sale_count
+    FROM sales JOIN works ON works.id = work_id GROUP BY 1, 2)
   SELECT row_to_json(work)::text AS json FROM (
     ${SELECT_WORK_SALES} WHERE EXISTS (
       SELECT FROM sales JOIN totals USING (is_sample)
-      WHERE work_id = works.id
+      WHERE work_id = works.id AND totals.kind = works.kind
         AND ('x' || left(md5(title_key), 4))::bit(16)::integer * sale_count
           < 2 ^ 16 * ${MAX_TRAINING_SALE_COUNT})
   ) AS work`;

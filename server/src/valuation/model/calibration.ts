@@ -6,7 +6,11 @@ import { getQuantile, shrinkEstimate } from '../statistics';
 import type { SaleRecord } from '../types';
 import type { HeldOutWork } from './crossValidation';
 import { COVERAGES, DEFAULT_WIDTH_FACTORS, TAIL_WEIGHTS } from './defaults';
-import { MAX_PRINTING_SALE_COUNT, type Evidence } from './evidence';
+import {
+  MAX_PRINTING_SALE_COUNT,
+  selectClosestPrintings,
+  type Evidence,
+} from './evidence';
 import { predictLogPrice, type Predictor } from './predict';
 import { getCurrentLogPrice } from './priceIndex';
 import { applyRegression } from './regression';
@@ -40,10 +44,16 @@ function getEvidenceBefore(
     identity: row.identity,
     day: sale.soldDay,
     printingSales: selectEarlier(row.sales),
-    otherPrintings: work.rows
-      .filter(other => other !== row)
-      .map(({ identity, sales }) => ({ identity, sales: selectEarlier(sales) }))
-      .filter(({ sales }) => sales.length > 0),
+    otherPrintings: selectClosestPrintings(
+      row.identity.printing,
+      work.rows
+        .filter(other => other !== row)
+        .map(({ identity, sales }) => ({
+          identity,
+          sales: selectEarlier(sales),
+        }))
+        .filter(({ sales }) => sales.length > 0),
+    ),
   };
 }
 

@@ -1,14 +1,16 @@
 import { MIN_COMP_COUNT } from '@foldline/contract';
-import { median } from 'es-toolkit';
+import { mean, median } from 'es-toolkit';
 import { isInCompWindow } from '../selectComps';
 import { shrinkEstimate } from '../statistics';
 import type { SaleRecord } from '../types';
 import { calibrateWidths, MAX_REPLAYED_SALE_COUNT } from './calibration';
-import { DEFAULT_WIDTH_FACTORS } from './defaults';
 import { getLogPrice, type SoldPrinting } from './soldPrintings';
 
 /** More replayed printings than this add time but no accuracy. */
 const MAX_REPLAYED_PRINTING_COUNT = 2_000;
+
+/** The mean absolute deviation of a standard normal distribution. */
+const NORMAL_MEAN_DEVIATION = Math.sqrt(2 / Math.PI);
 
 /** The variance of a sample's median, relative to that of its mean. */
 const MEDIAN_VARIANCE_RATIO = Math.PI / 2;
@@ -25,9 +27,9 @@ export function getCompsSpread(
   const center = median(logPrices);
   const deviation = shrinkEstimate(
     logPrices.map(
-      logPrice => Math.abs(logPrice - center) / DEFAULT_WIDTH_FACTORS.range,
+      logPrice => Math.abs(logPrice - center) / NORMAL_MEAN_DEVIATION,
     ),
-    median,
+    mean,
     Math.sqrt(saleVariance),
   );
   return deviation * Math.sqrt(1 + MEDIAN_VARIANCE_RATIO / comps.length);

@@ -1,3 +1,4 @@
+import { isPlainOriginal, isSameRelease } from '../../catalog/printings';
 import type { CatalogPrinting, Identity } from '../../catalog/types';
 import type { EpochDay } from '../days';
 import type { Copy, SaleRecord, WorkSales } from '../types';
@@ -17,6 +18,21 @@ export interface Evidence {
   /** Of any age, oldest first. */
   printingSales: SaleRecord[];
   otherPrintings: SoldPrinting[];
+}
+
+/**
+ * The other sizes of the printing's release, else the regular originals, else
+ * all, so that several foreign variants cannot outvote the one sheet.
+ */
+export function selectClosestPrintings(
+  printing: CatalogPrinting,
+  others: SoldPrinting[],
+): SoldPrinting[] {
+  const groups = [
+    others.filter(({ identity }) => isSameRelease(identity.printing, printing)),
+    others.filter(({ identity }) => isPlainOriginal(identity.printing)),
+  ];
+  return groups.find(group => group.length > 0) ?? others;
 }
 
 /** Never takes a reproduction's sale for a genuine printing, or the reverse. */
@@ -41,16 +57,18 @@ export function gatherEvidence(
   const same = soldPrintings.find(
     sold => sold.identity.printing.id === printing.id,
   );
+  const others = selectClosestPrintings(
+    printing,
+    soldPrintings.filter(sold => sold !== same),
+  );
   return {
     identity,
     day,
     printingSales: same?.sales.slice(-MAX_PRINTING_SALE_COUNT) ?? [],
-    otherPrintings: soldPrintings
-      .filter(sold => sold !== same)
-      .map(sold => ({
-        identity: toDatedIdentity(sold.identity.printing),
-        sales: sold.sales.slice(-MAX_PRINTING_SALE_COUNT),
-      })),
+    otherPrintings: others.map(sold => ({
+      identity: toDatedIdentity(sold.identity.printing),
+      sales: sold.sales.slice(-MAX_PRINTING_SALE_COUNT),
+    })),
   };
 }
 

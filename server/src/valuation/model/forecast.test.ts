@@ -56,6 +56,17 @@ describe('with too few sales to fit a model', () => {
     expect(getFairDollars(sales)).toBeGreaterThan(500);
   });
 
+  test("foreign variants do not outvote the one sheet's sales for an insert", () => {
+    const insert = { sizeLabel: 'Insert' };
+    const sales = createSales([2_900, 2_900]);
+    const foreignSales = ['Egyptian', 'Indian', 'Spanish'].map(edition =>
+      createSale(100, { edition }),
+    );
+    expect(getFairDollars([...sales, ...foreignSales], insert)).toBe(
+      getFairDollars(sales, insert),
+    );
+  });
+
   test("a cheap re-release's sale does not sink a famous original", () => {
     const sales = [createSale(10, { edition: 'Re-release', year: 2005 })];
     expect(getFairDollars(sales, { guideDollars: 50_000 })).toBeGreaterThan(

@@ -43,7 +43,7 @@ export function forecastPrice(copy: Copy, market: Market): Forecast | null {
     return null;
   }
 
-  const fitShare = prior.source === 'none' ? 1 : relevance;
+  const fitShare = prior.source === 'none' && isArtistKnown ? 1 : relevance;
   const blend = (unfitted: number, getFitted: (fit: PriorFit) => number) =>
     fit ? lerp(unfitted, getFitted(fit), fitShare) : unfitted;
   const tailWeight = TAIL_WEIGHTS[priorType];
