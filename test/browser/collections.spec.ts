@@ -200,6 +200,7 @@ test.describe('with three posters', () => {
     await app.tap('Options for Noir');
     const download = page.waitForEvent('download');
     await app.tapItem('Insurance report');
+    await app.tap('Create the PDF');
     expect(await readFile(await (await download).path(), 'latin1')).toMatch(
       /^%PDF/,
     );

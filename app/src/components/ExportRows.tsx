@@ -3,17 +3,29 @@ import { DividedList } from './Divider';
 import { MenuRow } from './MenuRow';
 import { showErrorToast } from './Toast';
 
-const EXPORTS = [
-  { format: 'pdf', icon: 'file-shield', label: 'Insurance report' },
+const SPREADSHEETS = [
+  { format: 'xlsx', icon: 'file-excel', label: 'Excel workbook' },
   { format: 'csv', icon: 'table', label: 'Spreadsheet' },
 ] as const;
 
 /** Menu rows that share one collection's records, or all without an id. */
-export function ExportRows({ collectionId }: { collectionId?: string }) {
+export function ExportRows({
+  collectionId,
+  onOpenReport,
+}: {
+  collectionId?: string;
+  onOpenReport: () => void;
+}) {
   const shareExport = useShareExport();
   return (
     <DividedList>
-      {EXPORTS.map(({ format, icon, label }) => (
+      <MenuRow
+        icon="file-shield"
+        label="Insurance report"
+        value="PDF"
+        onPress={onOpenReport}
+      />
+      {SPREADSHEETS.map(({ format, icon, label }) => (
         <MenuRow
           key={format}
           icon={icon}

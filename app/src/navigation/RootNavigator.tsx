@@ -12,6 +12,7 @@ import { ResultScreen } from '../screens/result/ResultScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { ScanReviewScreen } from '../screens/scanReview/ScanReviewScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { InsuranceReportScreen } from '../screens/settings/InsuranceReportScreen';
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
 import { SignInEmailScreen } from '../screens/signIn/SignInEmailScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -63,6 +64,10 @@ export function RootNavigator() {
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
         <Stack.Screen name="EditPoster" component={EditPosterScreen} />
+        <Stack.Screen
+          name="InsuranceReport"
+          component={InsuranceReportScreen}
+        />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -28,6 +28,8 @@ export type StackRoutes = {
   ManualEntry: { scanId: string };
   CollectionDetail: { collectionId: string };
   Search: undefined;
+  /** Without `collectionId`, the report covers every collection. */
+  InsuranceReport: { collectionId?: string };
   /** Takes the work itself, so that its page opens at once and offline. */
   Work: { work: ValuedWork; printingId?: string };
   PosterDetail: { posterId: string; window?: TrendWindow };

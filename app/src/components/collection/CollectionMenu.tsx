@@ -1,4 +1,5 @@
 import { formatCount, UNSORTED_NAME } from '@foldline/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useDeleteCollection } from '../../hooks/useCollections';
 import type { CollectionView } from '../../services/records/recordsView';
@@ -24,9 +25,15 @@ export function CollectionMenu({
   onDeleted,
   children,
 }: CollectionMenuProps) {
+  const navigation = useNavigation();
   const deleteCollection = useDeleteCollection();
   const [action, setAction] = useState<'rename' | 'delete' | null>(null);
   const { id, name, posterCount, isUnsorted } = collection;
+
+  function openReport() {
+    onClose();
+    navigation.navigate('InsuranceReport', { collectionId: id });
+  }
 
   function confirmDelete() {
     onClose();
@@ -64,7 +71,9 @@ export function CollectionMenu({
             onPress={() => setAction('rename')}
           />
         )}
-        {posterCount > 0 && <ExportRows collectionId={id} />}
+        {posterCount > 0 && (
+          <ExportRows collectionId={id} onOpenReport={openReport} />
+        )}
         {!isUnsorted && (
           <MenuRow
             icon="trash"

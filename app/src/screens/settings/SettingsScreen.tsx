@@ -1,4 +1,5 @@
 import { INDEPENDENCE_NOTICE } from '@foldline/contract';
+import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -44,6 +45,7 @@ function AccountHeader() {
 }
 
 export function SettingsScreen() {
+  const navigation = useNavigation();
   const { version } = useServices().config;
   const [openDialog, setOpenDialog] = useState<'signOut' | 'delete' | null>(
     null,
@@ -53,7 +55,9 @@ export function SettingsScreen() {
     <HeroScreen header={<AccountHeader />}>
       <SubscriptionGroup />
       <SettingsGroup title="Your records">
-        <ExportRows />
+        <ExportRows
+          onOpenReport={() => navigation.navigate('InsuranceReport', {})}
+        />
       </SettingsGroup>
       <SettingsGroup title="Account">
         <MenuRow

@@ -23,6 +23,7 @@ import {
   wantedPosterSchema,
   workListSchema,
   type ApplyImportInput,
+  type AccountChanges,
   type CollectionFields,
   type ImportOptions,
   type NewPoster,
@@ -73,6 +74,8 @@ export function createApi({ sendRequest }: HttpClient) {
     deleteSession: () => deleteResource('/auth/session'),
 
     getAccount: () => getJson(accountSchema, '/me'),
+    updateAccount: (changes: AccountChanges) =>
+      patchJson(accountSchema, '/me', changes),
     deleteAccount: () => deleteResource('/account'),
     submitProof: (submission: PurchaseSubmission) =>
       postJson(accountSchema, '/entitlement', submission),
