@@ -29,7 +29,7 @@ async function detectText(models: OcrModels, photo: RgbImage, frame: Quad) {
 }
 
 /** The paragraphs of a close-up, whichever way up it was taken. */
-export async function readCloseUpText(
+async function readCloseUpText(
   bytes: Uint8Array,
   models: OcrModels,
 ): Promise<string[]> {
