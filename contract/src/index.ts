@@ -14,6 +14,7 @@ export * from './money';
 export * from './newPosters';
 export * from './notices';
 export * from './ownSales';
+export * from './photoChanges';
 export * from './photos';
 export * from './posterColumns';
 export * from './posterImports';

@@ -19,6 +19,14 @@ export const PHOTO_LABEL_NAMES: Record<PhotoLabel, string> = {
   certificate: 'Certificate',
 };
 
+/** Lower-cased, because a key is also compared as text and names files. */
+export const imageKeySchema = z.uuid().toLowerCase();
+
+/** A client that chooses the key can refer to an image before uploading it. */
+export const imageUploadQuerySchema = z.object({
+  imageKey: imageKeySchema.optional(),
+});
+
 const posterPhotoSchema = z.object({
   imageKey: z.uuid(),
   displayImageKey: z.uuid(),
@@ -33,6 +41,8 @@ export const posterPhotosSchema = z.object({
   displayImageKey: z.uuid().nullable(),
   coverLabel: photoLabelSchema.default('front'),
   otherPhotos: z.array(posterPhotoSchema).default([]),
+  /** Counts photo changes, which do not move `updatedAt`. */
+  photoVersion: z.int().default(0),
 });
 export type PosterPhotos = z.infer<typeof posterPhotosSchema>;
 
@@ -42,4 +52,11 @@ export function listPhotos(poster: PosterPhotos): PosterPhoto[] {
   return imageKey && displayImageKey
     ? [{ imageKey, displayImageKey, label }, ...otherPhotos]
     : otherPhotos;
+}
+
+/** Leaves out receipts and certificates, which show names and prices. */
+export function listShareablePhotos(poster: PosterPhotos): PosterPhoto[] {
+  return listPhotos(poster).filter(
+    ({ label }) => label !== 'receipt' && label !== 'certificate',
+  );
 }

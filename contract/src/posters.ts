@@ -68,8 +68,10 @@ export const posterSchema = descriptionSchema.extend({
 });
 export type Poster = z.infer<typeof posterSchema>;
 
+export type PosterSale = Pick<Poster, 'soldDate' | 'soldPriceCents'>;
+
 /** A sold poster keeps its record and leaves every total. */
-export function isSold(poster: Pick<Poster, 'soldDate' | 'soldPriceCents'>) {
+export function isSold(poster: PosterSale) {
   return poster.soldDate !== null || poster.soldPriceCents !== null;
 }
 
@@ -159,5 +161,11 @@ export function createPosterEditSchema(today: IsoDate) {
 export type PosterEdit = z.infer<ReturnType<typeof createPosterEditSchema>>;
 
 export const deletePosterQuerySchema = z
-  .object({ editId: z.uuid(), baseUpdatedAt: timestampSchema })
+  .object({
+    editId: z.uuid(),
+    baseUpdatedAt: timestampSchema,
+    /** A higher `photoVersion` on the server is a conflict. */
+    basePhotoVersion: z.coerce.number().int().min(0),
+  })
   .partial();
+export type DeletePosterQuery = z.infer<typeof deletePosterQuerySchema>;

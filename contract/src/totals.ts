@@ -79,3 +79,29 @@ export function computeTotals(allPosters: readonly PricedPoster[]): Totals {
   }
   return totals;
 }
+
+type SoldPoster = Pick<Poster, 'soldPriceCents' | 'purchasePriceCents'>;
+
+/** Null unless both prices are recorded. */
+export function getRealizedGainCents(poster: SoldPoster): number | null {
+  const { soldPriceCents, purchasePriceCents } = poster;
+  if (soldPriceCents === null || purchasePriceCents === null) return null;
+  return soldPriceCents - purchasePriceCents;
+}
+
+/** `gainCents` covers only the `gainCount` posters that have a purchase price. */
+export function computeSoldTotals(soldPosters: readonly SoldPoster[]) {
+  const totals = {
+    posterCount: soldPosters.length,
+    proceedsCents: 0,
+    gainCents: 0,
+    gainCount: 0,
+  };
+  for (const poster of soldPosters) {
+    const gainCents = getRealizedGainCents(poster);
+    totals.proceedsCents += poster.soldPriceCents ?? 0;
+    totals.gainCents += gainCents ?? 0;
+    if (gainCents !== null) totals.gainCount += 1;
+  }
+  return totals;
+}

@@ -17,6 +17,7 @@ import { addPosterRecordColumns } from './migrations/014-poster-records';
 import { createPosterImportTables } from './migrations/015-poster-imports';
 import { createBuyerTables } from './migrations/016-buyer';
 import { addPhotosAndOwner } from './migrations/017-photos-and-owner';
+import { addPhotoVersion } from './migrations/018-photo-version';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -35,6 +36,7 @@ const MIGRATIONS = {
   '015-poster-imports': createPosterImportTables,
   '016-buyer': createBuyerTables,
   '017-photos-and-owner': addPhotosAndOwner,
+  '018-photo-version': addPhotoVersion,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

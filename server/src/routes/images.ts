@@ -1,4 +1,8 @@
-import { imageQuerySchema, imageUploadSchema } from '@foldline/contract';
+import {
+  imageQuerySchema,
+  imageUploadQuerySchema,
+  imageUploadSchema,
+} from '@foldline/contract';
 import { readImage, uploadImage } from '../services/images/images';
 import { defineRoute, uploadedFileSchema } from './defineRoute';
 
@@ -7,12 +11,19 @@ export const imageRoutes = [
     method: 'post',
     path: '/images',
     summary: 'Upload a JPEG, PNG, WebP or HEIC photo',
+    query: imageUploadQuerySchema,
     fileField: 'image',
     body: uploadedFileSchema,
     response: imageUploadSchema,
-    errors: ['invalid_image', 'quota_exceeded', 'rate_limited', 'unavailable'],
-    handle: ({ context, caller, body }) =>
-      uploadImage(context, caller, body.bytes),
+    errors: [
+      'invalid_image',
+      'not_found',
+      'quota_exceeded',
+      'rate_limited',
+      'unavailable',
+    ],
+    handle: ({ context, caller, query, body }) =>
+      uploadImage(context, caller, body.bytes, query.imageKey),
   }),
   defineRoute({
     method: 'get',

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import openApiDocument from '../../../docs/openapi.json';
 import { expectError } from '../../../test/server/expectError';
 import { HttpClient } from '../../../test/server/HttpClient';
+import { createImageForm, createJpeg } from '../../../test/server/photos';
 import { uploadSheet } from '../../../test/server/posterImports';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { createPosterEdit, type TestUser } from '../../../test/server/TestUser';
@@ -39,7 +40,9 @@ type Records = Awaited<ReturnType<typeof createRecords>>;
 
 let own: Records;
 let other: Records;
+let jpeg: Buffer;
 beforeAll(async () => {
+  jpeg = await createJpeg();
   own = await createRecords(await server.signIn());
   other = await createRecords(await server.signIn());
 });
@@ -72,6 +75,9 @@ describe('without a valid token', () => {
 describe("with another user's ids", () => {
   /** For each route, one [path, body] per id that a client can send. */
   const REQUESTS: Record<string, () => [string, object?][]> = {
+    'POST /images': () => [
+      [`/images?imageKey=${other.poster.imageKey}`, createImageForm(jpeg)],
+    ],
     'GET /images/:imageKey': () => [
       [`/images/${other.poster.imageKey}`],
       [`/images/${other.poster.imageKey}?size=thumbnail`],
@@ -143,6 +149,21 @@ describe("with another user's ids", () => {
         createPosterEdit(own.poster, { collectionId: other.collection.id }),
       ],
     ],
+    'PATCH /posters/:id/photos': () =>
+      [
+        [other, own],
+        [own, other],
+      ].map(([posterOwner, imageOwner]) => [
+        `/posters/${posterOwner.poster.id}/photos`,
+        {
+          editId: randomUUID(),
+          change: {
+            action: 'add',
+            imageKey: imageOwner.scan.imageKey,
+            label: 'back',
+          },
+        },
+      ]),
     'DELETE /posters/:id': () => [
       [`/posters/${other.poster.id}?editId=${randomUUID()}`],
     ],

@@ -2,12 +2,14 @@ import {
   createNewPosterSchema,
   createPosterEditSchema,
   deletePosterQuerySchema,
+  photoEditSchema,
   posterPageQuerySchema,
   posterPageSchema,
   posterSchema,
   savePosterSchema,
 } from '@foldline/contract';
 import { z } from 'zod';
+import { editPhotos } from '../services/posters/editPhotos';
 import { deletePoster, editPoster } from '../services/posters/editPoster';
 import { getPoster, getPosterPage } from '../services/posters/readPosters';
 import { addTypedPoster, savePoster } from '../services/posters/savePoster';
@@ -52,6 +54,17 @@ export const posterRoutes = [
     errors: ['edit_conflict'],
     handle: ({ caller, params, body, now }) =>
       editPoster(caller, params.id, body, now),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/posters/:id/photos',
+    summary: 'Add, relabel or remove a photo, or make it the cover',
+    params: idParamsSchema,
+    body: photoEditSchema,
+    response: posterSchema,
+    errors: ['quota_exceeded'],
+    handle: ({ caller, params, body, now }) =>
+      editPhotos(caller, params.id, body, now),
   }),
   defineRoute({
     method: 'delete',

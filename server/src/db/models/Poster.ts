@@ -30,6 +30,7 @@ export class Poster extends Model<
   declare displayImageKey: string | null;
   declare coverLabel: CreationOptional<PhotoLabel>;
   declare otherPhotos: CreationOptional<PosterPhoto[]>;
+  declare photoVersion: CreationOptional<number>;
   declare workId: string;
   declare printingId: string;
   declare isPrintingConfirmed: CreationOptional<boolean>;
@@ -84,6 +85,7 @@ export function initPoster(sequelize: Sequelize): void {
       displayImageKey: DataTypes.UUID,
       coverLabel: { type: DataTypes.TEXT, defaultValue: 'front' },
       otherPhotos: { type: DataTypes.JSONB, defaultValue: [] },
+      photoVersion: { type: DataTypes.INTEGER, defaultValue: 0 },
       workId: DataTypes.UUID,
       printingId: DataTypes.UUID,
       isPrintingConfirmed: { type: DataTypes.BOOLEAN, defaultValue: false },

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ImageSize } from '@foldline/contract';
 import { sumBy } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
@@ -33,29 +34,41 @@ async function processImage(
   }
 }
 
-/** Validates and stores an encoded image for `userId`, and returns its key. */
+/**
+ * Validates and stores an encoded image for `userId`, and returns its key.
+ * Repeating a `key` writes only the files that are missing.
+ */
 export async function storeImage(
   context: ServiceContext,
   userId: string,
   bytes: Uint8Array,
+  key: string = randomUUID(),
 ): Promise<string> {
   const { mediaStore, clock } = context;
   const variants = await processImage(context, bytes);
   const byteCount = sumBy(IMAGE_VARIANTS, variant => variants[variant].length);
   const now = clock.now();
   // The row comes first, so the clean-up job finds the files of a failed write.
-  const { key } = await withUserLock(userId, async transaction => {
+  const isNew = await withUserLock(userId, async transaction => {
+    if (await Image.findByPk(key, { transaction })) {
+      await markImageUsed({ id: userId }, key, now, transaction);
+      return false;
+    }
     await assertStorageQuota(userId, byteCount, now, transaction);
-    return Image.create(
-      { userId, byteCount, lastUsedAt: now },
+    await Image.create(
+      { key, userId, byteCount, lastUsedAt: now },
       { transaction },
     );
+    return true;
   });
   try {
     await Promise.all(
-      IMAGE_VARIANTS.map(variant =>
-        mediaStore.write(getMediaName(key, variant), variants[variant]),
-      ),
+      IMAGE_VARIANTS.map(async variant => {
+        const name = getMediaName(key, variant);
+        if (isNew || !(await mediaStore.read(name))) {
+          await mediaStore.write(name, variants[variant]);
+        }
+      }),
     );
   } catch (error) {
     if (error instanceof ApiError) throw error;
@@ -77,12 +90,13 @@ export async function uploadImage(
   context: ServiceContext,
   caller: Caller,
   bytes: Uint8Array,
+  key?: string,
 ): Promise<{ imageKey: string }> {
   if (context.threadPools.images.queueSize >= MAX_QUEUED_UPLOAD_COUNT) {
     throw new ApiError('unavailable', 'Foldline is busy. Try again soon.');
   }
   await context.rateLimiter.consume('LIMIT_UPLOADS_PER_USER', caller.id);
-  return { imageKey: await storeImage(context, caller.id, bytes) };
+  return { imageKey: await storeImage(context, caller.id, bytes, key) };
 }
 
 export async function readImage(
@@ -103,7 +117,7 @@ export async function readImage(
 
 /** Checks the owner, and keeps a concurrent clean-up from taking the image. */
 export async function markImageUsed(
-  caller: Caller,
+  caller: Pick<Caller, 'id'>,
   key: string,
   now: Date,
   transaction: Transaction,

@@ -10,7 +10,8 @@ const MAX_LISTED_IMPORT_COUNT = 50;
 
 /** Selects each imported poster that still exists. */
 export const IMPORTED_POSTERS_SQL = `
-  SELECT import_id, poster_id, posters.updated_at <> applied_at AS is_changed
+  SELECT import_id, poster_id,
+    posters.updated_at <> applied_at OR photo_version > 0 AS is_changed
   FROM imported_posters
   JOIN posters ON posters.id = poster_id
   JOIN poster_imports ON poster_imports.id = import_id`;

@@ -1,4 +1,5 @@
 import type {
+  DeletePosterQuery,
   PosterChanges,
   PosterEdit,
   Poster as PosterReply,
@@ -21,6 +22,7 @@ import {
 } from './changeIdentity';
 import { findOwnPoster } from './findOwnPoster';
 import { getPoster } from './readPosters';
+import { resolveSale } from './resolveSale';
 
 const VALUE_FIELDS = [
   'printingId',
@@ -32,8 +34,15 @@ const VALUE_FIELDS = [
   'copyNumber',
 ] as const;
 
-function assertCurrentBase(poster: Poster, baseUpdatedAt: string): void {
-  if (Date.parse(baseUpdatedAt) !== poster.updatedAt.getTime()) {
+function assertCurrentBase(
+  poster: Poster,
+  baseUpdatedAt: string,
+  basePhotoVersion = poster.photoVersion,
+): void {
+  if (
+    Date.parse(baseUpdatedAt) !== poster.updatedAt.getTime() ||
+    basePhotoVersion < poster.photoVersion
+  ) {
     throw new ApiError(
       'edit_conflict',
       'This poster was changed on another device.',
@@ -63,6 +72,7 @@ async function applyChanges(
   poster.set({
     ...getEditionCopyChanges(poster, changes),
     ...fields,
+    ...resolveSale(poster, changes),
     titleKey: normalizeTitle(changes.title ?? poster.title),
     updatedAt: getNextUpdatedAt(poster, now),
   });
@@ -122,14 +132,15 @@ export function editPoster(
 export function deletePoster(
   caller: Caller,
   posterId: string,
-  { editId, baseUpdatedAt }: Partial<Omit<PosterEdit, 'changes'>>,
+  { editId, baseUpdatedAt, basePhotoVersion }: DeletePosterQuery,
   now: Date,
 ): Promise<void> {
   const editKey = { userId: caller.id, recordId: posterId, editId };
   return withUserLock(caller.id, async transaction => {
     if (await findAppliedEdit(editKey, transaction)) return;
     const poster = await findOwnPoster(caller, posterId, transaction);
-    if (baseUpdatedAt) assertCurrentBase(poster, baseUpdatedAt);
+    if (baseUpdatedAt)
+      assertCurrentBase(poster, baseUpdatedAt, basePhotoVersion);
     await poster.destroy({ transaction });
     await recordAppliedEdit(editKey, now, transaction);
   });

@@ -29,6 +29,7 @@ const SELECT_POSTER_FIELDS = `
     p.display_image_key AS "displayImageKey",
     p.cover_label AS "coverLabel",
     p.other_photos AS "otherPhotos",
+    p.photo_version AS "photoVersion",
     p.size_label AS "sizeLabel",
     p.is_rarity_estimated AS "isRarityEstimated",
     p.condition_grade AS "conditionGrade",

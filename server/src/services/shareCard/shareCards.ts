@@ -1,4 +1,4 @@
-import { MATCH_CONFIDENCE } from '@foldline/contract';
+import { listShareablePhotos, MATCH_CONFIDENCE } from '@foldline/contract';
 import { computeValuation } from '../../valuation/computeValuation';
 import type { Caller } from '../accounts/caller';
 import type { ServiceContext } from '../context';
@@ -57,5 +57,8 @@ export async function createPosterCard(
   posterId: string,
 ): Promise<Uint8Array> {
   const poster = await findOwnPoster(caller, posterId);
-  return createCard(context, poster.get(), poster.displayImageKey);
+  const photo = listShareablePhotos(poster).find(
+    ({ imageKey, label }) => imageKey === poster.imageKey || label === 'front',
+  );
+  return createCard(context, poster.get(), photo?.displayImageKey ?? null);
 }

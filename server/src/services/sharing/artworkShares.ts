@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
-import type { ArtworkShare } from '@foldline/contract';
+import { listShareablePhotos, type ArtworkShare } from '@foldline/contract';
+import type { Transaction } from 'sequelize';
 import { queryRows } from '../../db/connection';
+import type { Poster } from '../../db/models/Poster';
 import type { Caller } from '../accounts/caller';
 import { withUserLock } from '../accounts/users';
 import { ApiError, createNotFoundError } from '../ApiError';
@@ -19,7 +21,12 @@ const SELECT_SHARE = `
   LEFT JOIN scans ON scans.id = scan_id
     AND scans.display_image_key <> scans.image_key
   LEFT JOIN images ON key = scans.display_image_key AND images.user_id = $userId
+    AND key = ANY($shareableKeys)
   WHERE posters.id = $posterId AND posters.user_id = $userId`;
+
+function listShareableKeys(poster: Poster): string[] {
+  return listShareablePhotos(poster).map(photo => photo.displayImageKey);
+}
 
 export async function getArtworkShare(
   caller: Caller,
@@ -28,6 +35,7 @@ export async function getArtworkShare(
   const [share] = await queryRows<ArtworkShare>(SELECT_SHARE, {
     posterId,
     userId: caller.id,
+    shareableKeys: listShareableKeys(await findOwnPoster(caller, posterId)),
   });
   if (!share) throw createNotFoundError('poster');
   return share;
@@ -51,6 +59,10 @@ export async function shareArtwork(
   const bytes = await readImage(context, caller, imageKey, 'full');
   await withUserLock(caller.id, async transaction => {
     const poster = await findOwnPoster(caller, posterId, transaction);
+    // The photo may have been relabelled or removed while it was read.
+    if (!listShareableKeys(poster).includes(imageKey)) {
+      throw createNotFoundError('photo');
+    }
     if (!poster.isPrintingConfirmed) {
       throw new ApiError('invalid_state', 'Confirm the printing first.');
     }
@@ -76,4 +88,17 @@ export async function withdrawArtwork(
   await queryRows('DELETE FROM shared_artworks WHERE poster_id = $posterId', {
     posterId,
   });
+}
+
+/** Withdraws a waiting share whose photo was removed or is no longer shareable. */
+export async function withdrawUnshareableArtwork(
+  poster: Poster,
+  transaction: Transaction,
+): Promise<void> {
+  await queryRows(
+    `DELETE FROM shared_artworks WHERE poster_id = $posterId
+       AND image_key <> ALL($shareableKeys) AND NOT ${IS_ARTWORK_IMPORTED}`,
+    { posterId: poster.id, shareableKeys: listShareableKeys(poster) },
+    transaction,
+  );
 }
