@@ -74,6 +74,12 @@ describe('a headline', () => {
     expect(readLines(line)).toBe('Visit the Aquarium');
   });
 
+  test('keeps a doubtful name that is most of it', () => {
+    const line = createLine('THE GREAT ZANDOLINETTI', 0.33, 0.1);
+    line.distributions.fill({ x: 0.9 }, -12);
+    expect(readLines(line)).toBe('The Great Zandolinetti');
+  });
+
   test('is no title when it is longer than the form accepts', () => {
     expect(
       nameRows([

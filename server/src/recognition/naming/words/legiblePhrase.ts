@@ -11,11 +11,17 @@ const MIN_CONFIDENCES = { known: 0.78, unknown: 0.95 };
 /** Noise spells a rarer word of one or two letters too often. */
 const MAX_SHORT_WORD_COST = 8;
 const MIN_PHRASE_LENGTH = 8;
+/** Doubtful words that make up most of a headline are probably a name. */
+const MIN_KEPT_AREA_SHARE = 0.5;
 
 interface Word {
   text: string;
   area: number;
   isLegible: boolean;
+}
+
+function getArea(words: Word[]): number {
+  return sumBy(words, word => word.area);
 }
 
 function isVouchedFor(text: string): boolean {
@@ -49,18 +55,21 @@ function listWords({ text, distributions, letterSize }: Row): Word[] {
  * A search for sold prices finds a shortened slogan, but not a misread one.
  */
 export function getLegiblePhrase(slogan: Block): string {
+  const words = slogan.flatMap(listWords);
   const runs: Word[][] = [[]];
-  for (const word of slogan.flatMap(listWords)) {
+  for (const word of words) {
     if (word.isLegible) runs.at(-1)!.push(word);
     else runs.push([]);
   }
-  const largest = maxBy(runs, run => sumBy(run, word => word.area))!;
+  const largest = maxBy(runs, getArea)!;
   const phrase = dropRightWhile(largest, word =>
     isConnective(word.text.toLowerCase()),
   )
     .map(word => word.text)
     .join(' ');
   const isShortened =
-    runs.length > 1 && toSearchKey(phrase).length >= MIN_PHRASE_LENGTH;
+    runs.length > 1 &&
+    getArea(largest) >= MIN_KEPT_AREA_SHARE * getArea(words) &&
+    toSearchKey(phrase).length >= MIN_PHRASE_LENGTH;
   return isShortened ? phrase : getBlockText(slogan);
 }
