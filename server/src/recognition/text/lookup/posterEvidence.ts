@@ -10,8 +10,9 @@ import {
   type Aligner,
   type PhraseAligner,
 } from './alignment';
-import { findCandidates, findTrigrams, type TermMatch } from './findCandidates';
+import { findCandidates, type TermMatch } from './findCandidates';
 import { createGlyphs, type Glyph } from './glyphs';
+import { findTrigrams } from './shortlist';
 import type { IndexedWork, TextIndex } from './textIndex';
 
 /** From these on, a name is taken to be on the poster. */
