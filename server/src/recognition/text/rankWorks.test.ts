@@ -208,6 +208,31 @@ describe('a remake', () => {
 });
 
 describe('a sequel', () => {
+  test('with a subtitle is not firmly the first film', () => {
+    const rows = [
+      ['WALT OKIMURA', MEDIUM],
+      ['CHROME MERIDIAN', LARGE],
+      ['THE LAST KEY', 0.06],
+    ];
+    expect(identifyWork(rows)).toBe('uncertain meridian');
+  });
+
+  test('is not firmly the first film by the name of the series alone', () => {
+    const index = buildTextIndex(
+      ['', ': The Last Key', ': Winter Siege'].map((subtitle, part) =>
+        createWork([
+          `part-${part}`,
+          `Lantern Knights${subtitle}`,
+          'movie',
+          2000 + part,
+        ]),
+      ),
+    );
+    expect(identifyWork([['LANTERN KNIGHTS', LARGE]], { index })).toBe(
+      'uncertain part-0',
+    );
+  });
+
   test.each([
     ['JACE KORRIGAN', 'CHROME MERIDIAN II', 'firm meridian-2'],
     ['WALT OKIMURA', 'CHROME MERIDIAN', 'firm meridian'],
@@ -223,7 +248,7 @@ describe('a sequel', () => {
     ).toBe(expected);
   });
 
-  test.each(['2', 'PART III', 'THE LAST KEY'])(
+  test.each(['2', 'PART III'])(
     'marked %s is not firmly the first film',
     subtitle => {
       const rows = [
@@ -258,6 +283,17 @@ describe('other kinds', () => {
       identifyWork([[headline, LARGE], ...details.map(text => [text, MEDIUM])]),
     ).toBe(expected);
   });
+});
+
+test('an undated poster that is listed under two years is firmly the earlier', () => {
+  const index = buildTextIndex(
+    [1940, 1936].map(year =>
+      createWork([String(year), 'Keep your hedges trimmed', 'other', year]),
+    ),
+  );
+  expect(identifyWork([['KEEP YOUR HEDGES TRIMMED', LARGE]], { index })).toBe(
+    'firm 1936',
+  );
 });
 
 test('a concert match does not depend on the number of films', () => {

@@ -22,9 +22,11 @@ const MIN_DISTINCTIVE_LENGTHS = {
   severalWords: 7,
   onFilmPoster: 4,
 };
+/** Sequels of earlier films seldom kept the title and added a subtitle. */
+const FIRST_FRANCHISE_YEAR = 1977;
 const MIN_FILM_POSTER_SCORE = 2;
 /** A long description need not be read whole if it is most of the lettering. */
-const LONG_DESCRIPTION = { minScore: 35, minAreaShare: 0.55 };
+const LONG_DESCRIPTION = { minScore: 35, minAreaShare: 0.45 };
 
 /** True when the names or the dates speak for `own` and against `rival`. */
 function isRuledOut(rival: TextEvidence, own: TextEvidence): boolean {
@@ -83,8 +85,11 @@ function isFilmCorroborated(
   const { title, creditCount, otherNameCount, hasOnlyOtherYears } = evidence;
   const mayBeUnlistedRemake =
     (otherNameCount >= 2 || hasOnlyOtherYears) && creditCount < ONE_FULL_NAME;
+  const hasSubtitle =
+    title.hasSubtitle &&
+    (evidence.work.year ?? Infinity) >= FIRST_FRANCHISE_YEAR;
   const mayBeUnlistedSequel =
-    (title.hasSubtitle || title.isCited) && creditCount < THREE_NAMES;
+    (hasSubtitle || title.isCited) && creditCount < THREE_NAMES;
   const mayBeOtherKind =
     evidence.filmScore <= -MIN_FILM_POSTER_SCORE && creditCount < TWO_NAMES;
   if (
@@ -94,8 +99,12 @@ function isFilmCorroborated(
     mayBeOtherPart(evidence, rivals)
   )
     return false;
+  const subtitledParts = rivals.filter(
+    rival =>
+      rival.title.form === 'part' && rival.title.key.startsWith(title.key),
+  );
   return (
-    isDistinctive(evidence) ||
+    (isDistinctive(evidence) && subtitledParts.length < 2) ||
     (isTitleRead(title) && (hasSecondFact || evidence.hasSameYear)) ||
     creditCount >=
       (title.similarity >= HALF_READ_SIMILARITY ? TWO_NAMES : THREE_NAMES)

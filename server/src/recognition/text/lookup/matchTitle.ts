@@ -56,9 +56,13 @@ function matchForms(
       'majorWords',
       words.filter(word => !isMinorWord(word)),
     ),
-    ...(isFilm ? getTitleParts(text) : getQuotedParts(text)).flatMap(part =>
-      matchWords('part', part),
-    ),
+    ...(isFilm ? getTitleParts(text) : getQuotedParts(text)).flatMap(part => [
+      ...matchWords('part', part),
+      ...matchWords(
+        'part',
+        part.filter(word => !isMinorWord(word)),
+      ),
+    ]),
     {
       text,
       form: 'phrases',

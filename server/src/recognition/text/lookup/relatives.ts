@@ -1,9 +1,14 @@
+import { inRange, intersection } from 'es-toolkit';
 import { FULLY_READ_SIMILARITY, isTitleRead } from './matchTitle';
+import { hasTrailingNote } from './terms';
 import type { TextEvidence } from './textEvidence';
 import type { TitleEvidence } from './titleEvidence';
 
 /** Posters of earlier films are too scarce to be the likelier version. */
 const FIRST_SOUND_YEAR = 1930;
+const ESTIMATED_YEAR_SPAN = 6;
+const SIMILARITY_TOLERANCE = 0.05;
+const ONE_WORD_SCORE = 6;
 
 function extendsTitle(longer: TitleEvidence, shorter: TitleEvidence): boolean {
   return longer.key !== shorter.key && longer.key.includes(shorter.key);
@@ -25,16 +30,49 @@ export function isPartOfLongerTitle(
   );
 }
 
-/** True when all that was read of this title is another work's whole title. */
-export function hasShorterReading(
+/** True when another title fits the same glyphs better, or fits more as well. */
+export function hasBetterRival(
   { title }: TextEvidence,
   rivals: TextEvidence[],
 ): boolean {
+  const isBetter = (other: TitleEvidence) =>
+    (other.score >= title.score - 2 &&
+      other.similarity > title.similarity + SIMILARITY_TOLERANCE) ||
+    (other.score > title.score + ONE_WORD_SCORE &&
+      other.similarity >= title.similarity - SIMILARITY_TOLERANCE);
   return rivals.some(
     ({ title: other }) =>
-      other.score >= title.score &&
-      isTitleRead(other) &&
-      extendsTitle(title, other),
+      other.form !== 'part' &&
+      isBetter(other) &&
+      intersection(title.glyphs, other.glyphs).length > title.glyphs.length / 2,
+  );
+}
+
+/**
+ * Archives list copies of an undated poster under several estimated years. No
+ * text tells such entries apart, so the earliest stands for them all.
+ */
+export function isRepeatedEntry(
+  own: TextEvidence,
+  rivals: TextEvidence[],
+): boolean {
+  const isUndistinguished = ({ work, hasSameYear }: TextEvidence) =>
+    work.kind === 'other' &&
+    work.credits.length === 0 &&
+    !hasTrailingNote(work.title) &&
+    !hasSameYear;
+  return (
+    isUndistinguished(own) &&
+    rivals.some(
+      rival =>
+        rival.title.key === own.title.key &&
+        isUndistinguished(rival) &&
+        inRange(
+          (own.work.year ?? 0) - (rival.work.year ?? 0),
+          1,
+          ESTIMATED_YEAR_SPAN,
+        ),
+    )
   );
 }
 

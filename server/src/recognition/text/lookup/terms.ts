@@ -79,6 +79,7 @@ export function getSpellings(words: string[]): string[] {
       spelling.join(''),
       spelling.map(swapNumeral).join(''),
       spelling.map(swapNumberWord).join(''),
+      spelling.join(' ').replace(/ part (?=\w+$)| /g, ''),
     ]),
   );
 }

@@ -1,18 +1,27 @@
 import { clamp } from 'es-toolkit';
-import { hasShorterReading, isPartOfLongerTitle, isRemake } from './relatives';
+import {
+  hasBetterRival,
+  isPartOfLongerTitle,
+  isRemake,
+  isRepeatedEntry,
+} from './relatives';
+import { splitWords } from './terms';
 import type { TextEvidence } from './textEvidence';
+import type { TitleEvidence } from './titleEvidence';
 
 const LEAD_CREDIT_COUNT = 3;
 /** Shop signs and watermarks are narrower than this, in long edges of the sheet. */
 const MIN_TITLE_WIDTH = 0.22;
+/** About 16 letters. A longer match is as likely a tagline or a cited film. */
+const MAX_FILM_TITLE_SCORE = 36;
 
-/** From 0 for a gap of `freeYears` or less, to 1 for one of 25 years more. */
-function scaleGap(gap: number, freeYears: number): number {
-  return clamp((gap - freeYears) / 25, 0, 1);
+function getInformation(score: number): number {
+  return Math.log1p(Math.max(0, score) / 5);
 }
 
-function getTitleInformation({ title }: TextEvidence): number {
-  return Math.log1p(Math.max(0, title.score) / 5);
+function isArticleUnread({ text, glyphs }: TitleEvidence): boolean {
+  const [first, ...rest] = splitWords(text);
+  return first === 'the' && glyphs.length === rest.join('').length;
 }
 
 function getCommonFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
@@ -23,9 +32,10 @@ function getCommonFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
       clamp(2 * (1 - title.width / MIN_TITLE_WIDTH), 0, 1),
     isAlias: title.text !== work.title,
     isPartOfLongerTitle: isPartOfLongerTitle(evidence, rivals),
+    hasBetterRival: hasBetterRival(evidence, rivals),
     hasSameYear: evidence.hasSameYear,
     hasOnlyOtherYears: evidence.hasOnlyOtherYears,
-    cueGap: scaleGap(evidence.cueGap, 2),
+    cueGap: clamp((evidence.cueGap - 1) / 14, 0, 1),
   };
 }
 
@@ -42,19 +52,17 @@ function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
     // Few posters survive from the early decades.
     recency: (Math.min(work.year ?? 1950, 1950) - 1950) / 30,
     isRemake: isRemake(evidence, rivals),
-    careerGap: scaleGap(evidence.careerGap, 5),
-    titleInformation: getTitleInformation(evidence),
+    careerGap: clamp((evidence.careerGap - 5) / 25, 0, 1),
+    titleInformation: getInformation(
+      Math.min(title.score, MAX_FILM_TITLE_SCORE),
+    ),
     titleClarity: title.similarity ** 4,
     titleProminence: title.similarity * title.prominence,
     titleBlockShare: title.similarity * title.blockShare,
     titleAreaShare: clamp(title.score / 10, 0, 1) * title.areaShare,
     titleNameShare: title.similarity * title.nameShare,
     isShortened: title.form === 'part' && title.similarity,
-    hasShorterReading: hasShorterReading(evidence, rivals),
-    // Misread letters leave a glyph each. Whole words that are absent leave none.
-    absentLetterShare:
-      title.similarity *
-      clamp((title.key.length - title.glyphs.length - 1) / 3, 0, 1),
+    isArticleUnread: isArticleUnread(title),
     isScattered: title.form === 'phrases' && title.similarity,
     isCited: title.isCited && title.similarity,
     hasSequelSuffix: title.hasSequelSuffix && title.similarity,
@@ -77,11 +85,15 @@ function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
 }
 
 /** Such a title describes its poster, and its words stand anywhere on it. */
-function getDescriptionFeatures(evidence: TextEvidence) {
+function getDescriptionFeatures(
+  evidence: TextEvidence,
+  rivals: TextEvidence[],
+) {
   const { title, creditCount, filmScore } = evidence;
   return {
     isDescribed: true,
-    descriptionInformation: getTitleInformation(evidence),
+    isRepeatedEntry: isRepeatedEntry(evidence, rivals),
+    descriptionInformation: getInformation(title.score),
     descriptionShare: title.similarity,
     isQuotationOnly: title.form === 'part' && title.similarity,
     descriptionProminence: clamp(title.score / 15, 0, 1) * title.prominence,
@@ -104,6 +116,6 @@ export function getFeatures(
     ...getCommonFeatures(evidence, rivals),
     ...(evidence.work.kind === 'movie'
       ? getFilmFeatures(evidence, rivals)
-      : getDescriptionFeatures(evidence)),
+      : getDescriptionFeatures(evidence, rivals)),
   }).map(([name, value]) => [name as Feature, Number(value)]);
 }
