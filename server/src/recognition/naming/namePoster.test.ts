@@ -18,6 +18,7 @@ const STREET_PHOTO = { aspectRatio: 4 / 3, hasSheet: false };
 const index = buildTextIndex(
   [
     ['Panic', 'movie', 1963],
+    ['An evening of music at the Ryman Auditorium', 'other', 2009],
     ['Night Orchard', 'movie', 1933],
     ['Widespread Panic, Orpheline Ballroom', 'music', 1995],
   ].map(([title, kind, year]) => ({
@@ -48,6 +49,12 @@ test('a few letters that spell nothing are not shown, but prefill the form', () 
   const { name, prefill } = nameRows([['XQZW', 2 * LARGE]]);
   expect(name?.confidence ?? 0).toBeLessThan(MIN_CONFIDENCE);
   expect(prefill.title).toBe('Xqzw');
+});
+
+test('a concert poster that an archive files under "other" keeps its match', () => {
+  const workId = 'An evening of music at the Ryman Auditorium';
+
+  expect(nameBesideMatch(CONCERT, workId, 0.4).match.confidence).toBe(0.4);
 });
 
 test('no text gives neither a name nor a prefill', () => {

@@ -55,6 +55,9 @@ function getKindCost(
     other => getKindGroup(SUBJECT_KINDS[other]) === getKindGroup(work.kind),
   );
   if (!subject || workSubjects.includes(subject)) return 0;
+  // Archives file their plays and concerts under "other".
+  if (work.kind === 'other' && work.credits.length === 0 && subject !== 'film')
+    return 0;
   const workText = toSearchKey([work.title, ...work.credits].join(' '));
   const leadLogOdds =
     lead && !workText.includes(getTitleKey(lead.text)) ? lead.logOdds : 0;
@@ -96,6 +99,7 @@ function getTitleCost(
 ): number {
   if (work.kind === 'movie')
     return isPartOfTitle(work, composed, poster) ? PARTIAL_TITLE_COST : 0;
+  if (work.kind === 'other' && work.credits.length === 0) return 0;
   return isOtherEvent(work, poster) ? OTHER_EVENT_COST : 0;
 }
 
