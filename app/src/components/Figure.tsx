@@ -10,7 +10,8 @@ export function Figure({ children }: { children: string }) {
   return (
     <AppText
       variant={children.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'figure'}
-      numberOfLines={1}
+      // A range may break between its amounts.
+      numberOfLines={children.includes(' ') ? 2 : 1}
       adjustsFontSizeToFit
       style={styles.figure}>
       {children}
@@ -31,6 +32,6 @@ export function FigureSkeleton() {
 
 const styles = StyleSheet.create({
   // iOS shrinks the font and not a fixed line height, so it can end at 4 pt.
-  figure: { lineHeight: undefined },
+  figure: { lineHeight: undefined, flexShrink: 1 },
   skeleton: { gap: space.sm, opacity: 0.6 },
 });

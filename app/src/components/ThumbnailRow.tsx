@@ -14,6 +14,7 @@ interface ThumbnailRowProps {
   /** Drawn while `uri` is null. */
   cover?: CoverSubject;
   title: string;
+  maxTitleLineCount?: number;
   subtitle: string;
   onPress: () => void;
   /** Ends the row. Defaults to a chevron. */
@@ -24,6 +25,7 @@ export function ThumbnailRow({
   uri,
   cover,
   title,
+  maxTitleLineCount = 2,
   subtitle,
   onPress,
   children,
@@ -32,7 +34,7 @@ export function ThumbnailRow({
     <Touchable onPress={onPress} style={[layout.row, styles.row]}>
       <PosterFrame uri={uri} cover={cover} width={40} />
       <View style={layout.fill}>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={maxTitleLineCount}>
           {title}
         </AppText>
         <AppText variant="caption" color="secondary" numberOfLines={2}>

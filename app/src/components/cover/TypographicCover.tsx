@@ -40,7 +40,7 @@ export function TypographicCover({
   const { lineCount, ...titleSize } = fitTitle(
     text,
     width - 2 * margin,
-    height - motifHeight - margin - 2 * captionSize,
+    height - motifHeight - 1.5 * margin - 2 * captionSize,
   );
 
   return (

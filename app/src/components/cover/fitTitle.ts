@@ -23,19 +23,17 @@ export function fitTitle(title: string, width: number, height: number) {
       Math.sqrt((width * height * FILL_RATIO) / totalWidth / LINE_HEIGHT_RATIO),
     ),
     Math.max(MIN_FONT_SIZE, width / 14),
-    height / 2.3,
+    Math.min(width / 2, height / 1.6),
   );
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
   return { fontSize, lineHeight, lineCount: Math.floor(height / lineHeight) };
 }
 
-/** "KK" for "King Kong", "G" for "The Godfather". */
+/** "KK" for "King Kong", "GO" for "The Godfather". */
 export function getMonogram(title: string): string {
   const words =
     title.toUpperCase().match(/[\p{L}\p{N}][\p{L}\p{N}'’]*/gu) ?? [];
-  const mainWords = words.filter(word => !/^(THE|AN?|OF|AND)$/.test(word));
-  return (mainWords.length > 0 ? mainWords : words)
-    .slice(0, 2)
-    .map(word => Array.from(word)[0])
-    .join('');
+  const mainWords = words.filter(word => !/^(THE|AN?|OF|AND|IN|ON|TO|VS)$/.test(word));
+  const [first = [], second = []] = (mainWords.length > 0 ? mainWords : words).map(word => Array.from(word));
+  return [first[0], second[0] ?? first[1]].join('');
 }

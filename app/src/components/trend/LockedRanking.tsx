@@ -11,6 +11,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { ListPanel } from '../Panel';
 import { PosterImage } from '../PosterImage';
+import { SectionTitle } from '../SectionTitle';
 
 /** The user's most valuable unsold posters, those with a trend first. */
 export function usePreviewPosters(count: number) {
@@ -30,7 +31,7 @@ export function LockedRanking({ rowCount }: { rowCount: number }) {
   const previewed = usePreviewPosters(rowCount);
   if (previewed.length === 0) return null;
   return (
-    <ListPanel>
+    <><SectionTitle title="Your posters" /><ListPanel>
       {previewed.map(poster => {
         const hasComps = poster.estimate?.method === 'comps';
         return (
@@ -54,7 +55,7 @@ export function LockedRanking({ rowCount }: { rowCount: number }) {
           </View>
         );
       })}
-    </ListPanel>
+    </ListPanel></>
   );
 }
 

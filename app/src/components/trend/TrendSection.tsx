@@ -46,8 +46,8 @@ function TrendPanel({ record, initialWindow }: TrendPanelProps) {
 
   return (
     <Panel style={layout.stack}>
-      <View style={layout.splitRow}>
-        <View style={layout.wrapRow}>
+      <View style={layout.row}>
+        <View style={[layout.fill, layout.wrapRow]}>
           <AppText role="heading" variant="strong">
             Price trend
           </AppText>

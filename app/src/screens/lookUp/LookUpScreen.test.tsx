@@ -73,6 +73,19 @@ test.each([
   },
 );
 
+test("a wanted poster's page shows its last known value offline", async () => {
+  const { setOnline } = await renderWantList({
+    printingLabel: 'Teaser',
+    estimate: createEstimate({ fairCents: 222_00 }),
+  });
+  await setOnline(false);
+
+  await press(/Harbor of Glass/);
+
+  expect(await screen.findByText(/^Teaser · C6 .* As of /)).toBeVisible();
+  expect(screen.getByText('$222')).toBeVisible();
+});
+
 test('the want list is readable after a restart without a connection', async () => {
   const { device } = await renderWantList({ limitCents: 300_00 });
   screen.unmount();

@@ -27,6 +27,8 @@ export function WorkRow({ work, printingId, ...rowProps }: WorkRowProps) {
       uri={useCatalogThumbnailUri(work.hasThumbnail ? work.id : null)}
       cover={work}
       title={work.title}
+      // Concert titles differ only in their last words.
+      maxTitleLineCount={4}
       onPress={() => openWork(work, printingId)}
       {...rowProps}
     />

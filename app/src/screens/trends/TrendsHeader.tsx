@@ -35,7 +35,7 @@ function TotalChange({ total, points, isSaleCountKnown }: RankingView) {
         <AppText variant="detail">
           {isExpiry
             ? 'No new sale. An old one left the past year.'
-            : `${formatSignedDollars(total.expiryChangeCents)} of it from old sales leaving the past year`}
+            : `Includes ${formatSignedDollars(total.expiryChangeCents)} from old sales that left the past year`}
         </AppText>
       )}
     </>

@@ -20,6 +20,7 @@ import {
   getSelectedPrinting,
 } from '../../utils/printings';
 import { GradeValues } from './GradeValues';
+import { LastKnownValue } from './LastKnownValue';
 import { PrintingGroups } from './PrintingGroups';
 import { RelatedSales } from './RelatedSales';
 import { WantedPrintings } from './WantedPrintings';
@@ -77,6 +78,7 @@ export function WorkScreen({ route }: ScreenProps<'Work'>) {
           />
         </ValuePanel>
       )}
+      {resource.error && <LastKnownValue work={work} printingId={printingId} />}
       <OwnedRow workId={work.id} printingId={valuation?.printingId} />
       <WantedPrintings workId={work.id} />
       <LoadError resource={resource} />
