@@ -2,7 +2,12 @@ import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
 import { FILM, scriptMatch } from './support/scenarios';
 
-test('a buyer looks a poster up, wants it, meets it in a scan and shares it', async ({ app, page, server, user }) => {
+test('a buyer looks a poster up, wants it, meets it in a scan and shares it', async ({
+  app,
+  page,
+  server,
+  user,
+}) => {
   await scriptMatch(server);
   await app.open(user);
 

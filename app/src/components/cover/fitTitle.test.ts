@@ -12,5 +12,8 @@ test.each([
 });
 
 test('a title of 200 characters is cut rather than made illegible', () => {
-  expect(fitTitle('WORD '.repeat(40), 90, 50)).toMatchObject({ fontSize: 9, lineCount: 4 });
+  expect(fitTitle('WORD '.repeat(40), 90, 50)).toMatchObject({
+    fontSize: 9,
+    lineCount: 4,
+  });
 });

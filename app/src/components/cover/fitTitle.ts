@@ -33,7 +33,11 @@ export function fitTitle(title: string, width: number, height: number) {
 export function getMonogram(title: string): string {
   const words =
     title.toUpperCase().match(/[\p{L}\p{N}][\p{L}\p{N}'’]*/gu) ?? [];
-  const mainWords = words.filter(word => !/^(THE|AN?|OF|AND|IN|ON|TO|VS)$/.test(word));
-  const [first = [], second = []] = (mainWords.length > 0 ? mainWords : words).map(word => Array.from(word));
+  const mainWords = words.filter(
+    word => !/^(THE|AN?|OF|AND|IN|ON|TO|VS)$/.test(word),
+  );
+  const [first = [], second = []] = (
+    mainWords.length > 0 ? mainWords : words
+  ).map(word => Array.from(word));
   return [first[0], second[0] ?? first[1]].join('');
 }

@@ -31,31 +31,34 @@ export function LockedRanking({ rowCount }: { rowCount: number }) {
   const previewed = usePreviewPosters(rowCount);
   if (previewed.length === 0) return null;
   return (
-    <><SectionTitle title="Your posters" /><ListPanel>
-      {previewed.map(poster => {
-        const hasComps = poster.estimate?.method === 'comps';
-        return (
-          <View key={poster.id} accessible style={[layout.row, styles.row]}>
-            <PosterImage
-              imageKey={poster.displayImageKey}
-              cover={poster}
-              width={40}
-            />
-            <View style={layout.fill}>
-              <AppText variant="strong" numberOfLines={2}>
-                {poster.title}
-              </AppText>
-              <AppText variant="caption" color="secondary">
-                {hasComps
-                  ? joinDetails(KIND_LABELS[poster.kind], poster.year)
-                  : 'Too few sales for a trend so far'}
-              </AppText>
+    <>
+      <SectionTitle title="Your posters" />
+      <ListPanel>
+        {previewed.map(poster => {
+          const hasComps = poster.estimate?.method === 'comps';
+          return (
+            <View key={poster.id} accessible style={[layout.row, styles.row]}>
+              <PosterImage
+                imageKey={poster.displayImageKey}
+                cover={poster}
+                width={40}
+              />
+              <View style={layout.fill}>
+                <AppText variant="strong" numberOfLines={2}>
+                  {poster.title}
+                </AppText>
+                <AppText variant="caption" color="secondary">
+                  {hasComps
+                    ? joinDetails(KIND_LABELS[poster.kind], poster.year)
+                    : 'Too few sales for a trend so far'}
+                </AppText>
+              </View>
+              {hasComps && <Badge tone="info" icon="lock" label="Trend" />}
             </View>
-            {hasComps && <Badge tone="info" icon="lock" label="Trend" />}
-          </View>
-        );
-      })}
-    </ListPanel></>
+          );
+        })}
+      </ListPanel>
+    </>
   );
 }
 

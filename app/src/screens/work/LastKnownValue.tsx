@@ -2,11 +2,24 @@ import { ASSUMED_GRADE, type ValuedWork } from '@foldline/contract';
 import { AppText } from '../../components/AppText';
 import { ValuePanel } from '../../components/value/ValuePanel';
 import { useWantedPosters } from '../../hooks/useWantedPosters';
-import { formatGrade, formatLocalDate, formatSize, joinDetails } from '../../utils/labels';
+import {
+  formatGrade,
+  formatLocalDate,
+  formatSize,
+  joinDetails,
+} from '../../utils/labels';
 
 /** The estimate that the phone holds, for when the valuation cannot load. */
-export function LastKnownValue({ work, printingId }: { work: ValuedWork; printingId?: string }) {
-  const wanted = useWantedPosters().data?.find(item => item.printingId === printingId);
+export function LastKnownValue({
+  work,
+  printingId,
+}: {
+  work: ValuedWork;
+  printingId?: string;
+}) {
+  const wanted = useWantedPosters().data?.find(
+    item => item.printingId === printingId,
+  );
   const { estimate } = wanted ?? work;
   if (!estimate) return null;
   return (

@@ -43,6 +43,7 @@ test.each([
   ['swapped letters', 'kign kong 1933', 'King Kong (1933)'],
   ['a missing letter', 'godfater', 'The Godfather Part II (1974)'],
   ['an unfinished word', 'king kong e', 'King Kong Escapes (1967)'],
+  ['two letters of a title', 'gh', 'Ghostbusters (1984)'],
   ['joined words', 'spiderman', 'Spider-Man (2002)'],
   [
     'joined words within a title',

@@ -27,9 +27,10 @@ interface IndexEntry extends SearchEntry {
   position: number;
 }
 
-/** With fewer matches as typed, misspellings are tried as well. */
+/** With fewer matches as typed, and no exact title, misspellings are tried as well. */
 const MIN_EXACT_MATCH_COUNT = 5;
-const MIN_PREFIX_LENGTH = 2;
+/** A shorter prefix matches only the start of a title. */
+const MIN_PREFIX_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 const MIN_TWO_TYPO_LENGTH = 8;
 
@@ -52,6 +53,7 @@ export class SearchIndex {
     const terms = new Set([
       ...[...names, ...work.credits].flatMap(getIndexTerms),
       ...nameKeys,
+      ...nameKeys.slice(0, 1).map(key => key.slice(0, MIN_PREFIX_LENGTH - 1)),
       ...years.map(String),
     ]);
     const entry = {
@@ -98,10 +100,10 @@ export class SearchIndex {
     { words, key }: SearchQuery,
     allowsTypos: boolean,
   ): IndexEntry[] {
-    // As a prefix, one letter matches too much. The ranking still uses it.
-    const hasUnfinishedLetter =
-      words.length > 1 && /^[a-z]$/.test(words.at(-1) ?? '');
-    const wordMatches = (hasUnfinishedLetter ? words.slice(0, -1) : words)
+    // As a prefix, two letters match too much. The ranking still uses them.
+    const hasShortLastWord =
+      words.length > 1 && /^[a-z]{1,2}$/.test(words.at(-1) ?? '');
+    const wordMatches = (hasShortLastWord ? words.slice(0, -1) : words)
       .map((word, index) =>
         this.findByWord(word, index === words.length - 1, allowsTypos),
       )
@@ -121,10 +123,12 @@ export class SearchIndex {
       exactMatches.length === 0 ||
       exactMatches.includes(entry) ||
       scoreText(entry, query.key) > 0;
-    const matches =
-      exactMatches.length < MIN_EXACT_MATCH_COUNT
-        ? this.findEntries(query, true).filter(isRelevant)
-        : exactMatches;
+    const needsTypos =
+      exactMatches.length < MIN_EXACT_MATCH_COUNT &&
+      !exactMatches.some(({ nameKeys }) => nameKeys[0] === query.key);
+    const matches = needsTypos
+      ? this.findEntries(query, true).filter(isRelevant)
+      : exactMatches;
     return matches
       .map(entry => ({ entry, score: scoreMatch(entry, query) }))
       .sort(

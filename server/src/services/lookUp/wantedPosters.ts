@@ -56,7 +56,9 @@ async function toReplies(
       printingLabel: isDefault
         ? null
         : getPrintingLabel(printing, work.printings),
-      estimate: work.estimatePrinting(printing),
+      estimate: isDefault
+        ? work.summary.estimate
+        : work.estimatePrinting(printing),
     };
   });
 }
