@@ -27,7 +27,7 @@ const HOLDINGS_SQL = `
   FROM posters
   LEFT JOIN value_estimates AS estimate ON estimate.poster_id = posters.id
   LEFT JOIN price_histories AS history ON history.poster_id = estimate.poster_id
-  WHERE user_id = $userId AND sold_date IS NULL
+  WHERE user_id = $userId AND sold_date IS NULL AND sold_price_cents IS NULL
     AND ($collectionId::uuid IS NULL OR collection_id = $collectionId)`;
 
 interface HoldingRow {

@@ -6,6 +6,7 @@ import {
   OLD_COMPS,
   setUpValuationServer,
 } from '../../../../test/valuation/setUpValuationServer';
+import { Poster } from '../../db/models/Poster';
 import { runNightlyValuation } from '.';
 
 const { server, addSales, addTrainingSales, signInPremium } =
@@ -222,6 +223,13 @@ describe('GET /trends', () => {
       soldDate: getDate(0),
       soldPriceCents: 100_00,
     });
+    expect(await fetchRanking()).toEqual(rankingBefore);
+  });
+
+  test('leaves out a poster that a spreadsheet lists as sold with no date', async () => {
+    const rankingBefore = await fetchRanking();
+    const { id } = await user.createPoster({ title: 'Fall' });
+    await Poster.update({ soldPriceCents: 100_00 }, { where: { id } });
     expect(await fetchRanking()).toEqual(rankingBefore);
   });
 
