@@ -22,6 +22,7 @@ export const REPRODUCTION = [
   'repro(?:duction)?s?|reproduced|replica|facsimile|re ?strike|bootleg',
   'commercial|fake|counterfeit|photocopy|portal publications?',
   '(?:not|non|copy of) (?:an |the )?original',
+  '(?:modern|recent|later|colou?r) copy|re creation|s2 art',
 ].join('|');
 export const REPRINT = 're ?print(?:s|ed)?|rp';
 export const RERELEASE_NAME =
@@ -34,13 +35,15 @@ export const COUNTRY = Object.keys(COUNTRY_ADJECTIVES)
   .sort((a, b) => b.length - a.length)
   .join('|');
 
+export const COUNTRY_NAME = new RegExp(raw`\b(?:${COUNTRY})\b`);
+
 export const ANNIVERSARY = raw`(?:\d+(?:st|nd|rd|th) )?anniv(?:ersary)?`;
 
 /** Terms that name a separate design or run wherever they stand. */
 export const VARIANT_NAME = [
   "teaser|advance|adv|video|international|int'?l|awards?|reviews?|wilding",
   'recall(?:ed)?|withdrawn|banned|(?:un)?censored|rejected|unreleased',
-  'alternat(?:iv)?e (?:art(?:work)?|design|image)|lucky strikes?',
+  'alternat(?:iv)?e (?:art(?:work)?|design|image)|lucky strikes?|twin towers|wtc',
   'misprint(?:ed)?|error|prototype|test print(?:ing)?|uncut sheet',
   'lenticular|mylar|foil|holo(?:graphic|gram|foil)|metallic|embossed',
   'glow in the dark|gid|black ?light|imax|3 ?d|70 ?mm|cinerama|road ?show',
@@ -68,6 +71,7 @@ export const VARIANT_SYNONYMS: Record<string, string> = {
   recall: 'recalled',
   withdrawn: 'recalled',
   'lucky strike': 'recalled',
+  'lucky strikes': 'recalled',
   banned: 'recalled',
   misprinted: 'misprint',
   intl: 'international',
@@ -89,7 +93,15 @@ export const COPY_TERM = [
   '(?:un)?signed|autograph(?:ed)?|inscribed|signature|numbered|s n|coa',
   'linen|(?:un)?backed|mounted|laminated|(?:un)?framed|matted|(?:un)?restored',
   'restoration|touch ?ups?|(?:un|tri )?folded|rolled|trimmed|unused|nss',
-  raw`(?:double|single) sided|[ds] ?s|mint|nm|vf|fine|good|excellent|condition|c ?\d\d?|cgc`,
+  raw`sided|[ds] ?s|mint|nm|v[fg]|fine|good|excellent|condition|c ?\d\d?|cgc`,
+  '^(?:fair|poor)$|lb|pin ?holes?|tears?|torn|crease[ds]?|stains?|faded|damaged?',
+].join('|');
+
+/** Words with which an owner marks an edition as a guess. */
+export const UNCERTAINTY = [
+  'probabl[ey]|possibl[ey]|maybe|perhaps|likely|presumed|assumed|supposedly',
+  '(?:i )?(?:think|believed?)|(?:not |un)(?:sure|certain|verified|confirmed|known)',
+  'dont know|no idea|tb[cd]',
 ].join('|');
 
 /** Words that name no variant: "US", "Regular edition", "Stone lithograph". */
@@ -98,6 +110,7 @@ export const FILLER = [
   'release|issue|edition|print(?:ing)?|run|version|poster|movie|film|limited',
   'vintage|rare|genuine|authentic|official|stone',
   TECHNIQUE,
-  'unknown|none|the|an?|and|of|in|on',
+  UNCERTAINTY,
+  'n a|os|none|copy|the|an?|and|of|in|on',
   raw`with|very|near|\d+`,
 ].join('|');

@@ -19,6 +19,14 @@ const EDITIONS = [
   ['Signed and numbered 48/200', null, ''],
   ['Double-sided, rolled, near mint', null, ''],
   ['Folded version', null, ''],
+  ['Folded, pinholes in the corners', null, ''],
+  ['VG', null, ''],
+  ['2-sided', null, ''],
+  ['Not sure', null, ''],
+  ['N/A', null, ''],
+  ['Copy 12/200, signed', null, ''],
+  ['Original, bought in France', 'original', ''],
+  ['World’s Fair edition', null, 'worlds fair'],
   ['UK original', 'original', 'british'],
   ['Original teaser', 'original', 'teaser'],
   ['Original blue version', 'original', 'blue version'],
@@ -34,6 +42,10 @@ const EDITIONS = [
   ['RP-2', 'rerelease', 'printing 2'],
   ['25th Anniversary', 'rerelease', '25th anniversary'],
   ['Reprint', 'reproduction', ''],
+  ['Copy', 'reproduction', ''],
+  ['Modern copy', 'reproduction', ''],
+  ['Modern print', 'reproduction', ''],
+  ['Bought as a reprint', 'reproduction', ''],
   ['Original reproduction', 'reproduction', ''],
 ];
 
@@ -63,6 +75,8 @@ test.each([
   ['Original (1975)', 1975],
   ['Edition of 2000', null],
   ['Signed in 1998', null],
+  ['Original signed in 1998', null],
+  ['Original, bought 1998', null],
   ['Re-release', null],
 ])('%p states the year %p', (text, expected) => {
   expect(parseEdition(text).year).toBe(expected);
@@ -70,4 +84,13 @@ test.each([
 
 test('an edition can state the format', () => {
   expect(parseEdition('Original insert').sizeKey).toBe('insert');
+});
+
+test.each([
+  ['Original?', true],
+  ['Probably original', true],
+  ['Original, unverified', true],
+  ['Original', false],
+])('%p has isUncertain %p', (text, expected) => {
+  expect(parseEdition(text).isUncertain).toBe(expected);
 });

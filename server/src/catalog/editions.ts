@@ -13,6 +13,8 @@ export interface Edition {
   year: number | null;
   /** From "US one sheet". */
   sizeKey: string | null;
+  /** True for "Original?" and "Probably a reprint". */
+  isUncertain: boolean;
 }
 
 function createWordPattern(source: string, flags = ''): RegExp {
@@ -20,12 +22,15 @@ function createWordPattern(source: string, flags = ''): RegExp {
 }
 
 const REPRODUCTION = createWordPattern(vocabulary.REPRODUCTION);
+/** In a listing these may describe an original: "nice copy", "modern print". */
+const COPY = /(?:^|, )(?:(?:a )?copy|modern(?: print| poster)?)(?:,|$)/;
 const REPRINT = createWordPattern(vocabulary.REPRINT);
 const RERELEASE = createWordPattern(vocabulary.RERELEASE);
 const ORIGINAL = createWordPattern(vocabulary.ORIGINAL);
 const LATER_PRINTING = /\b(?:printing [2-9]|later printing|anniversary)\b/;
 const VARIANT = createWordPattern(vocabulary.VARIANT, 'g');
 const COPY_TERM = createWordPattern(vocabulary.COPY_TERM);
+const UNCERTAINTY = createWordPattern(vocabulary.UNCERTAINTY);
 const FILLER = createWordPattern(vocabulary.FILLER, 'g');
 const PLAIN_VERSION = new RegExp(
   `^(?:(?:${vocabulary.FILLER}|${vocabulary.ORIGINAL}|${vocabulary.COPY_TERM}) )?(?:version|style)$`,
@@ -39,6 +44,9 @@ const DENIAL = createWordPattern(
 );
 /** A signer's name may hold any word, such as "French". */
 const SIGNER = /(?<=\b(?:signed|autographed|inscribed)) by .*/;
+/** Where and when one copy was bought or treated says nothing of its printing. */
+const PROVENANCE =
+  /\b(?:bought|purchased|acquired|inherited|gift(?:ed)?)\b.*|(?<=(?:signed|autographed|restored|backed|framed)) (?:in|at) .*/i;
 const BARE_ORDINAL = new RegExp(`^(?:${vocabulary.ORDINAL})$`);
 const NUMBERED_PRINTING = createWordPattern(
   `(${vocabulary.ORDINAL}) (?:print(?:ing)?|edition|release|issue|run)|[or]p ?(\\d)`,
@@ -70,7 +78,8 @@ function findType(text: string): PrintingType | null {
   // The concert trade calls a genuine second printing a reprint.
   if (RERELEASE.test(text) || LATER_PRINTING.test(text)) return 'rerelease';
   if (REPRINT.test(text)) return 'reproduction';
-  return ORIGINAL.test(text) ? 'original' : null;
+  if (ORIGINAL.test(text)) return 'original';
+  return COPY.test(text) ? 'reproduction' : null;
 }
 
 function findKnownVariants(text: string): string[] {
@@ -107,16 +116,18 @@ function findYear(text: string): number | null {
 
 const parseEditionText = cacheResults((text): Edition => {
   const phrases = text.split(PHRASE_SEPARATOR);
-  // The year in "Signed in 1998" is not the printing's.
-  const printingPhrases = phrases.filter(phrase => {
+  const shortPhrases = phrases.map(phrase => phrase.replace(PROVENANCE, ''));
+  // The year in "Signed 1998" is not the printing's.
+  const printingPhrases = shortPhrases.filter(phrase => {
     const words = normalizePhrase(phrase);
     return findType(words) !== null || !COPY_TERM.test(words);
   });
   return {
     type: findType(phrases.map(normalizePhrase).join(', ')),
-    variantKey: findVariantKey(phrases),
+    variantKey: findVariantKey(shortPhrases),
     year: findYear(printingPhrases.join(', ')),
     sizeKey: findSize(text),
+    isUncertain: text.includes('?') || UNCERTAINTY.test(normalizeText(text)),
   };
 });
 

@@ -14,6 +14,7 @@ const WORKS = [
       {},
       { year: 1979, ...RERELEASE },
       { year: 1974, edition: 'Teaser' },
+      { edition: 'Recalled' },
     ],
   }),
   buildWork({
@@ -51,6 +52,7 @@ function resolveEntry(entry) {
 
 test.each([
   [{ title: 'JAWS' }, 1975, 'original', 1975],
+  [{ title: 'Jaws', kind: 'other', year: 1975 }, 1975, 'original', 1975],
   [{ title: 'Jaws', year: 1976 }, 1975, 'original', 1975],
   [{ title: 'Jaws', year: 1979 }, 1975, 'rerelease', 1979],
   [{ title: 'Jaws', year: 1980 }, 1975, 'rerelease', 1979],
@@ -87,6 +89,8 @@ test.each([
   { title: 'Jaws 2' },
   { title: 'Jaws', year: 1950 },
   { title: 'Jaws', kind: 'music' },
+  { title: 'Jaws', kind: 'other' },
+  { title: 'Jaws', kind: 'other', year: 1976 },
   { title: 'Jaws', kind: 'movie', year: 1999, definesWork: true },
   { title: 'King Kong' },
   { title: 'BG-900', year: 1968 },
@@ -113,6 +117,18 @@ test('an advance is the work’s teaser', () => {
   expect(resolveEntry({ title: 'Jaws', edition: 'Advance' }).printing.id).toBe(
     WORKS[0].printings[2].id,
   );
+});
+
+test('a recalled advance is the work’s recalled printing', () => {
+  expect(
+    resolveEntry({ title: 'Jaws', edition: 'Recalled advance' }).printing.id,
+  ).toBe(WORKS[0].printings[3].id);
+});
+
+test('a British 30x40 is the quad', () => {
+  expect(
+    resolveEntry({ title: 'Jaws', edition: 'UK', sizeLabel: '30x40' }).printing,
+  ).toMatchObject({ variantKey: '', sizeKey: 'british quad' });
 });
 
 test('a size that is off by an inch is the known size', () => {

@@ -1,5 +1,5 @@
 import type { ParsedDescription } from './description';
-import { COUNTRY } from './editionVocabulary';
+import { COUNTRY_NAME } from './editionVocabulary';
 import {
   createPrinting,
   FILM_SIZE_KEY,
@@ -23,10 +23,13 @@ export type PrintingDescription = Pick<
   'type' | 'variantKey' | 'printingYear' | 'sizeKey' | 'isSale'
 >;
 
-const COUNTRY_NAME = new RegExp(`\\b(?:${COUNTRY})\\b`);
-
-function sortWords(text: string): string {
-  return text.split(' ').sort().join(' ');
+/** Sellers name a recalled or mylar design with and without "teaser". */
+function getComparisonKey(variantKey: string): string {
+  return variantKey
+    .split(' ')
+    .sort()
+    .join(' ')
+    .replace(/^(recalled|mylar) teaser$/, '$1');
 }
 
 /** The variant as the work's printings name it. */
@@ -40,7 +43,8 @@ function resolveVariantKey(
     : description.variantKey;
   if (variantKey === '') return '';
   const known = work.printings.find(
-    printing => sortWords(printing.variantKey) === sortWords(variantKey),
+    printing =>
+      getComparisonKey(printing.variantKey) === getComparisonKey(variantKey),
   );
   return known?.variantKey ?? (variantKey === 'style a' ? '' : variantKey);
 }
@@ -141,17 +145,28 @@ function getImpliedSizeKey(
   return first?.sizeKey ?? null;
 }
 
+/** A British 30x40 is the quad. */
+function withNamedFormat(
+  description: PrintingDescription,
+): PrintingDescription {
+  const { variantKey, sizeKey } = description;
+  return variantKey.includes('british') && sizeKey === '30x40'
+    ? { ...description, sizeKey: 'british quad' }
+    : description;
+}
+
 /**
  * The printing of `work` that `description` names. One that the work lacks is
  * created but not added to it, and belongs to `ownerId` unless it is standard.
  */
 export function resolvePrinting(
   work: CatalogWork,
-  description: PrintingDescription,
+  stated: PrintingDescription,
   ownerId: string | null = null,
 ): CatalogPrinting {
-  if (description.type === 'reproduction') return getReproduction(work);
+  if (stated.type === 'reproduction') return getReproduction(work);
 
+  const description = withNamedFormat(stated);
   const release = resolveRelease(work, description);
   const ofRelease = work.printings.filter(printing =>
     isSameRelease(printing, release),

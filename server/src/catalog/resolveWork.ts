@@ -33,6 +33,25 @@ function doesKindFit(
   return kind === 'other' || (work.kind === 'other' && kind !== 'movie');
 }
 
+/** A travel poster or a play often has a film's name: "Paris", "Macbeth". */
+function isFilmNamesake(
+  work: CatalogWork,
+  description: ParsedDescription,
+  yearFit: YearFit,
+): boolean {
+  const { kind, credits, workId } = description;
+  if (kind !== 'other' || work.kind !== 'movie' || work.year === null)
+    return false;
+  return !(
+    yearFit === 'release' ||
+    yearFit === 'printing' ||
+    description.type === 'rerelease' ||
+    work.id === workId ||
+    work.mergedReleases?.some(merged => merged.kind === kind) ||
+    compareCredits(credits, work.credits) === 'overlap'
+  );
+}
+
 function canBeLaterPrinting(
   work: CatalogWork,
   description: ParsedDescription,
@@ -122,6 +141,7 @@ export function assessWork(
   }
   const yearFit = findYearFit(work, description);
   if (!yearFit || !doCreditsFit(work, description, yearFit)) return null;
+  if (isFilmNamesake(work, description, yearFit)) return null;
 
   const isRereleaseYear =
     yearFit === 'printing' && description.type === 'rerelease';

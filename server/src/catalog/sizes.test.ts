@@ -9,6 +9,10 @@ const SIZES = [
   ['27 × 40 in', 'one sheet'],
   ['26 3/4 x 39 3/4', 'one sheet'],
   ['69 x 104 cm', 'one sheet'],
+  ['69 x 104', 'one sheet'],
+  ['27*41', 'one sheet'],
+  ['27"W x 41"H', 'one sheet'],
+  ['OS', 'one sheet'],
   ['1/2 sheet', 'half sheet'],
   ['Mini window card', 'mini window card'],
   ['Midget window card', 'mini window card'],
@@ -27,9 +31,12 @@ test.each(SIZES)('the label for size %p maps back to %p', (_text, sizeKey) => {
   expect(new Set(labels.map(normalizeSize))).toEqual(new Set([sizeKey]));
 });
 
-test.each([' ', 'Standard size', 'unknown'])('%p states no size', text => {
-  expect(normalizeSize(text)).toBeNull();
-});
+test.each([' ', 'Standard size', 'unknown', 'N/A', 'Poster'])(
+  '%p states no size',
+  text => {
+    expect(normalizeSize(text)).toBeNull();
+  },
+);
 
 test.each([
   ['half sheet', { width: 28, height: 22 }],

@@ -68,8 +68,9 @@ export const FORMAT_NAME = new RegExp(
 
 const LENGTH = String.raw`(\d{1,4}(?:[.,]\d{1,2})?)(?:[ -](\d)/(\d{1,2})| ?([¼½¾]))?`;
 const UNIT = String.raw`(?: ?(["”″]|''|(?:inch(?:es)?|in|cm|mm)\b\.?))?`;
+const AXIS = String.raw`(?: ?(?:[wh]|wide|high|tall)\b(?!/))?`;
 export const DIMENSIONS = new RegExp(
-  String.raw`(?<![\d/])${LENGTH}${UNIT} ?(?:[x×]|by) ?${LENGTH}(?!\d)${UNIT}`,
+  String.raw`(?<![\d/])${LENGTH}${UNIT}${AXIS} ?(?:[x×]|by|(?<=\b\d\d)\*(?=\d\d\b)) ?${LENGTH}(?!\d)${UNIT}${AXIS}`,
   'i',
 );
 
@@ -78,6 +79,14 @@ const UNITS_PER_INCH: Record<string, number> = { cm: 2.54, mm: 25.4 };
 
 /** Copies of one format differ by about half an inch. */
 const TOLERANCE_INCHES = 0.8;
+
+/** Without a unit, a long edge in this range is in centimeters: "70 x 100". */
+const METRIC_LONG_EDGE = { min: 90, max: 110 };
+
+/** Sizes of ready-made frames, which theaters rarely used. */
+const SHOP_SIZE_KEYS = new Set(
+  '8x12 9x11 11x17 12x18 13x19 16x20 16x24 18x24 20x30 24x36'.split(' '),
+);
 
 function parseLength(groups: (string | undefined)[]): number {
   const [whole = '', numerator = 0, denominator = 1, symbol = ''] = groups;
@@ -88,12 +97,14 @@ function parseLength(groups: (string | undefined)[]): number {
 function findDimensions(text: string): string | null {
   const match = DIMENSIONS.exec(text);
   if (!match) return null;
-  const unit = (match[10] ?? match[5] ?? '').slice(0, 2).toLowerCase();
-  const edges = [match.slice(1, 5), match.slice(6, 10)].map(
-    groups => parseLength(groups) / (UNITS_PER_INCH[unit] ?? 1),
-  );
-  const shortEdge = Math.min(...edges);
-  const longEdge = Math.max(...edges);
+  const lengths = [match.slice(1, 5), match.slice(6, 10)].map(parseLength);
+  const maxLength = Math.max(...lengths);
+  const isMetric =
+    maxLength >= METRIC_LONG_EDGE.min && maxLength <= METRIC_LONG_EDGE.max;
+  const unit = match[10] ?? match[5] ?? (isMetric ? 'cm' : '');
+  const unitsPerInch = UNITS_PER_INCH[unit.slice(0, 2).toLowerCase()] ?? 1;
+  const shortEdge = Math.min(...lengths) / unitsPerInch;
+  const longEdge = maxLength / unitsPerInch;
   const format = MEASURED_FORMATS.find(
     ({ width, height }) =>
       Math.abs(shortEdge - Math.min(width, height)) <= TOLERANCE_INCHES &&
@@ -120,7 +131,7 @@ export function getSizeInches(sizeKey: string): SizeInches | null {
 
 /** Text that states no size, and so means the default format. */
 const UNSTATED_SIZE =
-  /^(?:standard|regular|normal|usual|full|original|unknown|any|none)?(?: ?size)?$/;
+  /^(?:standard|regular|normal|usual|full|original|poster|unknown|not sure|n ?a|any|none)?(?: ?size)?$/;
 
 /**
  * The key on which sizes are matched, or null when `text` states none. "1sh",
@@ -129,7 +140,12 @@ const UNSTATED_SIZE =
 export function normalizeSize(text: string | null): string | null {
   if (text === null) return null;
   const sizeKey = findSize(text) ?? normalizeText(text);
+  if (sizeKey === 'os') return 'one sheet';
   return UNSTATED_SIZE.test(sizeKey) ? null : sizeKey;
+}
+
+export function isShopSize(sizeKey: string | null): boolean {
+  return SHOP_SIZE_KEYS.has(sizeKey ?? '');
 }
 
 export function isForeignFormat(sizeKey: string | null): boolean {

@@ -26,6 +26,8 @@ import {
 import { CONNECTORS, NAME_ENDINGS } from './vocabulary';
 import { findCreditTokens, markCataloguedVariant } from './workTokens';
 
+const MAX_DOUBLE_BILL_GAP_YEARS = 10;
+
 interface ListingLink {
   work: CatalogWork;
   span: NameSpan;
@@ -150,13 +152,40 @@ function linkSpan(listing: Listing, span: NameSpan): ListingLink[] {
   return links.length > 0 ? links : linkWorks(span.shortNameWorks);
 }
 
+/** True for "Dr. No / From Russia with Love", even if its year fits only one. */
+function isDoubleBill(
+  { work, span }: ListingLink,
+  spans: NameSpan[],
+  tokens: Token[],
+): boolean {
+  const isJoined = (first: NameSpan, second: NameSpan) => {
+    const gap = tokens
+      .slice(first.end, second.start + 1)
+      .flatMap(({ separator, word }) => [separator, word])
+      .slice(0, -1);
+    return /^(?:[/+]|and)(?:the|an?)?$/.test(gap.join(''));
+  };
+  // In "Vertigo / Hitchcock", the film of 2012 is too recent to be meant.
+  const isContemporary = (other: CatalogWork) =>
+    other !== work &&
+    other.kind === 'movie' &&
+    Math.abs((other.year ?? 0) - (work.year ?? 0)) <= MAX_DOUBLE_BILL_GAP_YEARS;
+  return spans.some(
+    other =>
+      other !== span &&
+      other.works.some(isContemporary) &&
+      (isJoined(other, span) || isJoined(span, other)),
+  );
+}
+
 /** Finds the one work that a listing names. Returns null when unsure. */
 export function linkListing(
   tokens: Token[],
   context: SaleContext,
   catalog: CatalogIndex,
 ): ListingLink | null {
-  const links = findNameSpans(tokens, catalog).flatMap(span =>
+  const spans = findNameSpans(tokens, catalog);
+  const links = spans.flatMap(span =>
     linkSpan({ tokens, context, catalog }, span),
   );
   // "Dracula 2000" and "Poor Things" win over "Dracula" and "Things".
@@ -170,5 +199,8 @@ export function linkListing(
   const isTied = others.some(
     ({ score, work }) => score === best?.score && work !== best.work,
   );
-  return best && !isTied ? best : null;
+  if (!best || isTied) return null;
+  return best.work.kind === 'movie' && isDoubleBill(best, spans, tokens)
+    ? null
+    : best;
 }

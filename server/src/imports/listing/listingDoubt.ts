@@ -1,18 +1,18 @@
 import type { ExclusionReason } from '@foldline/contract';
-import type { ParsedDescription } from '../../catalog/description';
-import { findSize } from '../../catalog/sizes';
+import {
+  isLaterPrinting,
+  type ParsedDescription,
+} from '../../catalog/description';
+import { findSize, isShopSize } from '../../catalog/sizes';
 import type { CatalogWork } from '../../catalog/types';
+import { isInFirstRun } from '../../catalog/works';
 import {
   hasFilmFormat,
   isAuctionStyle,
   type SaleContext,
 } from './describeSale';
 import { hasTerm, joinTerms, type Term } from './tokenize';
-
-/** Sizes of ready-made frames, which theaters rarely used. */
-const SHOP_SIZES = new Set(
-  '8x12 9x11 11x17 12x18 13x19 16x20 16x24 18x24 20x30 24x36'.split(' '),
-);
+import { readYears } from './years';
 
 /** A one sheet was 27x41 until this year at least. Its copies are 27x40. */
 const LAST_YEAR_WITHOUT_27X40 = 1979;
@@ -29,8 +29,7 @@ function isDescribedAsShopPrint(
     type === 'size' ? findSize(text) : null,
   );
   const hasShopSize =
-    variantKey === '' &&
-    [sizeKey, ...sizeKeys].some(key => key !== null && SHOP_SIZES.has(key));
+    variantKey === '' && [sizeKey, ...sizeKeys].some(isShopSize);
   const hasLaterSize =
     year <= LAST_YEAR_WITHOUT_27X40 &&
     /^27\D+40\D*$/.test(joinTerms(terms, 'size')) &&
@@ -51,6 +50,18 @@ function isDescribedAsNewPrint(
     (hasTerm(terms, 'new') && saleYear - year > MAX_AGE_OF_NEW_YEARS) ||
     (work.kind === 'movie' && isDescribedAsShopPrint(terms, description, year))
   );
+}
+
+/** "1970s" or "68/45" dates a film's printing too vaguely to name it. */
+function hasLaterDate(
+  terms: readonly Term[],
+  work: CatalogWork,
+  saleYear: number,
+): boolean {
+  return [
+    ...readYears(terms, 'remark', work, saleYear),
+    ...readYears(terms, 'fraction', work, saleYear),
+  ].some(year => year > (work.year ?? year) && !isInFirstRun(work, year));
 }
 
 /** True when only the seller's own words speak for the listing. */
@@ -76,5 +87,11 @@ export function findListingDoubt(
   ) {
     return 'unverified_original';
   }
-  return work.kind === 'movie' && sizeKey === null ? 'unknown_size' : null;
+  if (work.kind !== 'movie') return null;
+  const isUndatedOriginal =
+    description.printingYear === null && !isLaterPrinting(description);
+  if (isUndatedOriginal && hasLaterDate(terms, work, saleYear)) {
+    return 'unverified_original';
+  }
+  return sizeKey === null ? 'unknown_size' : null;
 }

@@ -56,7 +56,7 @@ export const TERM_SOURCES = {
   ],
   reproduction: [
     allowPunctuation(`${edition.REPRODUCTION}|${edition.REPRINT}`),
-    raw`repo|licen[sc]ed|(?<=(?:sheet|poster) )copy|(?:vintage|retro|original|antique)[- ](?:style|look|inspired)`,
+    raw`repo|licen[sc]ed|(?<=(?:sheet|poster) )(?:copy|recreation|tribute)|(?:vintage|retro|original|antique)[- ](?:style|look|inspired)`,
     raw`(?:from|based on|like) (?:an |the )?original|(?<=\()after(?=\))`,
     raw`(?:tin|metal) (?:poster )?sign|digital (?:copy|download|file|print)|printable`,
     raw`(?:choose|pick|select) (?:your |a )?size|sizes? (?:available|options?)`,

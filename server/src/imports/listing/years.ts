@@ -8,6 +8,8 @@ const YEAR_DIGITS = {
   rerelease: /^r\W?(\d+)(?:\/|$)/,
   nss: /(\d\d)/,
   fraction: /^(\d\d)\//,
+  // A decade gives its first year.
+  remark: /^(\d+)'?s$/,
 };
 
 /**

@@ -139,6 +139,22 @@ describe('a typed entry', () => {
     },
   );
 
+  test('of "Original?" leaves the printing unconfirmed', async () => {
+    const manual = { title: TITLE, edition: 'Original?' };
+    expect((await user.addPoster({ manual })).isPrintingConfirmed).toBe(false);
+  });
+
+  test('of a play does not move to the film that a later catalog lists', async () => {
+    const poster = await user.addPoster({
+      manual: { title: TITLE, kind: 'other' },
+    });
+    await importCatalog(
+      files.writeCsv('title,kind,year', `${TITLE},movie,1975`),
+      { now: NOW },
+    );
+    expect((await user.getPoster(poster.id)).workId).toBe(poster.workId);
+  });
+
   test('of a print with its year has the undated sales as comps', async () => {
     await importThreeSales('Blue Heron');
     const poster = await user.createPoster({

@@ -72,11 +72,12 @@ export function describeIdentity(
   };
 }
 
-/** True when `edition` names the printing, as "Signed" or "One sheet" does not. */
+/** True when `edition` names the printing, as "Signed" or "Original?" does not. */
 export function isPrintingNamed(
   edition: string | null,
   { printing }: Identity,
 ): boolean {
-  const { type, variantKey } = parseEdition(edition);
+  const { type, variantKey, isUncertain } = parseEdition(edition);
+  if (isUncertain) return false;
   return type === null ? variantKey !== '' : type === printing.type;
 }

@@ -37,6 +37,13 @@ describe('with no sale on the server', () => {
     expect(getEstimate({ ...insert, guideDollars: 80 }).fairCents).toBe(700_00);
   });
 
+  test("a film's 24x36 shop poster has no share of its guide price", () => {
+    const shopPoster = { sizeLabel: '24x36' };
+    expect(getEstimate({ ...shopPoster, guideDollars: 45_000 })).toEqual(
+      getEstimate(shopPoster),
+    );
+  });
+
   test('an ordinary one sheet brings tens of dollars', () => {
     expect(getEstimate({})).toMatchObject({
       fairCents: 25_00,

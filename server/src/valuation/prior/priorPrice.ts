@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit';
 import { getDefaultSizeKey, isSameRelease } from '../../catalog/printings';
+import { isShopSize } from '../../catalog/sizes';
 import type { CatalogPrinting, Identity } from '../../catalog/types';
 import { getOriginalYear } from '../../catalog/works';
 import {
@@ -74,6 +75,13 @@ export function findGuidePrinting({
 }: Identity): CatalogPrinting | undefined {
   if (printing.guidePriceCents) return printing;
   if (printing.type === 'reproduction') return undefined;
+  // A film's shop poster has none of the premium of its theater posters.
+  if (
+    work.kind === 'movie' &&
+    isShopSize(printing.sizeKey) &&
+    printing.variantKey === ''
+  )
+    return undefined;
   const candidates = work.printings.filter(
     ({ type, guidePriceCents }) => type !== 'reproduction' && guidePriceCents,
   );

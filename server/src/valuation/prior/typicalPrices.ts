@@ -3,7 +3,7 @@ import path from 'node:path';
 import { kindSchema, type Kind } from '@foldline/contract';
 import { clamp } from 'es-toolkit';
 import { z } from 'zod';
-import { COUNTRY } from '../../catalog/editionVocabulary';
+import { COUNTRY_NAME } from '../../catalog/editionVocabulary';
 import { getSizeInches } from '../../catalog/sizes';
 import type { PrintingKeys } from '../../catalog/types';
 
@@ -33,8 +33,6 @@ const TABLE_PATH = path.join(__dirname, '../../../data/typical-prices.json');
 const TABLE = tableSchema.parse(JSON.parse(readFileSync(TABLE_PATH, 'utf8')));
 
 export const REPRODUCTION_CENTS = TABLE.reproductionDollars * 100;
-
-const COUNTRY_NAME = new RegExp(`\\b(?:${COUNTRY})\\b`);
 
 const ONE_SHEET_AREA = 27 * 41;
 /** A film poster of no theatrical format was mostly made for promotion or shops. */
