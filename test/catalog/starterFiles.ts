@@ -6,7 +6,11 @@ import { NOW } from '../valuation/fixtures';
 export function seedFilms(
   files: ReturnType<typeof createImportFiles>,
   films: string[],
-  { printings = [] as string[], isDryRun = false } = {},
+  {
+    printings = [] as string[],
+    printingTitles = [] as string[],
+    isDryRun = false,
+  } = {},
 ) {
   const writeRows = (fileName: string, ...lines: string[]) =>
     files.writeFile(fileName, lines.join('\n'));
@@ -16,6 +20,11 @@ export function seedFilms(
     'printings.csv',
     'title,kind,work_year,year,edition,guide_price,rarity',
     ...printings,
+  );
+  writeRows(
+    'printing-titles.csv',
+    'title,work_year,year,edition,aliases',
+    ...printingTitles,
   );
   return seedCatalog({ directory: files.directory, isDryRun, now: NOW });
 }

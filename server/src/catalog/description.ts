@@ -35,6 +35,27 @@ export interface ParsedDescription {
   isSale?: boolean;
 }
 
+/** What decides among the printings of one work. */
+export type PrintingDescription = Pick<
+  ParsedDescription,
+  'type' | 'variantKey' | 'printingYear' | 'sizeKey' | 'isSale'
+> & { title?: string };
+
+/** "(1975)", "[1975]" or ", 1975", but not the year of "May 4, 1975". */
+const YEAR_SUFFIX =
+  /(?:(?<=\S) ?[([]((?:18|19|20)\d\d)[)\]]|(?<=[^\d\s,])(?:,| [-–]) ((?:18|19|20)\d\d))$/;
+
+/** "Jaws (1975)" gives the title "Jaws" and the year 1975. */
+export function splitYearSuffix(
+  text: string,
+): Pick<Description, 'title' | 'year'> {
+  const match = YEAR_SUFFIX.exec(text);
+  return {
+    title: text.slice(0, match?.index),
+    year: match && Number(match[1] ?? match[2]),
+  };
+}
+
 export function parseDescription(input: DescriptionInput): ParsedDescription {
   const edition = parseEdition(input.edition ?? null);
   return {

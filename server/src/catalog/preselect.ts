@@ -5,6 +5,7 @@ import {
 } from './marks/interpretMarks';
 import type { Mark } from './marks/types';
 import { getReproduction, isSameRelease, listPrintings } from './printings';
+import { findPrintingTitle } from './printingTitles';
 import { resolvePrinting } from './resolvePrinting';
 import { getSizeInches } from './sizes';
 import type { CatalogPrinting, CatalogWork } from './types';
@@ -14,6 +15,8 @@ export interface PrintingHints {
   /** Width divided by height, or null unless the whole sheet was seen. */
   aspectRatio: number | null;
   marks: Mark[];
+  /** The alias that the poster shows in place of its work's title. */
+  printedTitle?: string;
 }
 
 export interface Preselection {
@@ -51,8 +54,8 @@ function findByShape(
 }
 
 /**
- * The first US release, unless a mark rules it out. It is in the default format
- * unless the photo's shape fits only another.
+ * The first US release, unless the title or a mark rules it out. It is in the
+ * default format unless the photo's shape fits only another.
  */
 export function preselectPrinting(
   work: CatalogWork,
@@ -61,12 +64,17 @@ export function preselectPrinting(
   currentYear: number,
 ): Preselection {
   const findings = interpretMarks(hints.marks, work, currentYear);
-  const original = resolvePrinting(work, {
-    type: 'original',
-    variantKey: '',
-    printingYear: null,
-    sizeKey: null,
-  });
+  const original = resolvePrinting(
+    work,
+    {
+      type: 'original',
+      variantKey: '',
+      printingYear: null,
+      sizeKey: null,
+      title: hints.printedTitle,
+    },
+    userId,
+  );
   const conflict = findConflict(findings, original);
   const release = conflict
     ? (findMarkedPrinting(work, findings, userId) ?? getReproduction(work))
@@ -74,6 +82,9 @@ export function preselectPrinting(
   const byShape = findByShape(work, release, hints.aspectRatio);
 
   const sentences = [];
+  if (findPrintingTitle(work, hints.printedTitle)) {
+    sentences.push(`The title reads “${hints.printedTitle}”.`);
+  }
   if (conflict) sentences.push(`The border reads “${conflict.text}”.`);
   if (byShape) {
     sentences.push(`The sheet’s shape fits this size (${byShape.sizeLabel}).`);

@@ -1,4 +1,4 @@
-import type { ParsedDescription } from './description';
+import type { PrintingDescription } from './description';
 import { COUNTRY_NAME } from './editionVocabulary';
 import {
   createPrinting,
@@ -9,6 +9,7 @@ import {
   getUnstoredStandardKeys,
   isSameRelease,
 } from './printings';
+import { applyPrintingTitle } from './printingTitles';
 import { areSizesClose, isForeignFormat } from './sizes';
 import type { CatalogPrinting, CatalogWork, Release } from './types';
 import {
@@ -17,11 +18,6 @@ import {
   isInFirstRun,
   isReleaseYear,
 } from './works';
-
-export type PrintingDescription = Pick<
-  ParsedDescription,
-  'type' | 'variantKey' | 'printingYear' | 'sizeKey' | 'isSale'
->;
 
 /** Sellers name a recalled or mylar design with and without "teaser". */
 function getComparisonKey(variantKey: string): string {
@@ -166,7 +162,7 @@ export function resolvePrinting(
 ): CatalogPrinting {
   if (stated.type === 'reproduction') return getReproduction(work);
 
-  const description = withNamedFormat(stated);
+  const description = applyPrintingTitle(work, withNamedFormat(stated));
   const release = resolveRelease(work, description);
   const ofRelease = work.printings.filter(printing =>
     isSameRelease(printing, release),

@@ -24,6 +24,11 @@ export interface PrintingKeys {
 /** An edition and year, in any size. */
 export type Release = Omit<PrintingKeys, 'sizeKey'>;
 
+/** An alias that is printed only on this release, and not on the original. */
+export interface PrintingTitle extends Release {
+  title: string;
+}
+
 export interface CatalogPrinting extends PrintingKeys {
   id: string;
   /** The only user who sees it, or null when everyone does. */
@@ -48,6 +53,7 @@ export interface CatalogWork {
   titleKey: string;
   /** Other release titles. */
   aliases: string[];
+  printingTitles?: PrintingTitle[] | null;
   kind: Kind;
   /** The first release in any country. */
   year: number | null;

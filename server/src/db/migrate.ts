@@ -18,6 +18,7 @@ import { createPosterImportTables } from './migrations/015-poster-imports';
 import { createBuyerTables } from './migrations/016-buyer';
 import { addPhotosAndOwner } from './migrations/017-photos-and-owner';
 import { addPhotoVersion } from './migrations/018-photo-version';
+import { addPrintingTitles } from './migrations/019-printing-titles';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -37,6 +38,7 @@ const MIGRATIONS = {
   '016-buyer': createBuyerTables,
   '017-photos-and-owner': addPhotosAndOwner,
   '018-photo-version': addPhotoVersion,
+  '019-printing-titles': addPrintingTitles,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit';
+import type { PrintingDescription } from '../description';
 import { normalizeText } from '../normalizeTitle';
-import { resolvePrinting, type PrintingDescription } from '../resolvePrinting';
+import { resolvePrinting } from '../resolvePrinting';
 import type { CatalogPrinting, CatalogWork } from '../types';
 import { getOriginalYear } from '../works';
 import {

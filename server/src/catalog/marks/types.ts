@@ -1,4 +1,4 @@
-import type { PrintingDescription } from '../resolvePrinting';
+import type { PrintingDescription } from '../description';
 import type { CatalogPrinting } from '../types';
 
 type MarkDetails =

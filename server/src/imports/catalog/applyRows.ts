@@ -5,6 +5,7 @@ import {
 } from '../../catalog/description';
 import { getNameKey, getNameKeys } from '../../catalog/nameKeys';
 import { isPlainOriginal } from '../../catalog/printings';
+import { findPrintingTitle } from '../../catalog/printingTitles';
 import { mergePrinting } from '../../catalog/resolveIdentity';
 import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
 import type { PrintingRow } from './types';
@@ -31,7 +32,13 @@ export function applyNames(work: CatalogWork, row: PrintingRow): void {
     if (name !== work.title && !getNameKeys(work).includes(getNameKey(name))) {
       work.aliases.push(name);
     }
+    // An import that lists the name for the whole work overrides the starter data.
+    const overridden = findPrintingTitle(work, name);
+    work.printingTitles &&= work.printingTitles.filter(
+      known => known !== overridden,
+    );
   }
+  if (row.printingTitles) work.printingTitles ??= row.printingTitles;
 }
 
 export function setOriginalYear(work: CatalogWork, year: number | null): void {

@@ -30,7 +30,7 @@ function resetWork(work: CatalogWork, rows: ParsedRow[]): void {
   const { title, titleKey } = descriptions[0] ?? work;
   const { year } = descriptions.find(isDatedOriginal) ?? work;
   Object.assign(work, { title, titleKey, year, aliases: [], credits: [] });
-  work.usYear = work.mergedReleases = null;
+  work.usYear = work.mergedReleases = work.printingTitles = null;
   for (const printing of work.printings) resetPrinting(work, printing);
   setOriginalYear(work, year);
 }

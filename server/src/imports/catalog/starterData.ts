@@ -9,12 +9,13 @@ import { RowError } from '../report';
 import { describeRow } from './applyRows';
 import { CATALOG_ALIASES, parsePrintingRow } from './readCatalogFile';
 import { rebuildWork } from './rebuildWork';
-import type { StarterEntry } from './types';
+import type { PrintingRow, StarterEntry } from './types';
 
 export const STARTER_DIRECTORY = path.join(__dirname, '../../../data');
 
 const WORK_DIRECTORIES = ['films', 'posters'];
 const PRINTINGS_FILE = 'printings.csv';
+const PRINTING_TITLES_FILE = 'printing-titles.csv';
 const BLANK_VALUES = mapValues(CATALOG_ALIASES, () => '');
 
 /** Relative paths. The printings come last, as they refer to the works. */
@@ -25,7 +26,7 @@ function listStarterFiles(directory: string): string[] {
       .sort()
       .map(fileName => path.join(name, fileName)),
   );
-  return [...workFiles, PRINTINGS_FILE];
+  return [...workFiles, PRINTINGS_FILE, PRINTING_TITLES_FILE];
 }
 
 export function computeStarterDigest(directory: string): string {
@@ -36,9 +37,29 @@ export function computeStarterDigest(directory: string): string {
   return hash.digest('hex');
 }
 
+/** Marks `row`'s aliases of the work as titles of the release that `row` states. */
+function addPrintingTitles(
+  { rows: [workRow] }: StarterEntry,
+  row: PrintingRow,
+): void {
+  const { type, variantKey, printingYear: year } = describeRow(row);
+  for (const title of row.aliases) {
+    if (!workRow.aliases.includes(title)) {
+      throw new RowError(`the work has no alias "${title}"`);
+    }
+    (workRow.printingTitles ??= []).push({
+      title,
+      type: type ?? 'original',
+      variantKey,
+      year,
+    });
+  }
+}
+
 function addRecord(
   entries: Map<string, StarterEntry>,
   record: Record<string, string>,
+  file: string,
 ): void {
   const row = parsePrintingRow({ ...BLANK_VALUES, ...record }, 'movie');
   const starterKey = [row.kind, record.work_year ?? row.year, row.title].join();
@@ -48,7 +69,8 @@ function addRecord(
     entries.set(starterKey, { starterKey, rows: [row] });
   } else {
     if (!entry) throw new RowError('no work has this title, kind and year');
-    entry.rows.push(row);
+    if (file === PRINTING_TITLES_FILE) addPrintingTitles(entry, row);
+    else entry.rows.push(row);
   }
 }
 
@@ -64,7 +86,7 @@ export function readStarterEntries(
     );
     for (const record of records) {
       try {
-        addRecord(entries, record);
+        addRecord(entries, record, file);
       } catch (cause) {
         if (!(cause instanceof RowError)) throw cause;
         throw new Error(`${file}, "${record.title}": ${cause.message}`, {

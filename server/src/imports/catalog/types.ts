@@ -6,7 +6,7 @@ import type { CatalogPrinting, CatalogWork } from '../../catalog/types';
 export interface PrintingRow
   extends
     Description,
-    Pick<CatalogWork, 'aliases' | 'usYear'>,
+    Pick<CatalogWork, 'aliases' | 'printingTitles' | 'usYear'>,
     Pick<CatalogPrinting, 'rarity' | 'howToTell' | 'guidePriceCents'> {}
 
 export interface CatalogRow extends PrintingRow {

@@ -1,4 +1,5 @@
 import type { CatalogIndex } from '../../catalog/CatalogIndex';
+import { splitYearSuffix } from '../../catalog/description';
 import type { CatalogWork } from '../../catalog/types';
 import { findCaptionName } from './captionName';
 import { isCleanListingName, isCleanTitle } from './cleanName';
@@ -27,10 +28,6 @@ export interface ParsedTitle {
   /** The terms outside the work's name. */
   terms: Term[];
 }
-
-/** "(1975)", "[1975]" or ", 1975", but not the year of "May 4, 1975". */
-const YEAR_SUFFIX =
-  /(?:(?<=\S) ?[([](?:18|19|20)\d\d[)\]]|(?<=[^\d\s,])(?:,| [-–]) (?:18|19|20)\d\d)$/;
 
 /** The length of ") " or ", ". */
 const MAX_SEPARATOR_LENGTH = 2;
@@ -111,7 +108,7 @@ export function parseTitle(
   context: SaleContext,
   catalog: CatalogIndex,
 ): ParsedTitle {
-  const name = title.replace(YEAR_SUFFIX, '');
+  const name = splitYearSuffix(title).title;
   // Only the catalog can say that a final year is part of a name.
   const isKnownName = catalog
     .findNamesakes(title)
@@ -129,11 +126,17 @@ export function parseTitle(
 
   const link = linkListing(tokens, context, catalog);
   if (link) {
-    const { work, terms, hasDescription, hasOnlyTerms } = link;
+    const { work, span, terms, hasDescription, hasOnlyTerms } = link;
     const isListing =
       hasListingWording(terms) || (hasDescription && !isCaption(context));
     if (isListing || (hasDescription && hasOnlyTerms)) {
-      return { name: work.title, isNameClean: true, work, isListing, terms };
+      return {
+        name: sliceName(title, tokens, span),
+        isNameClean: true,
+        work,
+        isListing,
+        terms,
+      };
     }
   }
   return hasListingWording(getTerms(tokens))

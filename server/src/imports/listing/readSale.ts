@@ -5,6 +5,7 @@ import {
   type ParsedDescription,
 } from '../../catalog/description';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
+import { findPrintingTitle } from '../../catalog/printingTitles';
 import { resolveWork } from '../../catalog/resolveWork';
 import { FORMAT_NAME } from '../../catalog/sizes';
 import type { CatalogWork } from '../../catalog/types';
@@ -131,6 +132,7 @@ function matchTitle(
   const work = title.work ?? resolveName(title, sale, context, catalog);
   if (!work) return null;
   const description = describeSale(terms, work, context);
+  description.title = findPrintingTitle(work, title.name ?? '')?.title ?? '';
   const doubt = isListing
     ? findListingDoubt(terms, description, work, context)
     : null;

@@ -11,12 +11,12 @@ const BATCH_SIZE = 5_000;
 const INSERT_WORKS = `
   INSERT INTO works (
     id, source, owner_id, title, title_key, aliases, name_keys,
-    kind, year, us_year, credits, merged_releases)
+    kind, year, us_year, credits, merged_releases, printing_titles)
   SELECT * FROM json_to_recordset($rows) AS row (
     id uuid, source text, "ownerId" uuid, title text, "titleKey" text,
     aliases text[], "nameKeys" text[],
     kind text, year integer, "usYear" integer, credits text[],
-    "mergedReleases" jsonb)`;
+    "mergedReleases" jsonb, "printingTitles" jsonb)`;
 
 const INSERT_PRINTINGS = `
   INSERT INTO printings (
@@ -33,7 +33,8 @@ const UPSERT_STATEMENTS = {
     title_key = excluded.title_key, aliases = excluded.aliases,
     name_keys = excluded.name_keys, kind = excluded.kind, year = excluded.year,
     us_year = excluded.us_year, credits = excluded.credits,
-    merged_releases = excluded.merged_releases`,
+    merged_releases = excluded.merged_releases,
+    printing_titles = excluded.printing_titles`,
   printings: `${INSERT_PRINTINGS} ON CONFLICT (id) DO UPDATE SET
     is_catalogued = excluded.is_catalogued, year = excluded.year,
     size_key = excluded.size_key, edition = excluded.edition,
@@ -51,7 +52,7 @@ const INSERT_STATEMENTS = {
 export const WORK_COLUMNS = `
   id, source, owner_id AS "ownerId", title, title_key AS "titleKey", aliases,
   kind, year, us_year AS "usYear", credits,
-  merged_releases AS "mergedReleases", (
+  merged_releases AS "mergedReleases", printing_titles AS "printingTitles", (
     SELECT coalesce(json_agg(json_build_object(
       'id', id, 'ownerId', owner_id, 'isCatalogued', is_catalogued,
       'type', type, 'variantKey', variant_key, 'year', year,

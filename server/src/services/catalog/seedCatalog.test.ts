@@ -53,6 +53,25 @@ test('gives a printing to the work of its work_year, not to a remake', async () 
   expect(original.printings).toHaveLength(2);
 });
 
+describe('a printing title', () => {
+  beforeEach(() =>
+    seedFilms(files, [JAWS], {
+      printingTitles: ['Jaws,1975,,Foreign,Les Dents de la mer'],
+    }),
+  );
+
+  test('is stored with its release', async () => {
+    expect((await loadJaws())[0].printingTitles).toMatchObject([
+      { title: 'Les Dents de la mer', variantKey: 'foreign' },
+    ]);
+  });
+
+  test('becomes a plain alias when an import lists it as one', async () => {
+    await importJaws('aliases', 'Les Dents de la mer');
+    expect((await loadJaws())[0].printingTitles).toEqual([]);
+  });
+});
+
 test('does nothing when the files have not changed', async () => {
   await seedFilms(files, [JAWS]);
   expect(await seedFilms(files, [JAWS])).toBeNull();

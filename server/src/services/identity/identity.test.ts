@@ -139,6 +139,13 @@ describe('a typed entry', () => {
     },
   );
 
+  test('with the year in its title finds the work of that year', async () => {
+    await insertWork({ title: TITLE, year: 1933 });
+    const remake = await insertWork({ title: TITLE, year: 1976 });
+    const manual = { title: `${TITLE} (1976)` };
+    expect((await user.addPoster({ manual })).workId).toBe(remake.id);
+  });
+
   test('of "Original?" leaves the printing unconfirmed', async () => {
     const manual = { title: TITLE, edition: 'Original?' };
     expect((await user.addPoster({ manual })).isPrintingConfirmed).toBe(false);

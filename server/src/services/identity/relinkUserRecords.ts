@@ -65,7 +65,7 @@ export function planPrintingMoves(
         work: target,
         printing: resolvePrinting(
           target,
-          { ...printing, printingYear: printing.year },
+          { ...printing, printingYear: printing.year, title: work.title },
           printing.ownerId ?? work.ownerId,
         ),
       },

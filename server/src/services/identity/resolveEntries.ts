@@ -5,7 +5,7 @@ import {
 } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
 import { CatalogIndex } from '../../catalog/CatalogIndex';
-import { parseDescription } from '../../catalog/description';
+import { parseDescription, splitYearSuffix } from '../../catalog/description';
 import { parseEdition } from '../../catalog/editions';
 import { resolveUserIdentity } from '../../catalog/resolveIdentity';
 import type { Identity } from '../../catalog/types';
@@ -14,17 +14,28 @@ import { loadNamesakes, storeIdentities } from '../catalog/catalogStore';
 /** What a user typed, or what was read from their poster or spreadsheet. */
 export type UserEntry = ManualEntry & { credits?: string[] };
 
+/** "Jaws (1975)" is Jaws of 1975, unless a work has that whole title. */
+function moveYearFromTitle(entry: UserEntry, catalog: CatalogIndex): UserEntry {
+  if (catalog.findNamesakes(entry.title).length > 0) return entry;
+  const { title, year } = splitYearSuffix(entry.title);
+  return { ...entry, title, year: entry.year ?? year };
+}
+
 /** Resolves each of `entries`, in order, and stores nothing. */
 export async function resolveEntries(
   entries: readonly UserEntry[],
   userId: string | null,
   transaction?: Transaction,
 ): Promise<Identity[]> {
-  const titles = entries.map(entry => entry.title);
+  const titles = entries.flatMap(({ title }) => [
+    title,
+    splitYearSuffix(title).title,
+  ]);
   const catalog = new CatalogIndex(
     await loadNamesakes(titles, userId, transaction),
   );
-  return entries.map(entry => {
+  return entries.map(typedEntry => {
+    const entry = moveYearFromTitle(typedEntry, catalog);
     const identity = resolveUserIdentity(
       parseDescription({ ...entry, definesWork: entry.isDifferentWork }),
       catalog.findNamesakes(entry.title),

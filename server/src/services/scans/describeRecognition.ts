@@ -14,7 +14,7 @@ import type { Market } from '../../valuation/market';
 import { describeIdentity } from '../identity/resolveEntries';
 import { findWorkIdsWithReferences } from '../recognition/references';
 import { getMidDecadeYear, loadMarkets } from '../valuation/loadMarket';
-import { rankCandidates } from './rankCandidates';
+import { rankCandidates, type RankedWork } from './rankCandidates';
 
 const PRESUMED_REPRODUCTION_EVIDENCE =
   'Originals of this poster are so valuable that nearly every copy is a reproduction.';
@@ -29,7 +29,7 @@ interface RecognitionDescription {
 /** Preselects and values a printing of the market's work. */
 function describeWork(
   market: Market,
-  decade: number | null,
+  { decade, printedTitle }: RankedWork,
   { printingHints, condition }: Recognition,
   userId: string | null,
   now: Date,
@@ -47,7 +47,7 @@ function describeWork(
     );
   let { printing, evidence } = preselectPrinting(
     work,
-    printingHints,
+    { ...printingHints, printedTitle },
     userId,
     now.getUTCFullYear(),
   );
@@ -79,11 +79,12 @@ export async function describeRecognition(
     findWorkIdsWithReferences(workIds),
   ]);
 
-  const results = ranked.map(({ work, printedTitle, ...match }) => {
+  const results = ranked.map(rankedWork => {
+    const { work, printedTitle, ...match } = rankedWork;
     const market = markets.getWorkMarket(work, userId, toEpochDay(now));
     const { description, printingEvidence, estimate } = describeWork(
       market,
-      match.decade,
+      rankedWork,
       recognition,
       userId,
       now,

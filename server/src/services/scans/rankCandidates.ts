@@ -17,7 +17,7 @@ import {
   type UserEntry,
 } from '../identity/resolveEntries';
 
-interface RankedWork extends Pick<
+export interface RankedWork extends Pick<
   Candidate,
   'workId' | 'confidence' | 'evidence'
 > {
