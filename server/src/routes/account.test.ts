@@ -3,11 +3,13 @@ import { findTablesContaining } from '../../../test/server/database';
 import { expectError } from '../../../test/server/expectError';
 import { FOUR_SALES, insertSales } from '../../../test/server/market';
 import { createImageForm, createJpeg } from '../../../test/server/photos';
+import { importSheet, uploadSheet } from '../../../test/server/posterImports';
 import { runInParallel } from '../../../test/server/runInParallel';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { startServerOn } from '../../../test/server/testServer';
 import { createProof } from '../../../test/server/TestUser';
 import { waitUntil } from '../../../test/server/waitUntil';
+import { createSaleBody } from '../../../test/valuation/ownSales';
 import { queryRows } from '../db/connection';
 import { Image } from '../db/models/Image';
 
@@ -145,6 +147,27 @@ describe('account deletion', () => {
       expect(await findTablesContaining(value)).toEqual([]);
     }
     expect(server.mediaStore.hasImage(poster.imageKey)).toBe(false);
+  });
+
+  test('leaves no private title, sale, share, want or spreadsheet', async () => {
+    const text = 'Quillfeather';
+    const user = await server.signIn();
+    const { id, workId } = await user.addPoster({ manual: { title: text } });
+    const sale = await user.requestOk(
+      'POST',
+      '/sales',
+      createSaleBody({ posterId: id, source: text }),
+    );
+    await user.requestOk('POST', `/sales/${sale.id}/share`);
+    await user.requestOk('POST', '/wanted-posters', { workId });
+    await importSheet(user, `Title\n${text}`);
+    await uploadSheet(user, `Title\n${text}`);
+
+    await user.requestOk('DELETE', '/account');
+
+    for (const value of [user.id, text, workId, sale.id]) {
+      expect(await findTablesContaining(value)).toEqual([]);
+    }
   });
 
   test('tells every other phone that the account is gone', async () => {
