@@ -85,6 +85,7 @@ export function sumDailyValues(
     fairCents += span.startCents;
     let previousCents = span.startCents;
     for (const [day, , cents] of span.runs) {
+      if (cents === previousCents) continue;
       stepsByDay.set(day, (stepsByDay.get(day) ?? 0) + cents - previousCents);
       previousCents = cents;
     }

@@ -5,9 +5,9 @@ import {
   type TrendRankingQuery,
   type TrendRow,
 } from '@foldline/contract';
-import { keyBy, sumBy, uniqBy } from 'es-toolkit';
+import { keyBy, sum, sumBy } from 'es-toolkit';
 import { queryPreparedRows } from '../../db/preparedQuery';
-import { toEpochDay, toIsoDate } from '../../valuation/days';
+import { toEpochDay, toIsoDate, type EpochDay } from '../../valuation/days';
 import {
   findMarketSpan,
   sumDailyValues,
@@ -21,43 +21,57 @@ import { getCollection } from '../collections/readCollections';
 
 const PAGE_SIZE = 50;
 
+// One JSON value parses several times faster than thousands of rows.
 const HOLDINGS_SQL = `
-  SELECT id, printing_id AS "printingId", fair_cents AS "fairCents",
-    estimate.is_sample AS "isSample", market_runs AS "marketRuns"
+  SELECT json_agg(json_build_array(
+    id, printing_id, fair_cents, estimate.is_sample, market_runs
+  )) AS tuples
   FROM posters
   LEFT JOIN value_estimates AS estimate ON estimate.poster_id = posters.id
   LEFT JOIN price_histories AS history ON history.poster_id = estimate.poster_id
   WHERE user_id = $userId AND sold_date IS NULL AND sold_price_cents IS NULL
     AND ($collectionId::uuid IS NULL OR collection_id = $collectionId)`;
 
-interface HoldingRow {
-  id: string;
-  printingId: string;
-  /** This and the following fields are null for an unvalued poster. */
-  fairCents: number | null;
-  isSample: boolean | null;
-  marketRuns: MarketRun[] | null;
-}
+/** The last three are null for an unvalued poster. */
+type HoldingTuple = [
+  posterId: string,
+  printingId: string,
+  fairCents: number | null,
+  isSample: boolean | null,
+  marketRuns: MarketRun[] | null,
+];
 
-interface Holding {
-  poster: HoldingRow;
-  span: MarketSpan | null;
-}
-
-/** Below that of any real change, which is at least -100. */
+/** Below any real change, which is at least -100. */
 const NO_HISTORY_SORT_KEY = -101;
 
-function getSortKey({ span }: Holding): number {
-  const percent = span && getPercentChange(span.startCents, span.changeCents);
-  return percent ?? NO_HISTORY_SORT_KEY;
+function toHolding(tuple: HoldingTuple, oldestDay: EpochDay) {
+  const [posterId, printingId, fairCents, isSample, marketRuns] = tuple;
+  const span = findMarketSpan(marketRuns ?? [], oldestDay);
+  const sortKey = toPriceChange(span).percentChange ?? NO_HISTORY_SORT_KEY;
+  return { posterId, printingId, fairCents, isSample, span, sortKey };
 }
+
+type Holding = ReturnType<typeof toHolding>;
 
 function compareHoldings(first: Holding, second: Holding): number {
   return (
-    getSortKey(second) - getSortKey(first) ||
-    (second.poster.fairCents ?? -1) - (first.poster.fairCents ?? -1) ||
-    (first.poster.id < second.poster.id ? -1 : 1)
+    second.sortKey - first.sortKey ||
+    (second.fairCents ?? -1) - (first.fairCents ?? -1) ||
+    (first.posterId < second.posterId ? -1 : 1)
   );
+}
+
+/** Copies of one printing share their sales. */
+function countDistinctSales(holdings: Holding[]): number {
+  const countsByPrinting = new Map<string, number>();
+  for (const { printingId, span } of holdings) {
+    const knownCount = countsByPrinting.get(printingId) ?? 0;
+    countsByPrinting.set(
+      printingId,
+      Math.max(knownCount, span?.saleCount ?? 0),
+    );
+  }
+  return sum([...countsByPrinting.values()]);
 }
 
 function sumHoldings(
@@ -66,13 +80,8 @@ function sumHoldings(
   const spans = holdings.map(({ span }) => span).filter(span => span !== null);
   const startCents = sumBy(spans, span => span.startCents);
   const changeCents = sumBy(spans, span => span.changeCents);
-  const constantCents = sumBy(holdings, ({ poster, span }) =>
-    span ? 0 : (poster.fairCents ?? 0),
-  );
-  // Copies of one printing share their sales, unless one has autographed comps.
-  const distinctMarkets = uniqBy(
-    holdings,
-    ({ poster, span }) => `${poster.printingId} ${span?.saleCount}`,
+  const constantCents = sumBy(holdings, ({ fairCents, span }) =>
+    span ? 0 : (fairCents ?? 0),
   );
   return {
     total: {
@@ -84,8 +93,8 @@ function sumHoldings(
         span => span.changeCents,
       ),
       posterCount: spans.length,
-      saleCount: sumBy(distinctMarkets, ({ span }) => span?.saleCount ?? 0),
-      isSample: holdings.some(({ poster }) => poster.isSample),
+      saleCount: countDistinctSales(holdings),
+      isSample: holdings.some(({ isSample }) => isSample),
     },
     points: sumDailyValues(spans).map(({ day, fairCents }) => ({
       date: toIsoDate(day),
@@ -100,17 +109,17 @@ async function loadTrendRows(holdings: Holding[]): Promise<TrendRow[]> {
   >(
     `SELECT id AS "posterId", title, display_image_key AS "displayImageKey"
      FROM posters WHERE id = ANY($posterIds)`,
-    { posterIds: holdings.map(({ poster }) => poster.id) },
+    { posterIds: holdings.map(({ posterId }) => posterId) },
   );
   const labelsById = keyBy(labels, ({ posterId }) => posterId);
-  return holdings.flatMap(({ poster, span }) => {
-    const label = labelsById[poster.id];
+  return holdings.flatMap(({ posterId, fairCents, span }) => {
+    const label = labelsById[posterId];
     // The poster was deleted between the two queries.
     if (!label) return [];
     return {
       ...label,
       ...toPriceChange(span),
-      fairCents: poster.fairCents,
+      fairCents,
       sparklineCents: sumDailyValues(span ? [span] : []).map(
         value => value.fairCents,
       ),
@@ -128,16 +137,16 @@ export async function rankTrends(
   if (caller.plan === 'free') {
     throw new ApiError('premium_required', 'Trends are part of Premium.');
   }
-  const posters = await queryPreparedRows<HoldingRow>(HOLDINGS_SQL, {
-    userId: caller.id,
-    collectionId: collectionId ?? null,
-  });
+  const [row] = await queryPreparedRows<{ tuples: HoldingTuple[] | null }>(
+    HOLDINGS_SQL,
+    {
+      userId: caller.id,
+      collectionId: collectionId ?? null,
+    },
+  );
   const oldestDay = toEpochDay(now) - window;
-  const holdings = posters
-    .map(poster => ({
-      poster,
-      span: findMarketSpan(poster.marketRuns ?? [], oldestDay),
-    }))
+  const holdings = (row?.tuples ?? [])
+    .map(tuple => toHolding(tuple, oldestDay))
     .sort(compareHoldings);
   const nextOffset = offset + PAGE_SIZE;
   return {
