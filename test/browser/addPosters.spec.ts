@@ -13,7 +13,7 @@ test('a workbook of 300 posters goes in and is undone later', async ({
 }) => {
   await insertSales(
     { title: 'Pale Antenna, Portland', year: 1981, kind: 'music' },
-    createEqualSales(12_000),
+    createEqualSales(20_000),
   );
   const data = [
     ...createConcertRows(299),
@@ -38,7 +38,7 @@ test('a workbook of 300 posters goes in and is undone later', async ({
   await app.tap('Import 300 posters');
   await app.fill('Collection name', 'Shows');
   await app.tap('Import to new collection');
-  await app.expectText('300 posters imported');
+  await app.expectText('300 posters imported', /only if original$/);
   await checkScreen(page, 'import-result');
   await app.tap('See your posters');
   await app.expectText('Shows', /^300 posters/);

@@ -283,6 +283,14 @@ describe("Foldline's own export", () => {
     expect(await readRecords(otherUser)).toEqual(await readRecords(user));
   });
 
+  test('warns an account that still has posters', async () => {
+    await user.addPoster();
+    const csv = await user.requestOk('GET', '/exports/posters.csv');
+    expect((await uploadSheet(user, csv)).warnings).toEqual([
+      expect.stringContaining('added again'),
+    ]);
+  });
+
   test('of release 1.0 comes back whole', async () => {
     await importSheet(
       user,

@@ -13,7 +13,7 @@ export function ScanLimitBanner({ title }: { title: string }) {
     <Banner
       icon="lock"
       title={title}
-      message={`You get ${FREE_SCANS_PER_MONTH} more free scans on ${formatResetTime(account.scansResetAt)}. Adding by hand and importing use none.`}
+      message={`Your ${FREE_SCANS_PER_MONTH} free scans a month return on ${formatResetTime(account.scansResetAt)}.`}
       action={{
         label: 'Upgrade',
         onPress: () => navigation.navigate('Paywall', { reason: 'scan_limit' }),

@@ -124,7 +124,7 @@ export function ScanReviewScreen({
       )}
       {scans.some(scan => getReviewGroup(scan) === 'blocked') && (
         <AppText variant="detail" color="secondary">
-          A marked scan is not saved with the others. Open it to check it.
+          Open each marked scan to check and save it.
         </AppText>
       )}
       {scans.length === 0 && (

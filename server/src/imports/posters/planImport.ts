@@ -32,6 +32,7 @@ export interface PlannedPoster {
 
 export interface ImportPlan {
   posters: PlannedPoster[];
+  isExport: boolean;
   preview: Omit<
     ImportPreview,
     'id' | 'fileName' | 'duplicateCount' | 'firstPoster'
@@ -118,6 +119,7 @@ export function planImport(
     sheet.rows.find(row => row.cells[index])?.cells[index] ?? '';
   return {
     posters,
+    isExport: sheet.isExport,
     preview: {
       sheetName: sheet.name,
       sheetNames: compact(sheets.map(({ name }) => name)),

@@ -13,6 +13,7 @@ import { SheetError, type Sheet, type SheetRow } from './types';
 const MAX_HEADER_LENGTH = 80;
 /** What a template's checkboxes and formulas show in an unused row. */
 const UNUSED_CELL = /^(?:false|[-$0.\s]*)$/i;
+const UNSTORABLE_CHARACTER = /[\0\p{Cs}]/gu;
 const TOTAL_CELL = /^\s*(?:grand |sub)?total/i;
 /** An export writes this apostrophe, so that a spreadsheet runs no formula. */
 const FORMULA_ESCAPE = /^'(?=[-=+@＝＋－＠])/;
@@ -69,7 +70,10 @@ function nameColumns(cells: string[], columnIndexes: number[]): string[] {
 }
 
 function cleanText(cell: string, isExport: boolean): string {
-  const text = cell.trim().replace(FORMULA_ESCAPE, '');
+  const text = cell
+    .replace(UNSTORABLE_CHARACTER, '')
+    .trim()
+    .replace(FORMULA_ESCAPE, '');
   return isExport
     ? text
     : text

@@ -1,12 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { getCollectionNameKey } from '@foldline/contract';
 import { min } from 'date-fns/min';
-import { chunk, compact, uniqBy, zip } from 'es-toolkit';
-import type { Transaction } from 'sequelize';
+import {
+  chunk,
+  compact,
+  mapKeys,
+  memoize,
+  snakeCase,
+  uniq,
+  uniqBy,
+  zip,
+} from 'es-toolkit';
+import type { CreationAttributes, Transaction } from 'sequelize';
 import type { Identity } from '../../catalog/types';
 import { queryRows } from '../../db/connection';
 import { Collection } from '../../db/models/Collection';
-import { Poster } from '../../db/models/Poster';
+import type { Poster } from '../../db/models/Poster';
 import type { PlannedPoster } from '../../imports/posters/planImport';
 import type { PosterRow } from '../../imports/posters/types';
 import { assertCollectionQuota } from '../accounts/quotas';
@@ -60,6 +69,25 @@ async function ensureCollections(
   return idsByNameKey;
 }
 
+const getColumnName = memoize(snakeCase);
+
+/** Faster than `bulkCreate`, which builds a model and escapes each value. */
+async function insertPosterRows(
+  posters: CreationAttributes<Poster>[],
+  transaction: Transaction,
+): Promise<void> {
+  const rows = posters.map(poster =>
+    mapKeys(poster, (_value, name) => getColumnName(name)),
+  );
+  const columns = uniq(rows.flatMap(Object.keys)).join(', ');
+  await queryRows(
+    `INSERT INTO posters (${columns})
+     SELECT ${columns} FROM json_populate_recordset(NULL::posters, $rows)`,
+    { rows: JSON.stringify(rows) },
+    transaction,
+  );
+}
+
 /** Resolves, stores and values `posters`. `transaction` holds the user's lock. */
 export async function insertPosters(
   posters: PlannedPoster[],
@@ -103,7 +131,7 @@ export async function insertPosters(
     const identities = await resolveEntries(entries, userId, transaction);
     await storeIdentities(identities, transaction);
     const rows = zip(entries, identities).map(pair => toTableRow(...pair));
-    await Poster.bulkCreate(rows, { returning: false, transaction });
+    await insertPosterRows(rows, transaction);
     const posterIds = rows.map(row => row.id);
     await queryRows(
       `INSERT INTO imported_posters (import_id, poster_id, row_key)

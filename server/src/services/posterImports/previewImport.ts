@@ -8,6 +8,7 @@ import {
   type ImportPreview,
 } from '@foldline/contract';
 import { queryRows } from '../../db/connection';
+import { Poster } from '../../db/models/Poster';
 import type { ImportPlan } from '../../imports/posters/planImport';
 import type { SheetFile } from '../../imports/posters/readSheets';
 import type { PlanOutcome, PlanTask } from '../../imports/posters/worker';
@@ -52,14 +53,30 @@ export async function computePlan(
   return outcome;
 }
 
+async function getDuplicateWarnings(
+  userId: string,
+  duplicateCount: number,
+  isExport: boolean,
+): Promise<string[]> {
+  if (duplicateCount > 0) {
+    return [
+      `You already imported ${formatCount(duplicateCount, 'row')} of this file.`,
+    ];
+  }
+  return isExport && (await Poster.count({ where: { userId } })) > 0
+    ? [
+        'This file came from Foldline. Any poster in it that you still have will be added again.',
+      ]
+    : [];
+}
+
 async function toPreview(
   caller: Caller,
   { id, fileName }: Pick<StoredImport, 'id' | 'fileName'>,
-  { posters, preview }: ImportPlan,
+  { posters, preview, isExport }: ImportPlan,
 ): Promise<ImportPreview> {
   const newPosters = await removeDuplicateRows(caller.id, posters);
   const duplicateCount = posters.length - newPosters.length;
-  const duplicateWarning = `You already imported ${formatCount(duplicateCount, 'row')} of this file.`;
   return importPreviewSchema.parse({
     ...preview,
     id,
@@ -67,7 +84,7 @@ async function toPreview(
     duplicateCount,
     firstPoster: posters[0]?.poster ?? null,
     warnings: [
-      ...(duplicateCount > 0 ? [duplicateWarning] : []),
+      ...(await getDuplicateWarnings(caller.id, duplicateCount, isExport)),
       ...preview.warnings,
     ],
   });
