@@ -1,8 +1,7 @@
 import type { NewPoster } from '@foldline/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useUserServices } from './contexts';
-import { useServices } from './useServices';
+import { useRecordId } from './useRecordId';
 
 interface AddPosterInput extends Omit<NewPoster, 'id' | 'imageKey'> {
   /** A resized photo on the phone. */
@@ -11,22 +10,26 @@ interface AddPosterInput extends Omit<NewPoster, 'id' | 'imageKey'> {
 
 /** Adds a poster without a scan, and resolves with it. Needs a connection. */
 export function useAddPoster() {
-  const { api, editQueue, serverData, uploadImage } = useUserServices();
-  const { createId } = useServices();
-  // A retry keeps the id, so that a lost response adds no second poster.
-  const idRef = useRef<string | null>(null);
+  const { api, editQueue, posters, serverData, uploadImage } =
+    useUserServices();
+  const { getId, releaseId } = useRecordId();
   return useMutation({
-    async mutationFn({ photoUri, ...input }: AddPosterInput) {
-      idRef.current ??= createId();
-      await editQueue.waitForCollection(input.collectionId);
+    async mutationFn({ photoUri, collectionId, ...fields }: AddPosterInput) {
+      await editQueue.waitForCollection(collectionId);
       const poster = await api.savePoster({
-        ...input,
-        id: idRef.current,
+        ...fields,
+        id: getId({ ...fields, photoUri }),
+        collectionId,
         imageKey: photoUri && (await uploadImage(photoUri)),
       });
       await serverData.storePoster(poster);
-      idRef.current = null;
+      // An attempt whose response was lost may have named another collection.
+      if (poster.collectionId !== collectionId) {
+        await posters.movePosters([poster.id], collectionId);
+      }
+      releaseId();
       return poster;
     },
+    onError: () => void serverData.posters.refetchData(),
   });
 }

@@ -1,10 +1,10 @@
 import type { Grade, OwnSaleInput, SalePageQuery } from '@foldline/contract';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { ignoreNotFound } from '../services/errors';
 import { MARKET_QUERY_KEY, SCANS_QUERY_KEY } from '../services/queryClient';
 import type { UserServices } from '../services/session/userServices';
-import { useDataContext, useUserServices } from './contexts';
+import { useUserServices } from './contexts';
+import { useRecordId } from './useRecordId';
 import { usePagedResource } from './useResource';
 
 /** A record that a sale can be added to. */
@@ -54,19 +54,19 @@ export type OwnSaleFields = Omit<OwnSaleInput, 'id' | 'scanId' | 'posterId'>;
 
 export function useAddSale(record: OwnRecord) {
   const user = useUserServices();
-  const { services } = useDataContext();
-  // Kept until the server confirms it, so that a retry adds no second sale.
-  const saleIdRef = useRef<string>(null);
+  const { getId, releaseId } = useRecordId();
   return useMutation({
     // The sale takes the record's printing, so pending changes go first.
     scope: 'scanId' in record ? { id: record.scanId } : undefined,
     async mutationFn(fields: OwnSaleFields) {
-      saleIdRef.current ??= services.createId();
+      const sale = { ...fields, ...record };
       if ('posterId' in record) await user.editQueue.flushEdits();
-      await user.api.addSale({ ...fields, ...record, id: saleIdRef.current });
-      saleIdRef.current = null;
+      await user.api.addSale({ ...sale, id: getId(sale) });
+      releaseId();
     },
     onSuccess: () => refetchValues(user),
+    // If only the response was lost, the sale shows before the user tries again.
+    onError: () => void refetchValues(user),
   });
 }
 

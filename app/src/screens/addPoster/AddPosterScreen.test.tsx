@@ -1,5 +1,6 @@
 import {
   createCollection,
+  createPoster,
   fillField,
   press,
   renderScreen,
@@ -83,4 +84,27 @@ test('closing asks before typed text is lost', async () => {
   await press('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
+});
+
+test('a retry into another collection moves the poster of the first attempt', async () => {
+  const [first, second] = ['Noir', 'Western'].map(name =>
+    createCollection({ name }),
+  );
+  const { api } = await renderScreen('AddPoster', {
+    params: { collectionId: first.id },
+    collections: [first, second],
+    routes: { 'POST /posters': replyWithError('unavailable') },
+  });
+  await submitTitle('Pale Antenna');
+  api.setRoutes({
+    'POST /posters': ({ body }) =>
+      createPoster({ id: body.id, collectionId: first.id }),
+  });
+
+  await press(/^Western/, 'radio');
+  await press('Add to Western');
+
+  expect(api.listRequests('PATCH /posters/:id')).toMatchObject([
+    { body: { changes: { collectionId: second.id } } },
+  ]);
 });
