@@ -4,7 +4,7 @@ import { MARKET_QUERY_KEY } from '../services/queryClient';
 import { useUserServices } from './contexts';
 import { useCapturePhoto } from './useCapturePhoto';
 import { useResource } from './useResource';
-import type { OwnRecord } from './useSales';
+import { getRecordRequest, type OwnRecord } from './useSales';
 import { useUpdateScan } from './useScanResult';
 import { useServices } from './useServices';
 
@@ -21,10 +21,7 @@ export type PrintingChanges = Pick<
 /** Needs a connection. Keeps the previous answer while the next one loads. */
 export function usePrintingCheck(record: OwnRecord, query: PrintingCheckQuery) {
   const { api } = useUserServices();
-  const path =
-    'scanId' in record
-      ? `/scans/${record.scanId}`
-      : `/posters/${record.posterId}`;
+  const { path } = getRecordRequest(record);
   const result = useQuery({
     queryKey: [...MARKET_QUERY_KEY, 'printingCheck', record, query],
     queryFn: () => api.checkPrinting(path, query),
@@ -63,7 +60,10 @@ export function useChangePrinting(record: OwnRecord) {
     async mutationFn(changes: PrintingChanges) {
       // Looked up now, because Undo must be compared with the switched poster.
       const poster = recordsView.getRecords()?.postersById.get(id);
-      if (poster) await posters.editPoster(poster, changes);
+      if (!poster) return;
+      // A number read from a close-up must not replace one that the user typed.
+      const copyNumber = poster.copyNumber ?? changes.copyNumber;
+      await posters.editPoster(poster, { ...changes, copyNumber });
     },
   });
   return 'scanId' in record ? updateScan : editPoster;

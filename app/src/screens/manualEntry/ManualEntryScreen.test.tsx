@@ -1,7 +1,9 @@
 import {
   advanceTime,
   createCandidate,
+  createPrinting,
   createScan,
+  createValuation,
   fillField,
   press,
   renderScreen,
@@ -75,4 +77,19 @@ test('a year before 1890 is refused beside its field', async () => {
 
   expect(await submitEntry()).toBeUndefined();
   expect(screen.getByText(/^Use 1890 to/)).toBeVisible();
+});
+
+test('correcting a name that was read keeps the reproduction that its marks showed', async () => {
+  const edition = 'Reproduction';
+  const submitEntry = await renderManualEntry({
+    candidates: [createCandidate({ workId: null })],
+    identity: { ...createScan().identity, edition },
+    valuation: createValuation({
+      printings: [createPrinting({ type: 'reproduction', edition })],
+    }),
+  });
+
+  await fillField('Title', 'Village Fair');
+
+  expect(await submitEntry()).toMatchObject({ edition });
 });

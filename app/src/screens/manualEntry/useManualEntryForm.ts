@@ -46,9 +46,14 @@ export function getInitialEntry(scan: Scan | undefined): Partial<ManualEntry> {
   // What the server inferred must not come back as if the user had typed it.
   const printing = getSelectedPrinting(valuation);
   const { edition, sizeLabel } = identity;
+  // A printing that the photo or the user chose must not become an original.
+  const isEditionInferred =
+    chosenIndex === null &&
+    printing?.type !== 'reproduction' &&
+    edition === printing?.edition;
   return {
     ...entry,
-    edition: edition === printing?.edition ? null : edition,
+    edition: isEditionInferred ? null : edition,
     sizeLabel: sizeLabel === printing?.sizeLabel ? null : sizeLabel,
   };
 }
