@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import type { PagedResource } from '../hooks/useResource';
 import { layout } from '../styles/layout';
-import { Button } from './Button';
 import { Disclaimer } from './Disclaimer';
+import { LoadMoreButton } from './LoadMoreButton';
 
 /** Ends a list of estimates that loads a page at a time. */
 export function PagedListFooter({
@@ -12,14 +12,7 @@ export function PagedListFooter({
 }) {
   return (
     <View style={layout.content}>
-      {resource.hasMore && (
-        <Button
-          variant="secondary"
-          label="Load more"
-          isBusy={resource.isLoadingMore}
-          onPress={resource.loadMore}
-        />
-      )}
+      <LoadMoreButton resource={resource} />
       <Disclaimer />
     </View>
   );

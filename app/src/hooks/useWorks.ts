@@ -22,7 +22,7 @@ export function useWorkSearch(text: string) {
   const { api } = useUserServices();
   const query = useDebouncedValue(text.trim(), TIMING.suggestionDelayMs);
   const search = useInfiniteQuery({
-    queryKey: ['catalog', query],
+    queryKey: [...MARKET_QUERY_KEY, 'catalog', query],
     queryFn: ({ pageParam }) => api.searchWorks({ query, offset: pageParam }),
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,

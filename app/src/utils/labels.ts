@@ -53,6 +53,15 @@ export function formatValue(cents: number | null): string {
   return cents === null ? 'Unvalued' : formatDollars(cents);
 }
 
+/** "$80", or "≈ $80" when `estimate` does not come from three comps. */
+export function formatEstimatedValue(
+  cents: number,
+  estimate: Estimate | null,
+): string {
+  const amount = formatDollars(cents);
+  return estimate?.method === 'comps' ? amount : `≈ ${amount}`;
+}
+
 export function formatRange({ lowCents, highCents }: Estimate): string {
   return `${formatDollars(lowCents)} to ${formatDollars(highCents)}`;
 }

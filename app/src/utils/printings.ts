@@ -1,12 +1,11 @@
 import {
-  formatDollars,
   type Description,
   type Estimate,
   type Printing,
   type Valuation,
 } from '@foldline/contract';
 import { lowerFirst } from 'es-toolkit';
-import { formatSize, joinDetails } from './labels';
+import { formatEstimatedValue, formatSize, joinDetails } from './labels';
 
 export function getSelectedPrinting({
   printings,
@@ -28,11 +27,10 @@ export function formatPrintingCondition(name: string): string {
   return `${/^(?:[aeiou]|18\d\d)/.test(noun) ? 'an' : 'a'} ${noun}`;
 }
 
-/** Marks a figure that does not come from three comps as approximate. */
 export function formatPrintingValue({ estimate }: Printing): string {
-  if (!estimate) return 'No value';
-  const amount = formatDollars(estimate.fairCents);
-  return estimate.method === 'model' ? `≈ ${amount}` : amount;
+  return estimate
+    ? formatEstimatedValue(estimate.fairCents, estimate)
+    : 'No value';
 }
 
 /** True when the value is missing, or rests on a typical price, for lack of a year. */

@@ -7,11 +7,7 @@ import {
 } from '@foldline/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  useAddSale,
-  useRemoveSale,
-  type OwnRecord,
-} from '../../hooks/useSales';
+import { useAddSale, type OwnRecord } from '../../hooks/useSales';
 import { useServices } from '../../hooks/useServices';
 import { space } from '../../styles/tokens';
 import { formatGrade, formatSize, joinDetails } from '../../utils/labels';
@@ -23,7 +19,7 @@ import { OptionSheet } from '../OptionSheet';
 import { SelectField } from '../SelectField';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
-import { showErrorToast, showToast } from '../Toast';
+import { showToast } from '../Toast';
 import { GRADE_OPTIONS } from '../value/GradeSheet';
 import { OwnSaleList } from './OwnSaleList';
 import { SALE_SOURCES, useSaleForm } from './useSaleForm';
@@ -45,7 +41,6 @@ export function AddSaleSheet({
 }: AddSaleSheetProps) {
   const { Picker: DatePicker } = useServices().datePicker;
   const addSale = useAddSale(record);
-  const removeSale = useRemoveSale();
   const [openField, setOpenField] = useState<
     'date' | 'source' | 'grade' | null
   >(null);
@@ -84,13 +79,7 @@ export function AddSaleSheet({
             />
           </>
         }>
-        <OwnSaleList
-          sales={valuation.ownSales}
-          isDisabled={removeSale.isPending}
-          onRemove={({ id }) =>
-            removeSale.mutate(id, { onError: showErrorToast })
-          }
-        />
+        <OwnSaleList sales={valuation.ownSales} />
         <View key={addedCount} style={styles.fields}>
           <TextField
             label="Sold for"

@@ -1,5 +1,6 @@
 import { EXCLUSION_LABELS, formatDate, type Sale } from '@foldline/contract';
 import { StyleSheet, View } from 'react-native';
+import { useRemoveSale } from '../../hooks/useSales';
 import { layout } from '../../styles/layout';
 import { colors, radius, space } from '../../styles/tokens';
 import { formatSoldPrice, joinDetails } from '../../utils/labels';
@@ -7,15 +8,12 @@ import { AppText } from '../AppText';
 import { DividedList } from '../Divider';
 import { Icon } from '../Icon';
 import { ShareSaleButton } from '../sharing/ShareSaleButton';
+import { showErrorToast } from '../Toast';
 import { Touchable } from '../Touchable';
 
-interface OwnSaleListProps {
-  sales: Sale[];
-  isDisabled: boolean;
-  onRemove: (sale: Sale) => void;
-}
-
-export function OwnSaleList({ sales, isDisabled, onRemove }: OwnSaleListProps) {
+/** The sales that the user added, each of which can be shared or removed. */
+export function OwnSaleList({ sales }: { sales: Sale[] }) {
+  const removeSale = useRemoveSale();
   if (sales.length === 0) return null;
   return (
     <View style={styles.list}>
@@ -40,8 +38,10 @@ export function OwnSaleList({ sales, isDisabled, onRemove }: OwnSaleListProps) {
             <ShareSaleButton sale={sale} />
             <Touchable
               aria-label={`Remove the ${formatSoldPrice(sale)} sale`}
-              disabled={isDisabled}
-              onPress={() => onRemove(sale)}
+              disabled={removeSale.isPending}
+              onPress={() =>
+                removeSale.mutate(sale.id, { onError: showErrorToast })
+              }
               style={layout.centered}>
               <Icon name="trash-can" size={14} color="secondary" />
             </Touchable>

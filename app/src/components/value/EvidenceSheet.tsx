@@ -2,7 +2,6 @@ import {
   COMP_WINDOW_DAYS,
   EXCLUSION_LABELS,
   formatCount,
-  formatDollars,
   MIN_COMP_COUNT,
   type ExclusionReason,
   type Valuation,
@@ -12,7 +11,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ValuedRecord } from '../../hooks/useSales';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
-import { formatGrade, formatMainFigure } from '../../utils/labels';
+import {
+  formatEstimatedValue,
+  formatGrade,
+  formatMainFigure,
+} from '../../utils/labels';
 import { AppText } from '../AppText';
 import { DetailRow } from '../DetailRow';
 import { Disclaimer } from '../Disclaimer';
@@ -21,9 +24,9 @@ import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 import { ModelEstimateNote, SampleCaption } from './EstimateLabels';
-import { LeftOutSalesSheet } from './LeftOutSalesSheet';
 import { RangeBar } from './RangeBar';
-import { SaleList } from './SaleList';
+import { RelatedSalesSheet } from './RelatedSalesSheet';
+import { SaleList, SaleRow } from './SaleList';
 
 function describeMethod({
   estimate,
@@ -129,17 +132,19 @@ export function EvidenceSheet({
                   formatGrade(value.grade) +
                   (value.grade === grade ? ' (this copy)' : '')
                 }
-                value={formatDollars(value.fairCents)}
+                value={formatEstimatedValue(value.fairCents, estimate)}
               />
             ))}
           </EvidenceSection>
         )}
       </Sheet>
       {openReason && (
-        <LeftOutSalesSheet
+        <RelatedSalesSheet
+          title="Sales left out"
+          description={EXCLUSION_LABELS[openReason]}
           record={record}
-          reason={openReason}
-          grade={grade}
+          filter={openReason}
+          renderSale={sale => <SaleRow sale={sale} grade={grade} />}
           onClose={() => setOpenReason(null)}
         />
       )}

@@ -1,11 +1,10 @@
 import {
-  formatDollars,
   GRADE_DESCRIPTIONS,
   GRADES,
   type Grade,
   type Valuation,
 } from '@foldline/contract';
-import { formatGrade } from '../../utils/labels';
+import { formatEstimatedValue, formatGrade } from '../../utils/labels';
 import { Disclaimer } from '../Disclaimer';
 import { OptionSheet } from '../OptionSheet';
 
@@ -17,20 +16,21 @@ export const GRADE_OPTIONS = GRADES.map(grade => ({
 
 interface GradeSheetProps {
   selectedGrade: Grade;
-  gradeValues?: Valuation['gradeValues'];
+  /** Adds the value at each grade. */
+  valuation?: Valuation;
   onSelect: (grade: Grade) => void;
   onClose: () => void;
 }
 
 export function GradeSheet({
   selectedGrade,
-  gradeValues = [],
+  valuation,
   ...sheetProps
 }: GradeSheetProps) {
   const amountByGrade = new Map(
-    gradeValues.map(({ grade, fairCents }) => [
+    valuation?.gradeValues.map(({ grade, fairCents }) => [
       grade,
-      formatDollars(fairCents),
+      formatEstimatedValue(fairCents, valuation.estimate),
     ]),
   );
   return (
@@ -42,7 +42,7 @@ export function GradeSheet({
         amount: amountByGrade.get(option.value),
       }))}
       selectedValue={selectedGrade}
-      footer={gradeValues.length > 0 && <Disclaimer />}
+      footer={amountByGrade.size > 0 && <Disclaimer />}
       {...sheetProps}
     />
   );

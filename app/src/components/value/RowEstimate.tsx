@@ -1,6 +1,7 @@
-import { formatDollars, type Estimate } from '@foldline/contract';
+import type { Estimate } from '@foldline/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatEstimatedValue } from '../../utils/labels';
 import { AppText } from '../AppText';
 import { SampleCaption } from './EstimateLabels';
 
@@ -23,12 +24,12 @@ export function RowEstimate({
       </AppText>
     );
   }
-  const isFromModel = estimate.method === 'model';
-  const amount = formatDollars(estimate.fairCents);
   return (
     <View style={[styles.column, { alignItems: align }]}>
-      <AppText variant="label">{isFromModel ? `≈ ${amount}` : amount}</AppText>
-      {isFromModel && (
+      <AppText variant="label">
+        {formatEstimatedValue(estimate.fairCents, estimate)}
+      </AppText>
+      {estimate.method === 'model' && (
         <AppText variant="badge" color="violet">
           AI estimate
         </AppText>

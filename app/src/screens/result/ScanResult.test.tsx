@@ -185,3 +185,40 @@ test('a sale that was left out shows its listing title', async () => {
 
   expect(await screen.findByText('Lot of 3 posters')).toBeOnTheScreen();
 });
+
+test.each([/^Condition/, /How we got this/])(
+  'the sheet behind %s marks an AI estimate at another grade as approximate',
+  async buttonName => {
+    const gradeValues = [{ grade: 'C9', fairCents: 120_00 }];
+    await renderResult({
+      valuation: createThinValuation(TYPICAL_ESTIMATE, { gradeValues }),
+    });
+
+    await press(buttonName);
+
+    expect(screen.getByText('≈ $120')).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  ['the same price keeps its id', '95', 1],
+  ['another price gets a new id', '950', 2],
+])(
+  'a failed sale sent again with %s',
+  async (_name, price, expectedIdCount) => {
+    const { api } = await renderResult(
+      {},
+      { 'POST /sales': replyWithError('unavailable') },
+    );
+    await press('Add a sale');
+    await fillField('Sold for', '95');
+    await press('Add this sale');
+
+    await fillField('Sold for', price);
+    await press('Add this sale');
+
+    const ids = api.listRequests('POST /sales').map(({ body }) => body.id);
+    expect(ids).toHaveLength(2);
+    expect(new Set(ids).size).toBe(expectedIdCount);
+  },
+);

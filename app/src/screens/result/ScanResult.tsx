@@ -115,7 +115,7 @@ export function ScanResult({
       {openSheet === 'grade' && (
         <GradeSheet
           selectedGrade={scan.conditionGrade}
-          gradeValues={valuation.gradeValues}
+          valuation={valuation}
           onSelect={conditionGrade => changeScan({ conditionGrade })}
           onClose={closeSheet}
         />

@@ -8,17 +8,14 @@ import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Divider } from '../../components/Divider';
 import { FeatureRow } from '../../components/FeatureRow';
-import { LoadError } from '../../components/LoadError';
 import { ListPanel, Panel } from '../../components/Panel';
 import { Pill } from '../../components/Pill';
+import { OwnSaleList } from '../../components/sales/OwnSaleList';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Sheet } from '../../components/Sheet';
-import { Skeleton } from '../../components/Skeleton';
 import type { EvidenceProps } from '../../components/value/EvidenceSheet';
+import { RelatedSalesSheet } from '../../components/value/RelatedSalesSheet';
 import { SaleRow } from '../../components/value/SaleList';
-import { useRelatedSales } from '../../hooks/useSales';
 import { space } from '../../styles/tokens';
 import { describeSelectedPrinting } from '../../utils/printings';
 
@@ -37,43 +34,17 @@ function RelatedSaleRow({ sale, grade }: { sale: Sale; grade: Grade }) {
   );
 }
 
-function AllSalesSheet({
-  record,
-  valuation,
-  onClose,
-}: EvidenceProps & { onClose: () => void }) {
-  const sales = useRelatedSales(record, 'all');
-  return (
-    <Sheet
-      title="Related sales"
-      description={`Newest first, compared with: ${describeSelectedPrinting(valuation)}.`}
-      onClose={onClose}
-      list={{
-        data: sales.data ?? [],
-        onEndReached: sales.onEndReached,
-        renderItem: ({ item }) => (
-          <>
-            <RelatedSaleRow sale={item} grade={valuation.conditionGrade} />
-            <Divider />
-          </>
-        ),
-      }}>
-      {sales.isLoading && <Skeleton height={160} />}
-      <LoadError resource={sales} />
-    </Sheet>
-  );
-}
-
-export function RelatedSales(props: EvidenceProps) {
+export function RelatedSales({ record, valuation }: EvidenceProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {
     comps,
     olderSales,
     excludedSales,
+    ownSales,
     compCount,
     exclusions,
     conditionGrade,
-  } = props.valuation;
+  } = valuation;
   const saleCount = compCount + sumBy(exclusions, ({ count }) => count);
   const sales = [...comps, ...olderSales, ...excludedSales].slice(
     0,
@@ -108,8 +79,20 @@ export function RelatedSales(props: EvidenceProps) {
           ))}
         </ListPanel>
       )}
+      {/* An own sale outlives its scan or poster, so it is removable here too. */}
+      {ownSales.length > 0 && <SectionTitle title="Sales you added" />}
+      <OwnSaleList sales={ownSales} />
       {isSheetOpen && (
-        <AllSalesSheet {...props} onClose={() => setIsSheetOpen(false)} />
+        <RelatedSalesSheet
+          title="Related sales"
+          description={`Newest first, compared with: ${describeSelectedPrinting(valuation)}.`}
+          record={record}
+          filter="all"
+          renderSale={sale => (
+            <RelatedSaleRow sale={sale} grade={conditionGrade} />
+          )}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

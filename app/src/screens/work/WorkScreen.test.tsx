@@ -10,6 +10,7 @@ import {
   fillField,
   press,
   renderScreen,
+  replyWithError,
   screen,
 } from '../../../../test/screens';
 
@@ -159,4 +160,40 @@ test('removes a poster from the want list', async () => {
   await press('Remove from want list');
 
   expect(screen.getByRole('button', { name: 'I want this' })).toBeVisible();
+});
+
+test('an added sale can be removed without its scan or poster', async () => {
+  const sale = createSale({ isOwn: true });
+  const { api } = await renderWork({
+    routes: {
+      'GET /catalog/works/:id/valuation': createValuation({ ownSales: [sale] }),
+      'DELETE /sales/:id': {},
+    },
+  });
+
+  await press('Remove the $250 sale');
+
+  expect(api.listRequests('DELETE /sales/:id')).toMatchObject([
+    { line: `DELETE /sales/${sale.id}` },
+  ]);
+});
+
+test('a page of sales that failed can be loaded again', async () => {
+  const route = 'GET /catalog/works/:id/sales';
+  const createPage = (source, nextOffset) => ({
+    sales: [createSale({ source })],
+    totalCount: 2,
+    nextOffset,
+  });
+  const { api } = await renderWork({
+    routes: { [route]: createPage('First House', 1) },
+  });
+  await press('All 4 sales');
+  api.setRoutes({ [route]: replyWithError('rate_limited') });
+  await press('Load more');
+  api.setRoutes({ [route]: createPage('Second House', null) });
+
+  await press('Load more');
+
+  expect(await screen.findByText('Second House')).toBeOnTheScreen();
 });
