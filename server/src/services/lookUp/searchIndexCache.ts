@@ -11,7 +11,7 @@ import { createCatalogCache } from '../recognition/catalogCache';
 /** Small enough that one batch blocks the event loop for a few milliseconds. */
 const BATCH_SIZE = 100;
 /** After an import, a search waits this long before it uses the previous index. */
-const RELOAD_TIMEOUT_MS = 2_000;
+const RELOAD_TIMEOUT_MS = 10_000;
 
 const PUBLIC_WORKS_SQL = `
   SELECT id, title, aliases, credits, year, us_year AS "usYear",
