@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { getPrior } from '../prior/priorPrice';
+import type { Identity } from '../../catalog/types';
+import { getPrior, getTypicalPrior } from '../prior/priorPrice';
 import type { IdentifiedSale, SaleRecord } from '../types';
 import { flagUnverifiedOriginals } from '../unverifiedOriginals';
 import { calibrateModel } from './calibration';
@@ -20,6 +21,20 @@ import type {
 
 const MIN_SALE_COUNT = 20;
 export const MIN_TITLE_COUNT = 5;
+/** The most that an ordinary work's guide price exceeds its typical price by. */
+const MAX_ORDINARY_GUIDE_RATIO = 3;
+
+/**
+ * Sales files favor famous titles, which would overprice every work that has no
+ * guide price. In art the artist accounts for fame, so every sale is a peer's.
+ */
+function isPeerOfUnguidedWorks(identity: Identity): boolean {
+  return (
+    identity.work.kind === 'art' ||
+    getPrior(identity).cents <=
+      getTypicalPrior(identity).cents * MAX_ORDINARY_GUIDE_RATIO
+  );
+}
 
 function hasEnoughSales({ printings }: Segment): boolean {
   return (
@@ -49,13 +64,19 @@ function fitPriceModel(sales: readonly IdentifiedSale[]): PriceModel | null {
   const guidedPrintings = printings.filter(
     ({ identity }) => getPrior(identity).source === 'guide',
   );
+  const ordinaryPrintings = printings.filter(({ identity }) =>
+    isPeerOfUnguidedWorks(identity),
+  );
   return {
     priceIndex,
     saleVariance,
     compsVerdictFactor: calibrateCompsVerdict(printings, saleVariance),
     fits: {
       guide: fitPrior({ ...segment, printings: guidedPrintings }, 'guide'),
-      typical: fitPrior(segment, 'typical'),
+      typical: fitPrior(
+        { ...segment, printings: ordinaryPrintings },
+        'typical',
+      ),
     },
   };
 }

@@ -75,13 +75,6 @@ export function findGuidePrinting({
 }: Identity): CatalogPrinting | undefined {
   if (printing.guidePriceCents) return printing;
   if (printing.type === 'reproduction') return undefined;
-  // A film's shop poster has none of the premium of its theater posters.
-  if (
-    work.kind === 'movie' &&
-    isShopSize(printing.sizeKey) &&
-    printing.variantKey === ''
-  )
-    return undefined;
   const candidates = work.printings.filter(
     ({ type, guidePriceCents }) => type !== 'reproduction' && guidePriceCents,
   );
@@ -91,6 +84,17 @@ export function findGuidePrinting({
     if (candidate.type === 'rerelease') return 6 + sizeDistance;
     return (candidate.variantKey === '' ? 2 : 4) + sizeDistance;
   });
+}
+
+/** Such a film poster has none of the premium of the title's theater posters. */
+function isShopPoster({ work, printing }: Identity): boolean {
+  const { sizeKey, variantKey, guidePriceCents } = printing;
+  return (
+    work.kind === 'movie' &&
+    isShopSize(sizeKey) &&
+    variantKey === '' &&
+    !guidePriceCents
+  );
 }
 
 /** The printing's guide price, else another printing's scaled, else the typical. */
@@ -110,5 +114,11 @@ export function getPrior(identity: Identity): Prior {
   }
   const factor =
     getFormatFactor(work.kind, printing) / getFormatFactor(work.kind, guided);
-  return { cents: scalePrice(cents, factor), source: 'guide' };
+  const maxCents = isShopPoster(identity)
+    ? getTypicalPrior(identity).cents
+    : Infinity;
+  return {
+    cents: Math.min(scalePrice(cents, factor), maxCents),
+    source: 'guide',
+  };
 }
