@@ -240,3 +240,13 @@ test.each([
     await expect(planFile(content)).rejects.toThrow(message);
   },
 );
+
+test('Excel’s "Unicode text" gives the posters of the UTF-8 file', async () => {
+  const text =
+    'Title\tYear\tNotes\r\nAmélie\t2001\t"Rolled, mint"\r\nTide\t1975\t\r\n';
+  const expected = await planFile(text);
+
+  const { posters } = await planFile(Buffer.from(`\uFEFF${text}`, 'utf16le'));
+
+  expect(posters).toEqual(expected.posters);
+});

@@ -27,6 +27,8 @@ const WORKBOOK_LIMITS = {
   unpackedMegabytes: 50,
 };
 const ZIP_SIGNATURE = 'PK\x03\x04';
+/** Starts Excel's "Unicode text", the one text format that has zero bytes. */
+const UTF16_BOM = '\xff\xfe';
 const CHUNK_BYTES = 16_384;
 const UNREADABLE_MESSAGE =
   'We couldn\'t read this file. Save it as .xlsx or "CSV UTF-8" and try again.';
@@ -44,12 +46,15 @@ async function openTables({
   bytes,
 }: SheetFile): Promise<RecordSource[][]> {
   const buffer = Buffer.from(bytes);
+  const signature = buffer.toString('latin1', 0, ZIP_SIGNATURE.length);
   // A phone's file provider may give a name without an extension.
   const isWorkbook =
     path.extname(fileName).toLowerCase() === '.xlsx' ||
-    buffer.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
+    signature === ZIP_SIGNATURE;
   if (!isWorkbook) {
-    if (buffer.includes(0)) throw new SheetError(UNREADABLE_MESSAGE);
+    if (buffer.includes(0) && !signature.startsWith(UTF16_BOM)) {
+      throw new SheetError(UNREADABLE_MESSAGE);
+    }
     return [createDelimitedSources(() => Readable.from(splitBytes(buffer)))];
   }
   try {
