@@ -45,7 +45,7 @@ export function useWorkValuation({ workId, ...query }: WorkRecord) {
     queryFn: () => api.getWorkValuation(workId, query),
     placeholderData: keepPreviousData,
   });
-  return useResource(valuation);
+  return { ...useResource(valuation), isOutdated: valuation.isPlaceholderData };
 }
 
 /** The works whose pages were opened on this phone, the latest first. */

@@ -32,12 +32,15 @@ interface WorkActionsProps {
   valuation: Valuation;
   /** Undefined leaves the new poster's grade assumed. */
   chosenGrade?: Grade;
+  /** True while `valuation` is still that of the previous choice. */
+  disabled: boolean;
 }
 
 export function WorkActions({
   work,
   valuation,
   chosenGrade,
+  disabled,
 }: WorkActionsProps) {
   const { printingId, printings } = valuation;
   const addPoster = useAddPoster();
@@ -77,12 +80,14 @@ export function WorkActions({
       <Button
         variant="secondary"
         label={wanted ? 'Change limit' : 'I want this'}
+        disabled={disabled}
         onPress={() => setOpenAction('want')}
         style={layout.fill}
       />
       <Button
         label="I own this"
         isBusy={addPoster.isPending}
+        disabled={disabled}
         onPress={() => setOpenAction('own')}
         style={layout.fill}
       />

@@ -197,3 +197,17 @@ test('a page of sales that failed can be loaded again', async () => {
 
   expect(await screen.findByText('Second House')).toBeOnTheScreen();
 });
+
+test.each(['I own this', 'I want this'])(
+  '"%s" waits for the chosen printing to load',
+  async name => {
+    const { api } = await renderWork();
+    api.setRoutes({
+      'GET /catalog/works/:id/valuation': () => new Promise(() => {}),
+    });
+
+    await press(/^1979 re-release/, 'radio');
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);

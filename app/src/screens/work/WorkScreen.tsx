@@ -48,6 +48,7 @@ export function WorkScreen({ route }: ScreenProps<'Work'>) {
               work={work}
               valuation={valuation}
               chosenGrade={conditionGrade}
+              disabled={resource.isOutdated}
             />
             <Disclaimer />
           </>
