@@ -60,10 +60,7 @@ export function useChangePrinting(record: OwnRecord) {
     async mutationFn(changes: PrintingChanges) {
       // Looked up now, because Undo must be compared with the switched poster.
       const poster = recordsView.getRecords()?.postersById.get(id);
-      if (!poster) return;
-      // A number read from a close-up must not replace one that the user typed.
-      const copyNumber = poster.copyNumber ?? changes.copyNumber;
-      await posters.editPoster(poster, { ...changes, copyNumber });
+      if (poster) await posters.editPoster(poster, changes);
     },
   });
   return 'scanId' in record ? updateScan : editPoster;
