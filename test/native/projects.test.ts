@@ -63,7 +63,7 @@ test('the image resizer patch is for the installed version', () => {
   );
 });
 
-test.each(['Camera', 'Microphone', 'PhotoLibrary'])(
+test.each(['Camera', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'])(
   'iOS describes the %s API, which a library links',
   name => {
     expect(readAppFile('ios/Foldline/Info.plist')).toContain(
