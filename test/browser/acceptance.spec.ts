@@ -180,7 +180,7 @@ test('11. Trends lock', async ({ app, page, user, photo }) => {
   await app.expectText('Trends are part of Premium');
   await checkScreen(page, 'trends-locked');
 
-  await app.setStoreAccount({ purchaseId: user.id, status: 'active' });
+  await user.setEntitlement();
   await page.reload();
   await app.tap('Trends', 'tab');
   await app.expectText('+33.3%');
