@@ -38,11 +38,11 @@ export const readYear: CellReader = (cell, format) => {
   const { text } = cell;
   if (/^\d{4}(?:[.,]0+)?$/.test(text))
     return { fields: { year: parseInt(text) } };
-  const edition = parseEdition(text);
   const [onlyYear, otherYear] = uniq(
-    (format.findDate(text) ?? text).match(YEAR) ?? [],
+    text.match(YEAR) ?? format.findDate(text)?.match(YEAR) ?? [],
   );
-  if (edition.type === 'rerelease' && edition.year && !otherYear) {
+  const edition = /[a-z]/i.test(text) ? parseEdition(text) : null;
+  if (edition?.type === 'rerelease' && edition.year && !otherYear) {
     return { fields: { year: edition.year, edition: text } };
   }
   if (DECADE.test(text)) return readDecade(cell, format);
