@@ -1,4 +1,8 @@
-import { TREND_WINDOWS, type Grade } from '@foldline/contract';
+import {
+  COMP_WINDOW_DAYS,
+  TREND_WINDOWS,
+  type Grade,
+} from '@foldline/contract';
 import { applyCompsRule } from './compsRule';
 import type { EpochDay } from './days';
 import { estimateValue } from './estimate';
@@ -43,14 +47,13 @@ function computeCompsValues(
   lastDay: EpochDay,
 ): Map<EpochDay, PointValue> {
   const values = new Map<EpochDay, PointValue>();
+  // The days on which a sale enters or leaves the window.
+  const changeDays = new Set(
+    sales.flatMap(({ soldDay }) => [soldDay, soldDay + COMP_WINDOW_DAYS + 1]),
+  );
   let range: PriceRange | null = null;
   for (let day = firstDay; day <= lastDay; day += 1) {
-    const haveCompsChanged =
-      day === firstDay ||
-      sales.some(
-        sale => isInCompWindow(sale, day) !== isInCompWindow(sale, day - 1),
-      );
-    if (haveCompsChanged) {
+    if (day === firstDay || changeDays.has(day)) {
       const comps = sales.filter(sale => isInCompWindow(sale, day));
       range = applyCompsRule(comps, grade);
     }
