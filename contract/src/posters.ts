@@ -91,7 +91,7 @@ export const savePosterSchema = z.object({
 });
 export type SavePosterInput = z.infer<typeof savePosterSchema>;
 
-const tagsSchema = z
+export const tagsSchema = z
   .array(
     z
       .string()

@@ -173,7 +173,7 @@ describe('a response lost after the server committed', () => {
     [
       'poster delete',
       'DELETE /posters',
-      (phone, id) => phone.app.posters.deletePoster(id),
+      (phone, id) => phone.app.posters.deletePosters([id]),
     ],
     [
       'collection create',

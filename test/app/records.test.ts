@@ -36,7 +36,7 @@ describe('the cache', () => {
 
   test("a deleted poster's images are removed at the next start", async () => {
     const { phone, user, poster } = await setUpCachedPoster();
-    await phone.app.posters.deletePoster(poster.id);
+    await phone.app.posters.deletePosters([poster.id]);
     await phone.syncEdits();
 
     await phone.restartApp();
@@ -124,7 +124,7 @@ describe('a connected network that cannot reach the server', () => {
         posterIds: [id],
       } = await fixture.createSignedInPhone([{}]);
       phone.proxy.injectFault('', fault);
-      await phone.app.posters.deletePoster(id);
+      await phone.app.posters.deletePosters([id]);
       await waitUntil(() => !phone.session.connectivity.isOnline());
 
       phone.proxy.clearFaults();
@@ -229,4 +229,15 @@ describe('exports', () => {
       'Night Ferry',
     );
   });
+});
+
+test('the sort order and layout survive a restart and a refetch', async () => {
+  const { phone } = await fixture.createSignedInPhone();
+  const preferences = { sortOrder: 'year', posterLayout: 'list' };
+  await phone.app.serverData.preferences.updateData(() => preferences);
+
+  await phone.restartApp();
+  await phone.app.serverData.refetchAll();
+
+  expect(phone.app.serverData.preferences.getData()).toEqual(preferences);
 });

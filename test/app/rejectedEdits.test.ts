@@ -196,8 +196,31 @@ test("a proxy's 404 page does not count as a completed delete", async () => {
     1,
   );
 
-  await phone.app.posters.deletePoster(id);
+  await phone.app.posters.deletePosters([id]);
   await phone.syncEdits();
 
   expect((await user.request('GET', `/posters/${id}`)).status).toBe(404);
+});
+
+test('a conflict names copy details, the decade and a sale', async () => {
+  const { phone, user, id } = await fixture.createPhoneWithTwoPosters();
+  phone.goOffline();
+  await phone.editPoster(id, {
+    decade: 1970,
+    backing: 'linen',
+    location: 'Study',
+    soldPriceCents: 300_50,
+    soldDate: '2020-05-01',
+  });
+  await user.editPoster(await user.getPoster(id), { location: 'Attic' });
+
+  await phone.syncEdits();
+
+  expect(phone.rejectedEdits[0].changes).toMatchObject([
+    { label: 'Decade', text: '1970s' },
+    { label: 'Backing', text: 'Linen-backed' },
+    { label: 'Kept in', text: 'Study', currentText: 'Attic' },
+    { label: 'Sold for', text: '$300.50' },
+    { label: 'Sold on', text: 'May 1, 2020' },
+  ]);
 });

@@ -30,7 +30,7 @@ const STEPS = {
   async deletePoster(phone) {
     const { posters } = phone.records;
     if (posters.length === POSTER_COUNT) {
-      await phone.app.posters.deletePoster(posters[0].id);
+      await phone.app.posters.deletePosters([posters[0].id]);
     }
   },
   async createCollection(phone, index) {

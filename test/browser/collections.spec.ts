@@ -97,7 +97,7 @@ test.describe('with three posters', () => {
   });
 
   test('home shows the total, cost and gain', async ({ app, page }) => {
-    await app.expectText('$600.00', '$120', '+$180', 'on 1 of 3 posters');
+    await app.expectText('$600.00', '$120.00', '+$180.00', 'on 1 of 3 posters');
     await checkScreen(page, 'collections');
   });
 
@@ -156,7 +156,7 @@ test.describe('with three posters', () => {
   }) => {
     await app.tapItem('Noir');
     await app.tap('Collection options');
-    await app.tap('Select posters to move');
+    await app.tap('Select posters');
     await app.tapItem('Dock Street', 'checkbox');
     await app.tapItem('Late Ferry', 'checkbox');
     await checkScreen(page, 'collection-select');

@@ -79,5 +79,5 @@ test('closing with unsaved changes asks first', async ({ app, page }) => {
 
   await app.tap('Close');
   await app.tap('Discard changes');
-  await app.expectText(/^No notes yet/);
+  await app.expectText('Add tags or notes');
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { posterSyncPageSchema } from '@foldline/contract';
+import { applyPhotoChange, posterSyncPageSchema } from '@foldline/contract';
 import { remove } from 'es-toolkit';
 import {
   createCollection,
@@ -55,6 +55,12 @@ export function createDefaultRoutes(records) {
     },
     'PATCH /posters/:id': ({ params, body }) =>
       updateRecord(posters, params.id, body.changes),
+    'PATCH /posters/:id/photos': ({ params, body }) =>
+      updateRecord(
+        posters,
+        params.id,
+        applyPhotoChange(findRecord(posters, params.id), body.change),
+      ),
     'DELETE /posters/:id': ({ params }) => removeRecord(posters, params.id),
     'GET /posters/:id/valuation': createValuation(),
     'GET /posters/:id/trend': createTrend(),

@@ -5,6 +5,15 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** Decorative: the control around it carries the role and state. */
+export function Checkbox({ isChecked }: { isChecked: boolean }) {
+  return (
+    <View style={[layout.centered, styles.box, isChecked && styles.checked]}>
+      {isChecked && <Icon name="check" size={12} color="white" />}
+    </View>
+  );
+}
+
 interface CheckboxRowProps {
   label: string;
   isChecked: boolean;
@@ -19,9 +28,7 @@ export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps) {
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       style={layout.row}>
-      <View style={[layout.centered, styles.box, isChecked && styles.checked]}>
-        {isChecked && <Icon name="check" size={12} color="white" />}
-      </View>
+      <Checkbox isChecked={isChecked} />
       <AppText variant="label" style={layout.fill}>
         {label}
       </AppText>

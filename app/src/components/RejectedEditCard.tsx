@@ -1,3 +1,4 @@
+import { formatCount } from '@foldline/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApplyEditsAgain, useDismissEdits } from '../hooks/useRejectedEdits';
@@ -10,6 +11,7 @@ import { ConfirmDialog } from './Dialog';
 import { FeatureRow } from './FeatureRow';
 import { Panel } from './Panel';
 import { Pill } from './Pill';
+import { PosterImage } from './PosterImage';
 import { showErrorToast } from './Toast';
 
 function Version(props: { caption: string; text: string; tone: Tone }) {
@@ -45,7 +47,7 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }) {
   const applyAgain = useApplyEditsAgain();
   const dismiss = useDismissEdits();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { editIds, targetName, deletesPoster } = edit;
+  const { editIds, targetName, deletesPoster, imageKeys } = edit;
   const applyEdits = () =>
     applyAgain.mutate(editIds, { onError: showErrorToast });
 
@@ -60,6 +62,13 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }) {
       {edit.changes.map(change => (
         <Comparison key={change.label} {...change} />
       ))}
+      {imageKeys.length > 0 && (
+        <View style={layout.wrapRow}>
+          {imageKeys.map(imageKey => (
+            <PosterImage key={imageKey} imageKey={imageKey} width={48} />
+          ))}
+        </View>
+      )}
       <View style={layout.wrapRow}>
         {edit.canApplyAgain &&
           (deletesPoster ? (
@@ -75,12 +84,19 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }) {
               onPress={applyEdits}
             />
           ))}
-        <Pill label="Dismiss" onPress={() => dismiss.mutate(editIds)} />
+        <Pill
+          label={
+            imageKeys.length > 0
+              ? `Discard ${formatCount(imageKeys.length, 'photo')}`
+              : 'Dismiss'
+          }
+          onPress={() => dismiss.mutate(editIds)}
+        />
       </View>
       {isConfirming && (
         <ConfirmDialog
           title={`Delete “${targetName}”?`}
-          message="Its photo and records are erased for good, with the changes from your other device."
+          message="Its photos and records are erased for good, with the changes from your other device."
           confirm={{
             label: 'Delete poster',
             variant: 'destructive',

@@ -15,7 +15,7 @@ export function RejectedEdits({ targetId }: { targetId?: string }) {
   return (
     <>
       {edits.slice(0, MAX_CARD_COUNT).map(edit => (
-        <RejectedEditCard key={edit.targetId} edit={edit} />
+        <RejectedEditCard key={edit.editIds[0]} edit={edit} />
       ))}
       {hiddenCount > 0 && (
         <AppText variant="detail" color="secondary" align="center">

@@ -112,7 +112,7 @@ test('an offline scan is listed and counts as unsent work', async () => {
   expect(getResult().scans).toMatchObject([
     { stage: 'offline', photoUri: 'file:///photo.jpg' },
   ]);
-  expect(getResult().unsent).toMatchObject({ scanCount: 1 });
+  expect(getResult().unsent).toMatchObject({ photoCount: 1 });
 });
 
 test('a read that needs the server fails at once while offline', async () => {

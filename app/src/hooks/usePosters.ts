@@ -1,4 +1,4 @@
-import type { Poster, PosterChanges } from '@foldline/contract';
+import type { Poster, PosterChanges, PosterSale } from '@foldline/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useUserServices } from './contexts';
 import { useRecordsSelector } from './useRecords';
@@ -6,6 +6,10 @@ import { useRecordsSelector } from './useRecords';
 /** `data` is null when the poster no longer exists. */
 export function usePoster(id: string) {
   return useRecordsSelector(records => records.postersById.get(id) ?? null);
+}
+
+export function useSoldPosters() {
+  return useRecordsSelector(records => records.soldPosters);
 }
 
 interface EditPosterInput {
@@ -33,8 +37,22 @@ export function useMovePosters() {
   });
 }
 
-/** Takes the id. Works offline. */
-export function useDeletePoster() {
+/** Works offline. Null values undo the sale. */
+export function useSetSale(posterId: string) {
   const { posters } = useUserServices();
-  return useMutation({ mutationFn: posters.deletePoster });
+  return useMutation({
+    mutationFn: (sale: PosterSale) => posters.setSale(posterId, sale),
+  });
+}
+
+/** Works offline. */
+export function useTagPosters() {
+  const { posters } = useUserServices();
+  return useMutation({ mutationFn: posters.tagPosters });
+}
+
+/** Takes the ids. Works offline. */
+export function useDeletePosters() {
+  const { posters } = useUserServices();
+  return useMutation({ mutationFn: posters.deletePosters });
 }

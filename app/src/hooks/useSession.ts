@@ -1,5 +1,6 @@
+import { partition } from 'es-toolkit';
 import { useStore } from 'zustand';
-import { isQueued } from '../services/edits/types';
+import { isPhotoUpload, isQueued } from '../services/edits/types';
 import { useDataContext, useUserServices } from './contexts';
 import { useScansToReview } from './useScans';
 
@@ -28,14 +29,14 @@ export function useSession() {
  */
 export function useUnsentWork() {
   const { editQueue, purchases } = useUserServices();
-  const editCount = useStore(
-    editQueue.store,
-    state => state.items.filter(isQueued).length,
-  );
+  const edits = useStore(editQueue.store, state => state.items);
+  // A rejected upload counts too, because its photo is only on this phone.
+  const [uploads, otherEdits] = partition(edits, isPhotoUpload);
+  const editCount = otherEdits.filter(isQueued).length;
   const scanCount = useScansToReview().filter(scan => !scan.imageKey).length;
   const purchaseCount = useStore(
     purchases.outboxStore,
     state => state.items.filter(entry => entry.proof).length,
   );
-  return { editCount, scanCount, purchaseCount };
+  return { editCount, photoCount: scanCount + uploads.length, purchaseCount };
 }

@@ -1,5 +1,6 @@
 import type { Share } from '@foldline/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { getShareQueryKey } from '../services/queryClient';
 import { useUserServices } from './contexts';
 import { useResource } from './useResource';
 
@@ -14,7 +15,7 @@ function useShare<Reply extends Share>(
   { getShare, createShare, deleteShare }: ShareEndpoints<Reply>,
 ) {
   const { queryClient } = useUserServices();
-  const queryKey = ['share', id];
+  const queryKey = getShareQueryKey(id);
   const query = useQuery({ queryKey, queryFn: () => getShare(id) });
   const mutation = useMutation({
     async mutationFn(isShared: boolean): Promise<Share> {
@@ -35,7 +36,15 @@ export type ShareControl = ReturnType<typeof useShare<Share>>;
 
 /** Whether a poster's artwork is shared, and its mutation. Needs a connection. */
 export function useArtworkShare(posterId: string) {
-  return useShare(posterId, useUserServices().api.artworkShares);
+  const { api, editQueue } = useUserServices();
+  return useShare(posterId, {
+    ...api.artworkShares,
+    async createShare(id) {
+      // A queued edit may relabel the photo as a receipt.
+      await editQueue.flushEdits();
+      return api.artworkShares.createShare(id);
+    },
+  });
 }
 
 /** Whether an own sale is shared, and its mutation. Needs a connection. */

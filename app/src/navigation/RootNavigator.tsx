@@ -6,6 +6,7 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+import { PosterPhotosScreen } from '../screens/photoViewer/PosterPhotosScreen';
 import { PosterDetailScreen } from '../screens/posterDetail/PosterDetailScreen';
 import { ProcessingScreen } from '../screens/processing/ProcessingScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
@@ -16,6 +17,7 @@ import { InsuranceReportScreen } from '../screens/settings/InsuranceReportScreen
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
 import { SignInEmailScreen } from '../screens/signIn/SignInEmailScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { SoldScreen } from '../screens/sold/SoldScreen';
 import { WorkScreen } from '../screens/work/WorkScreen';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
@@ -52,11 +54,13 @@ export function RootNavigator() {
       />
       <Stack.Screen name="PosterDetail" component={PosterDetailScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Sold" component={SoldScreen} />
       <Stack.Screen name="Work" component={WorkScreen} />
       <Stack.Group screenOptions={{ animation: 'fade' }}>
         <Stack.Screen name="Processing" component={ProcessingScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="PosterPhotos" component={PosterPhotosScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={MODAL_OPTIONS}>
         <Stack.Screen name="Scan" component={ScanScreen} />

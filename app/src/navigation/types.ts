@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type PaywallReason = 'scan_limit' | 'trends' | 'refresh' | 'settings';
 
+export type PosterFormSection = 'all' | 'copy' | 'notes';
+
 export type TabRoutes = {
   Collections: undefined;
   LookUp: undefined;
@@ -28,13 +30,15 @@ export type StackRoutes = {
   ManualEntry: { scanId: string };
   CollectionDetail: { collectionId: string };
   Search: undefined;
+  Sold: undefined;
   /** Without `collectionId`, the report covers every collection. */
   InsuranceReport: { collectionId?: string };
   /** Takes the work itself, so that its page opens at once and offline. */
   Work: { work: ValuedWork; printingId?: string };
   PosterDetail: { posterId: string; window?: TrendWindow };
   PhotoViewer: { imageKey: string; displayImageKey: string; title: string };
-  EditPoster: { posterId: string };
+  PosterPhotos: { posterId: string; imageKey: string };
+  EditPoster: { posterId: string; section?: PosterFormSection };
   /** With `nextScan`, subscribing continues to the camera. */
   Paywall: { reason: PaywallReason; nextScan?: StackRoutes['Scan'] };
 };

@@ -1,4 +1,4 @@
-import type { ImageSize } from '@foldline/contract';
+import { listPhotos, type ImageSize } from '@foldline/contract';
 import { createImageFiles, type ImageSource } from './imageFiles';
 import type { ServerData } from './records/serverData';
 import type { UserContext } from './session/userContext';
@@ -26,18 +26,15 @@ export function createImageCache(context: UserContext, serverData: ServerData) {
   const files = createImageFiles(context);
   const failedPrefetches = new Set<string>();
 
-  const getImageOwners = () =>
-    [
-      ...(serverData.getPosters() ?? []),
-      ...(serverData.scans.getData() ?? []),
-    ].flatMap(({ imageKey, displayImageKey }) =>
-      imageKey && displayImageKey ? { imageKey, displayImageKey } : [],
-    );
+  const listAllPhotos = () => [
+    ...(serverData.getPosters() ?? []).flatMap(listPhotos),
+    ...(serverData.scans.getData() ?? []),
+  ];
 
   const prefetchThumbnails = createSyncTask(context, async () => {
     await files.listing;
-    const sources = getImageOwners()
-      .map(owner => getPhotoSource(owner.displayImageKey, 'thumbnail'))
+    const sources = listAllPhotos()
+      .map(photo => getPhotoSource(photo.displayImageKey, 'thumbnail'))
       .filter(
         ({ fileName }) =>
           !files.hasFile(fileName) && !failedPrefetches.has(fileName),
@@ -57,7 +54,7 @@ export function createImageCache(context: UserContext, serverData: ServerData) {
 
   function deleteUnreferencedImages() {
     const referenced = new Set(
-      getImageOwners().flatMap(({ imageKey, displayImageKey }) => [
+      listAllPhotos().flatMap(({ imageKey, displayImageKey }) => [
         getPhotoSource(displayImageKey, 'thumbnail').fileName,
         getPhotoSource(displayImageKey, 'full').fileName,
         getPhotoSource(imageKey, 'full').fileName,
@@ -81,3 +78,5 @@ export function createImageCache(context: UserContext, serverData: ServerData) {
   const { loadImage, getCachedUri, deleteAllImages } = files;
   return { loadImage, getCachedUri, deleteAllImages, prefetchThumbnails };
 }
+
+export type ImageCache = ReturnType<typeof createImageCache>;

@@ -19,6 +19,8 @@ export const SCANS_QUERY_KEY = ['scan'] as const;
 export const getScanQueryKey = (id: string) =>
   [...SCANS_QUERY_KEY, id] as const;
 
+export const getShareQueryKey = (id: string) => ['share', id] as const;
+
 export const getImageQueryKey = (fileName?: string) =>
   ['image', fileName] as const;
 

@@ -29,6 +29,14 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
+  /** Two `halfField` children, which stack on a narrow phone. */
+  fieldPair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: space.lg,
+  },
+  halfField: { flexGrow: 1, width: 150 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   alignEnd: { alignItems: 'flex-end' },
 });

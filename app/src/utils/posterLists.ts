@@ -1,22 +1,28 @@
 import type { Poster } from '@foldline/contract';
+import { deburr, sortBy } from 'es-toolkit';
+import type { SortOrder } from '../config/preferences';
 
-export type SortOrder = 'value' | 'dateAdded' | 'year';
+const LEADING_ARTICLE = /^(?:the|an?) /;
 
 /** Smaller keys come first. A missing value or year sorts last. */
-const SORT_KEYS: Record<SortOrder, (poster: Poster) => number> = {
+const SORT_KEYS: Record<SortOrder, (poster: Poster) => number | string> = {
   value: poster => -(poster.currentValueCents ?? -1),
   dateAdded: poster => -Date.parse(poster.createdAt),
   year: poster => poster.year ?? Number.MAX_SAFE_INTEGER,
+  title: poster =>
+    deburr(poster.title).toLowerCase().replace(LEADING_ARTICLE, ''),
 };
 
 export function sortPosters<Item extends Poster>(
   posters: readonly Item[],
   order: SortOrder,
 ): Item[] {
-  return posters
-    .map(poster => ({ poster, key: SORT_KEYS[order](poster) }))
-    .sort((a, b) => a.key - b.key || (a.poster.id < b.poster.id ? -1 : 1))
-    .map(({ poster }) => poster);
+  const entries = posters.map(poster => ({
+    poster,
+    id: poster.id,
+    key: SORT_KEYS[order](poster),
+  }));
+  return sortBy(entries, ['key', 'id']).map(({ poster }) => poster);
 }
 
 /** The tags in use, the most frequent first. */
@@ -30,29 +36,4 @@ export function listTags(posters: readonly Poster[]): string[] {
         countB - countA || (tagA < tagB ? -1 : 1),
     )
     .map(([tag]) => tag);
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]|['’]/g, '')
-    .toLowerCase();
-}
-
-/** Finds posters with every word of a query in title, tags, seller or notes. */
-export function createPosterSearch<Item extends Poster>(
-  posters: readonly Item[],
-) {
-  const entries = posters.map(poster => ({
-    poster,
-    text: foldText(
-      [poster.title, ...poster.tags, poster.seller, poster.notes].join('\n'),
-    ),
-  }));
-  return function searchPosters(query: string): Item[] {
-    const words = foldText(query).split(/\s+/);
-    return entries
-      .filter(({ text }) => words.every(word => text.includes(word)))
-      .map(({ poster }) => poster);
-  };
 }

@@ -1,6 +1,7 @@
 import {
+  formatCents,
   formatCount,
-  formatSignedDollars,
+  formatSignedCents,
   SAMPLE_DATA_LABEL,
   type Totals,
 } from '@foldline/contract';
@@ -22,10 +23,29 @@ export function describeCaveats(totals: Totals): string {
   );
 }
 
-export function describeGain({ gainCents, gainCount, posterCount }: Totals) {
+/** The two amounts can overlap. Empty when the whole total is firm. */
+export function describeUncertainty(totals: Totals): string {
+  return joinDetails(
+    totals.opinionCount > 0 &&
+      `${formatCents(totals.opinionCents)} from guide or typical prices`,
+    totals.unconfirmedCount > 0 &&
+      `${formatCents(totals.unconfirmedCents)} in unconfirmed printings`,
+  );
+}
+
+type Gain = Pick<Totals, 'gainCents' | 'gainCount' | 'posterCount'>;
+
+export function describeGain({ gainCents, gainCount, posterCount }: Gain) {
   return {
     label: gainCents < 0 ? 'Loss' : 'Gain',
-    value: formatSignedDollars(gainCents),
+    value: formatSignedCents(gainCents),
     note: `on ${gainCount.toLocaleString('en-US')} of ${formatCount(posterCount, 'poster')}`,
+  };
+}
+
+export function describeRealizedGain(gain: Gain) {
+  return {
+    ...describeGain(gain),
+    label: gain.gainCents < 0 ? 'Realized loss' : 'Realized gain',
   };
 }

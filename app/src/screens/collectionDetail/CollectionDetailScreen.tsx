@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { chunk } from 'es-toolkit';
+import { useCallback, useMemo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { Pill } from '../../components/Pill';
 import { PinnedBar, useScrollState } from '../../components/PinnedBar';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
@@ -14,22 +16,24 @@ import { StateMessage } from '../../components/StateMessage';
 import { TopBar } from '../../components/TopBar';
 import { useCollection } from '../../hooks/useCollections';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePreferences } from '../../hooks/usePreferences';
 import type { Resource } from '../../hooks/useResource';
 import type { ScreenProps } from '../../navigation/types';
+import type { PosterView } from '../../services/edits/applyEdits';
 import type { CollectionView } from '../../services/records/recordsView';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { CollectionSummary } from './CollectionSummary';
-import { GridControls } from './GridControls';
+import { ListControls } from './ListControls';
 import { MenuButton } from './MenuButton';
-import { PosterTile } from './PosterTile';
+import { PosterListRow, PosterTile } from './PosterItems';
 import { SelectionBar } from './SelectionBar';
 import { usePosterFilter } from './usePosterFilter';
 import { useSelection } from './useSelection';
 
 const COLUMN_GAP = space.md;
 
-function PosterGrid({
+function PosterList({
   collection,
   resource,
 }: {
@@ -42,14 +46,31 @@ function PosterGrid({
   const tileWidth =
     (useWindowDimensions().width - 2 * space.page - COLUMN_GAP) / 2;
   const { isScrolled, scrollProps } = useScrollState();
-  const { selectedIds, toggleId, selectIds, endSelection } = useSelection(
-    collection.posters,
-  );
+  const isGrid = usePreferences().preferences.posterLayout === 'grid';
   const { posters, controlProps } = usePosterFilter(collection.posters);
+  // Of the filtered posters, so that no action applies to a hidden one.
+  const { selectedIds, toggleId, selectIds, endSelection } =
+    useSelection(posters);
+  // Not `numColumns`, which cannot change without losing the scroll position.
+  const rows = useMemo(() => chunk(posters, isGrid ? 2 : 1), [posters, isGrid]);
   const openPoster = useCallback(
     (posterId: string) => navigation.navigate('PosterDetail', { posterId }),
     [navigation],
   );
+
+  function renderPoster(poster: PosterView) {
+    const itemProps = {
+      poster,
+      isSelected: selectedIds?.has(poster.id),
+      onPress: selectedIds ? toggleId : openPoster,
+      onLongPress: toggleId,
+    };
+    return isGrid ? (
+      <PosterTile key={poster.id} width={tileWidth} {...itemProps} />
+    ) : (
+      <PosterListRow key={poster.id} {...itemProps} />
+    );
+  }
 
   return (
     <View style={layout.screen}>
@@ -60,6 +81,12 @@ function PosterGrid({
             surface="gradient"
             title={`${selectedIds.size} selected`}
             onExit={endSelection}
+            action={
+              <Pill
+                label="Select all"
+                onPress={() => selectIds(posters.map(({ id }) => id))}
+              />
+            }
           />
         ) : (
           <TopBar
@@ -75,16 +102,10 @@ function PosterGrid({
         )}
       </PinnedBar>
       <FlatList
-        data={posters}
-        numColumns={2}
-        renderItem={({ item }) => (
-          <PosterTile
-            poster={item}
-            width={tileWidth}
-            isSelected={selectedIds?.has(item.id)}
-            onPress={selectedIds ? toggleId : openPoster}
-            onLongPress={toggleId}
-          />
+        data={rows}
+        keyExtractor={row => row.map(({ id }) => id).join()}
+        renderItem={({ item: row }) => (
+          <View style={isGrid && styles.gridRow}>{row.map(renderPoster)}</View>
         )}
         ListHeaderComponent={
           <>
@@ -94,7 +115,7 @@ function PosterGrid({
                 <OfflineBanner />
               </View>
             )}
-            {collection.posterCount > 0 && <GridControls {...controlProps} />}
+            {collection.posterCount > 0 && <ListControls {...controlProps} />}
           </>
         }
         ListEmptyComponent={
@@ -106,10 +127,9 @@ function PosterGrid({
             />
           </View>
         }
-        initialNumToRender={3}
-        maxToRenderPerBatch={4}
+        initialNumToRender={isGrid ? 3 : 10}
+        maxToRenderPerBatch={isGrid ? 4 : 10}
         windowSize={5}
-        columnWrapperStyle={styles.gridRow}
         contentContainerStyle={{
           paddingBottom: insets.bottom + SCAN_BUTTON_CLEARANCE,
         }}
@@ -119,8 +139,7 @@ function PosterGrid({
       {selectedIds ? (
         <SelectionBar
           collectionId={collection.id}
-          posterIds={[...selectedIds]}
-          onSelectAll={() => selectIds(posters.map(({ id }) => id))}
+          posters={posters.filter(({ id }) => selectedIds.has(id))}
           onDone={endSelection}
         />
       ) : (
@@ -137,7 +156,7 @@ export function CollectionDetailScreen({
   if (!collection.data)
     return <RecordUnavailable noun="collection" resource={collection} />;
   return (
-    <PosterGrid
+    <PosterList
       key={collection.data.id}
       collection={collection.data}
       resource={collection}
@@ -147,5 +166,9 @@ export function CollectionDetailScreen({
 
 const styles = StyleSheet.create({
   banner: { paddingTop: space.lg, paddingHorizontal: space.page },
-  gridRow: { gap: COLUMN_GAP, paddingHorizontal: space.page },
+  gridRow: {
+    flexDirection: 'row',
+    gap: COLUMN_GAP,
+    paddingHorizontal: space.page,
+  },
 });

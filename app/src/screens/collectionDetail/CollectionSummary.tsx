@@ -1,9 +1,9 @@
-import { formatCents, formatDollars } from '@foldline/contract';
+import { formatCents } from '@foldline/contract';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Disclaimer } from '../../components/Disclaimer';
 import { Figure } from '../../components/Figure';
 import { HeroHeader } from '../../components/HeroHeader';
+import { TotalFootnotes } from '../../components/value/TotalFootnotes';
 import type { CollectionView } from '../../services/records/recordsView';
 import { space } from '../../styles/tokens';
 import { joinDetails } from '../../utils/labels';
@@ -34,12 +34,12 @@ export function CollectionSummary({
           label="Posters"
           value={totals.posterCount.toLocaleString('en-US')}
         />
-        <Statistic label="Cost" value={formatDollars(totals.costCents)} />
+        <Statistic label="Cost" value={formatCents(totals.costCents)} />
         {totals.posterCount > 0 && (
           <Statistic label={`${gain.label} ${gain.note}`} value={gain.value} />
         )}
       </View>
-      <Disclaimer color="ink" align="left" />
+      <TotalFootnotes totals={totals} />
     </HeroHeader>
   );
 }

@@ -37,7 +37,7 @@ export function MenuButton({
           {collection.posterCount > 0 && (
             <MenuRow
               icon="circle-check"
-              label="Select posters to move"
+              label="Select posters"
               onPress={startSelection}
             />
           )}

@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
+import { usePreferences } from '../../hooks/usePreferences';
 import type { PosterView } from '../../services/edits/applyEdits';
-import { listTags, sortPosters, type SortOrder } from '../../utils/posterLists';
+import { listTags, sortPosters } from '../../utils/posterLists';
 
-/** The sorted and filtered posters, and the props of their `GridControls`. */
+/** The sorted and filtered posters, and the props of their `ListControls`. */
 export function usePosterFilter(allPosters: PosterView[]) {
-  const [order, setOrder] = useState<SortOrder>('dateAdded');
+  const order = usePreferences().preferences.sortOrder;
   const [requestedTag, setRequestedTag] = useState<string | null>(null);
 
   const tags = useMemo(() => listTags(allPosters), [allPosters]);
@@ -23,12 +24,6 @@ export function usePosterFilter(allPosters: PosterView[]) {
 
   return {
     posters,
-    controlProps: {
-      order,
-      tags,
-      selectedTag,
-      onSort: setOrder,
-      onFilter: setRequestedTag,
-    },
+    controlProps: { tags, selectedTag, onFilter: setRequestedTag },
   };
 }

@@ -1,4 +1,4 @@
-import { formatCount, formatDollars } from '@foldline/contract';
+import { formatCents, formatCount } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -73,9 +73,7 @@ export const CollectionRow = memo(function CollectionRow({
             <AppText variant="strong" numberOfLines={2} style={layout.shrink}>
               {name}
             </AppText>
-            <AppText variant="strong">
-              {formatDollars(totals.totalCents)}
-            </AppText>
+            <AppText variant="strong">{formatCents(totals.totalCents)}</AppText>
           </View>
           <AppText variant="caption" color="secondary" numberOfLines={2}>
             {joinDetails(

@@ -2,10 +2,10 @@ import { formatCents, formatCount, type Totals } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Disclaimer } from '../../components/Disclaimer';
 import { Figure, FigureSkeleton } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { TotalFootnotes } from '../../components/value/TotalFootnotes';
 import { useAccount } from '../../hooks/useAccount';
 import { layout } from '../../styles/layout';
 import { colors, radius, space } from '../../styles/tokens';
@@ -74,7 +74,7 @@ export function CollectionsHeader({
             )}
           </AppText>
           <View style={styles.disclaimer}>
-            <Disclaimer color="ink" align="left" />
+            <TotalFootnotes totals={totals} />
           </View>
         </>
       )}

@@ -24,6 +24,7 @@ import { CollectionsHeader } from './CollectionsHeader';
 import { CostAndGain } from './CostAndGain';
 import { NoCollections } from './NoCollections';
 import { ScansToReview } from './ScansToReview';
+import { SoldRow } from './SoldRow';
 
 export function CollectionsScreen() {
   const records = useRecords();
@@ -52,7 +53,9 @@ export function CollectionsScreen() {
             </PanelRow>
           ),
           ListFooterComponent: (
-            <View style={{ height: SCAN_BUTTON_CLEARANCE + space.lg }} />
+            <View style={{ paddingBottom: SCAN_BUTTON_CLEARANCE + space.lg }}>
+              <SoldRow />
+            </View>
           ),
         }}>
         {records.data && <OfflineBanner />}

@@ -1,4 +1,4 @@
-import { formatCount, formatDollars, type Totals } from '@foldline/contract';
+import { formatCents, formatCount, type Totals } from '@foldline/contract';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
@@ -52,7 +52,7 @@ export function CostAndGain({ totals }: { totals: Totals }) {
         icon="receipt"
         background="lavender"
         label="Cost"
-        value={formatDollars(totals.costCents)}
+        value={formatCents(totals.costCents)}
         note={formatCount(totals.purchaseCount, 'purchase')}
       />
       <AmountTile

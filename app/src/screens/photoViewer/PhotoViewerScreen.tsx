@@ -1,74 +1,8 @@
-import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { LightStatusBar } from '../../components/LightStatusBar';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { TopBar } from '../../components/TopBar';
-import { useFullPhoto } from '../../hooks/useImages';
-import type { Resource } from '../../hooks/useResource';
 import type { ScreenProps } from '../../navigation/types';
-import { layout } from '../../styles/layout';
-import { colors } from '../../styles/tokens';
-import { ZoomableImage } from './ZoomableImage';
+import { PhotoView } from './PhotoView';
 
-function PhotoStatus({ photo }: { photo: Resource<string> }) {
-  if (!photo.error)
-    return <ActivityIndicator aria-label="Loading" color={colors.white} />;
-  const isOffline = photo.error.code === 'offline';
-  return (
-    <>
-      <AppText color="white" align="center">
-        {isOffline
-          ? 'This photo will show when you are online.'
-          : 'This photo did not load.'}
-      </AppText>
-      {!isOffline && (
-        <Button variant="secondary" label="Retry" onPress={photo.refetch} />
-      )}
-    </>
-  );
-}
-
+/** The one photo of a scan. */
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
-  const { imageKey, displayImageKey, title } = route.params;
-  const [shownKey, setShownKey] = useState(displayImageKey);
-  const photo = useFullPhoto(shownKey);
-  const segments = [
-    { value: displayImageKey, label: 'Poster' },
-    { value: imageKey, label: 'Whole photo' },
-  ];
-
-  return (
-    <SafeAreaView edges={['bottom']} style={styles.screen}>
-      <LightStatusBar />
-      <TopBar exit="close" surface="photo" title={title} />
-      {photo.data ? (
-        <ZoomableImage
-          key={shownKey}
-          uri={photo.data}
-          label={`Photo of ${title}`}
-        />
-      ) : (
-        <View style={[layout.content, layout.middle]}>
-          <PhotoStatus photo={photo} />
-        </View>
-      )}
-      {imageKey !== displayImageKey && (
-        <View style={layout.content}>
-          <SegmentedControl
-            label="View"
-            segments={segments}
-            value={shownKey}
-            onChange={setShownKey}
-          />
-        </View>
-      )}
-    </SafeAreaView>
-  );
+  const { title, ...photo } = route.params;
+  return <PhotoView title={title} photo={photo} />;
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.viewfinder },
-});

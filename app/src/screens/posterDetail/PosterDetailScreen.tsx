@@ -1,12 +1,11 @@
-import { useState } from 'react';
+import { isSold } from '@foldline/contract';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Disclaimer } from '../../components/Disclaimer';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
-import { Pill } from '../../components/Pill';
 import { PinnedBar, useScrollState } from '../../components/PinnedBar';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { RejectedEdits } from '../../components/RejectedEdits';
@@ -18,24 +17,34 @@ import { usePoster } from '../../hooks/usePosters';
 import { usePosterValuation } from '../../hooks/useValuation';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../styles/layout';
-import { describeIdentity, joinDetails } from '../../utils/labels';
 import { CurrentValuePanel } from './CurrentValuePanel';
+import { PhotosSection } from './PhotosSection';
+import { PosterHeading } from './PosterHeading';
 import { PosterHero } from './PosterHero';
 import { PosterMenu } from './PosterMenu';
-import { PosterRecords } from './PosterRecords';
+import { CopySection, NotesSection } from './PosterRecords';
 import { RecentSales } from './RecentSales';
+import { SalePanel } from './SalePanel';
+import { SaleSheet } from './SaleSheet';
 
-export function PosterDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'PosterDetail'>) {
+export function PosterDetailScreen({ route }: ScreenProps<'PosterDetail'>) {
   const { posterId, window = 90 } = route.params;
   const resource = usePoster(posterId);
   const valuation = usePosterValuation(posterId);
   const insets = useSafeAreaInsets();
   const { isScrolled, scrollProps } = useScrollState();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'sale' | null>(null);
   const poster = resource.data;
+  const isOwned = !poster || !isSold(poster);
+  const closeSheet = () => setOpenSheet(null);
+  const openSaleSheet = () => setOpenSheet('sale');
+
+  // A sale replaces the value at the top of the screen.
+  useEffect(() => {
+    if (!isOwned) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isOwned]);
+
   // A poster that another device added is fetched along with its valuation.
   if (!poster)
     return (
@@ -55,63 +64,66 @@ export function PosterDetailScreen({
           title={isScrolled && poster.title}
           action={
             <View style={layout.wrapRow}>
-              <ShareCardButton record={{ posterId }} surface={surface} />
+              {isOwned && (
+                <ShareCardButton record={{ posterId }} surface={surface} />
+              )}
               <IconButton
                 icon="ellipsis"
                 label="Poster options"
                 surface={surface}
-                onPress={() => setIsMenuOpen(true)}
+                onPress={() => setOpenSheet('menu')}
               />
             </View>
           }
         />
       </PinnedBar>
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         {...scrollProps}>
         <PosterHero poster={poster} />
         <View style={layout.content}>
-          <View style={layout.row}>
-            <View style={layout.fill}>
-              <AppText role="heading" variant="section">
-                {poster.title}
-              </AppText>
-              <AppText variant="detail" color="secondary">
-                {joinDetails(describeIdentity(poster), poster.conditionGrade)}
-              </AppText>
-            </View>
-            <Pill
-              label="Edit"
-              onPress={() => navigation.navigate('EditPoster', { posterId })}
-            />
-          </View>
-          {poster.isPending && (
-            <Banner
-              tone="caution"
-              icon="clock"
-              title="Pending"
-              message={
-                poster.isValueOutdated
-                  ? 'The value below is from before your changes. It is updated once they have been sent.'
-                  : 'Your changes are saved on this phone and will be sent by themselves.'
-              }
-            />
-          )}
+          <PosterHeading poster={poster} />
           <RejectedEdits targetId={posterId} />
-          <CurrentValuePanel poster={poster} valuation={valuation.data} />
-          <TrendSection
-            record={{ posterId }}
-            estimate={poster.estimate}
-            initialWindow={window}
-          />
-          <Disclaimer />
-          <RecentSales posterId={posterId} resource={valuation} />
-          <PosterRecords poster={poster} />
+          {isOwned ? (
+            <>
+              <CurrentValuePanel poster={poster} valuation={valuation.data} />
+              <TrendSection
+                record={{ posterId }}
+                estimate={poster.estimate}
+                initialWindow={window}
+              />
+              <Disclaimer />
+            </>
+          ) : (
+            <SalePanel poster={poster} onEdit={openSaleSheet} />
+          )}
+          <PhotosSection poster={poster} />
+          <CopySection poster={poster} />
+          <NotesSection poster={poster} />
+          {isOwned && (
+            <>
+              <RecentSales posterId={posterId} resource={valuation} />
+              <Button
+                variant="secondary"
+                icon="tag"
+                label="Mark as sold"
+                onPress={openSaleSheet}
+              />
+            </>
+          )}
           <ShareArtworkRow poster={poster} />
         </View>
       </ScrollView>
-      {isMenuOpen && (
-        <PosterMenu poster={poster} onClose={() => setIsMenuOpen(false)} />
+      {openSheet === 'menu' && (
+        <PosterMenu
+          poster={poster}
+          onMarkSold={openSaleSheet}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'sale' && (
+        <SaleSheet poster={poster} onClose={closeSheet} />
       )}
     </View>
   );

@@ -12,7 +12,7 @@ import { shadows } from '../../styles/shadows';
 import { colors, sizes } from '../../styles/tokens';
 
 export function PosterHero({ poster }: { poster: Poster }) {
-  const { imageKey, displayImageKey, title } = poster;
+  const { id: posterId, imageKey, displayImageKey } = poster;
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const uri = useThumbnailUri(displayImageKey);
@@ -26,7 +26,7 @@ export function PosterHero({ poster }: { poster: Poster }) {
   );
   if (!imageKey || !displayImageKey) {
     return (
-      <HeroHeader background={background}>
+      <HeroHeader hasTopBar background={background}>
         <View style={layout.centered}>
           <PosterFrame
             uri={null}
@@ -39,15 +39,11 @@ export function PosterHero({ poster }: { poster: Poster }) {
     );
   }
   return (
-    <HeroHeader background={background}>
+    <HeroHeader hasTopBar background={background}>
       <Touchable
         aria-label="View photo"
         onPress={() =>
-          navigation.navigate('PhotoViewer', {
-            imageKey,
-            displayImageKey,
-            title,
-          })
+          navigation.navigate('PosterPhotos', { posterId, imageKey })
         }
         style={layout.centered}>
         <PosterFrame

@@ -1,4 +1,4 @@
-import type { Poster } from '@foldline/contract';
+import { isSold, type Poster } from '@foldline/contract';
 import { useState } from 'react';
 import { MovePostersSheet } from '../../components/collection/MovePostersSheet';
 import { ConfirmDialog } from '../../components/Dialog';
@@ -6,23 +6,27 @@ import { DividedList } from '../../components/Divider';
 import { MenuRow } from '../../components/MenuRow';
 import { Sheet } from '../../components/Sheet';
 import { showErrorToast } from '../../components/Toast';
-import { useDeletePoster } from '../../hooks/usePosters';
+import { useCollection } from '../../hooks/useCollections';
+import { useDeletePosters } from '../../hooks/usePosters';
 import { useGoBack } from '../../navigation/useGoBack';
 
 export function PosterMenu({
   poster,
+  onMarkSold,
   onClose,
 }: {
   poster: Poster;
+  onMarkSold: () => void;
   onClose: () => void;
 }) {
   const goBack = useGoBack();
-  const deletePoster = useDeletePoster();
+  const deletePosters = useDeletePosters();
+  const collection = useCollection(poster.collectionId).data;
   const [action, setAction] = useState<'move' | 'delete' | null>(null);
 
   function confirmDelete() {
     onClose();
-    deletePoster.mutateAsync(poster.id).then(goBack, showErrorToast);
+    deletePosters.mutateAsync([poster.id]).then(goBack, showErrorToast);
   }
 
   if (action === 'move')
@@ -38,7 +42,7 @@ export function PosterMenu({
     return (
       <ConfirmDialog
         title="Delete this poster?"
-        message="Its photo, purchase details and notes are erased. This cannot be undone."
+        message="Its photos, purchase details and notes are erased. This cannot be undone."
         confirm={{
           label: 'Delete poster',
           variant: 'destructive',
@@ -49,13 +53,19 @@ export function PosterMenu({
     );
   }
   return (
-    <Sheet title={poster.title} onClose={onClose}>
+    <Sheet
+      title={poster.title}
+      description={collection ? `Collection: ${collection.name}` : undefined}
+      onClose={onClose}>
       <DividedList>
         <MenuRow
           icon="layer-group"
           label="Move to another collection"
           onPress={() => setAction('move')}
         />
+        {!isSold(poster) && (
+          <MenuRow icon="tag" label="Mark as sold" onPress={onMarkSold} />
+        )}
         <MenuRow
           icon="trash"
           label="Delete"

@@ -1,98 +1,116 @@
-import {
-  computeTotals,
-  formatCents,
-  formatDate,
-  KIND_LABELS,
-  type Poster,
-} from '@foldline/contract';
+import { computeTotals, type Poster } from '@foldline/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { DetailRow } from '../../components/DetailRow';
+import type { IconName } from '../../components/Icon';
+import { Pill } from '../../components/Pill';
 import { ListPanel, Panel } from '../../components/Panel';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useCollection } from '../../hooks/useCollections';
+import type { PosterFormSection } from '../../navigation/types';
 import { layout } from '../../styles/layout';
-import { formatGrade, formatRarity, formatSize } from '../../utils/labels';
+import { space } from '../../styles/tokens';
+import { listCopyBadges, listCopyRows } from '../../utils/copyText';
 import { getDirection } from '../../utils/priceDirection';
 import { describeGain } from '../../utils/totalsText';
+import { EmptySectionRow } from './EmptySectionRow';
 
-const MISSING = 'Not recorded';
+interface RecordSectionProps {
+  posterId: string;
+  section: PosterFormSection;
+  title: string;
+  isEmpty: boolean;
+  /** Replaces the whole section while `isEmpty`. */
+  emptyRow: { icon: IconName; title: string; description: string };
+  children: ReactNode;
+}
 
 function RecordSection({
+  posterId,
+  section,
   title,
+  isEmpty,
+  emptyRow,
   children,
-}: {
-  title: string;
-  children: ReactNode;
-}) {
+}: RecordSectionProps) {
+  const navigation = useNavigation();
+  const openForm = () =>
+    navigation.navigate('EditPoster', { posterId, section });
+  if (isEmpty) return <EmptySectionRow {...emptyRow} onPress={openForm} />;
   return (
     <View style={layout.stack}>
-      <SectionTitle title={title} />
-      <ListPanel>{children}</ListPanel>
+      <SectionTitle
+        title={title}
+        action={
+          <Pill
+            label="Edit"
+            aria-label={`Edit ${title.toLowerCase()}`}
+            onPress={openForm}
+          />
+        }
+      />
+      {children}
     </View>
   );
 }
 
-function PurchaseSection({ poster }: { poster: Poster }) {
-  const { purchasePriceCents, purchaseDate, seller } = poster;
+export function CopySection({ poster }: { poster: Poster }) {
+  const badges = listCopyBadges(poster);
+  const rows = listCopyRows(poster);
   const totals = computeTotals([poster]);
   const gain = describeGain(totals);
   return (
-    <RecordSection title="Purchase">
-      <DetailRow
-        label="Price"
-        value={
-          purchasePriceCents === null
-            ? MISSING
-            : formatCents(purchasePriceCents)
-        }
-      />
-      {totals.gainCount > 0 && (
-        <DetailRow
-          label={gain.label}
-          value={gain.value}
-          valueColor={getDirection(totals.gainCents).color}
-        />
-      )}
-      <DetailRow
-        label="Date"
-        value={purchaseDate ? formatDate(purchaseDate) : MISSING}
-      />
-      <DetailRow label="Seller" value={seller ?? MISSING} />
+    <RecordSection
+      posterId={poster.id}
+      section="copy"
+      title="This copy"
+      isEmpty={badges.length === 0 && rows.length === 0}
+      emptyRow={{
+        icon: 'scroll',
+        title: 'Describe this copy',
+        description: 'Backing, signature, where it is kept, what you paid',
+      }}>
+      <ListPanel>
+        {badges.length > 0 && (
+          <View style={[layout.wrapRow, styles.badges]}>
+            {badges.map(label => (
+              <Badge key={label} label={label} />
+            ))}
+          </View>
+        )}
+        {rows.map(row => (
+          <DetailRow key={row.label} {...row} />
+        ))}
+        {totals.gainCount > 0 && (
+          <DetailRow
+            label={gain.label}
+            value={gain.value}
+            valueColor={getDirection(totals.gainCents).color}
+          />
+        )}
+      </ListPanel>
     </RecordSection>
   );
 }
 
-function IdentificationSection({ poster }: { poster: Poster }) {
-  const collection = useCollection(poster.collectionId).data;
+export function NotesSection({
+  poster: { id, tags, notes },
+}: {
+  poster: Poster;
+}) {
   return (
-    <RecordSection title="Identification">
-      <DetailRow label="Kind" value={KIND_LABELS[poster.kind]} />
-      <DetailRow label="Year" value={String(poster.year ?? MISSING)} />
-      <DetailRow label="Printing" value={poster.edition ?? 'Original'} />
-      <DetailRow label="Size" value={formatSize(poster.sizeLabel ?? MISSING)} />
-      {poster.credits.length > 0 && (
-        <DetailRow
-          label="Credits"
-          value={poster.credits.slice(0, 4).join(', ')}
-        />
-      )}
-      <DetailRow
-        label="Rarity"
-        value={formatRarity(poster.rarity, poster.isRarityEstimated)}
-      />
-      <DetailRow label="Condition" value={formatGrade(poster.conditionGrade)} />
-      {collection && <DetailRow label="Collection" value={collection.name} />}
-    </RecordSection>
-  );
-}
-
-function NotesSection({ poster: { tags, notes } }: { poster: Poster }) {
-  return (
-    <View style={layout.stack}>
-      <SectionTitle title="Tags and notes" />
+    <RecordSection
+      posterId={id}
+      section="notes"
+      title="Tags and notes"
+      isEmpty={tags.length === 0 && notes === ''}
+      emptyRow={{
+        icon: 'pen',
+        title: 'Add tags or notes',
+        description: 'Its story, its flaws, words to find it by',
+      }}>
       <Panel style={layout.stack}>
         {tags.length > 0 && (
           <View style={layout.wrapRow}>
@@ -101,20 +119,10 @@ function NotesSection({ poster: { tags, notes } }: { poster: Poster }) {
             ))}
           </View>
         )}
-        <AppText selectable color={notes ? 'ink' : 'secondary'}>
-          {notes || 'No notes yet. Tap Edit to add some.'}
-        </AppText>
+        {notes !== '' && <AppText selectable>{notes}</AppText>}
       </Panel>
-    </View>
+    </RecordSection>
   );
 }
 
-export function PosterRecords({ poster }: { poster: Poster }) {
-  return (
-    <>
-      <PurchaseSection poster={poster} />
-      <NotesSection poster={poster} />
-      <IdentificationSection poster={poster} />
-    </>
-  );
-}
+const styles = StyleSheet.create({ badges: { paddingVertical: space.md } });

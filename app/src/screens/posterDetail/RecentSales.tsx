@@ -1,7 +1,6 @@
 import type { Valuation } from '@foldline/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { InlineLoadError } from '../../components/InlineLoadError';
 import { Pill } from '../../components/Pill';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -29,21 +28,13 @@ export function RecentSales({
     0,
     SHOWN_SALE_COUNT,
   );
+  if (sales.length === 0) return null;
   return (
     <View>
       <SectionTitle
         title="Recent sales"
-        action={
-          sales.length > 0 && (
-            <Pill label="View all" onPress={() => setIsSheetOpen(true)} />
-          )
-        }
+        action={<Pill label="View all" onPress={() => setIsSheetOpen(true)} />}
       />
-      {sales.length === 0 && (
-        <AppText variant="detail" color="secondary">
-          We hold no US sales of this printing.
-        </AppText>
-      )}
       <SaleList sales={sales} grade={valuation.conditionGrade} />
       {isSheetOpen && (
         <EvidenceSheet

@@ -1,8 +1,8 @@
-import { formatCount, type Poster } from '@foldline/contract';
+import { formatCount, isSold, type Poster } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { BottomBar } from '../../components/BottomBar';
 import { Disclaimer } from '../../components/Disclaimer';
 import { Divider } from '../../components/Divider';
@@ -11,11 +11,13 @@ import { StateMessage } from '../../components/StateMessage';
 import { TextField } from '../../components/TextField';
 import { PosterRow } from '../../components/ThumbnailRow';
 import { TopBar } from '../../components/TopBar';
+import { RowEstimate } from '../../components/value/RowEstimate';
 import { useRecords } from '../../hooks/useRecords';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
-import { formatValue, joinDetails } from '../../utils/labels';
-import { createPosterSearch, sortPosters } from '../../utils/posterLists';
+import { formatSize, joinDetails } from '../../utils/labels';
+import { sortPosters } from '../../utils/posterLists';
+import { createPosterSearch } from '../../utils/posterSearch';
 
 function ResultRow({ poster }: { poster: Poster }) {
   const navigation = useNavigation();
@@ -27,12 +29,18 @@ function ResultRow({ poster }: { poster: Poster }) {
       subtitle={joinDetails(
         poster.year,
         poster.conditionGrade,
+        poster.sizeLabel && formatSize(poster.sizeLabel),
+        poster.location,
         poster.tags.join(', '),
       )}
       onPress={() =>
         navigation.navigate('PosterDetail', { posterId: poster.id })
       }>
-      <AppText variant="label">{formatValue(poster.currentValueCents)}</AppText>
+      {isSold(poster) ? (
+        <Badge label="Sold" />
+      ) : (
+        <RowEstimate estimate={poster.estimate} />
+      )}
     </PosterRow>
   );
 }
@@ -57,7 +65,7 @@ export function SearchScreen() {
         <TextField
           label="Search your posters"
           note={formatCount(results.length, 'poster')}
-          placeholder="Title, tag, seller or note"
+          placeholder="Title, year, name, format or place"
           autoFocus
           autoCorrect={false}
           clearButtonMode="while-editing"

@@ -4,10 +4,10 @@ import { useSession, useUnsentWork } from '../../hooks/useSession';
 
 export function SignOutDialog({ onCancel }: { onCancel: () => void }) {
   const { signOut } = useSession();
-  const { editCount, scanCount, purchaseCount } = useUnsentWork();
+  const { editCount, photoCount, purchaseCount } = useUnsentWork();
   const unsentWork = Object.entries({
     change: editCount,
-    photo: scanCount,
+    photo: photoCount,
     purchase: purchaseCount,
   })
     .filter(([, count]) => count > 0)

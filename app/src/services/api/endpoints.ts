@@ -26,8 +26,10 @@ import {
   type AccountChanges,
   type CollectionFields,
   type ImportOptions,
+  type DeletePosterQuery,
   type NewPoster,
   type OwnSaleInput,
+  type PhotoEdit,
   type PosterEdit,
   type PrintingCheckQuery,
   type PurchaseSubmission,
@@ -111,8 +113,10 @@ export function createApi({ sendRequest }: HttpClient) {
       postJson(posterSchema, '/posters', input),
     updatePoster: (id: string, edit: PosterEdit) =>
       patchJson(posterSchema, `/posters/${id}`, edit),
-    deletePoster: (id: string, editId: string, baseUpdatedAt: string) =>
-      deleteResource(`/posters/${id}`, { editId, baseUpdatedAt }),
+    deletePoster: (id: string, query: DeletePosterQuery) =>
+      deleteResource(`/posters/${id}`, query),
+    changePhotos: (id: string, edit: PhotoEdit) =>
+      patchJson(posterSchema, `/posters/${id}/photos`, edit),
 
     getValuation: (id: string) =>
       getJson(valuationSchema, `/posters/${id}/valuation`),

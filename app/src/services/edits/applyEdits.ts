@@ -1,4 +1,8 @@
-import type { Collection, Poster } from '@foldline/contract';
+import {
+  applyPhotoChange,
+  type Collection,
+  type Poster,
+} from '@foldline/contract';
 import { indexById } from '../records/lists';
 import type { Edit } from './types';
 
@@ -78,6 +82,16 @@ export function applyEdits(
       case 'deletePoster':
         posters.delete(edit.targetId);
         break;
+      case 'changePhoto': {
+        const poster = posters.get(edit.targetId);
+        if (!poster) break;
+        mergeChanges<PosterView>(
+          posters,
+          poster.id,
+          applyPhotoChange(poster, edit.change),
+        );
+        break;
+      }
     }
   }
   return {

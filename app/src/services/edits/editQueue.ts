@@ -1,3 +1,4 @@
+import { MAX_RETRY_COUNT } from '@foldline/contract';
 import {
   AppError,
   createError,
@@ -6,13 +7,25 @@ import {
   toAppError,
   toFailure,
 } from '../errors';
+import type { ImageCache } from '../images';
 import type { ServerData } from '../records/serverData';
 import type { UserContext } from '../session/userContext';
 import { loadDurableList } from '../storage/durableList';
+import { loadPendingPhotos } from '../storage/pendingPhotos';
 import { canSync, createSyncTask } from '../tasks/syncTask';
 import { createEditSender } from './editSender';
+import { createPhotoSender } from './photoSender';
 import { createPosterVersions } from './posterVersions';
-import { isPosterEdit, isQueued, type Edit, type EditRequest } from './types';
+import {
+  isPhotoEdit,
+  isPhotoUpload,
+  isPosterEdit,
+  isQueued,
+  isVersionedEdit,
+  listUploadKeys,
+  type Edit,
+  type EditRequest,
+} from './types';
 
 /** After this many 5xx responses, an edit is rejected to unblock the queue. */
 const MAX_SERVER_ERROR_COUNT = 6;
@@ -21,18 +34,28 @@ const MAX_SERVER_ERROR_COUNT = 6;
 export async function loadEditQueue(
   context: UserContext,
   serverData: ServerData,
+  images: ImageCache,
 ) {
   const edits = await loadDurableList<Edit>(context.storage, 'edits');
+  const pendingPhotos = await loadPendingPhotos(
+    context,
+    listUploadKeys(edits.getItems()),
+  );
   const versions = createPosterVersions();
-  const sendEdit = createEditSender(context.api, serverData, versions);
+  const sendEdit = createEditSender(
+    context.api,
+    serverData,
+    versions,
+    createPhotoSender(context, serverData, images, pendingPhotos),
+  );
   const getQueuedEdits = () => edits.getItems().filter(isQueued);
-  let serverErrorCount = 0;
+  let failureCount = 0;
   let lastTransientError: unknown;
 
   /** `versions` is lost on a restart, so queued edits store their new base. */
   async function persistBaseVersions() {
     for (const edit of getQueuedEdits()) {
-      if (!isPosterEdit(edit)) continue;
+      if (!isVersionedEdit(edit)) continue;
       const base = versions.resolveVersion(edit.targetId, edit.baseUpdatedAt);
       if (base !== edit.baseUpdatedAt) {
         await edits.updateItem(edit.id, { baseUpdatedAt: base });
@@ -49,13 +72,30 @@ export async function loadEditQueue(
     await edits.updateItem(edit.id, { rejection: toFailure(error) });
   }
 
-  async function shouldRetry(error: unknown): Promise<boolean> {
-    if (!hasErrorCode(error, 'internal', 'unavailable'))
-      return isTransientError(error);
+  /** Also deletes the edit's pending photo, unless another edit uploads it. */
+  async function removeEdit(id: string) {
+    const edit = edits.findItem(id);
+    await edits.removeItem(id);
+    if (!edit || !isPhotoEdit(edit)) return;
+    const { imageKey } = edit.change;
+    if (!listUploadKeys(edits.getItems()).includes(imageKey)) {
+      await pendingPhotos.deletePhoto(imageKey);
+    }
+  }
+
+  async function shouldRetry(edit: Edit, error: unknown): Promise<boolean> {
+    const isUpload = isPhotoUpload(edit);
+    // An upload can keep failing on a connection that carries the other edits.
+    const isCounted =
+      hasErrorCode(error, 'internal', 'unavailable') ||
+      (isUpload && hasErrorCode(error, 'timeout', 'interrupted'));
+    if (!isCounted) return isTransientError(error);
     // An outage says nothing about this edit, so it is not counted.
     await context.connectivity.probeServer();
-    if (canSync(context)) serverErrorCount += 1;
-    return serverErrorCount < MAX_SERVER_ERROR_COUNT;
+    if (canSync(context)) failureCount += 1;
+    return (
+      failureCount < (isUpload ? 1 + MAX_RETRY_COUNT : MAX_SERVER_ERROR_COUNT)
+    );
   }
 
   async function processEdit(edit: Edit) {
@@ -63,15 +103,15 @@ export async function loadEditQueue(
       await sendEdit(edit);
       // Removal comes last, so that a crash at any step only repeats the edit.
       await persistBaseVersions();
-      await edits.removeItem(edit.id);
+      await removeEdit(edit.id);
     } catch (error) {
-      if (await shouldRetry(error)) {
+      if (await shouldRetry(edit, error)) {
         lastTransientError = error;
         throw error;
       }
       await rejectEdit(edit, error);
     }
-    serverErrorCount = 0;
+    failureCount = 0;
   }
 
   const sendEdits = createSyncTask(context, async () => {
@@ -122,7 +162,8 @@ export async function loadEditQueue(
   return {
     store: edits.store,
     findEdit: edits.findItem,
-    dismissEdit: edits.removeItem,
+    dismissEdit: removeEdit,
+    pendingPhotos,
     getQueuedEdits,
     enqueueEdits,
     sendEdits,

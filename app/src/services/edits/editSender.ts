@@ -4,13 +4,14 @@ import { ignoreNotFound } from '../errors';
 import { removeById, upsertById } from '../records/lists';
 import type { ServerData } from '../records/serverData';
 import type { PosterVersions } from './posterVersions';
-import type { Edit } from './types';
+import type { Edit, QueuedPhotoEdit } from './types';
 
 /** Returns a function that sends one edit and caches the server's response. */
 export function createEditSender(
   api: Api,
   serverData: ServerData,
   versions: PosterVersions,
+  sendPhotoEdit: (edit: QueuedPhotoEdit) => Promise<void>,
 ) {
   const storeCollection = (collection: Collection) =>
     serverData.collections.updateData(items => upsertById(items, collection));
@@ -43,9 +44,18 @@ export function createEditSender(
       }
       case 'deletePoster': {
         const base = versions.resolveVersion(targetId, edit.baseUpdatedAt);
-        await api.deletePoster(targetId, editId, base).catch(ignoreNotFound);
+        const { basePhotoVersion } = edit;
+        await api
+          .deletePoster(targetId, {
+            editId,
+            baseUpdatedAt: base,
+            basePhotoVersion,
+          })
+          .catch(ignoreNotFound);
         return serverData.removePoster(targetId);
       }
+      case 'changePhoto':
+        return sendPhotoEdit(edit);
     }
   };
 }

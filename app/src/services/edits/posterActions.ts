@@ -1,5 +1,11 @@
-import type { Poster, PosterChanges } from '@foldline/contract';
-import { isEqual } from 'es-toolkit';
+import {
+  tagsSchema,
+  type Poster,
+  type PosterChanges,
+  type PosterSale,
+} from '@foldline/contract';
+import { difference, isEqual } from 'es-toolkit';
+import { AppError } from '../errors';
 import type { RecordsView } from '../records/recordsView';
 import type { EditQueue } from './editQueue';
 
@@ -19,39 +25,73 @@ function getEditTarget({ id, title, updatedAt }: Poster) {
   return { targetId: id, targetName: title, baseUpdatedAt: updatedAt };
 }
 
+interface TagChanges {
+  posterIds: string[];
+  addedTags: string[];
+  removedTags: string[];
+}
+
+function getChangedTags(
+  poster: Poster,
+  { addedTags, removedTags }: TagChanges,
+): string[] {
+  const { data, error } = tagsSchema.safeParse([
+    ...difference(poster.tags, removedTags),
+    ...addedTags,
+  ]);
+  if (data) return data;
+  throw new AppError({
+    code: 'invalid_input',
+    message: `“${poster.title}”: ${error.issues[0]?.message}`,
+  });
+}
+
 export function createPosterActions(
   view: RecordsView,
   { enqueueEdits }: EditQueue,
 ) {
-  const findPoster = (id: string) => view.getRecords()?.postersById.get(id);
+  const findPosters = (ids: string[]) =>
+    ids.flatMap(id => view.getRecords()?.postersById.get(id) ?? []);
+
+  /** Queues, in one write, the values that differ from each poster's own. */
+  async function editPosters(
+    posters: Poster[],
+    getValues: (poster: Poster) => PosterChanges,
+  ) {
+    const requests = posters
+      .map(poster => ({
+        type: 'updatePoster' as const,
+        ...getEditTarget(poster),
+        changes: getChangedFields(poster, getValues(poster)),
+      }))
+      .filter(({ changes }) => Object.keys(changes).length > 0);
+    if (requests.length > 0) await enqueueEdits(requests);
+  }
 
   return {
     /** Queues the `values` that differ from `original`, based on its version. */
-    async editPoster(original: Poster, values: PosterChanges) {
-      const changes = getChangedFields(original, values);
-      if (Object.keys(changes).length === 0) return;
-      await enqueueEdits([
-        { type: 'updatePoster', ...getEditTarget(original), changes },
-      ]);
-    },
+    editPoster: (original: Poster, values: PosterChanges) =>
+      editPosters([original], () => values),
 
-    async movePosters(posterIds: string[], collectionId: string) {
-      const posters = posterIds
-        .flatMap(id => findPoster(id) ?? [])
-        .filter(poster => poster.collectionId !== collectionId);
-      await enqueueEdits(
-        posters.map(poster => ({
-          type: 'updatePoster',
+    setSale: (posterId: string, sale: PosterSale) =>
+      editPosters(findPosters([posterId]), () => sale),
+
+    movePosters: (posterIds: string[], collectionId: string) =>
+      editPosters(findPosters(posterIds), () => ({ collectionId })),
+
+    /** Rejects, queuing nothing, when the tags of any poster would be invalid. */
+    tagPosters: (changes: TagChanges) =>
+      editPosters(findPosters(changes.posterIds), poster => ({
+        tags: getChangedTags(poster, changes),
+      })),
+
+    deletePosters: (posterIds: string[]) =>
+      enqueueEdits(
+        findPosters(posterIds).map(poster => ({
+          type: 'deletePoster',
           ...getEditTarget(poster),
-          changes: { collectionId },
+          basePhotoVersion: poster.photoVersion,
         })),
-      );
-    },
-
-    async deletePoster(id: string) {
-      const poster = findPoster(id);
-      if (!poster) return;
-      await enqueueEdits([{ type: 'deletePoster', ...getEditTarget(poster) }]);
-    },
+      ),
   };
 }

@@ -5,7 +5,14 @@ import type { Records, RecordsView } from '../records/recordsView';
 import { createMutex } from '../tasks/scheduling';
 import type { EditQueue } from './editQueue';
 import { listLostChanges, type LostChange } from './lostChanges';
-import { isPosterEdit, type Edit } from './types';
+import {
+  isPhotoEdit,
+  isPhotoUpload,
+  isPosterEdit,
+  isVersionedEdit,
+  listUploadKeys,
+  type Edit,
+} from './types';
 
 /** The edits of one record that lost a conflict or that the server refused. */
 export interface RejectedEdit {
@@ -18,18 +25,28 @@ export interface RejectedEdit {
   /** Why the edit was not applied, written for the app's user. */
   reason: string;
   changes: LostChange[];
+  /** The added photos that only this phone has. Dismissing deletes them. */
+  imageKeys: string[];
   /** True when applying again deletes a poster for good. */
   deletesPoster: boolean;
   canApplyAgain: boolean;
 }
 
-function describeRejection(edit: Edit, { code, message }: Failure): string {
-  const target = isPosterEdit(edit) ? 'poster' : 'collection';
+function getMissingNoun(edit: Edit, { postersById }: Records): string {
+  if (isPhotoEdit(edit) && postersById.has(edit.targetId)) return 'photo';
+  return isPosterEdit(edit) ? 'poster' : 'collection';
+}
+
+function describeRejection(
+  edit: Edit,
+  { code, message }: Failure,
+  records: Records,
+): string {
   if (code === 'edit_conflict') {
     return 'This poster was changed on another device first, so that version was kept.';
   }
   if (code === 'not_found') {
-    return `This ${target} no longer exists, so your change could not be saved.`;
+    return `This ${getMissingNoun(edit, records)} no longer exists, so your change could not be saved.`;
   }
   if (code === 'name_taken' && edit.type === 'createCollection') {
     return 'You already have a collection with this name. Any posters that you moved to the new one are in Unsorted.';
@@ -44,6 +61,7 @@ function canApplyAgain(edit: Edit, { code }: Failure, records: Records) {
       ({ name }) => getCollectionNameKey(name) !== nameKey,
     );
   }
+  if (isPhotoUpload(edit)) return records.postersById.has(edit.targetId);
   return code !== 'not_found' && code !== 'invalid_input';
 }
 
@@ -52,18 +70,26 @@ export function listRejectedEdits(
   records: Records,
 ): RejectedEdit[] {
   const rejectedEdits = edits.filter(edit => edit.rejection);
-  const groups = Object.values(groupBy(rejectedEdits, edit => edit.targetId));
+  // Photos form their own group, so that dismissing a conflict deletes none.
+  const groups = Object.values(
+    groupBy(rejectedEdits, edit =>
+      isPhotoEdit(edit) ? `${edit.targetId}/photos` : edit.targetId,
+    ),
+  );
   return groups.flatMap(group => {
-    // A collection that was not created is the cause of its later rejections.
+    // A rejected creation or upload is the cause of the later rejections.
     const mainEdit =
-      group.find(edit => edit.type === 'createCollection') ?? group.at(-1);
+      group.find(
+        edit => edit.type === 'createCollection' || isPhotoUpload(edit),
+      ) ?? group.at(-1);
     if (!mainEdit?.rejection) return [];
     return {
       editIds: group.map(edit => edit.id),
       targetId: mainEdit.targetId,
       targetName: mainEdit.targetName,
-      reason: describeRejection(mainEdit, mainEdit.rejection),
+      reason: describeRejection(mainEdit, mainEdit.rejection, records),
       changes: listLostChanges(group, records),
+      imageKeys: listUploadKeys(group),
       deletesPoster: group.some(edit => edit.type === 'deletePoster'),
       canApplyAgain: canApplyAgain(mainEdit, mainEdit.rejection, records),
     };
@@ -76,9 +102,14 @@ export function createRejectedEditActions(view: RecordsView, queue: EditQueue) {
 
   function rebaseEdit(edit: Edit): Edit {
     const poster = view.getRecords()?.postersById.get(edit.targetId);
-    return poster && isPosterEdit(edit)
-      ? { ...edit, baseUpdatedAt: poster.updatedAt }
-      : edit;
+    if (!poster || !isVersionedEdit(edit)) return edit;
+    return {
+      ...edit,
+      baseUpdatedAt: poster.updatedAt,
+      ...(edit.type === 'deletePoster' && {
+        basePhotoVersion: poster.photoVersion,
+      }),
+    };
   }
 
   async function dismissEdits(editIds: string[]) {

@@ -1,4 +1,8 @@
-import type { CollectionFields, PosterChanges } from '@foldline/contract';
+import type {
+  CollectionFields,
+  PhotoChange,
+  PosterChanges,
+} from '@foldline/contract';
 import type { Failure } from '../errors';
 
 export type EditRequest = {
@@ -11,7 +15,8 @@ export type EditRequest = {
   | { type: 'updateCollection'; fields: Partial<CollectionFields> }
   | { type: 'deleteCollection' }
   | { type: 'updatePoster'; baseUpdatedAt: string; changes: PosterChanges }
-  | { type: 'deletePoster'; baseUpdatedAt: string }
+  | { type: 'deletePoster'; baseUpdatedAt: string; basePhotoVersion?: number }
+  | { type: 'changePhoto'; change: PhotoChange }
 );
 
 /** Persisted: a change to this type needs a migration in storage/format.ts. */
@@ -26,6 +31,29 @@ export function isQueued(edit: Edit): boolean {
   return edit.rejection === null;
 }
 
-export function isPosterEdit(edit: Edit) {
+/** True for the edits that are based on a version of their poster. */
+export function isVersionedEdit(edit: Edit) {
   return edit.type === 'updatePoster' || edit.type === 'deletePoster';
+}
+
+export type QueuedPhotoEdit = Extract<Edit, { type: 'changePhoto' }>;
+
+export function isPhotoEdit(edit: Edit): edit is QueuedPhotoEdit {
+  return edit.type === 'changePhoto';
+}
+
+export function isPosterEdit(edit: Edit): boolean {
+  return isVersionedEdit(edit) || isPhotoEdit(edit);
+}
+
+export function isPhotoUpload(edit: Edit): boolean {
+  return isPhotoEdit(edit) && edit.change.action === 'add';
+}
+
+/** The image keys of the photos that `edits` add. */
+export function listUploadKeys(edits: Edit[]): string[] {
+  return edits
+    .filter(isPhotoEdit)
+    .filter(isPhotoUpload)
+    .map(edit => edit.change.imageKey);
 }

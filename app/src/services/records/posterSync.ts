@@ -29,6 +29,8 @@ export function sharePosters(
 function isOlder(poster: Poster, other: Poster): boolean {
   if (poster.updatedAt !== other.updatedAt)
     return poster.updatedAt < other.updatedAt;
+  if (poster.photoVersion !== other.photoVersion)
+    return poster.photoVersion < other.photoVersion;
   return (
     poster.valueUpdatedAt !== null &&
     other.valueUpdatedAt !== null &&

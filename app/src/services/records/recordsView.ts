@@ -1,9 +1,11 @@
 import {
   computeTotals,
+  isSold,
   type Collection,
   type Totals,
 } from '@foldline/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { orderBy, partition } from 'es-toolkit';
 import { shallow } from 'zustand/vanilla/shallow';
 import {
   applyEdits,
@@ -15,7 +17,7 @@ import { compareNewestFirst, indexById, shareById } from './lists';
 import type { ServerData } from './serverData';
 
 export interface CollectionView extends Collection, EditedCollection {
-  /** In no particular order. */
+  /** In no particular order, and without sold ones. */
   posters: PosterView[];
   totals: Totals;
 }
@@ -25,8 +27,10 @@ export interface Records {
   /** Newest first. Unsorted comes last, and only while it has posters. */
   collections: CollectionView[];
   unsorted: CollectionView;
-  /** In no particular order. */
+  /** In no particular order, sold ones included. */
   posters: PosterView[];
+  /** The latest sale first. */
+  soldPosters: PosterView[];
   postersById: Map<string, PosterView>;
   totals: Totals;
 }
@@ -76,7 +80,8 @@ function buildRecords(
         : { ...poster, collectionId: unsortedCollection.id },
     ),
   );
-  posters.forEach(poster => groups.get(poster.collectionId)?.push(poster));
+  const [soldPosters, ownedPosters] = partition(posters, isSold);
+  ownedPosters.forEach(poster => groups.get(poster.collectionId)?.push(poster));
 
   const buildView = (collection: EditedCollection) =>
     buildCollectionView(
@@ -95,6 +100,10 @@ function buildRecords(
     collections: reuseIfEqual(previous?.collections, collections),
     unsorted,
     posters,
+    soldPosters: reuseIfEqual(
+      previous?.soldPosters,
+      orderBy(soldPosters, ['soldDate', 'id'], ['desc']),
+    ),
     postersById: indexById(posters),
     totals: replaceEqualDeep(previous?.totals, computeTotals(posters)),
   };

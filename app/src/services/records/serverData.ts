@@ -6,6 +6,10 @@ import type {
   ValuedWork,
   WantedPoster,
 } from '@foldline/contract';
+import {
+  DEFAULT_PREFERENCES,
+  type Preferences,
+} from '../../config/preferences';
 import { ignoreNotFound } from '../errors';
 import type { UserContext } from '../session/userContext';
 import {
@@ -56,16 +60,29 @@ export async function loadServerData(
       cache: createSingleValueCache(storage, 'wantedPosters'),
       fetchData: api.listWantedPosters,
     }),
-    // Only this phone knows them, so a refetch keeps the list.
+    // Only this phone knows the last two, so a refetch keeps their data.
     loadCachedQuery<ValuedWork[]>(context, {
       name: 'recentWorks',
       cache: createSingleValueCache(storage, 'recentWorks'),
       fetchData: async current => current ?? [],
       getInitialData: cached => cached ?? [],
     }),
+    loadCachedQuery<Preferences>(context, {
+      name: 'preferences',
+      cache: createSingleValueCache(storage, 'preferences'),
+      fetchData: async current => current ?? DEFAULT_PREFERENCES,
+      getInitialData: cached => ({ ...DEFAULT_PREFERENCES, ...cached }),
+    }),
   ]);
-  const [account, collections, posters, scans, wantedPosters, recentWorks] =
-    queries;
+  const [
+    account,
+    collections,
+    posters,
+    scans,
+    wantedPosters,
+    recentWorks,
+    preferences,
+  ] = queries;
 
   const storeAccount = (latest: Account) => account.updateData(() => latest);
   const updatePosters = (update: (items: Poster[]) => Poster[]) =>
@@ -82,6 +99,7 @@ export async function loadServerData(
     scans,
     wantedPosters,
     recentWorks,
+    preferences,
     storeAccount,
     storePoster,
     removePoster,

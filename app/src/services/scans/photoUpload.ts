@@ -44,8 +44,10 @@ export function createPhotoUpload(context: UserContext) {
 export async function uploadImage(
   context: UserContext,
   fileUri: string,
+  imageKey?: string,
 ): Promise<string> {
-  const body = await sendUpload(context, '/images', {
+  const path = imageKey ? `/images?imageKey=${imageKey}` : '/images';
+  const body = await sendUpload(context, path, {
     fieldName: 'image',
     fileUri,
     onProgress: noop,

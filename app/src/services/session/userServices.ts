@@ -5,6 +5,7 @@ import { loadPurchases } from '../billing/purchases';
 import { createCloseUpReader } from '../closeUps';
 import { createCollectionActions } from '../edits/collectionActions';
 import { loadEditQueue } from '../edits/editQueue';
+import { createPhotoActions } from '../edits/photoActions';
 import { createPosterActions } from '../edits/posterActions';
 import { createRejectedEditActions } from '../edits/rejectedEdits';
 import { shareExport, type ExportRequest } from '../exports';
@@ -52,12 +53,12 @@ export async function loadUserServices(
   const context = createUserContext(app, http, account.id);
   const { storage } = context;
   const serverData = await loadServerData(context, account);
+  const images = createImageCache(context, serverData);
   const [editQueue, scans, purchases] = await Promise.all([
-    loadEditQueue(context, serverData),
+    loadEditQueue(context, serverData, images),
     loadScanService(context, serverData),
     loadPurchases(context, serverData),
   ]);
-  const images = createImageCache(context, serverData);
   const recordsView = createRecordsView(serverData, editQueue);
   watchMarketInputs(context, serverData);
 
@@ -83,6 +84,7 @@ export async function loadUserServices(
     purchases,
     collections: createCollectionActions(context, recordsView, editQueue),
     posters: createPosterActions(recordsView, editQueue),
+    photos: createPhotoActions(recordsView, editQueue),
     uploadImage: (fileUri: string) => uploadImage(context, fileUri),
     uploadSpreadsheet: () => uploadSpreadsheet(context),
     readCloseUp: createCloseUpReader(context),
@@ -114,6 +116,7 @@ export async function loadUserServices(
       await Promise.all([
         storage.clearTables(UNSENT_TABLES),
         scans.deleteAllPhotos(),
+        editQueue.pendingPhotos.deleteAllPhotos(),
       ]);
     },
   };

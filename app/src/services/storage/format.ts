@@ -14,6 +14,7 @@ export const CACHE_TABLES = [
   'scans',
   'wantedPosters',
   'recentWorks',
+  'preferences',
 ] as const;
 export const UNSENT_TABLES = [
   'edits',

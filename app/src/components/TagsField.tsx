@@ -1,15 +1,14 @@
 import { MAX_TAG_COUNT } from '@foldline/contract';
 import { useMemo } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Badge } from '../../components/Badge';
-import { Field, fieldStyles } from '../../components/Field';
-import { Pill } from '../../components/Pill';
-import { Touchable } from '../../components/Touchable';
-import { useRecords } from '../../hooks/useRecords';
-import { layout } from '../../styles/layout';
-import { colors, MAX_FONT_SCALE, sizes, space } from '../../styles/tokens';
-import { listTags } from '../../utils/posterLists';
-import { FIELD_LABELS } from './formValues';
+import { Badge } from './Badge';
+import { Field, fieldStyles } from './Field';
+import { Pill } from './Pill';
+import { Touchable } from './Touchable';
+import { useRecords } from '../hooks/useRecords';
+import { layout } from '../styles/layout';
+import { colors, MAX_FONT_SCALE, sizes, space } from '../styles/tokens';
+import { listTags } from '../utils/posterLists';
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -44,7 +43,7 @@ export function TagsField({ tags, draft, error, onChange }: TagsFieldProps) {
 
   return (
     <Field
-      label={FIELD_LABELS.tags}
+      label="Tags"
       note={`${tags.length} of ${MAX_TAG_COUNT}`}
       error={error}>
       <View

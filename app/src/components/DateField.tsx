@@ -1,25 +1,27 @@
 import { formatDate, MIN_YEAR, type IsoDate } from '@foldline/contract';
 import { useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SelectField } from '../../components/SelectField';
-import { TextLink } from '../../components/TextLink';
-import { useServices } from '../../hooks/useServices';
-import { FIELD_LABELS } from './formValues';
+import { StyleSheet, View } from 'react-native';
+import type { FieldProps } from './Field';
+import { SelectField } from './SelectField';
+import { TextLink } from './TextLink';
+import { useServices } from '../hooks/useServices';
 
-interface PurchaseDateFieldProps extends Pick<ViewProps, 'style'> {
+interface DateFieldProps extends FieldProps {
   value: IsoDate | null;
   today: IsoDate;
-  error?: string;
-  onChange: (date: IsoDate | null) => void;
+  onChange: (date: IsoDate) => void;
+  /** Omitted for a required date. */
+  onClear?: () => void;
 }
 
-export function PurchaseDateField({
+export function DateField({
   value,
   today,
-  error,
   onChange,
+  onClear,
   style,
-}: PurchaseDateFieldProps) {
+  ...fieldProps
+}: DateFieldProps) {
   const { Picker } = useServices().datePicker;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -31,18 +33,17 @@ export function PurchaseDateField({
   return (
     <View style={style}>
       <SelectField
-        label={FIELD_LABELS.purchaseDate}
+        {...fieldProps}
         icon="calendar"
         value={value && formatDate(value)}
-        error={error}
         onPress={() => setIsPickerOpen(true)}
       />
-      {value !== null && (
+      {onClear && value !== null && (
         <TextLink
           variant="caption"
           label="Clear"
-          aria-label="Clear date"
-          onPress={() => onChange(null)}
+          aria-label={`Clear ${fieldProps.label.toLowerCase()}`}
+          onPress={onClear}
           style={styles.clear}
         />
       )}
