@@ -68,7 +68,8 @@ export const FORMAT_NAME = new RegExp(
 
 const LENGTH = String.raw`(\d{1,4}(?:[.,]\d{1,2})?)(?:[ -](\d)/(\d{1,2})| ?([¼½¾]))?`;
 const UNIT = String.raw`(?: ?(["”″]|''|(?:inch(?:es)?|in|cm|mm)\b\.?))?`;
-const AXIS = String.raw`(?: ?(?:[wh]|wide|high|tall)\b(?!/))?`;
+/** The letters in `27"W x 41"H`. */
+const AXIS = String.raw`(?: ?[wh]\b(?![/.]))?`;
 export const DIMENSIONS = new RegExp(
   String.raw`(?<![\d/])${LENGTH}${UNIT}${AXIS} ?(?:[x×]|by|(?<=\b\d\d)\*(?=\d\d\b)) ?${LENGTH}(?!\d)${UNIT}${AXIS}`,
   'i',

@@ -246,6 +246,7 @@ describe('printings', () => {
     ['Jaws original 1sh, brand new', null],
     ['Jaws original one sheet 24x36', null],
     ['Jaws original poster 27x40', null],
+    ['Jaws original poster 27x41 high quality', null],
     ['Jaws original poster, various sizes', 'reproduction'],
     ['Jaws original 1sh, not a reprint or reproduction', 'original'],
     ['Jaws original 1sh Pakistan', 'pakistani'],
