@@ -3,6 +3,12 @@ import { ORDINALS } from './editionVocabulary';
 import { findSize, getSizeInches } from './sizes';
 import type { CatalogPrinting, PrintingKeys } from './types';
 
+export const PRINTING_TYPE_LABELS = {
+  original: 'Original',
+  rerelease: 'Re-release',
+  reproduction: 'Reproduction',
+};
+
 /** One sheets were 27x41 before these years, 27x40 after, and either within. */
 const ONE_SHEET_CHANGE_YEARS = { first: 1984, last: 1994 };
 

@@ -1,6 +1,7 @@
 import { countCharacters, KIND_LABELS, MAX_LENGTH } from '@foldline/contract';
 import { uniq } from 'es-toolkit';
 import { parseEdition } from '../../catalog/editions';
+import { PRINTING_TYPE_LABELS } from '../../catalog/printingLabels';
 import { findKind } from '../values/fields';
 import { parseAnswer } from './copyReaders';
 import type { CellReader } from './types';
@@ -10,11 +11,6 @@ const EDITION_SIZE = /^(?:(?:edition |ed\.? )?of |\/)?[\d,]+$/i;
 const YEAR = /(?<!\d)(?:18|19|20)\d\d(?!\d)/g;
 const DECADE = /(?<!\d)(18|19|20)?(\d0)['’]?s\b/i;
 const LENGTHS = /^([\d.]+"?), ([\d.]+"?)$/;
-const TYPE_LABELS = {
-  original: 'Original',
-  rerelease: 'Re-release',
-  reproduction: 'Reproduction',
-};
 
 export const readKind: CellReader = ({ text }) => {
   const kind = findKind(text);
@@ -53,7 +49,9 @@ export const readYear: CellReader = (cell, format) => {
 export const readEdition: CellReader = ({ header, text }, { isExport }) => {
   // An export writes "Original" for a blank edition, confirmed or not.
   if (isExport) {
-    return { fields: text === TYPE_LABELS.original ? {} : { edition: text } };
+    return {
+      fields: text === PRINTING_TYPE_LABELS.original ? {} : { edition: text },
+    };
   }
   if (COPY_NUMBER.test(text)) return { fields: { copyNumber: text } };
 
@@ -62,15 +60,19 @@ export const readEdition: CellReader = ({ header, text }, { isExport }) => {
   const { type } = parseEdition(answer === null ? text : header);
   if (answer === false && type === 'original') {
     return {
-      fields: { edition: TYPE_LABELS.reproduction, isPrintingConfirmed: false },
+      fields: {
+        edition: PRINTING_TYPE_LABELS.reproduction,
+        isPrintingConfirmed: false,
+      },
       isPartial: true,
     };
   }
-  if (answer && type) return { fields: { edition: TYPE_LABELS[type] } };
+  if (answer && type)
+    return { fields: { edition: PRINTING_TYPE_LABELS[type] } };
   if (answer !== null || EDITION_SIZE.test(text))
     return { fields: {}, isPartial: true };
   return type && countCharacters(text) > MAX_LENGTH.edition
-    ? { fields: { edition: TYPE_LABELS[type] }, isPartial: true }
+    ? { fields: { edition: PRINTING_TYPE_LABELS[type] }, isPartial: true }
     : { fields: { edition: text } };
 };
 

@@ -6,12 +6,7 @@ import {
   SAMPLE_DATA_LABEL,
   type Poster,
 } from '@foldline/contract';
-
-const PRINTING_TYPE_LABELS = {
-  original: 'Original',
-  rerelease: 'Re-release',
-  reproduction: 'Reproduction',
-};
+import { PRINTING_TYPE_LABELS } from '../../catalog/printingLabels';
 
 const MODEL_SOURCE_LABELS = {
   sales: 'From related sales',

@@ -13,7 +13,6 @@ import {
   sumDailyValues,
   toPriceChange,
   type MarketRun,
-  type MarketSpan,
 } from '../../valuation/priceChange';
 import type { Caller } from '../accounts/caller';
 import { ApiError } from '../ApiError';
