@@ -58,3 +58,25 @@ test('an ambiguous own value blocks Save', async () => {
   expect(screen.getByText('Not saved. Check: Value')).toBeVisible();
   expect(listSentChanges()).toEqual([]);
 });
+
+test('choosing the assumed grade confirms it', async () => {
+  const { listSentChanges } = await renderForm('all', {
+    conditionGrade: 'C6',
+    gradeSource: 'assumed',
+  });
+  await press(/^Condition/);
+  await press(/^C6/, 'radio');
+  await press('Save');
+
+  expect(listSentChanges()).toEqual([{ conditionGrade: 'C6' }]);
+});
+
+test('editing another field leaves the grade assumed', async () => {
+  const { listSentChanges } = await renderForm('all', {
+    gradeSource: 'assumed',
+  });
+  await fillField('Notes', 'Rolled');
+  await press('Save');
+
+  expect(listSentChanges()).toEqual([{ notes: 'Rolled' }]);
+});

@@ -47,7 +47,9 @@ export function IdentityFields({ form }: { form: PosterForm }) {
       {isGradeSheetOpen && (
         <GradeSheet
           selectedGrade={values.conditionGrade}
-          onSelect={grade => setFieldValue('conditionGrade', grade)}
+          onSelect={conditionGrade =>
+            form.setValues({ ...values, conditionGrade, isGradeChosen: true })
+          }
           onClose={() => setIsGradeSheetOpen(false)}
         />
       )}

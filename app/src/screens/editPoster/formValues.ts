@@ -43,6 +43,8 @@ export function toFormValues(poster: Poster) {
     edition: poster.edition ?? '',
     sizeLabel: poster.sizeLabel ?? '',
     conditionGrade: poster.conditionGrade,
+    /** Only a chosen grade is saved, because saving it confirms it. */
+    isGradeChosen: false,
     purchasePrice: formatPriceInput(poster.purchasePriceCents),
     purchaseDate: poster.purchaseDate,
     seller: poster.seller ?? '',
@@ -71,6 +73,8 @@ export type FormValues = ReturnType<typeof toFormValues>;
 /** `changes` is undefined unless `errors` is empty. */
 export function parseFormValues(
   {
+    conditionGrade,
+    isGradeChosen,
     purchasePrice,
     ownValue,
     isRestored,
@@ -84,6 +88,7 @@ export function parseFormValues(
   const parsedOwnValue = parsePriceInput(ownValue);
   const result = createPosterChangesSchema(today).safeParse({
     ...values,
+    ...(isGradeChosen && { conditionGrade }),
     year: parseYear(values.year),
     purchasePriceCents: parsedPrice.cents,
     ownValueCents: parsedOwnValue.cents,

@@ -1,6 +1,7 @@
 import type { Poster, PosterChanges, Valuation } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Pill } from '../../components/Pill';
@@ -23,7 +24,6 @@ function RefreshRow({ poster }: { poster: Poster }) {
   const { isPremium } = useAccount();
   const refreshValue = useRefreshValue(poster.id);
   const { error } = refreshValue;
-  const isLimited = error?.code === 'rate_limited';
   const upgradeAction = {
     label: 'Premium',
     onPress: () => navigation.navigate('Paywall', { reason: 'refresh' }),
@@ -48,13 +48,15 @@ function RefreshRow({ poster }: { poster: Poster }) {
           }
         />
       </View>
-      {error && (
+      {error?.code === 'rate_limited' ? (
         <Banner
           tone="caution"
-          icon={isLimited ? 'clock' : 'triangle-exclamation'}
+          icon="clock"
           message={error.message}
-          action={isLimited && !isPremium ? upgradeAction : undefined}
+          action={isPremium ? undefined : upgradeAction}
         />
+      ) : (
+        <ActionError error={error} />
       )}
     </>
   );

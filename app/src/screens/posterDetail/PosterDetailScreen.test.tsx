@@ -159,3 +159,24 @@ test('an earlier sale is undone offline', async () => {
 
   expect(screen.getByText('Mark as sold')).toBeVisible();
 });
+
+test('a grade that is chosen offline reads as the user’s own', async () => {
+  await renderPoster({ gradeSource: 'assumed' }, { isOnline: false });
+
+  await press('Edit');
+  await press(/^Condition/);
+  await press(/^C4/, 'radio');
+  await press('Save');
+
+  expect(await screen.findByText(/^C4 .*, your grade$/)).toBeVisible();
+});
+
+test('a refresh that failed offline invites a retry once online', async () => {
+  const { setOnline } = await renderPoster({}, { isOnline: false });
+  await press('Refresh value');
+  await screen.findByText(/^This needs a connection/);
+
+  await setOnline(true);
+
+  expect(await screen.findByText(/^You are back online/)).toBeVisible();
+});

@@ -17,6 +17,8 @@ export const VALUATION_INPUTS = [
   'printingId',
   'decade',
   'isSigned',
+  'signedBy',
+  'copyNumber',
 ] as const;
 
 interface PendingFlag {
@@ -74,7 +76,9 @@ export function applyEdits(
         mergeChanges(posters, edit.targetId, {
           ...edit.changes,
           updatedAt: edit.baseUpdatedAt,
-          ...(VALUATION_INPUTS.some(field => field in edit.changes) && {
+          ...(edit.changes.conditionGrade && { gradeSource: 'user' }),
+          ...((edit.changes.isDifferentWork ||
+            VALUATION_INPUTS.some(field => field in edit.changes)) && {
             isValueOutdated: true,
           }),
         });

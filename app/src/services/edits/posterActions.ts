@@ -13,10 +13,16 @@ function getChangedFields(
   poster: Poster,
   values: PosterChanges,
 ): PosterChanges {
+  // Choosing a grade that was assumed or suggested makes it the user's own.
+  const current = {
+    ...poster,
+    conditionGrade:
+      poster.gradeSource === 'user' ? poster.conditionGrade : null,
+  };
   return Object.fromEntries(
     Object.entries(values).filter(
       ([field, value]) =>
-        value !== undefined && !isEqual(value, poster[field as keyof Poster]),
+        value !== undefined && !isEqual(value, current[field as keyof Poster]),
     ),
   );
 }
