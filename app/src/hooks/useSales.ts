@@ -61,8 +61,9 @@ export function useAddSale(record: OwnRecord) {
     async mutationFn(fields: OwnSaleFields) {
       const sale = { ...fields, ...record };
       if ('posterId' in record) await user.editQueue.flushEdits();
-      await user.api.addSale({ ...sale, id: getId(sale) });
+      const addedSale = await user.api.addSale({ ...sale, id: getId(sale) });
       releaseId();
+      return addedSale;
     },
     onSuccess: () => refetchValues(user),
     // If only the response was lost, the sale shows before the user tries again.

@@ -1,7 +1,9 @@
 import {
+  EXCLUSION_LABELS,
   formatDate,
   MIN_COMP_COUNT,
   MIN_YEAR,
+  type AddedSale,
   type Description,
   type Valuation,
 } from '@foldline/contract';
@@ -49,9 +51,12 @@ export function AddSaleSheet({
   const today = toLocalDate(new Date());
   const isLastMissing = valuation.compCount === MIN_COMP_COUNT - 1;
 
-  function finishAdding() {
-    showToast('Sale added');
-    if (isLastMissing) return onClose();
+  function finishAdding({ id, valuation: { ownSales } }: AddedSale) {
+    const reason = ownSales.find(sale => sale.id === id)?.reason;
+    if (reason)
+      showToast(`Added, but left out: ${EXCLUSION_LABELS[reason]}`, 'notice');
+    else showToast('Sale added');
+    if (isLastMissing && !reason) return onClose();
     form.resetForm();
     setAddedCount(count => count + 1);
   }

@@ -145,7 +145,15 @@ test('"Find sold prices" opens a search in the browser', async () => {
 });
 
 test('"Add a sale" sends the typed price for this scan', async () => {
-  const { api, scan } = await renderResult({}, { 'POST /sales': {} });
+  const { api, scan } = await renderResult(
+    {},
+    {
+      'POST /sales': ({ body }) => ({
+        id: body.id,
+        valuation: createValuation(),
+      }),
+    },
+  );
 
   await press('Add a sale');
   await fillField('Sold for', '1,400');
@@ -222,3 +230,24 @@ test.each([
     expect(new Set(ids).size).toBe(expectedIdCount);
   },
 );
+
+test('a third sale that does not count says why and keeps the form open', async () => {
+  await renderResult(
+    { valuation: createThinValuation(TYPICAL_ESTIMATE, { compCount: 2 }) },
+    {
+      'POST /sales': ({ body: { id } }) => ({
+        id,
+        valuation: createValuation({
+          ownSales: [createSale({ id, reason: 'too_old' })],
+        }),
+      }),
+    },
+  );
+
+  await press('Add a sale');
+  await fillField('Sold for', '95');
+  await press('Add the third sale');
+
+  expect(await screen.findByText(/^Added, but left out/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sold for')).toBeOnTheScreen();
+});

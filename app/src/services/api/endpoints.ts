@@ -1,5 +1,6 @@
 import {
   accountSchema,
+  addedSaleSchema,
   appliedImportListSchema,
   appliedImportSchema,
   artworkShareSchema,
@@ -22,11 +23,11 @@ import {
   wantedPosterListSchema,
   wantedPosterSchema,
   workListSchema,
-  type ApplyImportInput,
   type AccountChanges,
+  type ApplyImportInput,
   type CollectionFields,
-  type ImportOptions,
   type DeletePosterQuery,
+  type ImportOptions,
   type NewPoster,
   type OwnSaleInput,
   type PhotoEdit,
@@ -129,7 +130,7 @@ export function createApi({ sendRequest }: HttpClient) {
 
     getSalePage: (recordPath: string, query: SalePageQuery) =>
       getJson(salePageSchema, `${recordPath}/sales`, query),
-    addSale: (data: OwnSaleInput) => sendRequest('POST', '/sales', { data }),
+    addSale: (data: OwnSaleInput) => postJson(addedSaleSchema, '/sales', data),
     removeSale: (id: string) => deleteResource(`/sales/${id}`),
 
     artworkShares: createShareCalls(artworkShareSchema, '/posters'),
