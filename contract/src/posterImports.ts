@@ -3,7 +3,7 @@ import { kindSchema } from './catalog';
 import { timestampSchema } from './dates';
 import { REPRODUCTION_PRESUMED_CENTS } from './limits';
 import { POSTER_COLUMNS, type PosterColumnField } from './posterColumns';
-import { posterSchema, type Poster } from './posters';
+import { isSold, posterSchema, type Poster } from './posters';
 
 export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
@@ -139,7 +139,7 @@ export function needsPrintingCheck(poster: Poster): boolean {
   return (
     poster.printingType === 'original' &&
     !poster.isPrintingConfirmed &&
-    poster.soldDate === null &&
+    !isSold(poster) &&
     (poster.currentValueCents ?? 0) >= REPRODUCTION_PRESUMED_CENTS
   );
 }

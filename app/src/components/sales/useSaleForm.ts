@@ -1,13 +1,12 @@
 import {
   createOwnSaleFieldsSchema,
   getFieldErrors,
-  parseMoney,
   type Grade,
   type IsoDate,
 } from '@foldline/contract';
 import { useFormik } from 'formik';
 import type { OwnSaleFields } from '../../hooks/useSales';
-import { getPriceError } from '../../utils/formInput';
+import { parsePriceInput } from '../../utils/formInput';
 
 export const SALE_SOURCES = [
   'eBay',
@@ -31,11 +30,9 @@ export function useSaleForm(
   onSubmit: (fields: OwnSaleFields) => void,
 ) {
   function parseValues(values: FormValues) {
-    const price = parseMoney(values.price);
-    const soldPriceCents = price.status === 'valid' ? price.cents : null;
     return createOwnSaleFieldsSchema(today).safeParse({
       ...values,
-      soldPriceCents,
+      soldPriceCents: parsePriceInput(values.price).cents,
     });
   }
 
@@ -51,9 +48,10 @@ export function useSaleForm(
       const { error } = parseValues(values);
       if (!error) return undefined;
       const errors = getFieldErrors(error);
-      const price = parseMoney(values.price);
       const priceError =
-        price.status === 'blank' ? 'Enter the price' : getPriceError(price);
+        values.price.trim() === ''
+          ? 'Enter the price'
+          : parsePriceInput(values.price).error;
       return { ...errors, price: priceError ?? errors.soldPriceCents };
     },
     onSubmit(values) {

@@ -1,4 +1,4 @@
-import { KIND_LABELS } from '@foldline/contract';
+import { isSold, KIND_LABELS } from '@foldline/contract';
 import { partition } from 'es-toolkit';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ export function usePreviewPosters(count: number) {
   const posters = useRecords().data?.posters;
   return useMemo(() => {
     const owned = sortPosters(posters ?? [], 'value').filter(
-      poster => poster.soldDate === null,
+      poster => !isSold(poster),
     );
     return partition(owned, poster => poster.estimate?.method === 'comps')
       .flat()

@@ -1,4 +1,4 @@
-import type { WantedPoster } from '@foldline/contract';
+import { isSold, type WantedPoster } from '@foldline/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
@@ -52,7 +52,7 @@ export function OwnedRow({
   const navigation = useNavigation();
   const records = useRecords().data;
   const posters = (records?.posters ?? [])
-    .filter(poster => poster.workId === workId && poster.soldDate === null)
+    .filter(poster => poster.workId === workId && !isSold(poster))
     .sort(compareNewestFirst);
   const poster =
     posters.find(copy => copy.printingId === printingId) ?? posters[0];

@@ -1,14 +1,10 @@
-import {
-  parseMoney,
-  priceLimitSchema,
-  type WantedPoster,
-} from '@foldline/contract';
+import { priceLimitSchema, type WantedPoster } from '@foldline/contract';
 import { useState } from 'react';
 import {
   useRemoveWantedPoster,
   useSaveWantedPoster,
 } from '../../hooks/useWantedPosters';
-import { getPriceError } from '../../utils/formInput';
+import { parsePriceInput } from '../../utils/formInput';
 import { formatPrice } from '../../utils/labels';
 import { ActionError } from '../ActionError';
 import { Dialog, DialogActions } from '../Dialog';
@@ -41,10 +37,9 @@ function WantForm({ workId, printingId, wanted, onClose }: WantFormProps) {
   });
 
   function submitForm() {
-    const limit = parseMoney(limitText);
-    const limitCents = limit.status === 'valid' ? limit.cents : null;
+    const { cents: limitCents, error: parseError } = parsePriceInput(limitText);
     const error =
-      getPriceError(limit) ??
+      parseError ??
       priceLimitSchema.safeParse(limitCents).error?.issues[0]?.message;
     setLimitError(error);
     if (error || isBusy) return;

@@ -1,6 +1,7 @@
 import {
   getPercentChange,
   isExpiryChange,
+  isSold,
   type Poster,
   type TrendRanking,
   type TrendRow,
@@ -52,7 +53,8 @@ export function applyRecords(
   for (const row of ranking.rows) {
     const poster = postersById.get(row.posterId);
     const isListed =
-      poster?.soldDate === null &&
+      poster &&
+      !isSold(poster) &&
       (!collectionId || poster.collectionId === collectionId);
     if (isListed) rows.push({ row, poster });
     else summary = subtractRow(summary, row);

@@ -2,7 +2,7 @@ import type { Account } from '@foldline/contract';
 import { createApi } from '../api/endpoints';
 import type { HttpClient } from '../api/httpClient';
 import { loadPurchases } from '../billing/purchases';
-import { createCloseUpReader } from '../closeUps';
+import { readCloseUp } from '../closeUps';
 import { createCollectionActions } from '../edits/collectionActions';
 import { loadEditQueue } from '../edits/editQueue';
 import { createPhotoActions } from '../edits/photoActions';
@@ -87,7 +87,7 @@ export async function loadUserServices(
     photos: createPhotoActions(recordsView, editQueue),
     uploadImage: (fileUri: string) => uploadImage(context, fileUri),
     uploadSpreadsheet: () => uploadSpreadsheet(context),
-    readCloseUp: createCloseUpReader(context),
+    readCloseUp: (fileUri: string) => readCloseUp(context, fileUri),
     rejectedEdits: createRejectedEditActions(recordsView, editQueue),
     shareExport: (request: ExportRequest) =>
       shareExport(context, editQueue, request),
