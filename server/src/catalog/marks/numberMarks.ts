@@ -40,7 +40,7 @@ const BARE_SERIES_NUMBER = new RegExp(
 );
 const SERIES_NAMES = {
   FD: /family\s*dog/i,
-  BG: /bill\s*graham(?!\s*presents)/i,
+  BG: /bill\s*graham(?!\s*(?:presents|civic))/i,
   NR: /neon\s*rose/i,
 };
 
@@ -86,13 +86,17 @@ export function findFractions(text: string): Mark[] {
 }
 
 export function findCopyrights(text: string): Mark[] {
-  return [COPYRIGHT_YEARS, YEAR_BEFORE_OWNER]
-    .flatMap(pattern => [...text.matchAll(pattern)])
-    .map(([, year]) => ({
+  const findMarks = (pattern: RegExp, prefix: string): Mark[] =>
+    Array.from(text.matchAll(pattern), ([, year]) => ({
       type: 'copyright',
-      text: `© ${year}`,
+      text: prefix + year,
       year: Number(year),
     }));
+  // The quote has a © only where one was read.
+  return [
+    ...findMarks(COPYRIGHT_YEARS, '© '),
+    ...findMarks(YEAR_BEFORE_OWNER, ''),
+  ];
 }
 
 export function findSeriesNumbers(text: string): SeriesMark[] {

@@ -9,7 +9,7 @@ test.each([
   ['48 / 200', { type: 'fraction', numerator: 48, denominator: 200 }],
   ['Copyright 194l', { type: 'copyright', text: '© 1941' }],
   ['C1977, 1993', { type: 'copyright', year: 1993 }],
-  ['2OlO Copper Heron Press', { type: 'copyright', year: 2010 }],
+  ['2OlO Copper Heron Press', { type: 'copyright', text: '2010', year: 2010 }],
   ['REPRINT', { type: 'reproduction_word', text: 'REPRINT' }],
   ['THISISAREPRODUCTION', { type: 'reproduction_word' }],
   ['Reproduction. All rights reserved', { type: 'reproduction_word' }],
@@ -48,6 +48,7 @@ test.each([
   ['a telephone number', 'Tickets 415-555-0134'],
   ['a house number', '1985 Market Street, Bay Ticket Company'],
   ['a lithographer’s job number', 'Morgan Litho Co. 23415 Ohio 17302'],
+  ['a number beside a hall’s name', 'Bill Graham Civic Auditorium #12-3'],
   ['a number with a doubtful digit', 'R6?/214'],
 ])('parses no mark from %s', (_description, text) => {
   expect(parseMarks([text])).toEqual([]);
