@@ -1,6 +1,6 @@
 import { MATCH_CONFIDENCE, MIN_CONFIDENCE } from '@foldline/contract';
 import { openPixels, readPixels } from './image';
-import { namePoster, type Naming } from './naming';
+import { getFrame, namePoster, type Naming } from './naming';
 import {
   PictureSearch,
   trimBackground,
@@ -130,8 +130,7 @@ async function identifyByReading(
     {
       lines: reading.lines,
       matches,
-      aspectRatio: reading.aspectRatio ?? photo.width / photo.height,
-      hasSheet: reading.sheet !== null,
+      ...getFrame(reading, photo),
     },
     context.textIndex,
     new Date().getUTCFullYear(),

@@ -1,5 +1,5 @@
 import { meanBy } from 'es-toolkit';
-import { getKnownShare, getWords } from './layout/blocks';
+import { getKnownShare, getWords, isClearlyRead } from './layout/blocks';
 import { isFragment } from './layout/slogan';
 import { getMargin, type Subject } from './cues';
 import type { Headline } from './layout/headline';
@@ -27,12 +27,14 @@ function getHeadlineLogOdds(
   { rows, role, rivalShare }: Headline,
   subject: Subject | null,
 ): number {
+  // A band's name is often short, and no English word.
+  const isBandName = subject === 'concert' && isClearlyRead(rows);
   const features: Record<keyof typeof HEADLINE_WEIGHTS, number | boolean> = {
     intercept: 1,
-    unknownWordShare: 1 - getKnownShare(rows),
+    unknownWordShare: isBandName ? 0 : 1 - getKnownShare(rows),
     readingDoubt: 1 - meanBy(rows, row => row.confidence),
     rivalShare,
-    isFragment: isFragment(rows),
+    isFragment: !isBandName && isFragment(rows),
     isLong: getWords(rows).length > MAX_USUAL_WORD_COUNT,
     isOtherRole: role !== 'text',
     hasNoSubject: subject === null,

@@ -51,6 +51,13 @@ function parseYear(text: string, currentYear: number): number {
   return year <= currentYear + 1 ? year : year - 100;
 }
 
+/** True for a month's name, also when its end is cut off. */
+export function isMonthName(text: string): boolean {
+  return MONTHS.some(month =>
+    month.toLowerCase().startsWith(text.toLowerCase()),
+  );
+}
+
 export function hasDate(text: string): boolean {
   return DATE_PATTERNS.some(pattern => text.search(pattern) >= 0);
 }

@@ -46,6 +46,9 @@ test.each([
   [['W.P.A.', 'BUY WAR BONDS'], 1940],
   // Of the WPA's years, only 1941 has this date.
   [['W.P.A.', 'FRIDAY MARCH 7'], 1940],
+  [['USA', 'WORK', 'WFA'], 1930],
+  [['FILLMORE AUDITORIUM', 'SAN FRANCISCO'], 1960],
+  [['FILLMORE AUDITORIUM', 'DENVER'], null],
   [['THIRD LIBERTY LOAN'], 1910],
   [['www.example.com'], 2010],
   [['JUNE 3, 2028'], 2020],

@@ -46,7 +46,9 @@ export const ERA_CUES: [RegExp, ...YearRange][] = [
   [/american ?international/, 1956, 1980],
   [/avco ?embassy/, 1968, 1982],
   // Halls and promoters
-  [/fillmore ?auditorium|avalon ?ballroom/, 1966, 1969],
+  [/avalon ?ballroom/, 1966, 1969],
+  // Denver has had a Fillmore Auditorium since 1999.
+  [/^(?=.*(graham|francisco)).*fillmore ?auditorium/s, 1966, 1969],
   [/fillmore ?(east|west)|grande ?ballroom/, 1967, 1971],
   [/winterland/, 1966, 1978],
   [/bill ?graham ?presents/, 1966, 1999],

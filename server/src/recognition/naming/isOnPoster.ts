@@ -1,6 +1,8 @@
 import { sumBy } from 'es-toolkit';
+import { getQuadSize, type Size } from '../sheet/quad';
+import type { PosterReading } from '../text/readPoster';
 import { getMargin, MIN_SUBJECT_SCORE } from './cues';
-import { getBlockSize, getWords } from './layout/blocks';
+import { getWords } from './layout/blocks';
 import type { Region } from './names/spans';
 import type { PosterText } from './posterText';
 import type { ComposedTitle } from './subjects/composeTitle';
@@ -10,6 +12,8 @@ const MIN_TITLE_EXTENT = 0.25;
 const MIN_TITLE_LETTER_SIZE = 0.03;
 /** From an insert to a half sheet or a quad. */
 const SHEET_ASPECT_RATIOS = { min: 0.33, max: 1.6 };
+/** A streetcar card is 21 by 11 inches. */
+const MAX_BANNER_ASPECT_RATIO = 2;
 const SIGN_WORD =
   /\b(open|closed|exit|entrance|parking|one way|for (sale|rent|lease)|bank|atm|caf[eé]|restaurant|pizza|pizzeria|deli|diner|grill|bakery|pharmacy|liquors?|salon|barber|cleaners|laundry|motel|hotel|shop|store|market|realt(y|ors?))\W*$/i;
 const MAX_SIGN_WORD_COUNT = 12;
@@ -19,6 +23,18 @@ export interface Frame {
   /** Width divided by height of the sheet, or else of the photo. */
   aspectRatio: number;
   hasSheet: boolean;
+}
+
+/** A photo that was only rotated has a `sheet` too, but no `aspectRatio`. */
+export function getFrame(
+  { sheet, aspectRatio }: PosterReading,
+  photo: Size,
+): Frame {
+  const { width, height } = sheet ? getQuadSize(sheet) : photo;
+  return {
+    aspectRatio: aspectRatio ?? width / height,
+    hasSheet: aspectRatio !== null,
+  };
 }
 
 /** The width of a stack of rows, or more for a short word in tall letters. */
@@ -55,10 +71,12 @@ export function isOnPoster(
   // Gig posters often set the band's name small.
   if (lead && hasPosterShape) return extent >= 0.5 && !readsLikeSign(poster);
   return (
-    aspectRatio <= max &&
+    aspectRatio <= (hasSheet ? MAX_BANNER_ASPECT_RATIO : max) &&
     extent >= (hasPosterShape ? 1 : 2) &&
     (lead !== null ||
-      getBlockSize(headline?.rows ?? []) >= MIN_TITLE_LETTER_SIZE) &&
+      (headline?.rows ?? []).some(
+        row => row.letterSize >= MIN_TITLE_LETTER_SIZE,
+      )) &&
     !readsLikeSign(poster)
   );
 }

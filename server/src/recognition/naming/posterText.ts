@@ -19,6 +19,8 @@ import { splitWords } from './words/vocabulary';
 
 const WPA_MARK =
   /(?<![a-z])w[.·, ]{0,2}p[.·, ]{0,2}a(?![a-z])|\bw\.[rb][. ]+a\.|wpa.?(art|fed)|federal ?(art|theat|music|writers)|art ?project/i;
+/** The emblem stacks USA, WORK and WPA, whose P is often misread. */
+const WPA_EMBLEM_ROWS = [/^usa$/, /^work$/, /^w.a$/];
 const WPA_IMPRINTS = [
   'Federal Art Project',
   'Federal Music Project',
@@ -83,6 +85,9 @@ export function selectCarriers(names: NameMatch[]): NameMatch[] {
 function findWpaImprint(lines: TextLine[], align: Aligner): boolean {
   return (
     lines.some(line => WPA_MARK.test(line.text)) ||
+    WPA_EMBLEM_ROWS.every(pattern =>
+      lines.some(line => pattern.test(toSearchKey(line.text))),
+    ) ||
     WPA_IMPRINTS.some(
       key =>
         align(key).score >=
@@ -120,7 +125,7 @@ export function parsePosterText(
   const align = createAligner(glyphs);
   const names = findNames(glyphs, align);
   const cast = findCast(index, glyphs, align);
-  const hasWpaImprint = findWpaImprint(rows, align);
+  const hasWpaImprint = findWpaImprint([...rows, ...lines], align);
   // Lines that are too doubtful to be rows still hold cue words.
   const cues = findCues(
     uniqBy([...rows, ...lines], line => line.box),

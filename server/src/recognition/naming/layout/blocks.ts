@@ -6,6 +6,7 @@ import { isConnective } from '../words/letterCase';
 import { isCommonWord, isKnownWord } from '../words/vocabulary';
 
 const MAX_TITLE_WORD_COUNT = 6;
+const MIN_CLEAR_CONFIDENCE = 0.95;
 const MAX_BLOCK_ROW_COUNT = 7;
 /** In line heights. */
 const MAX_ROW_GAP = 0.75;
@@ -56,6 +57,11 @@ export function getKnownShare(block: Block): number {
     words.filter(isKnownWord).join('').length /
     Math.max(1, words.join('').length)
   );
+}
+
+/** True when the letters can be trusted without the word list. */
+export function isClearlyRead(block: Block): boolean {
+  return block.every(row => row.confidence >= MIN_CLEAR_CONFIDENCE);
 }
 
 export function isTagline(block: Block): boolean {

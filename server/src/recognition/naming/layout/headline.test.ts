@@ -40,6 +40,12 @@ describe('a headline', () => {
     ).toBe('Save Your Eyes');
   });
 
+  test('of one short word leaves out a tagline above it', () => {
+    expect(
+      readName(['WINTER NEVER ENDS', LARGE / 3], ['FROST', LARGE]).title,
+    ).toBe('Frost');
+  });
+
   test('leaves out the date and a venue of several rows', () => {
     const rows = ['THE PAPER CROWN', 'MARCH 18', 'LINDEN', 'PLAYHOUSE'];
     expect(readName(...rows.map(text => [text, LARGE])).title).toBe(
@@ -78,6 +84,47 @@ describe('a headline', () => {
     const line = createLine('THE GREAT ZANDOLINETTI', 0.33, 0.1);
     line.distributions.fill({ x: 0.9 }, -12);
     expect(readLines(line)).toBe('The Great Zandolinetti');
+  });
+
+  test.each([
+    ['a word without its first letters', 'TIONAL GARDEN CONTEST'],
+    ['two letters that are no word', 'GARDEN CONTEST QE TODAY'],
+    ['a missing word', 'SEE THE OF GARDEN CONTEST'],
+  ])('breaks at %s', (_, text) => {
+    expect(readName([text, MEDIUM], IMPRINT).title).toBe('Garden Contest');
+  });
+
+  test('stops before an unknown word with one doubtful letter', () => {
+    const line = createLine('VISIT THE AQUARIUM TXQDY', 0.33, 0.1);
+    line.distributions.splice(-2, 1, { d: 0.75 });
+    expect(readLines(line)).toBe('Visit the Aquarium');
+  });
+
+  test.each([
+    ['an unknown word', 'PLXNT TREES'],
+    ['a lost letter', 'PANT TREES'],
+  ])('prefers a less confident reading to one with %s', (_, misreading) => {
+    const line = { ...createLine('PLANT TREES', 0.33, 0.1), confidence: 0.85 };
+    expect(readLines(createLine(misreading, 0.33, 0.1), line)).toBe(
+      'Plant Trees',
+    );
+  });
+
+  test('leaves out a time in the same row', () => {
+    expect(
+      readLines(
+        createLine('7:30PM', 0.1, 0.1),
+        createLine('WINTER CARNIVAL', 0.47, 0.1),
+      ),
+    ).toBe('Winter Carnival');
+  });
+
+  test.each([
+    ['a month above its day', ['NOV.', '12']],
+    ['an instruction', ['FOR FURTHER DETAILS']],
+  ])('leaves out %s', (_, texts) => {
+    const rows = ['WINTER CARNIVAL', ...texts].map(text => [text, LARGE]);
+    expect(readName(...rows, IMPRINT).title).toBe('Winter Carnival');
   });
 
   test('is no title when it is longer than the form accepts', () => {

@@ -1,7 +1,9 @@
-import { cropBox } from '../../text/boxes';
-import { selectDistinctLines } from '../../text/layout';
+import { range } from 'es-toolkit';
+import { cropBox, isOverlapping } from '../../text/boxes';
+import { isLegible, selectDistinctLines } from '../../text/layout';
 import { toSearchKey } from '../../text/searchKey';
 import type { TextLine, Transcript } from '../../text/types';
+import { isKnownWord, splitWords } from '../words/vocabulary';
 import { getConfidence, stitchReadings } from './joinLines';
 
 /** Below this confidence a line is dropped even if it spells English words. */
@@ -34,10 +36,32 @@ function trimStrayLetters(line: TextLine): TextLine {
   };
 }
 
+function spellsKnownWords({ text }: TextLine): boolean {
+  return !/\d/.test(text) && splitWords(text).every(isKnownWord);
+}
+
+/** A lost letter does not lower OCR's confidence, so the word list decides. */
+function isMisreadingOf(line: TextLine, other: TextLine): boolean {
+  if (!isLegible(other) || !isOverlapping(line.box, other.box)) return false;
+  const [key, otherKey] = [toSearchKey(line.text), toSearchKey(other.text)];
+  const lacksInnerLetter = range(1, otherKey.length - 1).some(
+    index => key === otherKey.slice(0, index) + otherKey.slice(index + 1),
+  );
+  return (
+    Math.abs(key.length - otherKey.length) <= 1 &&
+    splitWords(line.text).length === splitWords(other.text).length &&
+    spellsKnownWords(other) &&
+    (lacksInnerLetter || !splitWords(line.text).every(isKnownWord))
+  );
+}
+
 /** The likeliest reading of each region. */
 export function selectReadings(lines: TextLine[]): TextLine[] {
   const readings = lines
     .map(trimStrayLetters)
-    .filter(line => line.confidence >= MIN_READING_CONFIDENCE);
+    .filter(line => line.confidence >= MIN_READING_CONFIDENCE)
+    .filter(
+      (line, _, others) => !others.some(other => isMisreadingOf(line, other)),
+    );
   return selectDistinctLines([...readings, ...stitchReadings(readings)]);
 }

@@ -10,28 +10,43 @@ import { isCommonWord } from '../words/vocabulary';
 export type RowRole = 'text' | 'cast' | 'venue' | 'detail';
 
 /** In line heights. */
-const MAX_VENUE_ROW_GAP = 0.5;
+const MAX_ADJACENT_ROW_GAP = 0.5;
 const MIN_NAME_LIST_WORD_COUNT = 4;
 
 // The patterns are for lower-case text.
 const SCHEDULE =
   /^\W*(?:(?:start(?:s|ing)?|open(?:s|ing)|begin(?:s|ning)|thru|nightly|tonight|only|coming|soon|now playing|an evening with|in concert|in person|this (?:summer|fall|christmas)|(?:mon|tues|wednes|thurs|fri|satur|sun)days?)\W*)+$|\d ?[ap]\.? ?m\b|\d:\d\d|[$¢]|admission|tickets/;
 const ADDRESS = /\d.* (?:st|street|ave|avenue|blvd)\b|www|\.(?:com|org|net)\b/;
+const INSTRUCTION =
+  /^for (?:(?:more|further|full) )?(?:information|details|particulars|reservations)/;
 const CREDIT =
   /(?:directed|produced|written|story|play|color|released) ?by|starring|featuring|presents?\b|production|^an? .* (?:picture|film|release)\W*$|\ba film\b|pictures|\bdolby|technicolor|cinemascope|vistavision|panavision|warner ?bro|paramount|goldwyn|in (?:theaters|theatres|cinemas)|academy award|^by |sponsored|auspices|works progress|^federal (?:theat|music)/;
 
 /** "PARK" above "PLAYHOUSE", or "GRAND" above "OPERA" and "HOUSE". */
 function isAboveVenueWord(row: Row, rows: Row[]): boolean {
   const findNext = (upper: Row) =>
-    rows.find(lower => getReadingGap(upper, lower) <= MAX_VENUE_ROW_GAP);
+    rows.find(lower => getReadingGap(upper, lower) <= MAX_ADJACENT_ROW_GAP);
   const next = findNext(row);
   const textBelow = next
-    ? `${next.text} ${findNext(next)?.text}`.toLowerCase()
+    ? `${next.text} ${findNext(next)?.text ?? ''}`.toLowerCase()
     : '';
   return (
     row.words.length <= 2 &&
     (textBelow.search(VENUE_WORD) === 0 ||
       `${row.words.at(-1)} ${textBelow}`.search(VENUE_WORD) === 0)
+  );
+}
+
+/** "NOV." above "12". */
+function startsDate(row: Row, rows: Row[]): boolean {
+  return (
+    row.words.length === 1 &&
+    rows.some(
+      next =>
+        getReadingGap(row, next) <= MAX_ADJACENT_ROW_GAP &&
+        !hasDate(next.text) &&
+        hasDate(`${row.text} ${next.text}`),
+    )
   );
 }
 
@@ -71,7 +86,8 @@ export function getRowRole(
   const text = row.text.toLowerCase();
   if (
     hasDate(text) ||
-    [SCHEDULE, ADDRESS, CREDIT].some(pattern => pattern.test(text))
+    startsDate(row, poster.rows) ||
+    [SCHEDULE, ADDRESS, INSTRUCTION, CREDIT].some(pattern => pattern.test(text))
   )
     return 'detail';
   if ((subject === 'film' || subject === null) && isCast(row, poster))

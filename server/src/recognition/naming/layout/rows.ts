@@ -9,6 +9,8 @@ import { isKnownWord, splitWords } from '../words/vocabulary';
 
 /** In line heights. */
 const MAX_WORD_GAP = 1;
+/** Joined to a headline beside it, a time would make that a detail. */
+const TIME_OF_DAY = /^\d\d?:\d\d ?[a-z]\.? ?m\.?$/i;
 
 /** One printed row, read once. Its `text` has been repaired. */
 export interface Row extends TextLine {
@@ -59,6 +61,7 @@ export function findRows(lines: TextLine[]): Row[] {
   for (const line of leftToRight) {
     const index = rows.findIndex(
       row =>
+        ![row, line].some(({ text }) => TIME_OF_DAY.test(text)) &&
         isLegible(row) === isLegible(line) &&
         (getWordGap(row, line) ?? Infinity) <= MAX_WORD_GAP,
     );

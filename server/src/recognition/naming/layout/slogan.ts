@@ -60,13 +60,18 @@ function getMinSizeRatio(
   [first, second]: [Block, Block],
   isPublic: boolean,
 ): number {
+  const lastWord = getWords(first).at(-1) ?? '';
   const isConnected =
-    isConnective(getWords(first).at(-1) ?? '') ||
+    isConnective(lastWord) ||
+    /^(is|are|be|your|our)$/.test(lastWord) ||
     /^(for|of|and|or|to)$/.test(getWords(second)[0] ?? '');
+  if (isFragment(slogan)) {
+    // Small type above one word may be a film's tagline.
+    const mayBeTagline = !isPublic && !isConnected && second === slogan;
+    return mayBeTagline ? MIN_SIZE_RATIOS.short : MIN_SIZE_RATIOS.unfinished;
+  }
   if (isConnected)
     return isPublic ? MIN_SIZE_RATIOS.unfinished : MIN_SIZE_RATIOS.oneWord;
-  if (isFragment(slogan))
-    return isPublic ? MIN_SIZE_RATIOS.unfinished : MIN_SIZE_RATIOS.short;
   // Without a sign of a public poster, one word may be a film's whole title.
   if (!isPublic) return MIN_SIZE_RATIOS.title;
   return getWords(slogan).length === 1
@@ -83,6 +88,11 @@ function opensPhrase(block: Block, next: RoleBlock | undefined): boolean {
   );
 }
 
+/** A tall word comes before the smaller rows that stand beside it. */
+function getTop([row]: Block): number {
+  return row!.box.center.y - row!.box.height / 2;
+}
+
 /** A slogan may run on past the picture, or in smaller type. */
 export function extendSlogan(
   lead: Block,
@@ -93,7 +103,7 @@ export function extendSlogan(
     getBlockSize(block) / getBlockSize(lead);
   const ordered = blocks
     .filter(({ rows }) => getSizeRatio(rows) >= MIN_SIZE_RATIOS.unfinished)
-    .sort((a, b) => a.rows[0]!.box.center.y - b.rows[0]!.box.center.y);
+    .sort((a, b) => getTop(a.rows) - getTop(b.rows));
   const leadIndex = ordered.findIndex(({ rows }) => rows === lead);
 
   let slogan = lead;

@@ -7,6 +7,7 @@ import {
 import { createTermMatcher } from '../../text/lookup/findCandidates';
 import { getLines, type Glyph } from '../../text/lookup/glyphs';
 import { toSearchKey } from '../../text/searchKey';
+import { isMonthName } from '../dates';
 import { loadNameLists, type NameEntry } from './nameLists';
 import { createSpans, isSpannedBy, type Span } from './spans';
 import { isConnective } from '../words/letterCase';
@@ -90,6 +91,16 @@ function isPartOfWord({ textBefore, text, textAfter }: Span): boolean {
   );
 }
 
+/** "August" is no misreading of Augusta, nor "Vorlandia" of Orlando. */
+function isOtherWord({ key, list, spans }: NameMatch): boolean {
+  const text = spans.map(span => span.text).join(' ');
+  const isPlace = list === 'cities' || list === 'destinations';
+  return (
+    toSearchKey(text) !== key &&
+    (isMonthName(text) || (isPlace && /\p{L}$/u.test(spans[0]!.textBefore)))
+  );
+}
+
 /** The negative log probability that OCR gives `text` for the name of `key`. */
 function getMisreadingCost(
   key: string,
@@ -155,7 +166,7 @@ export function findNames(glyphs: Glyph[], align: Aligner): NameMatch[] {
     .filter(({ key }) => align(key).score > 0)
     .map(entry => createMatch(entry, align(entry.key)))
     .filter(match => match.isExact || match.evidence >= MIN_EVIDENCE)
-    .filter(match => !match.spans.some(isPartOfWord))
+    .filter(match => !match.spans.some(isPartOfWord) && !isOtherWord(match))
     .sort((a, b) => b.evidence - a.evidence);
   const distinct: NameMatch[] = [];
   for (const match of matches) {

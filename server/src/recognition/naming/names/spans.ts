@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { meanBy, sumBy } from 'es-toolkit';
 import { isOverlapping } from '../../text/boxes';
 import { getLines, type Glyph } from '../../text/lookup/glyphs';
 import { toSearchKey } from '../../text/searchKey';
@@ -74,6 +74,10 @@ export function getSpannedShare(regions: Region[], spans: Region[]): number {
   return (
     sumBy(regions, getSpannedWidth) / sumBy(regions, ({ box }) => box.width)
   );
+}
+
+export function getTypeHeight(regions: Region[]): number {
+  return meanBy(regions, ({ box }) => box.height);
 }
 
 /** True when `spans` take up most of `regions`. */

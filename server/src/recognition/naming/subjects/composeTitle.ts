@@ -1,11 +1,16 @@
 import { maxBy, uniq } from 'es-toolkit';
 import type { TextIndex } from '../../text/lookup/textIndex';
 import { findBestSubject, getMargin, SUBJECTS, type Subject } from '../cues';
-import { getBlockText, getKnownShare, getWords } from '../layout/blocks';
+import {
+  getBlockText,
+  getKnownShare,
+  getWords,
+  isClearlyRead,
+} from '../layout/blocks';
 import { findCatalogSpelling } from '../names/catalogSpelling';
 import { findHeadline, hasSlogan, type Headline } from '../layout/headline';
 import type { PosterText } from '../posterText';
-import { getSpannedShare, isSpannedBy } from '../names/spans';
+import { getSpannedShare, getTypeHeight, isSpannedBy } from '../names/spans';
 import { getLegiblePhrase } from '../words/legiblePhrase';
 import { formatTitle } from '../words/letterCase';
 import { CONCERT_RULES } from './concert';
@@ -21,6 +26,10 @@ const RULES: Partial<Record<Subject, SubjectRules>> = {
   travel: TRAVEL_RULES,
   exhibition: EXHIBITION_RULES,
 };
+
+const MIN_UNLISTED_NAME_LENGTH = 4;
+/** Relative to the height of the listed name. */
+const MIN_UNLISTED_NAME_SCALE = 1.5;
 
 export interface ComposedTitle {
   title: string;
@@ -42,16 +51,20 @@ function findLead(poster: PosterText, headline: Headline | null) {
   return maxBy(leads, ({ logOdds }) => logOdds);
 }
 
-/** A tour, a slogan or a player, in larger type than the listed name. */
+/** A tour, a slogan or an unlisted headliner, in larger type than the listed name. */
 function addsToLead(
   { rows, role }: Headline,
   lead: Lead,
   { names }: PosterText,
 ): boolean {
+  const isPhrase = getWords(rows).length > 1 && getKnownShare(rows) === 1;
+  const isUnlistedName =
+    isClearlyRead(rows) &&
+    getWords(rows).join('').length >= MIN_UNLISTED_NAME_LENGTH &&
+    getTypeHeight(rows) >= MIN_UNLISTED_NAME_SCALE * getTypeHeight(lead.spans);
   return (
     role === 'text' &&
-    getWords(rows).length > 1 &&
-    getKnownShare(rows) === 1 &&
+    (isPhrase || isUnlistedName) &&
     getSpannedShare(rows, lead.spans) === 0 &&
     !isSpannedBy(
       rows,

@@ -1,6 +1,6 @@
 import type { PosterText } from '../posterText';
 import type { Row } from '../layout/rows';
-import { getSpannedShare } from '../names/spans';
+import { getSpannedShare, getTypeHeight } from '../names/spans';
 import { findPhrase, isTour, listEventDetails } from './eventDetails';
 import {
   findLeads,
@@ -9,6 +9,7 @@ import {
   type TitlePart,
 } from './titlePart';
 
+const MIN_EQUAL_BILLING_RATIO = 0.8;
 const SUPPORT_BILLING =
   /^(?:(?:with|plus|also|featuring|very|special|guests?)\b\W*)+/i;
 
@@ -21,16 +22,41 @@ function isSupportAct({ spans }: Lead, rows: Row[]): boolean {
   );
 }
 
+/** Exactly two performers in equal type share the title, the upper one first. */
+function findDoubleBill(performers: Lead[]): Lead[] {
+  const acts = performers
+    .filter(({ logOdds }) => logOdds > 0)
+    .filter(
+      ({ spans }, _, [largest]) =>
+        getTypeHeight(spans) >=
+        MIN_EQUAL_BILLING_RATIO * getTypeHeight(largest!.spans),
+    )
+    .sort((a, b) => a.spans[0]!.box.center.y - b.spans[0]!.box.center.y);
+  if (acts.length !== 2 || getSpannedShare(acts[0]!.spans, acts[1]!.spans) > 0)
+    return [];
+  return [
+    {
+      text: acts.map(act => act.text).join(' / '),
+      quotes: acts.flatMap(act => act.quotes),
+      spans: acts.flatMap(act => act.spans),
+      credits: acts.flatMap(act => act.credits),
+      logOdds: Math.max(...acts.map(act => act.logOdds)),
+    },
+  ];
+}
+
 /** A festival's poster is named for the festival, whoever tops its bill. */
 function listLeads(poster: PosterText, headline: Row[]): Lead[] {
+  const performers = findLeads(poster, headline, 'performers').filter(
+    lead => !isSupportAct(lead, poster.rows),
+  );
   return [
     ...findLeads(poster, headline, 'festivals').map(lead => ({
       ...lead,
       credits: [],
     })),
-    ...findLeads(poster, headline, 'performers').filter(
-      lead => !isSupportAct(lead, poster.rows),
-    ),
+    ...findDoubleBill(performers),
+    ...performers,
   ];
 }
 

@@ -61,6 +61,34 @@ describe('a concert', () => {
     ).toBe('Pale Antenna');
   });
 
+  test('two performers in equal type share the title', () => {
+    expect(readName(['RADIOHEAD', LARGE], ['PORTISHEAD', LARGE])).toMatchObject(
+      {
+        title: 'Radiohead / Portishead',
+        credits: ['Radiohead', 'Portishead'],
+      },
+    );
+  });
+
+  test('an unlisted name in much larger type stays in the title', () => {
+    expect(readName(['VORLANDIA', LARGE], ['RADIOHEAD', MEDIUM]).title).toBe(
+      'Radiohead, Vorlandia',
+    );
+  });
+
+  test('a short unlisted name is confident enough to be shown', () => {
+    const name = readName(
+      ['ZYVO', LARGE],
+      ['LIVE', LARGE / 2],
+      ['IN CONCERT', DETAIL],
+    );
+    expect(name.confidence).toBeGreaterThan(0.4);
+  });
+
+  test('a month is no misreading of a city', () => {
+    expect(readBill('RADIOHEAD', 'AUGUS').title).toBe('Radiohead');
+  });
+
   test('a festival is named before its bill', () => {
     expect(readName(['BONNAROO', LARGE], ['RADIOHEAD', LARGE]).title).toMatch(
       /^Bonnaroo/,

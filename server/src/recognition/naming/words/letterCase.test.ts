@@ -10,6 +10,7 @@ test.each([
   ['SEE THE USA BY RAIL', 'See the USA by Rail'],
   ['JOIN THE U.S.A. TEAM', 'Join the U.S.A. Team'],
   ['MILK:THE PERFECT FOOD.', 'Milk: The Perfect Food'],
+  ['SAFE &SOUND ?', 'Safe & Sound?'],
   ['· FRIDAY THE 9TH ...', 'Friday the 9th'],
 ])('formats %s as %s', (text, expected) => {
   expect(formatTitle(text)).toBe(expected);

@@ -37,7 +37,9 @@ export function formatTitle(text: string): string {
   return text
     .replace(/\.{2,}|[^\p{L}\d.,:;!?'’&$%/-]+/gu, ' ')
     .replace(/(?<=[,:;!?]|\p{L}{2}\.)(?=\p{L})/gu, ' ')
+    .replace(/ &|& /g, ' & ')
     .replace(/ +/g, ' ')
+    .replace(/ (?=[,:;!?])/g, '')
     .replace(/^[ .,:;!?'’&/-]+|[ ,:;&/-]+$/g, '')
     .replace(/(?<=\p{L}{4}|\d| )\.$/u, '')
     .trim()

@@ -1,72 +1,23 @@
 import { minBy } from 'es-toolkit';
 import { toSearchKey } from '../../text/searchKey';
 import type { Transcript } from '../../text/types';
+import {
+  MAX_WORD_LENGTH,
+  spellWord,
+  type Distributions,
+  type Spelling,
+} from './spellWord';
 import { getWordCost, isCommonWord, isKnownWord } from './vocabulary';
 
 /** All costs are negative natural logarithms of probabilities. */
 const LOST_SPACE_COST = 3;
 const STRAY_SPACE_COST = 2;
-const MISREAD_LETTER_COST = 1;
 const CUT_LETTER_COST = 6.5;
-/** Assumed where OCR did not consider a letter that looks like the one it read. */
-const LOOKALIKE_PROBABILITY = 0.02;
-const LOOKALIKE_GROUPS = 'ef il it odq cg ce uv vy rp ar hn mn uw'.split(' ');
-const MIN_REPAIRED_LENGTH = 3;
-const MAX_WORD_LENGTH = 16;
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Plain words in a row. Initials and contractions stay as read. */
 const WORD_RUN =
   /(?<![\p{L}\d'’])[a-z]+(?: (?![a-z]\.)[a-z]+)*(?![\p{L}\d]|['’](?!s\b))/giu;
-
-type Distributions = Transcript['distributions'];
-
-interface Spelling {
-  words: string[];
-  cost: number;
-}
-
-/** The letters that `letter` may be a misreading of, with their odds against it. */
-function getAlternatives(
-  letter: string,
-  distribution: Distributions[number],
-  isWordKnown: boolean,
-): [string, number][] {
-  const lookalikes = isWordKnown
-    ? []
-    : LOOKALIKE_GROUPS.filter(group => group.includes(letter)).join('');
-  const probabilities = { ...distribution };
-  for (const other of lookalikes) {
-    probabilities[other] = (distribution[other] ?? 0) + LOOKALIKE_PROBABILITY;
-  }
-  return Object.entries(probabilities)
-    .filter(([other]) => other !== letter && /[a-z]/.test(other))
-    .map(([other, probability]) => [
-      other,
-      probability / (distribution[letter] ?? 1),
-    ]);
-}
-
-/** `text` as one word: as it was read, or with one letter replaced. */
-function spellWord(text: string, distributions: Distributions): Spelling {
-  const word = text.toLowerCase();
-  let best = { words: [text], cost: getWordCost(word) };
-  if (word.length < MIN_REPAIRED_LENGTH || isCommonWord(word)) return best;
-  const isWordKnown = isKnownWord(word);
-  distributions.forEach((distribution, index) => {
-    const alternatives = getAlternatives(
-      word[index]!,
-      distribution,
-      isWordKnown,
-    );
-    for (const [letter, odds] of alternatives) {
-      const repaired = word.slice(0, index) + letter + word.slice(index + 1);
-      const cost = getWordCost(repaired) + MISREAD_LETTER_COST - Math.log(odds);
-      if (cost < best.cost) best = { words: [repaired], cost };
-    }
-  });
-  return best;
-}
 
 /** The cheapest division of the letters of `run` into words (Viterbi). */
 function repairRun(run: string, distributions: Distributions): string {
@@ -142,7 +93,7 @@ function completeWord(
     : word;
 }
 
-/** Repairs lost and stray spaces, and one misread or cut-off letter in a word. */
+/** Repairs lost and stray spaces, and misread, stray and cut-off letters. */
 export function repairSpelling({ text, distributions }: Transcript): string {
   return repairDigits(text)
     .replace(WORD_RUN, (run: string, offset: number) =>

@@ -9,6 +9,7 @@ const POSTER_ABBREVIATIONS =
     ' ',
   );
 const MAX_COMMON_WORD_RANK = 5000;
+const MIN_TRUNCATABLE_LENGTH = 8;
 /** Low enough that a name such as Marrowgate is not split into two words. */
 const UNKNOWN_WORD_COST = { base: 10.5, perLetter: 1.05 };
 
@@ -23,8 +24,24 @@ export const loadWordRanks = once(() => {
       ranks.set(word, Math.min(index + 1, ranks.get(word) ?? Infinity));
     });
   }
+  // The subtitles were themselves scanned, and hold "iike" for "like".
+  for (const [word, rank] of ranks) {
+    if (!word.startsWith('i') || rank <= MAX_COMMON_WORD_RANK) continue;
+    if ((ranks.get(`l${word.slice(1)}`) ?? Infinity) < rank) ranks.delete(word);
+  }
   return ranks;
 });
+
+const loadTruncatedWords = once(
+  () =>
+    new Set(
+      [...loadWordRanks().keys()]
+        .filter(
+          word => word.length >= MIN_TRUNCATABLE_LENGTH && isCommonWord(word),
+        )
+        .flatMap(word => [word.slice(2), word.slice(0, -2)]),
+    ),
+);
 
 // Each `word` below is in lower case.
 
@@ -34,6 +51,11 @@ export function isKnownWord(word: string): boolean {
 
 export function isCommonWord(word: string): boolean {
   return (loadWordRanks().get(word) ?? Infinity) <= MAX_COMMON_WORD_RANK;
+}
+
+/** True for a long common word without its first or last two letters. */
+export function isTruncatedWord(word: string): boolean {
+  return !isKnownWord(word) && loadTruncatedWords().has(word);
 }
 
 /** The negative log probability of `word` in English text, by Zipf's law. */
