@@ -250,3 +250,11 @@ test('Excel’s "Unicode text" gives the posters of the UTF-8 file', async () =>
 
   expect(posters).toEqual(expected.posters);
 });
+
+test('a sold price without a date warns that the poster still counts', async () => {
+  const { warnings } = await planFile('Title,Sold for\nTide,300');
+
+  expect(warnings).toContainEqual(
+    expect.stringContaining('stays in your totals'),
+  );
+});

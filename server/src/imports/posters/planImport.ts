@@ -115,6 +115,11 @@ export function planImport(
     }
   }
 
+  const hasIncompleteSale = columns.some(
+    ({ header, field }) =>
+      (field === 'soldPriceCents' || field === 'soldDate') &&
+      unreadCells.some(cell => cell.header === header),
+  );
   const findExample = (index: number) =>
     sheet.rows.find(row => row.cells[index])?.cells[index] ?? '';
   return {
@@ -145,6 +150,8 @@ export function planImport(
           `This workbook shows amounts in ${sheet.hiddenCurrencySymbol}. Choose a price for a column only if it is in US dollars.`,
         ...sheet.warnings,
         ...describeUnreadCells(unreadCells),
+        hasIncompleteSale &&
+          'A sale needs both a price and a date. A poster without them stays in your totals until you mark it as sold.',
       ]),
     },
   };
