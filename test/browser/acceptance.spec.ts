@@ -53,6 +53,7 @@ test('3. Scan and save', async ({ app, page, user, server }) => {
 });
 
 test('4. Free limit', async ({ app, page, user, server }) => {
+  await scriptMatch(server);
   for (let count = 0; count < 5; count += 1) await user.runScan();
   const fileCount = server.mediaStore.files.size;
   await app.open(user);
@@ -94,7 +95,7 @@ test('6. Valuation formula', async ({ app, page, user, photo }) => {
   await expect(
     app.getControl(/^Low \$175, fair \$250, high \$325/, 'img'),
   ).toBeVisible();
-  await app.expectText('$250', '$175', '$325', '4 comparable US sales');
+  await app.expectText('$250', '$175', '$325', '4 sales');
   await checkScreen(page, 'poster-free');
 });
 
@@ -102,12 +103,12 @@ test('7. Thin data', async ({ app, page, user, photo }) => {
   await user.createPoster({ ...FILM, photo });
   await app.open(user);
   await app.openPoster(FILM.title);
-  await app.expectText('0 comparable US sales');
+  await app.expectText('0 sales');
   await insertSales(FILM, FOUR_SALES.slice(0, 2));
 
   await app.tap('Refresh value');
 
-  await app.expectText('2 comparable US sales', 'Insufficient sales data');
+  await app.expectText('2 sales', 'Insufficient sales data');
   await checkScreen(page, 'poster-thin');
 });
 

@@ -93,7 +93,7 @@ test.describe('a firm match', () => {
     await checkScreen(page, 'result-add-sale');
     await app.tap('Add the third sale');
 
-    await app.expectText('Fair market value, if original', '3 sales');
+    await app.expectText('Fair market value, if original', 'Your 3 sales');
   });
 });
 

@@ -1,4 +1,4 @@
-import { formatCount } from '@foldline/contract';
+import { formatCount, type Valuation } from '@foldline/contract';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../styles/tokens';
@@ -7,10 +7,19 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { EvidenceSheet, type EvidenceProps } from './EvidenceSheet';
 
+function describeCompCount({ compCount, estimate }: Valuation): string {
+  const sales = formatCount(compCount, 'sale');
+  const ownCount = estimate?.ownCompCount ?? 0;
+  if (ownCount === 0) return sales;
+  return ownCount === compCount
+    ? `Your ${sales}`
+    : `${sales}, ${ownCount} yours`;
+}
+
 /** The comp count, which opens the evidence. */
 export function EvidenceLink(props: EvidenceProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const label = formatCount(props.valuation.compCount, 'sale');
+  const label = describeCompCount(props.valuation);
   return (
     <>
       <Touchable
