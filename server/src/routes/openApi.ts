@@ -145,7 +145,7 @@ export function createOpenApiDocument(routes: Route[]): object {
     openapi: '3.1.0',
     info: {
       title: 'Foldline API',
-      version: '1.0.0',
+      version: '1.1.0',
       description: 'See api.md for sign-in, errors, limits and retries.',
     },
     security: [{ sessionToken: [] }],
