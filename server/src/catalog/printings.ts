@@ -21,6 +21,9 @@ const LAST_YEAR_BY_FILM_FORMAT = {
   'three sheet': 1980,
 };
 
+/** From this year on, posters other than a film's were issued in shop sizes. */
+const FIRST_SHOP_SIZE_YEAR = 1950;
+
 const REPRODUCTION_KEYS: PrintingKeys = {
   type: 'reproduction',
   variantKey: '',
@@ -72,6 +75,17 @@ export function isSameRelease(first: Release, second: Release) {
 export function getDefaultSizeKey(work: CatalogWork): string | null {
   if (work.kind === 'movie') return FILM_SIZE_KEY;
   return work.printings.find(isPlainOriginal)?.sizeKey ?? null;
+}
+
+/** True for a size in which shops sell `work` and it was probably not issued. */
+export function isUnissuedShopSize(
+  work: CatalogWork,
+  sizeKey: string | null,
+): boolean {
+  return (
+    isShopSize(sizeKey) &&
+    (work.kind === 'movie' || (work.year ?? Infinity) < FIRST_SHOP_SIZE_YEAR)
+  );
 }
 
 function getStandardSizeKeys(work: CatalogWork): (string | null)[] {

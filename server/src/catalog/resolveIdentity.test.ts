@@ -131,6 +131,22 @@ test('a British 30x40 is the quad', () => {
   ).toMatchObject({ variantKey: '', sizeKey: 'british quad' });
 });
 
+test('a shop size is not a priced old original of unknown size', () => {
+  const work = buildWork({
+    title: 'Hold Fast',
+    kind: 'other',
+    year: 1939,
+    printings: [{ guidePriceCents: 14_000_00 }],
+  });
+  const description = parseDescription({
+    title: work.title,
+    sizeLabel: '11x17',
+  });
+  expect(
+    resolveUserIdentity(description, [work], USER_ID).printing.guidePriceCents,
+  ).toBeNull();
+});
+
 test('a size that is off by an inch is the known size', () => {
   expect(
     resolveEntry({ title: 'BG-900', sizeLabel: '14 x 20.6' }).printing.sizeKey,

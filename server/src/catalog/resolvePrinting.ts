@@ -8,6 +8,7 @@ import {
   getReproduction,
   getUnstoredStandardKeys,
   isSameRelease,
+  isUnissuedShopSize,
 } from './printings';
 import { applyPrintingTitle } from './printingTitles';
 import { areSizesClose, isForeignFormat } from './sizes';
@@ -172,7 +173,12 @@ export function resolvePrinting(
   const stored =
     ofRelease.find(printing => printing.sizeKey === sizeKey) ??
     ofRelease.find(printing => areSizesClose(printing.sizeKey, sizeKey)) ??
-    ofRelease.find(printing => printing.sizeKey === null);
+    // An unknown size fits any, but a shop's copy must not get its guide price.
+    ofRelease.find(
+      printing =>
+        printing.sizeKey === null &&
+        !(printing.guidePriceCents && isUnissuedShopSize(work, sizeKey)),
+    );
   if (stored) return stored;
 
   const { type, variantKey, year } = release;

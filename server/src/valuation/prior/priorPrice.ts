@@ -1,6 +1,9 @@
 import { minBy } from 'es-toolkit';
-import { getDefaultSizeKey, isSameRelease } from '../../catalog/printings';
-import { isShopSize } from '../../catalog/sizes';
+import {
+  getDefaultSizeKey,
+  isSameRelease,
+  isUnissuedShopSize,
+} from '../../catalog/printings';
 import type { CatalogPrinting, Identity } from '../../catalog/types';
 import { getOriginalYear } from '../../catalog/works';
 import {
@@ -86,14 +89,11 @@ export function findGuidePrinting({
   });
 }
 
-/** Such a film poster has none of the premium of the title's theater posters. */
+/** Such a poster has none of the premium of the title's issued posters. */
 function isShopPoster({ work, printing }: Identity): boolean {
   const { sizeKey, variantKey, guidePriceCents } = printing;
   return (
-    work.kind === 'movie' &&
-    isShopSize(sizeKey) &&
-    variantKey === '' &&
-    !guidePriceCents
+    isUnissuedShopSize(work, sizeKey) && variantKey === '' && !guidePriceCents
   );
 }
 
