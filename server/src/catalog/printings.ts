@@ -2,6 +2,7 @@ import { printingTypeSchema } from '@foldline/contract';
 import { sortBy } from 'es-toolkit';
 import { v5 as createNamedUuid } from 'uuid';
 import { getEditionLabel, getSizeLabel } from './printingLabels';
+import { isShopSize } from './sizes';
 import type {
   CatalogPrinting,
   CatalogWork,
