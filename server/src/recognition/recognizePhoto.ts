@@ -54,17 +54,22 @@ export async function recognizePhoto(
   );
   const { photo, matches, name, prefill, lines, sheet, aspectRatio } =
     identification;
-  const borderLines = await readBorder(
-    context.ocrModels,
-    photo,
-    identification.pictureMatch?.quad ?? sheet ?? getImageQuad(photo),
-  );
+  // libvips resizes and encodes on its own threads while this one computes.
+  const [borderLines, inspection, straightenedJpeg] = await Promise.all([
+    readBorder(
+      context.ocrModels,
+      photo,
+      identification.pictureMatch?.quad ?? sheet ?? getImageQuad(photo),
+    ),
+    inspectPhoto(photo, getPhotoSubject(identification)),
+    sheet && encodeSheet(photo, sheet),
+  ]);
   return {
     matches,
     name,
     prefill,
     printingHints: getPrintingHints(lines, borderLines, aspectRatio),
-    ...(await inspectPhoto(photo, getPhotoSubject(identification))),
-    straightenedJpeg: sheet && (await encodeSheet(photo, sheet)),
+    ...inspection,
+    straightenedJpeg,
   };
 }

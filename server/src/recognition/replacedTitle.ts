@@ -1,46 +1,21 @@
 import { distance } from 'fastest-levenshtein';
+import { findDifferingLines } from './differingLines';
 import { decodeImage } from './image';
 import { listDifferingPoints, type PictureMatch } from './picture';
-import { containsPoint, cropQuad, getImageQuad } from './sheet/quad';
+import { getImageQuad } from './sheet/quad';
 import type { OcrModels } from './text';
 import { getMajorWords } from './text/lookup/terms';
-import { detectBoxes } from './text/ocr/detectBoxes';
 import { LineRecognizer } from './text/ocr/LineRecognizer';
-import { createView, getPhotoQuad, type View } from './text/ocr/view';
+import { createView } from './text/ocr/view';
 import { toSearchKey } from './text/searchKey';
-import type { TextBox, Transcript } from './text/types';
-import type { Point, RgbImage } from './types';
+import type { Transcript } from './text/types';
+import type { RgbImage } from './types';
 
-const DETECTION_SCALE = { longEdge: 640 };
-/** A line of small print is lower than the cells that are compared. */
-const LINE_ZONE = { top: -0.4, bottom: 1.4 };
-const MIN_DIFFERING_POINT_COUNT = 2;
-const MAX_LINE_COUNT = 4;
 const MIN_WORD_LENGTH = 4;
 const MAX_MISREAD_SHARE = 0.2;
 const MIN_CLEAR_CONFIDENCE = 0.85;
 /** Of the shorter reading's letters. Fewer changes may be misreadings. */
 const MIN_CHANGED_SHARE = 0.6;
-
-/** The boxes in which the most points lie for their length. */
-function selectDifferingBoxes(
-  view: View,
-  boxes: TextBox[],
-  points: Point[],
-): TextBox[] {
-  return boxes
-    .map(box => {
-      const zone = cropQuad(getPhotoQuad(view, box), LINE_ZONE);
-      return {
-        box,
-        count: points.filter(point => containsPoint(zone, point)).length,
-      };
-    })
-    .filter(({ count }) => count >= MIN_DIFFERING_POINT_COUNT)
-    .sort((a, b) => b.count / b.box.width - a.count / a.box.width)
-    .slice(0, MAX_LINE_COUNT)
-    .map(({ box }) => box);
-}
 
 /** Allows for misread letters, since a reference is only 512 px long. */
 function containsWord(text: string, word: string): boolean {
@@ -77,17 +52,17 @@ export async function hasReplacedTitle(
   title: string,
 ): Promise<boolean> {
   const points = await listDifferingPoints(photo, match);
-  if (points.length < MIN_DIFFERING_POINT_COUNT) return false;
+  if (points.length === 0) return false;
   const reference = await decodeImage(match.reference.thumbnail);
   const view = createView(getImageQuad(reference), reference);
   const photoView = { ...view, quad: match.quad };
-  const boxes = await detectBoxes(models, reference, view, DETECTION_SCALE);
+  const boxes = await findDifferingLines(models, reference, view, points);
   const words = getMajorWords(title).filter(
     word => word.length >= MIN_WORD_LENGTH,
   );
   const referenceReader = new LineRecognizer(models, reference, Infinity);
   const photoReader = new LineRecognizer(models, photo, Infinity);
-  for (const box of selectDifferingBoxes(photoView, boxes, points)) {
+  for (const box of boxes) {
     const expected = toSearchKey(
       (await referenceReader.readBox(view, box)).text,
     );

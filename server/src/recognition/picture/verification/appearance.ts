@@ -1,7 +1,6 @@
 import { inRange, mapValues, partition, sumBy } from 'es-toolkit';
 import { decodeImage } from '../../image';
 import { getImageQuad } from '../../sheet/quad';
-import { getShare } from '../../statistics';
 import type { Quad } from '../../types';
 import { blurImage, extractDetail } from '../features/blur';
 import { convertToGray, rectifyQuad, type GrayImage } from '../grayImage';
@@ -65,8 +64,8 @@ function getCellWeight({ index }: EdgeCell): number {
 
 function getMismatchWeight(cell: EdgeCell, { data }: GrayImage): number {
   const isWhite =
-    getShare(cell.offsets, offset => data[offset]! >= MIN_GLARE_LEVEL) >=
-    MIN_GLARE_SHARE;
+    cell.offsets.filter(offset => data[offset]! >= MIN_GLARE_LEVEL).length >=
+    MIN_GLARE_SHARE * cell.offsets.length;
   return getCellWeight(cell) * (isWhite ? GLARE_DISCOUNT : 1);
 }
 

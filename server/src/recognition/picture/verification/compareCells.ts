@@ -4,6 +4,7 @@ import type { CellGrid, EdgeCell } from './edgeCells';
 
 /** As a share of the image's long edge. */
 const MAX_SHIFT = 0.035;
+const NO_SHIFT = { x: 0, y: 0 };
 const STEPS = [0, -1, 1].flatMap(y => [0, -1, 1].map(x => ({ x, y })));
 
 /** Unit gradients. They are 0 where the image is flat or NaN. */
@@ -19,6 +20,12 @@ export interface CellMatch {
   /** The weighted mean cosine of the angle between the two images' gradients. */
   similarity: number;
   shift: Point;
+}
+
+/** The best match of a cell so far. */
+interface CellSearch extends CellMatch {
+  /** The shifts already measured, as pixel offsets. */
+  triedOffsets: Set<number>;
 }
 
 export function computeDirections({
@@ -42,10 +49,9 @@ export function computeDirections({
 
 function measureSimilarity(
   { offsets, normalsX, normalsY, totalWeight }: EdgeCell,
-  { directionsX, directionsY, width }: DirectionField,
-  shift: Point,
+  { directionsX, directionsY }: DirectionField,
+  shiftOffset: number,
 ): number {
-  const shiftOffset = shift.y * width + shift.x;
   let sum = 0;
   for (let pixel = 0; pixel < offsets.length; pixel++) {
     const offset = offsets[pixel]! + shiftOffset;
@@ -57,21 +63,28 @@ function measureSimilarity(
   return sum / totalWeight;
 }
 
-/** The best match within one pixel of `center`. */
-function matchNear(
-  cell: EdgeCell,
+/** Tries the new shifts within one pixel of `center`. True when one is better. */
+function improveMatch(
+  search: CellSearch,
   actual: DirectionField,
   center: Point,
-): CellMatch {
+): boolean {
   const maxShift = MAX_SHIFT * Math.max(actual.width, actual.height);
-  let best = { cell, similarity: -1, shift: center };
+  const previousSimilarity = search.similarity;
   for (const step of STEPS) {
-    const shift = { x: center.x + step.x, y: center.y + step.y };
-    if (Math.max(Math.abs(shift.x), Math.abs(shift.y)) > maxShift) continue;
-    const similarity = measureSimilarity(cell, actual, shift);
-    if (similarity > best.similarity) best = { cell, similarity, shift };
+    const x = center.x + step.x;
+    const y = center.y + step.y;
+    const shiftOffset = (y * actual.width + x) | 0;
+    if (Math.max(Math.abs(x), Math.abs(y)) > maxShift) continue;
+    if (search.triedOffsets.has(shiftOffset)) continue;
+    search.triedOffsets.add(shiftOffset);
+    const similarity = measureSimilarity(search.cell, actual, shiftOffset);
+    if (similarity > search.similarity) {
+      search.similarity = similarity;
+      search.shift = { x, y };
+    }
   }
-  return best;
+  return search.similarity > previousSimilarity;
 }
 
 function listNeighborIndexes(index: number, { width }: CellGrid): number[] {
@@ -93,22 +106,28 @@ export function compareCells(
 ): CellMatch[] {
   const isAgreeing = ({ similarity }: CellMatch) =>
     similarity >= grid.minSimilarity;
-  const matches = new Map(
-    cells.map(cell => [cell.index, matchNear(cell, actual, { x: 0, y: 0 })]),
-  );
-  const queue = [...matches.values()].filter(isAgreeing);
-  const triedKeys = new Set(cells.map(({ index }) => `${index} 0 0`));
+  const searches = new Map<number, CellSearch>();
+  for (const cell of cells) {
+    const search: CellSearch = {
+      cell,
+      similarity: -1,
+      shift: NO_SHIFT,
+      triedOffsets: new Set(),
+    };
+    improveMatch(search, actual, NO_SHIFT);
+    searches.set(cell.index, search);
+  }
+  const queue = [...searches.values()].filter(isAgreeing);
   for (const { cell, shift } of queue) {
     for (const index of listNeighborIndexes(cell.index, grid)) {
-      const current = matches.get(index);
-      const key = `${index} ${shift.x} ${shift.y}`;
-      if (!current || triedKeys.has(key)) continue;
-      triedKeys.add(key);
-      const match = matchNear(current.cell, actual, shift);
-      if (match.similarity <= current.similarity) continue;
-      matches.set(index, match);
-      if (isAgreeing(match)) queue.push(match);
+      const neighbor = searches.get(index);
+      if (
+        neighbor &&
+        improveMatch(neighbor, actual, shift) &&
+        isAgreeing(neighbor)
+      )
+        queue.push(neighbor);
     }
   }
-  return [...matches.values()];
+  return [...searches.values()];
 }

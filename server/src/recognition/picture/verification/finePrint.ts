@@ -1,5 +1,11 @@
 import { decodeImage } from '../../image';
-import { getProjection, projectPoint, unprojectQuad } from '../../sheet/quad';
+import {
+  getDistance,
+  getImageQuad,
+  getProjection,
+  projectPoint,
+  unprojectQuad,
+} from '../../sheet/quad';
 import { warpQuad } from '../../sheet/warp';
 import { getMedian } from '../../statistics';
 import type { Point, RgbImage } from '../../types';
@@ -15,6 +21,7 @@ import type { Placement } from './locateReference';
 
 /** In pixels of the reference: about two letters of a date or a venue. */
 const CELL_SIZE = 16;
+const NEIGHBOR_DISTANCE = 1.5 * CELL_SIZE;
 const MIN_GRADIENT = 3;
 /** A mean gradient below this is paper texture, which differs between copies. */
 const MIN_BOLD_GRADIENT = 7;
@@ -82,19 +89,21 @@ export async function createPrintComparer(photo: RgbImage, frame: Placement) {
     quad,
   }: Placement): Promise<PrintCells> {
     const image = convertToGray(await decodeImage(reference.thumbnail));
+    const isAligned =
+      quad === frame.quad && image.width === width && image.height === height;
     const expected = extractDetail(
-      rectifyQuad(image, unprojectQuad(frame.quad, quad, image), size),
+      isAligned
+        ? image
+        : rectifyQuad(image, unprojectQuad(frame.quad, quad, image), size),
     );
     const cells = listEdgeCells(expected, expected, grid);
     return describeCells(compareCells(cells, directions, grid));
   }
 
-  const projection = getProjection(frame.quad);
-
-  /** In pixels of the photo. */
-  function getCellCenter(index: number): Point {
+  /** Where the cell lies when the grid spans `quad`. */
+  function getCellCenter(index: number, quad = frame.quad): Point {
     return projectPoint(
-      projection,
+      getProjection(quad),
       ((index % grid.width) + 0.5) / grid.width,
       (Math.floor(index / grid.width) + 0.5) / grid.height,
     );
@@ -103,7 +112,10 @@ export async function createPrintComparer(photo: RgbImage, frame: Placement) {
   return { comparePrint, getCellCenter };
 }
 
-/** The places in the photo that lack the reference's bold print. */
+/**
+ * The centers of the cells whose bold print the photo lacks, in pixels of the
+ * reference. A cell with no such neighbor is too small for a word, and is omitted.
+ */
 export async function listDifferingPoints(
   photo: RgbImage,
   placement: Placement,
@@ -112,7 +124,13 @@ export async function listDifferingPoints(
     photo,
     placement,
   );
-  return [...(await comparePrint(placement))]
+  const referenceQuad = getImageQuad(placement.reference);
+  const points = [...(await comparePrint(placement))]
     .filter(([, cell]) => cell.isBold && cell.similarity < MIN_PRINT_SIMILARITY)
-    .map(([index]) => getCellCenter(index));
+    .map(([index]) => getCellCenter(index, referenceQuad));
+  return points.filter(point =>
+    points.some(
+      other => other !== point && getDistance(point, other) < NEIGHBOR_DISTANCE,
+    ),
+  );
 }
