@@ -207,7 +207,67 @@ describe('a remake', () => {
   });
 });
 
+describe('a namesake', () => {
+  const createFilm = (id, title, year, ...credits) =>
+    createWork([id, title, 'movie', year, ...credits]);
+  const ARTICLE_INDEX = buildTextIndex([
+    createFilm('plain', 'Longest Tide', 2007),
+    createFilm('article', 'The Longest Tide', 2014, 'Nika Solenne'),
+  ]);
+
+  test('without "The" is uncertain, since the article may be unread', () => {
+    expect(
+      identifyWork([['LONGEST TIDE', LARGE]], { index: ARTICLE_INDEX }),
+    ).toBe('uncertain plain');
+  });
+
+  test('with an unread "The" is firm with its star', () => {
+    const rows = [
+      ['NIKA SOLENNE', MEDIUM],
+      ['LONGEST TIDE', LARGE],
+    ];
+    expect(identifyWork(rows, { index: ARTICLE_INDEX })).toBe('firm article');
+  });
+
+  test('with a guide price ranks above an earlier film without one', () => {
+    const index = buildTextIndex([
+      createFilm('unpriced', 'Longest Tide', 1952),
+      { ...createFilm('priced', 'Longest Tide', 1996), hasGuidePrice: true },
+    ]);
+    expect(identifyWork([['LONGEST TIDE', LARGE]], { index })).toBe(
+      'uncertain priced',
+    );
+  });
+
+  test('that is no film ranks first when nothing suggests a film', () => {
+    const index = buildTextIndex([
+      createFilm('film', 'Longest Tide', 1944),
+      createWork(['notice', 'Longest tide', 'other', 1936]),
+    ]);
+    expect(identifyWork([['LONGEST TIDE', LARGE]], { index })).toBe(
+      'uncertain notice',
+    );
+  });
+
+  test.each([
+    ['Quillmere', 'firm film'],
+    ['Australia', 'uncertain film'],
+  ])('may be a place, so the one word %s is %s', (title, expected) => {
+    const index = buildTextIndex([createFilm('film', title, 1981)]);
+    expect(identifyWork([[title, LARGE]], { index })).toBe(expected);
+  });
+});
+
 describe('a sequel', () => {
+  test('is not firmly the first film when only a wider crop has its number', () => {
+    const lines = ['THE MARROWGATE CIPHER', 'THE MARROWGATE CIPHER II'].flatMap(
+      text => createLines([text, LARGE]),
+    );
+    expect(rankWorks(INDEX, lines, [])[0].confidence).toBeLessThan(
+      MATCH_CONFIDENCE,
+    );
+  });
+
   test('with a subtitle is not firmly the first film', () => {
     const rows = [
       ['WALT OKIMURA', MEDIUM],

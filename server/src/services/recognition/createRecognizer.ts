@@ -1,5 +1,6 @@
-import { Work } from '../../db/models/Work';
+import { queryRows } from '../../db/connection';
 import { RecognitionPool } from '../../recognition/RecognitionPool';
+import type { IndexedWork } from '../../recognition/text/lookup/textIndex';
 import type { Recognizer } from '../../recognition/types';
 import type { CatalogIndexes, WorkerSettings } from '../../recognition/worker';
 import { createCatalogCache } from './catalogCache';
@@ -11,11 +12,16 @@ const RELOAD_TIMEOUT_MS = 15_000;
 async function loadIndexes(pool: RecognitionPool): Promise<CatalogIndexes> {
   // References are read first, so that each one's work is in the text index.
   const pictureIndex = await loadPictureIndex();
-  const works = await Work.findAll({
-    attributes: ['id', 'title', 'kind', 'year', 'usYear', 'credits', 'aliases'],
-    where: { ownerId: null },
-    raw: true,
-  });
+  const works = await queryRows<IndexedWork>(
+    `SELECT id, title, kind, year, us_year AS "usYear", credits, aliases,
+       priced.work_id IS NOT NULL AS "hasGuidePrice"
+     FROM works
+     LEFT JOIN (
+       SELECT DISTINCT work_id FROM printings
+       WHERE guide_price_cents IS NOT NULL
+     ) AS priced ON priced.work_id = works.id
+     WHERE owner_id IS NULL`,
+  );
   return { pictureIndex, textIndex: await pool.buildTextIndex(works) };
 }
 

@@ -1,8 +1,12 @@
+import { inRange } from 'es-toolkit';
+import { loadNameLists } from '../../naming/names/nameLists';
+import { isCommonWord } from '../../naming/words/vocabulary';
 import {
   FULLY_READ_SIMILARITY,
   HALF_READ_SIMILARITY,
   isTitleRead,
 } from './matchTitle';
+import { isArticleUnread, listNamesakes } from './namesakes';
 import { isPartOfLongerTitle } from './relatives';
 import { getMajorWords, hasTrailingNote, parseSequelTitle } from './terms';
 import type { TextEvidence } from './textEvidence';
@@ -16,9 +20,11 @@ const THREE_NAMES = 2.5;
 const SHARED_CAST_LEAD = 0.7;
 /** In years. */
 const DECISIVE_ERA_GAP = 12;
+const MAX_SEQUEL_DELAY = 30;
 /** In letters. One word may as well be a band or a destination. */
 const MIN_DISTINCTIVE_LENGTHS = {
   oneWord: 10,
+  oneRareWord: 8,
   severalWords: 7,
   onFilmPoster: 4,
 };
@@ -52,24 +58,54 @@ function mayBeOtherPart(own: TextEvidence, rivals: TextEvidence[]): boolean {
       title.key !== key &&
       parseSequelTitle(title.text).seriesKey === seriesKey,
   );
+  const hasFirstFilm = otherParts.some(
+    ({ work, title }) =>
+      title.key === seriesKey &&
+      inRange((own.work.year ?? 0) - (work.year ?? 0), 0, MAX_SEQUEL_DELAY),
+  );
   // A catalog that lacks the first film cannot rule it out.
-  if (
-    hasUnreadNumber &&
-    !otherParts.some(({ title }) => title.key === seriesKey)
-  )
-    return true;
+  if (hasUnreadNumber && !hasFirstFilm) return true;
   return otherParts.some(part => !isRuledOut(part, own));
 }
 
-/** Works that share a title divide its probability, so only the title is tested. */
-function isDistinctive({ work, title, filmScore }: TextEvidence): boolean {
-  const { oneWord, severalWords, onFilmPoster } = MIN_DISTINCTIVE_LENGTHS;
-  const isFilmPoster =
-    work.kind === 'movie' && filmScore >= MIN_FILM_POSTER_SCORE;
-  const minLength =
-    getMajorWords(title.text).length > 1 ? severalWords : oneWord;
+/** A "The" is often set so small that its absence proves nothing. */
+function mayLackArticle(own: TextEvidence, rivals: TextEvidence[]): boolean {
   return (
-    title.glyphs.length >= (isFilmPoster ? onFilmPoster : minLength) &&
+    !isArticleUnread(own.title) &&
+    listNamesakes(own, rivals).some(
+      rival => isArticleUnread(rival.title) && !isRuledOut(rival, own),
+    )
+  );
+}
+
+/** False for an everyday word, and for the name of a band, a place or a team. */
+function isRareWord(key: string): boolean {
+  return (
+    !isCommonWord(key) &&
+    !loadNameLists().entries.some(entry => entry.key === key)
+  );
+}
+
+function getMinDistinctiveLength({
+  work,
+  title,
+  filmScore,
+}: TextEvidence): number {
+  const isFilm = work.kind === 'movie';
+  if (isFilm && filmScore >= MIN_FILM_POSTER_SCORE)
+    return MIN_DISTINCTIVE_LENGTHS.onFilmPoster;
+  if (getMajorWords(title.text).length > 1)
+    return MIN_DISTINCTIVE_LENGTHS.severalWords;
+  return isFilm && filmScore >= 0 && isRareWord(title.key)
+    ? MIN_DISTINCTIVE_LENGTHS.oneRareWord
+    : MIN_DISTINCTIVE_LENGTHS.oneWord;
+}
+
+/** Works that share a title divide its probability, so only the title is tested. */
+function isDistinctive(evidence: TextEvidence): boolean {
+  const { work, title } = evidence;
+  return (
+    title.glyphs.length >= getMinDistinctiveLength(evidence) &&
     title.similarity >= FULLY_READ_SIMILARITY &&
     !title.isCited &&
     // A cataloger adds a note where other posters have the same words.
@@ -96,6 +132,7 @@ function isFilmCorroborated(
     mayBeUnlistedRemake ||
     mayBeUnlistedSequel ||
     mayBeOtherKind ||
+    mayLackArticle(evidence, rivals) ||
     mayBeOtherPart(evidence, rivals)
   )
     return false;

@@ -1,4 +1,4 @@
-import { mean, median } from 'es-toolkit';
+import { median } from 'es-toolkit';
 import type { YearRange } from '../../naming/eraCues';
 import type { PosterEvidence } from './posterEvidence';
 import type { IndexedWork } from './textIndex';
@@ -8,7 +8,7 @@ export interface EraEvidence {
   hasOnlyOtherYears: boolean;
   /** The years between the work and the careers of the names on the poster. */
   careerGap: number;
-  /** The same for the poster's studio, color process, web address and the like. */
+  /** The largest such gap to the poster's studio, color process and the like. */
   cueGap: number;
 }
 
@@ -35,6 +35,6 @@ export function compareEra(
     hasSameYear: years.includes(year) || years.includes(lastYear),
     hasOnlyOtherYears: years.length > 0 && years.every(isOtherYear),
     careerGap: careers.length > 0 ? median(careers.map(getGap)) : 0,
-    cueGap: cueYears.length > 0 ? mean(cueYears.map(getGap)) : 0,
+    cueGap: Math.max(0, ...cueYears.map(getGap)),
   };
 }

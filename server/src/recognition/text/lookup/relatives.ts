@@ -4,8 +4,6 @@ import { hasTrailingNote } from './terms';
 import type { TextEvidence } from './textEvidence';
 import type { TitleEvidence } from './titleEvidence';
 
-/** Posters of earlier films are too scarce to be the likelier version. */
-const FIRST_SOUND_YEAR = 1930;
 const ESTIMATED_YEAR_SPAN = 6;
 const SIMILARITY_TOLERANCE = 0.05;
 const ONE_WORD_SCORE = 6;
@@ -73,19 +71,5 @@ export function isRepeatedEntry(
           ESTIMATED_YEAR_SPAN,
         ),
     )
-  );
-}
-
-export function isRemake(
-  { work, title }: TextEvidence,
-  rivals: TextEvidence[],
-): boolean {
-  return rivals.some(
-    ({ work: { kind, year }, title: { key } }) =>
-      key === title.key &&
-      kind === 'movie' &&
-      year !== null &&
-      year >= FIRST_SOUND_YEAR &&
-      year < (work.year ?? 0),
   );
 }

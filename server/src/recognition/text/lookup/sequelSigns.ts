@@ -1,3 +1,4 @@
+import { isOverlapping } from '../boxes';
 import { getLetterSize, getReadingGap, isLegible } from '../layout';
 import { toSearchKey } from '../searchKey';
 import type { TextLine } from '../types';
@@ -22,15 +23,22 @@ export function hasSequelSuffix(
     !numerals.includes(key.replace(/^(no|part)/, ''));
   const last = glyphs.at(-1);
   if (!last) return false;
-  const remainder = toSearchKey(last.line.text).slice(last.position + 1);
+  const lineKey = toSearchKey(last.line.text);
+  const remainder = lineKey.slice(last.position + 1);
   if (remainder) return isOtherNumber(remainder);
-  return lines.some(
-    line =>
-      isLegible(line) &&
+  return lines.filter(isLegible).some(line => {
+    const key = toSearchKey(line.text);
+    // A wider crop of the same line may have gained the number.
+    if (isOverlapping(line.box, last.line.box))
+      return (
+        key.startsWith(lineKey) && isOtherNumber(key.slice(lineKey.length))
+      );
+    return (
       getReadingGap(last.line, line) <= 0.6 &&
       getLetterSize(line) >= 0.4 * getLetterSize(last.line) &&
-      isOtherNumber(toSearchKey(line.text)),
-  );
+      isOtherNumber(key)
+    );
+  });
 }
 
 /** True when `title` has a sequel's number and the glyphs do not. */

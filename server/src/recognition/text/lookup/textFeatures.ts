@@ -1,13 +1,11 @@
 import { clamp } from 'es-toolkit';
+import { hasLikelierNamesake, isArticleUnread, isRemake } from './namesakes';
 import {
   hasBetterRival,
   isPartOfLongerTitle,
-  isRemake,
   isRepeatedEntry,
 } from './relatives';
-import { splitWords } from './terms';
 import type { TextEvidence } from './textEvidence';
-import type { TitleEvidence } from './titleEvidence';
 
 const LEAD_CREDIT_COUNT = 3;
 /** Shop signs and watermarks are narrower than this, in long edges of the sheet. */
@@ -17,11 +15,6 @@ const MAX_FILM_TITLE_SCORE = 36;
 
 function getInformation(score: number): number {
   return Math.log1p(Math.max(0, score) / 5);
-}
-
-function isArticleUnread({ text, glyphs }: TitleEvidence): boolean {
-  const [first, ...rest] = splitWords(text);
-  return first === 'the' && glyphs.length === rest.join('').length;
 }
 
 function getCommonFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
@@ -47,11 +40,14 @@ function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
     .reduce((sum, { weight }) => sum + Math.min(1, 2 * weight), 0);
   const unreadLeadShare =
     1 - leadCount / clamp(work.credits.length, 1, LEAD_CREDIT_COUNT);
+  const hasBothLeads =
+    credits.filter(({ name }) => work.credits.indexOf(name) < 2).length === 2;
   return {
     isFilm: true,
     // Few posters survive from the early decades.
     recency: (Math.min(work.year ?? 1950, 1950) - 1950) / 30,
     isRemake: isRemake(evidence, rivals),
+    hasLikelierNamesake: hasLikelierNamesake(evidence, rivals),
     careerGap: clamp((evidence.careerGap - 5) / 25, 0, 1),
     titleInformation: getInformation(
       Math.min(title.score, MAX_FILM_TITLE_SCORE),
@@ -62,7 +58,7 @@ function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
     titleAreaShare: clamp(title.score / 10, 0, 1) * title.areaShare,
     titleNameShare: title.similarity * title.nameShare,
     isShortened: title.form === 'part' && title.similarity,
-    isArticleUnread: isArticleUnread(title),
+    isArticleUnread: credits.length === 0 && isArticleUnread(title),
     isScattered: title.form === 'phrases' && title.similarity,
     isCited: title.isCited && title.similarity,
     hasSequelSuffix: title.hasSequelSuffix && title.similarity,
@@ -70,6 +66,8 @@ function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
     creditInformation,
     castWithoutTitle:
       clamp(evidence.creditCount - 1, 0, 4) * (1 - title.similarity),
+    leadsWithoutTitle:
+      hasBothLeads && evidence.otherNameCount === 0 && 1 - title.similarity,
     // A poster whose names are legible shows the film's leads among them. One
     // other name is often only the director's.
     unreadLeads:

@@ -20,6 +20,8 @@ export interface IndexedWork extends WorkSummary {
   aliases?: string[];
   /** The year of a film's US release, where it differs from `year`. */
   usYear?: number | null;
+  /** A sign that its posters are traded. */
+  hasGuidePrice?: boolean;
 }
 
 /** An inverted file from trigrams to terms, and from terms to works. */
