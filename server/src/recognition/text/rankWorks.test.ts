@@ -184,6 +184,24 @@ describe('a film', () => {
     expect(identifyWork([...rows, ['SIX GRAVES TO SOLANO', LARGE]])).toBeNull();
   });
 
+  test('is firm although another title stands in smaller type', () => {
+    const rows = [
+      ['TWELVE LIGHTHOUSES', LARGE],
+      ['It never stops.', SMALL],
+      ['THE MARROWGATE CIPHER', MEDIUM],
+    ];
+    expect(identifyWork(rows)).toBe('firm lighthouses');
+  });
+
+  test('is offered from its two leads alone', () => {
+    expect(
+      identifyWork([
+        ['JULIAN ASHGROVE', MEDIUM],
+        ['INES CALVERA', MEDIUM],
+      ]),
+    ).toBe('uncertain cipher');
+  });
+
   test('is not named from a distant sign', () => {
     expect(identifyWork([['VESPER', 0.03]])).toBeNull();
   });

@@ -7,6 +7,7 @@ import type { TitleEvidence } from './titleEvidence';
 const ESTIMATED_YEAR_SPAN = 6;
 const SIMILARITY_TOLERANCE = 0.05;
 const ONE_WORD_SCORE = 6;
+const LARGER_RIVAL = { minBlockShare: 0.8, minSizeRatio: 1.4 };
 
 function extendsTitle(longer: TitleEvidence, shorter: TitleEvidence): boolean {
   return longer.key !== shorter.key && longer.key.includes(shorter.key);
@@ -43,6 +44,20 @@ export function hasBetterRival(
       other.form !== 'part' &&
       isBetter(other) &&
       intersection(title.glyphs, other.glyphs).length > title.glyphs.length / 2,
+  );
+}
+
+/** True when another title stands alone in larger type, as above a cited film. */
+export function hasLargerRival(
+  { title }: TextEvidence,
+  rivals: TextEvidence[],
+): boolean {
+  return rivals.some(
+    ({ title: other }) =>
+      other.similarity >= FULLY_READ_SIMILARITY &&
+      other.blockShare >= LARGER_RIVAL.minBlockShare &&
+      other.prominence >= LARGER_RIVAL.minSizeRatio * title.prominence &&
+      intersection(title.glyphs, other.glyphs).length === 0,
   );
 }
 

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import { hasLikelierNamesake, isArticleUnread, isRemake } from './namesakes';
 import {
   hasBetterRival,
+  hasLargerRival,
   isPartOfLongerTitle,
   isRepeatedEntry,
 } from './relatives';
@@ -61,6 +62,7 @@ function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
     isArticleUnread: credits.length === 0 && isArticleUnread(title),
     isScattered: title.form === 'phrases' && title.similarity,
     isCited: title.isCited && title.similarity,
+    hasLargerRival: credits.length === 0 && hasLargerRival(evidence, rivals),
     hasSequelSuffix: title.hasSequelSuffix && title.similarity,
     hasUnreadNumber: title.hasUnreadNumber && title.similarity,
     creditInformation,

@@ -24,6 +24,7 @@ export const TEXT_WEIGHTS: Record<Feature, number> = {
   isArticleUnread: -2.8,
   isScattered: -0.3,
   isCited: -4,
+  hasLargerRival: -2,
   hasSequelSuffix: -3.8,
   hasUnreadNumber: -0.8,
   creditInformation: 5,
