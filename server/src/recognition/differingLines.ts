@@ -7,9 +7,9 @@ import { getPhotoQuad, type View } from './text/ocr/view';
 import type { TextBox } from './text/types';
 import type { Point, RgbImage } from './types';
 
-const DETECTION_SCALE = { longEdge: 576 };
+const DETECTION_SCALE = { longEdge: 640 };
 /** In pixels of the reference, above and below each differing point. */
-const BAND_MARGIN = 24;
+const BAND_MARGIN = 32;
 /** A line of small print is lower than the cells that are compared. */
 const LINE_ZONE = { top: -0.4, bottom: 1.4 };
 const MIN_POINT_COUNT = 2;

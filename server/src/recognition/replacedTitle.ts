@@ -12,17 +12,28 @@ import type { Transcript } from './text/types';
 import type { RgbImage } from './types';
 
 const MIN_WORD_LENGTH = 4;
+/** A shorter word resembles one of another line by chance. */
+const MIN_SHIFTED_WORD_LENGTH = 6;
 const MAX_MISREAD_SHARE = 0.2;
-const MIN_CLEAR_CONFIDENCE = 0.85;
+const MIN_CLEAR_CONFIDENCE = 0.8;
 /** Of the shorter reading's letters. Fewer changes may be misreadings. */
 const MIN_CHANGED_SHARE = 0.6;
 
-/** Allows for misread letters, since a reference is only 512 px long. */
+/** Allows for misread and lost letters, since a reference is only 512 px long. */
 function containsWord(text: string, word: string): boolean {
-  return [...text].some(
-    (_, start) =>
-      distance(text.slice(start, start + word.length), word) <=
-      MAX_MISREAD_SHARE * word.length,
+  return [...text].some((_, start) =>
+    [word.length, word.length - 1].some(
+      length =>
+        distance(text.slice(start, start + length), word) <=
+        MAX_MISREAD_SHARE * word.length,
+    ),
+  );
+}
+
+/** True when a major word of `phrase` occurs in `text`. */
+function sharesWord(phrase: string, text: string, minLength: number): boolean {
+  return getMajorWords(phrase).some(
+    word => word.length >= minLength && containsWord(toSearchKey(text), word),
   );
 }
 
@@ -57,19 +68,20 @@ export async function hasReplacedTitle(
   const view = createView(getImageQuad(reference), reference);
   const photoView = { ...view, quad: match.quad };
   const boxes = await findDifferingLines(models, reference, view, points);
-  const words = getMajorWords(title).filter(
-    word => word.length >= MIN_WORD_LENGTH,
-  );
   const referenceReader = new LineRecognizer(models, reference, Infinity);
   const photoReader = new LineRecognizer(models, photo, Infinity);
-  for (const box of boxes) {
-    const expected = toSearchKey(
-      (await referenceReader.readBox(view, box)).text,
+  const lines = [];
+  for (const box of boxes) lines.push(await referenceReader.readBox(view, box));
+  for (const line of lines) {
+    if (!sharesWord(title, line.text, MIN_WORD_LENGTH)) continue;
+    const actual = await photoReader.readBox(photoView, line.box);
+    // Curled paper can move a neighboring line into the box.
+    const isShiftedLine = lines.some(
+      other =>
+        other !== line &&
+        sharesWord(actual.text, other.text, MIN_SHIFTED_WORD_LENGTH),
     );
-    if (
-      words.some(word => containsWord(expected, word)) &&
-      isOtherText(expected, await photoReader.readBox(photoView, box))
-    )
+    if (isOtherText(toSearchKey(line.text), actual) && !isShiftedLine)
       return true;
   }
   return false;
