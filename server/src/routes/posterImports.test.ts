@@ -224,7 +224,7 @@ describe('an undo', () => {
 });
 
 describe("Foldline's own export", () => {
-  test.each(['csv'])('comes back whole from %s', async extension => {
+  test.each(['csv', 'xlsx'])('comes back whole from %s', async extension => {
     const { id: collectionId } = await user.createCollection('=Best');
     const manual = { title: 'Harbor of Glass', year: 1975, edition: 'Teaser' };
     await user.editPoster(
