@@ -111,7 +111,7 @@ test('dragging on the chart reads an earlier day', async ({
   await createRisingPoster(user, photo);
   await app.open(user);
   await app.openPoster(FILM.title);
-  await app.expectText('9 comparable US sales');
+  await app.expectText('9 sales');
   const canvas = page.locator('canvas');
 
   await canvas.hover();

@@ -55,11 +55,7 @@ test('the real recognizer takes an angled wall photo to a saved poster', async (
 
   await app.tap('Scan');
   await app.pickPhoto((await renderWallPhoto(photo, 7)).jpeg);
-  await app.expectText(
-    FILM.title,
-    'Matched by artwork',
-    '4 comparable US sales',
-  );
+  await app.expectText(FILM.title, 'Matched by artwork', '4 sales');
   await app.tap('Save to a collection');
   await app.tapItem('Unsorted', 'radio');
   await app.tap('Save to Unsorted');
