@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { getQuantile } from '../statistics';
 import { findYears } from '../text/years';
 import type { EventDate } from './dates';
-import { ERA_CUES, WPA_YEARS, type YearRange } from './eraCues';
+import { findCueYears, WPA_YEARS, type YearRange } from './eraCues';
 import type { Cast } from './names/findCast';
 import type { PosterText } from './posterText';
 import type { Row } from './layout/rows';
@@ -56,9 +56,7 @@ function findPrintedYears(
 
 function findCueRanges({ rows, hasWpaImprint }: PosterText): YearRange[] {
   const text = rows.map(row => row.text.toLowerCase()).join('\n');
-  const ranges = ERA_CUES.filter(([pattern]) => pattern.test(text)).map(
-    ([, ...years]) => years,
-  );
+  const ranges = findCueYears(text);
   return hasWpaImprint ? [WPA_YEARS, ...ranges] : ranges;
 }
 

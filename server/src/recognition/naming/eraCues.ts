@@ -4,7 +4,7 @@ export type YearRange = [first: number, last: number];
 export const WPA_YEARS: YearRange = [1936, 1942];
 
 /** Words that posters printed only in some years. The patterns are for lower case. */
-export const ERA_CUES: [RegExp, ...YearRange][] = [
+const ERA_CUES: [RegExp, ...YearRange][] = [
   // Public campaigns
   [/liberty ?(loan|bond)|food ?administration/, 1917, 1919],
   [
@@ -62,3 +62,10 @@ export const ERA_CUES: [RegExp, ...YearRange][] = [
   [/www\.|\w\.(com|org|net)\b/, 1996, Infinity],
   [/facebook|instagram|twitter/, 2008, Infinity],
 ];
+
+/** The year range of each cue in `text`, which must be in lower case. */
+export function findCueYears(text: string): YearRange[] {
+  return ERA_CUES.filter(([pattern]) => pattern.test(text)).map(
+    ([, ...years]) => years,
+  );
+}

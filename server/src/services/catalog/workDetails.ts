@@ -5,6 +5,7 @@ import type { CatalogWork } from '../../catalog/types';
 import { queryRows } from '../../db/connection';
 import { toEpochDay } from '../../valuation/days';
 import { classifySales } from '../../valuation/selectComps';
+import { createUnsignedCopy } from '../valuation/loadCopies';
 import { loadMarkets } from '../valuation/loadMarket';
 import { loadListings, toSaleReplies } from '../valuation/saleReplies';
 import { valueCopy } from '../valuation/valueCopy';
@@ -68,7 +69,7 @@ export async function loadWorkDetails(
   }
   const { getMarket } = await loadMarkets([work.id], []);
   const market = getMarket(work.id, null, toEpochDay(now));
-  const copy = { printing, grade, isAutographed: false, approximateYear: null };
+  const copy = createUnsignedCopy(printing, grade);
   const relatedSales = classifySales(copy, market.sales, market.today);
   const origins = await queryRows<{ origin: string }>(SELECT_ORIGINS, {
     workId: work.id,

@@ -1,4 +1,4 @@
-import { listShareablePhotos, MATCH_CONFIDENCE } from '@foldline/contract';
+import { listShareablePhotos, isUncertainMatch } from '@foldline/contract';
 import { computeValuation } from '../../valuation/computeValuation';
 import type { Caller } from '../accounts/caller';
 import type { ServiceContext } from '../context';
@@ -35,17 +35,14 @@ export async function createScanCard(
   scanId: string,
 ): Promise<Uint8Array> {
   const scan = await findOwnScan(caller, scanId);
-  const { candidates, chosenIndex, isPrintingConfirmed, gradeSource } = scan;
-  const confidence = candidates[chosenIndex ?? -1]?.confidence ?? 1;
-  const isMatchUncertain =
-    !scan.isMatchConfirmed && confidence < MATCH_CONFIDENCE;
+  const { isPrintingConfirmed, gradeSource } = scan;
   return createCard(
     context,
     {
       ...getSelection(scan),
       isPrintingConfirmed,
       gradeSource,
-      isMatchUncertain,
+      isMatchUncertain: isUncertainMatch(scan),
     },
     scan.displayImageKey,
   );

@@ -1,5 +1,5 @@
 import { findCues, type Cues } from '../../naming/cues';
-import { ERA_CUES, type YearRange } from '../../naming/eraCues';
+import { findCueYears, type YearRange } from '../../naming/eraCues';
 import { isLegible, selectDistinctLines } from '../layout';
 import type { TextLine } from '../types';
 import { findYears } from '../years';
@@ -96,9 +96,7 @@ export function findPosterEvidence(
     nameGlyphs: new Set(names.flatMap(name => name.glyphs)),
     years: findYears(lines),
     careers: getCareers(index, names),
-    cueYears: ERA_CUES.filter(([pattern]) => pattern.test(text)).map(
-      ([, ...years]) => years,
-    ),
+    cueYears: findCueYears(text),
     cues: findCues(lines),
   };
 }

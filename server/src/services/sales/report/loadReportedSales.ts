@@ -1,8 +1,4 @@
-import {
-  ASSUMED_GRADE,
-  type ExclusionReason,
-  type Grade,
-} from '@foldline/contract';
+import type { ExclusionReason, Grade } from '@foldline/contract';
 import { compact, uniq } from 'es-toolkit';
 import type { Transaction } from 'sequelize';
 import type { CatalogPrinting, CatalogWork } from '../../../catalog/types';
@@ -11,6 +7,7 @@ import type { StatedSale } from '../../../imports/sales/parseSaleRow';
 import { toEpochDay, type EpochDay } from '../../../valuation/days';
 import { classifySales } from '../../../valuation/selectComps';
 import type { SaleRecord } from '../../../valuation/types';
+import { createUnsignedCopy } from '../../valuation/loadCopies';
 import { loadMarkets } from '../../valuation/loadMarket';
 import { SELECT_STATED_FIELDS } from '../saleStore';
 
@@ -36,12 +33,7 @@ function findReason(
   today: EpochDay,
 ): ExclusionReason | null {
   if (!record.identity) return record.doubt;
-  const copy = {
-    printing: record.identity.printing,
-    grade: ASSUMED_GRADE,
-    isAutographed: false,
-    approximateYear: null,
-  };
+  const copy = createUnsignedCopy(record.identity.printing);
   const day = Math.max(today, record.soldDay);
   return classifySales(copy, [record], day)[0]?.reason ?? null;
 }
