@@ -5,6 +5,7 @@ import {
   renderWallPhoto,
   SAMPLE_POSTERS,
 } from '../../dev/samples';
+import { createTextDrawer } from '../../dev/samples/drawing/text';
 import { renderBorderPhoto } from '../../dev/samples/photo/renderBorderPhoto';
 import { buildPictureIndex } from '../../server/src/recognition/picture';
 import { RecognitionPool } from '../../server/src/recognition/RecognitionPool';
@@ -111,6 +112,28 @@ test('does not crop to a picture panel when the poster fills the photo', async (
 
   expect(getFirmWorkId(recognition)).toBe('the-marrowgate-cipher');
   expect(recognition.straightenedJpeg).toBeNull();
+});
+
+test('does not crop to a picture that has all the lettering beside it', async () => {
+  const drawText = createTextDrawer('grotesque', '#222');
+  const lettering = ['MARROWGATE', 'CIPHER', 'INES CALVERA', 'JULIAN ASHGROVE']
+    .map((text, index) => drawText(text, 400 + 150 * index, 80))
+    .join('');
+  const picture = await sharp(artwork)
+    .resize(700, 900)
+    .rotate(4, { background: '#f3ecdc' })
+    .toBuffer();
+  const photo = await sharp(
+    Buffer.from(`<svg width="2000" height="1200">${lettering}</svg>`),
+  )
+    .flatten({ background: '#f3ecdc' })
+    .composite([{ input: picture, left: 920, top: 120 }])
+    .jpeg()
+    .toBuffer();
+
+  expect(getFirmWorkId(await recognizePhoto(photo))).toBe(
+    'the-marrowgate-cipher',
+  );
 });
 
 describe('a re-release number in the border', () => {

@@ -1,4 +1,5 @@
 import { MATCH_CONFIDENCE, MIN_CONFIDENCE } from '@foldline/contract';
+import { omit } from 'es-toolkit';
 import { openPixels, readPixels } from './image';
 import { getFrame, namePoster, type Naming } from './naming';
 import {
@@ -10,13 +11,16 @@ import {
 import { hasReplacedTitle } from './replacedTitle';
 import { estimateAspectRatio } from './sheet/aspectRatio';
 import {
+  createEvidenceFinder,
   findWorkById,
-  isTextConclusive,
+  getCertainty,
   isTextMirrored,
   rankWorks,
   readPoster,
+  type EvidenceFinder,
   type OcrModels,
   type PosterReading,
+  type RankedMatch,
   type TextIndex,
   type TextLine,
 } from './text';
@@ -33,6 +37,10 @@ export interface RecognitionContext extends PictureCatalog {
   ocrModels: OcrModels;
 }
 
+interface PhotoContext extends RecognitionContext {
+  findEvidence: EvidenceFinder;
+}
+
 export interface Identification extends PosterReading, Naming {
   /** What the quads refer to: a mirrored photo is turned the right way round. */
   photo: RgbImage;
@@ -47,15 +55,18 @@ function describeSheet(photo: RgbImage, { quad, visibleShare }: PictureMatch) {
 }
 
 function rankEvidence(
-  { textIndex }: RecognitionContext,
+  { textIndex, findEvidence }: PhotoContext,
   search: PictureSearch,
   lines: TextLine[],
-): WorkMatch[] {
-  const pictureEvidence = search.matches.map(({ reference, confidence }) => ({
+): RankedMatch[] {
+  const pictures = search.matches.map(({ reference, confidence }) => ({
     workId: reference.workId,
     confidence,
   }));
-  return rankWorks(textIndex, lines, pictureEvidence);
+  const pictureWorks = pictures.flatMap(
+    ({ workId }) => findWorkById(textIndex, workId) ?? [],
+  );
+  return rankWorks(findEvidence(lines, pictureWorks), pictures);
 }
 
 function getBestConfidence([best]: WorkMatch[]): number {
@@ -88,7 +99,7 @@ function fillsPhoto({ aspectRatio, lines }: PosterReading): boolean {
 /** Null without a firm picture match. */
 async function identifyByPicture(
   search: PictureSearch,
-  context: RecognitionContext,
+  context: PhotoContext,
 ): Promise<Identification | null> {
   const { photo } = search;
   const firmMatch = search.findFirmMatch();
@@ -100,7 +111,7 @@ async function identifyByPicture(
   return {
     photo,
     matches: rankEvidence(context, search, []).map(match => ({
-      ...match,
+      ...omit(match, ['probability']),
       confidence: Math.min(match.confidence, maxConfidence),
     })),
     name: null,
@@ -115,7 +126,7 @@ async function identifyByPicture(
 async function identifyByReading(
   search: PictureSearch,
   reading: PosterReading,
-  context: RecognitionContext,
+  context: PhotoContext,
 ): Promise<Identification> {
   const { photo } = search;
   let matches = rankEvidence(context, search, reading.lines);
@@ -165,9 +176,14 @@ async function searchMirrorImage(
  */
 export async function identifyPoster(
   photo: RgbImage,
-  context: RecognitionContext,
+  sharedContext: RecognitionContext,
 ): Promise<Identification> {
-  const { ocrModels } = context;
+  const { ocrModels, textIndex } = sharedContext;
+  const findEvidence = createEvidenceFinder(textIndex);
+  const context = { ...sharedContext, findEvidence };
+  const readText = (image: RgbImage) =>
+    readPoster(ocrModels, image, lines => getCertainty(findEvidence(lines)));
+
   let search = await PictureSearch.start(photo, context);
   if (search.mayBeMirrored()) {
     const mirrorSearch = await searchMirrorImage(photo, context);
@@ -176,9 +192,7 @@ export async function identifyPoster(
   const byPicture = await identifyByPicture(search, context);
   if (byPicture) return byPicture;
 
-  const isSufficient = (lines: TextLine[]) =>
-    isTextConclusive(context.textIndex, lines);
-  const reading = await readPoster(ocrModels, search.photo, isSufficient);
+  const reading = await readText(search.photo);
   if (
     search.hasFoundArtwork() ||
     !(await isTextMirrored(ocrModels, photo, reading))
@@ -188,10 +202,6 @@ export async function identifyPoster(
   search = await searchMirrorImage(photo, context);
   return (
     (await identifyByPicture(search, context)) ??
-    identifyByReading(
-      search,
-      await readPoster(ocrModels, search.photo, isSufficient),
-      context,
-    )
+    identifyByReading(search, await readText(search.photo), context)
   );
 }

@@ -35,8 +35,8 @@ export const MIN_SUBJECT_SCORE = 2;
 const CUES: Record<Subject, { strong: RegExp; weak: RegExp }> = {
   film: {
     strong:
-      /directed ?by|screen ?play|a ?film ?by|(?:techni|eastman ?|metro)colou?r|(?:pana|vista)vision|cinemascope|in ?(?:theaters|theatres|cinemas)|motion ?picture|photoplay|all[ -]?talking|pictures? ?(?:present|release)|warner ?bro|goldwyn|(?:paramount|columbia|universal|radio) ?(?:pict|release)|united ?artists|century[ -]?fox|\b(?:un|ein|en) ?film|\bregi[ae]?\b|\ban? \w+ picture\b/g,
-    weak: /starring|produc(?:ed|er|tion)|\bpictures?\b|\bfilms?\b|\bmovie|coming ?soon|(?:written|story|music|color) ?by|based ?on|release|\bimax|\bdolby/g,
+      /directed ?by|screen ?play|a ?film ?by|(?:techni|eastman ?|metro)colou?r|(?:pana|vista)vision|cinemascope|in ?(?:theaters|theatres|cinemas)|motion ?picture|photoplay|all[ -]?talking|pictures? ?(?:present|release)|warner ?bro|goldwyn|pixar|dream ?works|lions ?gate|miramax|marvel ?studios|from ?the ?(?:director|producer|creator|maker)|(?:paramount|columbia|universal|radio) ?(?:pict|release)|united ?artists|century[ -]?fox|\b(?:un|ein|en) ?film|\bregi[ae]?\b|\ban? \w+ picture\b/g,
+    weak: /starring|produc(?:ed|er|tion)|\bpictures?\b|\bfilms?\b|\bmovie|coming ?soon|(?:written|story|music|color) ?by|based ?on|release|\bimax|\bdolby|disney|\b(?:in|real ?d) ?3-?d\b/g,
   },
   sports: {
     strong:
@@ -56,7 +56,7 @@ const CUES: Record<Subject, { strong: RegExp; weak: RegExp }> = {
   public: {
     strong:
       /playhouse|matinee|\b(?:\d|one|two|three) ?acts?\b|\ba ?(?:new ?)?play\b|the ?musical|marionette|vaudeville|war ?(?:bonds|savings)|liberty ?(?:loan|bond)|civil(?:ian)? ?defen[cs]e|recruiting|public ?library|(?:department|dept\.?|board) ?of|printing ?office/g,
-    weak: /\bdrama\b|\bcomedy|\bballet|\bcircus|\benlist|\bhealth|\bsafety|\bclasses|\blecture|\bschool|\bzoo\b|red ?cross|\bprevent|\bprotect|\bpublic\b|\bforum\b|\beducation|\btraining|\bvolunteer|\bvote\b|\bdisease|\bopening|\bfederal|\bauspices|\brecreation|\blibrary|your ?doctor|\bpatented/g,
+    weak: /\bdrama\b|\bcomedy|\bballet|\bcircus|\benlist|\bhealth|\bsafety|\bclasses|\blecture|\bschool|\bzoo\b|red ?cross|\bprevent|\bprotect|\bpublic\b|\bforum\b|\beducation|\btraining|\bvolunteer|\bvote\b|\bdisease|\bopening|\bfederal|\bauspices|\brecreation|\blibrary|your ?doctor|\bpatented|\bsponsore|\bbanquet|\bdefen[cs]e|\bpageant|\bcontest\b|\bnightly/g,
   },
   concert: {
     strong:

@@ -36,7 +36,11 @@ const ERA_CUES: [RegExp, ...YearRange][] = [
   [/universal[ -]?international/, 1946, 1963],
   [/orion ?pict/, 1979, 1998],
   [/touchstone|disney? ?pictures|tri-?star|miramax/, 1984, 2016],
-  [/lions ?gate|dreamworks|fox ?searchlight|focus ?features/, 1995, Infinity],
+  [
+    /lions ?gate|dreamworks|pixar|fox ?searchlight|focus ?features/,
+    1995,
+    Infinity,
+  ],
   [/netflix|blumhouse/, 2010, Infinity],
   [/first ?national/, 1918, 1950],
   [/\brko\b/, 1930, 1958],

@@ -6,6 +6,7 @@ import { getWords } from './layout/blocks';
 import type { Region } from './names/spans';
 import type { PosterText } from './posterText';
 import type { ComposedTitle } from './subjects/composeTitle';
+import { isCommonWord } from './words/vocabulary';
 
 /** In long edges of the sheet or photo. Signs and watermarks are smaller. */
 const MIN_TITLE_EXTENT = 0.25;
@@ -17,6 +18,7 @@ const MAX_BANNER_ASPECT_RATIO = 2;
 const SIGN_WORD =
   /\b(open|closed|exit|entrance|parking|one way|for (sale|rent|lease)|bank|atm|caf[eé]|restaurant|pizza|pizzeria|deli|diner|grill|bakery|pharmacy|liquors?|salon|barber|cleaners|laundry|motel|hotel|shop|store|market|realt(y|ors?))\W*$/i;
 const MAX_SIGN_WORD_COUNT = 12;
+const MIN_PHRASE_WORD_COUNT = 4;
 
 /** The shape of what the lines were read from. */
 export interface Frame {
@@ -52,6 +54,15 @@ function readsLikeSign({ rows }: PosterText): boolean {
   );
 }
 
+/** In multiples of MIN_TITLE_EXTENT. A shop front seldom bears a whole phrase. */
+function getMinLandscapeExtent({ rows }: PosterText): number {
+  const largeRows = rows.filter(
+    row => row.letterSize >= 0.7 * MIN_TITLE_LETTER_SIZE,
+  );
+  const wordCount = getWords(largeRows).filter(isCommonWord).length;
+  return wordCount >= MIN_PHRASE_WORD_COUNT ? 1.3 : 2;
+}
+
 /** False for what may be a sign in a street or a label in a room. */
 export function isOnPoster(
   { subject, lead, headline }: ComposedTitle,
@@ -72,7 +83,7 @@ export function isOnPoster(
   if (lead && hasPosterShape) return extent >= 0.5 && !readsLikeSign(poster);
   return (
     aspectRatio <= (hasSheet ? MAX_BANNER_ASPECT_RATIO : max) &&
-    extent >= (hasPosterShape ? 1 : 2) &&
+    extent >= (hasPosterShape ? 1 : getMinLandscapeExtent(poster)) &&
     (lead !== null ||
       (headline?.rows ?? []).some(
         row => row.letterSize >= MIN_TITLE_LETTER_SIZE,

@@ -33,7 +33,12 @@ const index = buildTextIndex(
 
 function nameBesideMatch(rows, workId, confidence, isArtworkMatch = false) {
   const matches = [
-    { workId, confidence, evidence: { isArtworkMatch, matchedText: [] } },
+    {
+      workId,
+      confidence,
+      probability: confidence,
+      evidence: { isArtworkMatch, matchedText: [] },
+    },
   ];
   const naming = nameRows(rows, { index, matches });
   return { name: naming.name, match: naming.matches[0] };
@@ -80,6 +85,21 @@ describe("beside the catalog's matches", () => {
     ).toBeLessThan(MIN_CONFIDENCE);
   });
 
+  test('a likely film stays a match when the headline runs on past its title', () => {
+    const evidence = { isArtworkMatch: false, matchedText: [] };
+    const matches = [
+      {
+        workId: 'Night Orchard',
+        confidence: 0.49,
+        probability: 0.95,
+        evidence,
+      },
+    ];
+    const rows = [['NIGHT ORCHARD IS A SHOCKER', LARGE]];
+
+    expect(nameRows(rows, { index, matches }).matches[0].confidence).toBe(0.49);
+  });
+
   test('a match by artwork keeps its confidence', () => {
     expect(nameBesideMatch(CONCERT, 'Panic', 0.45, true).match.confidence).toBe(
       0.45,
@@ -106,6 +126,47 @@ describe("beside the catalog's matches", () => {
       nameBesideMatch([['NIGHT ORCHARD', LARGE]], 'Night Orchard', 0.49).name,
     ).toBeNull();
   });
+});
+
+test('a landscape scan with a whole phrase is named', () => {
+  const rows = [
+    ['MEND IT YOURSELF', MEDIUM],
+    ['Plan your winter work now', 0.7 * MEDIUM],
+  ];
+
+  expect(nameRows(rows, STREET_PHOTO).name.title).toMatch(/^Mend It Yourself/);
+});
+
+test.each([
+  [
+    'a studio',
+    [
+      ['DISNEY PIXAR', LARGE],
+      ['NIGHT ORCHARD', LARGE],
+    ],
+  ],
+  [
+    'a large initial',
+    [
+      ['A', 2 * LARGE],
+      ['NIGHT ORCHARD', 1.5 * LARGE],
+    ],
+  ],
+])('a title leaves out %s', (_, rows) => {
+  expect(nameRows(rows).prefill.title).toBe('Night Orchard');
+});
+
+test('a slogan does not run on past words that it would leave out', () => {
+  const rows = [
+    ['FREE EVENING', LARGE],
+    ['classes for all adults', SMALL],
+    ['at the public library', SMALL],
+    ['every week of the year', SMALL],
+    ['with your neighbors', SMALL],
+    ['ENROLL NOW', 0.9 * LARGE],
+  ];
+
+  expect(readName(...rows).title).toBe('Free Evening');
 });
 
 describe('no name is given to', () => {

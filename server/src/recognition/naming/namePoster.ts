@@ -1,7 +1,8 @@
 import { MATCH_CONFIDENCE, titleSchema } from '@foldline/contract';
-import { sumBy } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 import { normalizeTitle } from '../../catalog/normalizeTitle';
 import { findWorkById, type TextIndex } from '../text/lookup/textIndex';
+import type { RankedMatch } from '../text/rankWorks';
 import type { TextLine } from '../text/types';
 import type { PosterName, Recognition, WorkMatch } from '../types';
 import { getTitleProbability } from './confidence';
@@ -14,15 +15,13 @@ import { weighMatches } from './weighMatches';
 
 /** Nothing has confirmed a name that was only read, so it is never a firm match. */
 const MAX_NAME_CONFIDENCE = MATCH_CONFIDENCE - 0.01;
-/** The lookup caps an uncertain match, which is right about this much more often. */
-const UNCERTAIN_MATCH_FACTOR = 1.5;
 const MIN_LISTED_CONFIDENCE = 0.05;
 const MAX_CREDIT_COUNT = 4;
 
 export interface NamingInput extends Frame {
   lines: TextLine[];
   /** The catalog's matches for the same photo, best first. */
-  matches: WorkMatch[];
+  matches: RankedMatch[];
 }
 
 export type Naming = Pick<Recognition, 'matches' | 'name' | 'prefill'>;
@@ -56,11 +55,11 @@ export function namePoster(
     (title ?? kind ?? era.year) === null
       ? null
       : { title, kind, year: era.year };
-  const matches = weighMatches(input.matches, index, composed, poster);
+  const weighed = weighMatches(input.matches, index, composed, poster);
+  const matches = weighed.map(match => omit(match, ['probability']));
   if (title === null) return { matches, name: null, prefill };
 
-  const unlistedProbability =
-    1 - UNCERTAIN_MATCH_FACTOR * sumBy(matches, match => match.confidence);
+  const unlistedProbability = 1 - sumBy(weighed, match => match.probability);
   const cast =
     subject === 'film' ? poster.cast.members.map(member => member.name) : [];
   const name = {

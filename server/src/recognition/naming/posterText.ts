@@ -68,17 +68,17 @@ export function selectPlaces(
   );
 }
 
-/** Initials such as SAS count only where they stand nearly alone in their row. */
+/** Initials such as SAS, and misread names, count only nearly alone in their row. */
 export function selectCarriers(names: NameMatch[]): NameMatch[] {
   return selectNames(names, 'airlines').filter(
-    ({ evidence, isExact, spans }) =>
-      evidence >= MIN_CARRIER_EVIDENCE ||
-      (isExact &&
-        evidence >= MIN_PLACE_EVIDENCE &&
-        spans.every(
-          span =>
-            splitWords(`${span.textBefore} ${span.textAfter}`).length <= 1,
-        )),
+    ({ evidence, isExact, spans }) => {
+      const isAlone = spans.every(
+        span => splitWords(`${span.textBefore} ${span.textAfter}`).length <= 1,
+      );
+      return evidence >= MIN_CARRIER_EVIDENCE
+        ? isExact || isAlone
+        : isExact && isAlone && evidence >= MIN_PLACE_EVIDENCE;
+    },
   );
 }
 

@@ -11,8 +11,8 @@ import {
   type IndexedWork,
   type TextIndex,
 } from '../text/lookup/textIndex';
+import type { RankedMatch } from '../text/rankWorks';
 import { toSearchKey } from '../text/searchKey';
-import type { WorkMatch } from '../types';
 import {
   getSupport,
   MIN_SUBJECT_SCORE,
@@ -28,6 +28,7 @@ import { isKnownWord, splitWords } from './words/vocabulary';
 const PARTIAL_TITLE_COST = 2;
 const OTHER_EVENT_COST = 2;
 const MIN_READ_WORD_SHARE = 0.75;
+const MAX_TEXT_PROBABILITY = 0.995;
 
 function getTitleKey(title: string): string {
   return toSearchKey(normalizeTitle(title));
@@ -116,13 +117,21 @@ function findPrintedTitle(
   );
 }
 
+function lowerMatch(match: RankedMatch, cost: number): RankedMatch {
+  const prior = Math.min(match.probability, MAX_TEXT_PROBABILITY);
+  const odds = (prior / (1 - prior)) * Math.exp(-cost);
+  const probability = odds / (1 + odds);
+  const confidence = Math.min(match.confidence, probability);
+  return { ...match, probability, confidence };
+}
+
 /** Lowers the text matches that the poster's own name speaks against. Best first. */
 export function weighMatches(
-  matches: WorkMatch[],
+  matches: RankedMatch[],
   index: TextIndex,
   composed: ComposedTitle,
   poster: PosterText,
-): WorkMatch[] {
+): RankedMatch[] {
   return matches
     .map(match => {
       const work = findWorkById(index, match.workId);
@@ -134,9 +143,7 @@ export function weighMatches(
           : 0);
       if (cost === 0)
         return { ...match, printedTitle: findPrintedTitle(work, composed) };
-      const odds =
-        (match.confidence / (1 - match.confidence)) * Math.exp(-cost);
-      return { ...match, confidence: odds / (1 + odds) };
+      return lowerMatch(match, cost);
     })
     .sort((a, b) => b.confidence - a.confidence);
 }

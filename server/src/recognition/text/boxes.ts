@@ -70,9 +70,17 @@ export function getCoveredShare(box: TextBox, cover: TextBox): number {
   return getShare('width', offset.x) * getShare('height', offset.y);
 }
 
-/** True when one box covers most of the other. */
+/** True for a small row that lies in the top or bottom margin of a tall one's box. */
+export function isInMargin(a: TextBox, b: TextBox): boolean {
+  return Math.abs(getBoxOffset(a, b).y) > 0.27 * Math.max(a.height, b.height);
+}
+
+/** True when both boxes hold the same lettering. */
 export function isOverlapping(a: TextBox, b: TextBox): boolean {
-  return Math.max(getCoveredShare(a, b), getCoveredShare(b, a)) > 0.7;
+  return (
+    Math.max(getCoveredShare(a, b), getCoveredShare(b, a)) > 0.7 &&
+    !isInMargin(a, b)
+  );
 }
 
 /** True when both are rows, and `lower` lies below `upper`. */

@@ -1,3 +1,8 @@
+export { getCertainty } from './certainty';
+export {
+  createEvidenceFinder,
+  type EvidenceFinder,
+} from './lookup/textEvidence';
 export {
   buildTextIndex,
   findWorkById,
@@ -6,7 +11,7 @@ export {
 export { isTextMirrored } from './mirroredText';
 export { loadOcrModels, type OcrModels } from './ocr/models';
 export { getPrintingHints } from './printingHints';
-export { isTextConclusive, rankWorks } from './rankWorks';
+export { rankWorks, type RankedMatch } from './rankWorks';
 export { readBorder } from './readBorder';
 export { readPoster, type PosterReading } from './readPoster';
 export type { TextLine } from './types';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { difference, sumBy } from 'es-toolkit';
 import { findSheet } from '../sheet/findSheet';
 import {
   containsPoint,
@@ -21,6 +21,8 @@ const BANDS_ABOVE_AND_BELOW = [
 ];
 /** In radians. */
 const MAX_PARALLEL_ANGLE = 0.12;
+/** In long edges of the photo. The middle one of five posters has a fifth of the text. */
+const OUTER_LETTERING = { minLength: 0.8, minShare: 0.85 };
 
 function selectBoxes(view: View, boxes: TextBox[], area: Quad): TextBox[] {
   return boxes.filter(box =>
@@ -40,6 +42,18 @@ function isPrintedPanel(outline: Quad, view: View, boxes: TextBox[]): boolean {
   );
 }
 
+/** A grid of portraits or a film strip has an outline too, but little lettering. */
+function lacksLettering(outline: Quad, view: View, boxes: TextBox[]): boolean {
+  const getLength = (lines: TextBox[]) => sumBy(lines, box => box.width);
+  const outerLength = getLength(
+    difference(boxes, selectBoxes(view, boxes, outline)),
+  );
+  return (
+    outerLength >= OUTER_LETTERING.minLength &&
+    outerLength >= OUTER_LETTERING.minShare * getLength(boxes)
+  );
+}
+
 /**
  * The edges of the sheet, with its text running along the top one way or the
  * other. Null when no outline was found or the text contradicts it.
@@ -55,5 +69,7 @@ export async function locateSheet(
   const isSideways =
     sumBy(boxes, ({ width, angle }) => width * Math.cos(2 * angle)) < 0;
   const sheet = orientQuad(outline, isSideways ? Math.PI / 2 : 0);
-  return isPrintedPanel(sheet, view, boxes) ? null : orientQuad(outline, 0);
+  const isArtwork =
+    isPrintedPanel(sheet, view, boxes) || lacksLettering(sheet, view, boxes);
+  return isArtwork ? null : orientQuad(outline, 0);
 }

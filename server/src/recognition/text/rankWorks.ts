@@ -7,11 +7,8 @@ import { sumBy } from 'es-toolkit';
 import type { WorkMatch } from '../types';
 import { isContradicted, isCorroborated } from './lookup/corroboration';
 import { getMatchedText } from './lookup/matchedText';
-import { FULLY_READ_SIMILARITY } from './lookup/matchTitle';
-import { findTextEvidence, type TextEvidence } from './lookup/textEvidence';
-import { findWorkById, type TextIndex } from './lookup/textIndex';
+import { type TextEvidence } from './lookup/textEvidence';
 import { getTextOdds } from './lookup/textOdds';
-import type { TextLine } from './types';
 
 const MAX_CONFIDENCE = 0.995;
 const MAX_UNCERTAIN_CONFIDENCE = MATCH_CONFIDENCE - 0.01;
@@ -22,6 +19,11 @@ const DESIGN_TITLE_WEIGHT = 0.3;
 const DESIGN_YEAR_LOG_ODDS = 2;
 const CONCLUSIVE = { minConfidence: 0.98, minCreditCount: 0.9 };
 const MIN_LISTED_CONFIDENCE = 0.002;
+
+export interface RankedMatch extends WorkMatch {
+  /** `confidence` before it is capped for a match without corroboration. */
+  probability: number;
+}
 
 /** The probability of a work from the picture alone. */
 type PictureEvidence = Pick<WorkMatch, 'workId' | 'confidence'>;
@@ -51,11 +53,15 @@ function weighDesigns(
   ]);
 }
 
-/** `texts` must hold the evidence for each work of `pictures`. */
-export function rankEvidence(
+/**
+ * Fuses text and picture into a probability per work, best first. Both give
+ * odds against one shared alternative: that the poster is not in the catalog.
+ * `texts` must hold the evidence for each work of `pictures`.
+ */
+export function rankWorks(
   texts: TextEvidence[],
-  pictures: PictureEvidence[],
-): WorkMatch[] {
+  pictures: PictureEvidence[] = [],
+): RankedMatch[] {
   const pictureProbabilities = weighDesigns(pictures, texts);
   const noPictureProbability = Math.max(
     1 - MAX_CONFIDENCE,
@@ -89,6 +95,7 @@ export function rankEvidence(
       const mayBeFirm = isSupported && !isContradicted(text, texts);
       return {
         workId: text.work.id,
+        probability,
         confidence: Math.min(
           probability,
           mayBeFirm ? MAX_CONFIDENCE : MAX_UNCERTAIN_CONFIDENCE,
@@ -96,32 +103,4 @@ export function rankEvidence(
         evidence: { isArtworkMatch, matchedText: getMatchedText(text) },
       };
     });
-}
-
-/**
- * Fuses text and picture into a probability per work, best first. Both give
- * odds against one shared alternative: that the poster is not in the catalog.
- */
-export function rankWorks(
-  index: TextIndex,
-  lines: TextLine[],
-  pictures: PictureEvidence[],
-): WorkMatch[] {
-  const pictureWorks = pictures.flatMap(
-    ({ workId }) => findWorkById(index, workId) ?? [],
-  );
-  return rankEvidence(findTextEvidence(index, lines, pictureWorks), pictures);
-}
-
-/** True when `lines` hold a work's title and a credit, and leave no doubt. */
-export function isTextConclusive(index: TextIndex, lines: TextLine[]): boolean {
-  const texts = findTextEvidence(index, lines, []);
-  const [best] = rankEvidence(texts, []);
-  return texts.some(
-    ({ work, title, creditCount }) =>
-      work.id === best?.workId &&
-      best.confidence >= CONCLUSIVE.minConfidence &&
-      title.similarity >= FULLY_READ_SIMILARITY &&
-      creditCount >= CONCLUSIVE.minCreditCount,
-  );
 }

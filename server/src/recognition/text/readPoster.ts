@@ -1,25 +1,22 @@
-import { partition } from 'es-toolkit';
 import { estimateAspectRatio } from '../sheet/aspectRatio';
 import { cropQuad, getImageQuad, rotateQuad } from '../sheet/quad';
 import type { Quad, RgbImage } from '../types';
+import { CERTAINTY } from './certainty';
 import { locateSheet } from './locateSheet';
-import {
-  isLongLine,
-  runHeadlinePasses,
-  runMainPass,
-  type MainPass,
-} from './ocr/detectionPasses';
+import { runMainPass } from './ocr/detectionPasses';
 import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
-import { readAdjacentRows } from './ocr/readAdjacentRows';
-import { readBoxes, readBoxesOnce, rereadBoxes } from './ocr/readBoxes';
-import { MIN_HEADLINE_HEIGHT } from './ocr/readLine';
+import {
+  READING_STAGES,
+  readDetectedLines,
+  type ReadingContext,
+} from './ocr/readingStages';
 import { findQuarterTurnCount } from './ocr/textDirection';
 import type { View } from './ocr/view';
 import type { TextLine } from './types';
 
-/** In pixel columns of the recognizer. What a stage leaves passes to the next. */
-const COLUMN_BUDGETS = { firstReading: 4000, headlines: 3000, longLines: 1000 };
+/** In pixel columns of the recognizer, for the direction and the first reading. */
+const FIRST_COLUMN_BUDGET = 4000;
 /** Border text lies outside the outline when paper and wall look alike. */
 const SHEET_MARGIN = { left: -0.03, top: -0.03, right: 1.03, bottom: 1.05 };
 
@@ -31,34 +28,20 @@ export interface PosterReading {
   lines: TextLine[];
 }
 
-/** True when `lines` identify the poster, so that reading can stop. */
-export type ReadingCheck = (lines: TextLine[]) => boolean;
+/** Gives a value of `CERTAINTY` for the lines that were read so far. */
+export type CertaintyCheck = (lines: TextLine[]) => number;
 
 async function readLines(
-  models: OcrModels,
-  recognizer: LineRecognizer,
-  mainPass: MainPass,
-  isSufficient: ReadingCheck,
+  context: ReadingContext,
+  getCertainty: CertaintyCheck,
 ): Promise<TextLine[]> {
-  const { view, boxes } = mainPass;
-  const [largeBoxes, smallBoxes] = partition(
-    boxes,
-    box => box.height >= MIN_HEADLINE_HEIGHT,
-  );
-  const [longBoxes, shortBoxes] = partition(smallBoxes, isLongLine);
-  let lines = [
-    ...(await readBoxesOnce(recognizer, view, largeBoxes)),
-    ...(await readBoxes(recognizer, view, shortBoxes)),
-  ];
-  if (isSufficient(lines)) return lines;
-
-  recognizer.addBudget(COLUMN_BUDGETS.headlines);
-  const headlines = await runHeadlinePasses(models, mainPass);
-  lines = await rereadBoxes(recognizer, view, largeBoxes, lines);
-  lines = await readBoxes(recognizer, view, headlines, lines);
-  lines.push(...(await readAdjacentRows(recognizer, view, lines)));
-  recognizer.addBudget(COLUMN_BUDGETS.longLines);
-  return readBoxes(recognizer, view, longBoxes, lines);
+  let lines = await readDetectedLines(context);
+  for (const stage of READING_STAGES) {
+    if (getCertainty(lines) >= stage.skippedFrom) break;
+    context.recognizer.addBudget(stage.columnBudget);
+    lines = await stage.readLines(context, lines);
+  }
+  return lines;
 }
 
 /**
@@ -68,13 +51,9 @@ async function readLines(
 export async function readPoster(
   models: OcrModels,
   photo: RgbImage,
-  isSufficient: ReadingCheck = () => false,
+  getCertainty: CertaintyCheck = () => CERTAINTY.none,
 ): Promise<PosterReading & { view: View }> {
-  const recognizer = new LineRecognizer(
-    models,
-    photo,
-    COLUMN_BUDGETS.firstReading,
-  );
+  const recognizer = new LineRecognizer(models, photo, FIRST_COLUMN_BUDGET);
   const outline = await locateSheet(models, photo);
   const detectText = (quad: Quad) =>
     runMainPass(models, photo, outline ? cropQuad(quad, SHEET_MARGIN) : quad);
@@ -89,6 +68,6 @@ export async function readPoster(
     sheet: outline || upright !== frame ? upright : null,
     aspectRatio: outline && estimateAspectRatio(upright, photo),
     view: mainPass.view,
-    lines: await readLines(models, recognizer, mainPass, isSufficient),
+    lines: await readLines({ ...mainPass, models, recognizer }, getCertainty),
   };
 }

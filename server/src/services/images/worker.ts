@@ -28,11 +28,12 @@ function encodeThumbnail(image: RgbImage): Promise<Buffer> {
 
 /** Encoding from raw pixels leaves every kind of metadata behind. */
 async function encodeVariants(image: RgbImage): Promise<EncodedVariants> {
-  return {
-    full: await encodeJpeg(image, { quality: 92 }),
-    thumbnail: await encodeThumbnail(image),
-    report: await encodeJpeg(image, { maxEdge: REPORT_LONG_EDGE, quality: 72 }),
-  };
+  const [full, thumbnail, report] = await Promise.all([
+    encodeJpeg(image, { quality: 92 }),
+    encodeThumbnail(image),
+    encodeJpeg(image, { maxEdge: REPORT_LONG_EDGE, quality: 72 }),
+  ]);
+  return { full, thumbnail, report };
 }
 
 export function processImage(

@@ -44,6 +44,14 @@ function isNoise(row: Row): boolean {
   return isShort && isDoubtful && !row.words.every(isKnownWord);
 }
 
+/** A large initial is read apart from its word, which the word list completes. */
+function isInitial(row: Row, rows: Row[]): boolean {
+  return rows.every(
+    other =>
+      other.distributions.length === 1 || other.box.height < row.box.height,
+  );
+}
+
 /** A film's billing block and bottom border repeat its title. */
 function isRepeated(block: Block, rows: Row[]): boolean {
   const key = toSearchKey(getBlockText(block));
@@ -80,7 +88,9 @@ export function findHeadline(
   subject: Subject | null,
 ): Headline | null {
   const isFilm = subject === 'film';
-  const rows = poster.rows.filter(row => !isNoise(row));
+  const rows = poster.rows.filter(
+    row => !isNoise(row) && !isInitial(row, poster.rows),
+  );
   const rowsByRole = groupBy(rows, row => getRowRole(row, poster, subject));
   const blocks = (Object.keys(rowsByRole) as RowRole[])
     .flatMap(role =>

@@ -1,6 +1,7 @@
-import { range } from 'es-toolkit';
-import { cropBox, isOverlapping } from '../../text/boxes';
+import { range, sumBy } from 'es-toolkit';
+import { cropBox, getCoveredShare, isOverlapping } from '../../text/boxes';
 import { isLegible, selectDistinctLines } from '../../text/layout';
+import { CERTAIN_CONFIDENCE } from '../../text/ocr/readLine';
 import { toSearchKey } from '../../text/searchKey';
 import type { TextLine, Transcript } from '../../text/types';
 import { isKnownWord, splitWords } from '../words/vocabulary';
@@ -9,6 +10,8 @@ import { getConfidence, stitchReadings } from './joinLines';
 /** Below this confidence a line is dropped even if it spells English words. */
 const MIN_READING_CONFIDENCE = 0.7;
 const MIN_EDGE_LETTER_CONFIDENCE = 0.75;
+/** Of a line's box, covered by the boxes of clearer lines. */
+const MIN_MIXED_SHARE = 0.4;
 
 /** Artwork beside a line is often read as one or two more letters. */
 function trimStrayLetters(line: TextLine): TextLine {
@@ -55,6 +58,20 @@ function isMisreadingOf(line: TextLine, other: TextLine): boolean {
   );
 }
 
+/** A box over parts of several rows gives a doubtful mixture of their letters. */
+function isMixedReading(line: TextLine, lines: TextLine[]): boolean {
+  const clearerLines = lines.filter(
+    other =>
+      other.confidence >= CERTAIN_CONFIDENCE &&
+      other.confidence > line.confidence,
+  );
+  return (
+    (line.confidence < CERTAIN_CONFIDENCE || !spellsKnownWords(line)) &&
+    sumBy(clearerLines, other => getCoveredShare(line.box, other.box)) >=
+      MIN_MIXED_SHARE
+  );
+}
+
 /** The likeliest reading of each region. */
 export function selectReadings(lines: TextLine[]): TextLine[] {
   const readings = lines
@@ -63,5 +80,7 @@ export function selectReadings(lines: TextLine[]): TextLine[] {
     .filter(
       (line, _, others) => !others.some(other => isMisreadingOf(line, other)),
     );
-  return selectDistinctLines([...readings, ...stitchReadings(readings)]);
+  return selectDistinctLines([...readings, ...stitchReadings(readings)]).filter(
+    (line, _, others) => !isMixedReading(line, others),
+  );
 }

@@ -15,12 +15,12 @@ const MIN_NAME_LIST_WORD_COUNT = 4;
 
 // The patterns are for lower-case text.
 const SCHEDULE =
-  /^\W*(?:(?:start(?:s|ing)?|open(?:s|ing)|begin(?:s|ning)|thru|nightly|tonight|only|coming|soon|now playing|an evening with|in concert|in person|this (?:summer|fall|christmas)|(?:mon|tues|wednes|thurs|fri|satur|sun)days?)\W*)+$|\d ?[ap]\.? ?m\b|\d:\d\d|[$¢]|admission|tickets/;
+  /^\W*(?:(?:start(?:s|ing)?|open(?:s|ing)|begin(?:s|ning)|thru|nightly|tonight|only|coming|soon|now playing|an evening with|in concert|in person|this (?:summer|fall|christmas)|(?:mon|tues|wednes|thurs|fri|satur|sun)days?|mon|tues?|thurs?|fri)\W*)+$|\d ?[ap]\.? ?m\b|\d:\d\d|[$¢]|admission|tickets/;
 const ADDRESS = /\d.* (?:st|street|ave|avenue|blvd)\b|www|\.(?:com|org|net)\b/;
 const INSTRUCTION =
   /^for (?:(?:more|further|full) )?(?:information|details|particulars|reservations)/;
 const CREDIT =
-  /(?:directed|produced|written|story|play|color|released) ?by|starring|featuring|presents?\b|production|^an? .* (?:picture|film|release)\W*$|\ba film\b|pictures|\bdolby|technicolor|cinemascope|vistavision|panavision|warner ?bro|paramount|goldwyn|in (?:theaters|theatres|cinemas)|academy award|^by |sponsored|auspices|works progress|^federal (?:theat|music)/;
+  /(?:directed|produced|written|story|play|color|released) ?by|starring|featuring|presents?\b|production|^an? .* (?:picture|film|release)\W*$|\ba film\b|pictures|\bdolby|technicolor|cinemascope|vistavision|panavision|warner ?bro|paramount|goldwyn|disney|pixar|dream ?works|^based ?on|in (?:theaters|theatres|cinemas)|academy award|^by |sponsored|auspices|works progress|^federal (?:theat|music)|(?:art|music) project$/;
 
 /** "PARK" above "PLAYHOUSE", or "GRAND" above "OPERA" and "HOUSE". */
 function isAboveVenueWord(row: Row, rows: Row[]): boolean {

@@ -1,4 +1,5 @@
 import { getReadingGap } from '../../text/layout';
+import { isCommonWord } from '../words/vocabulary';
 import {
   countLetters,
   getBlockSize,
@@ -37,7 +38,10 @@ export function isFragment(block: Block): boolean {
 
 /** A slogan reads better one row short than with a guess at its start or end. */
 function trimDoubtfulRows(block: Block): Block {
-  const isClear = (row: Row) => row.confidence >= MIN_EDGE_ROW_CONFIDENCE;
+  const isClear = (row: Row) =>
+    row.confidence >= MIN_EDGE_ROW_CONFIDENCE &&
+    // After a few words, a number is more often a price or a date.
+    (row.words.length > 0 || getWords(block).length < 4);
   const clearRows = block.slice(
     block.findIndex(isClear),
     block.findLastIndex(isClear) + 1,
@@ -88,6 +92,26 @@ function opensPhrase(block: Block, next: RoleBlock | undefined): boolean {
   );
 }
 
+/** True when words between the two blocks would be left out of their phrase. */
+function skipsWords([upper, lower]: [Block, Block], blocks: RoleBlock[]) {
+  const [top, bottom] = [upper.at(-1)!.box.center.y, lower[0]!.box.center.y];
+  return blocks
+    .flatMap(block => block.rows)
+    .some(
+      row =>
+        !upper.includes(row) &&
+        !lower.includes(row) &&
+        row.box.center.y > top &&
+        row.box.center.y < bottom &&
+        row.words.some(word => word.length > 2 && isCommonWord(word)),
+    );
+}
+
+/** Beside a title, a whole sentence is a tagline. */
+function endsSentence(block: Block): boolean {
+  return getWords(block).length > 2 && /[.!?]$/.test(getBlockText(block));
+}
+
 /** A tall word comes before the smaller rows that stand beside it. */
 function getTop([row]: Block): number {
   return row!.box.center.y - row!.box.height / 2;
@@ -118,6 +142,8 @@ export function extendSlogan(
       const isContinuation =
         !(step > 0 && opensPhrase(rows, ordered[index + 1])) &&
         getKnownShare(rows) === 1 &&
+        (isFragment(slogan) || !skipsWords(pair, blocks)) &&
+        (isPublic || !endsSentence(rows)) &&
         getWords(pair.flat()).length <= MAX_SLOGAN_WORD_COUNT &&
         getBlockText(rows) !== getBlockText(slogan) &&
         getSizeRatio(rows) >= getMinSizeRatio(slogan, pair, isPublic);

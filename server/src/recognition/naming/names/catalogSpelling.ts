@@ -40,7 +40,7 @@ export function findCatalogSpelling(
   const best = maxBy(titles, getScore);
   const perfectScore = sumBy(glyphs, glyph => Math.max(...glyph.symbolScores));
   // A sequel's number is short, but no misreading.
-  const isNumbered = /\s(\d+|[IVX]+)$/.test(best ?? '');
+  const isNumbered = /\s(\d+|3-?D|[IVX]+)$/.test(best ?? '');
   return best &&
     !isNumbered &&
     getScore(best) >= perfectScore - MAX_MISREADING_COST

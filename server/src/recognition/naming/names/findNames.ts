@@ -91,13 +91,15 @@ function isPartOfWord({ textBefore, text, textAfter }: Span): boolean {
   );
 }
 
-/** "August" is no misreading of Augusta, nor "Vorlandia" of Orlando. */
+/** "Augnst" is no misreading of Augusta, nor "Vorlandia" of Orlando. */
 function isOtherWord({ key, list, spans }: NameMatch): boolean {
   const text = spans.map(span => span.text).join(' ');
   const isPlace = list === 'cities' || list === 'destinations';
   return (
     toSearchKey(text) !== key &&
-    (isMonthName(text) || (isPlace && /\p{L}$/u.test(spans[0]!.textBefore)))
+    (isMonthName(text) ||
+      (isPlace && isMonthName(key.slice(0, -1))) ||
+      (isPlace && /\p{L}$/u.test(spans[0]!.textBefore)))
   );
 }
 

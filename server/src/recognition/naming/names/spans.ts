@@ -1,7 +1,7 @@
 import { meanBy, sumBy } from 'es-toolkit';
 import { isOverlapping } from '../../text/boxes';
 import { getLines, type Glyph } from '../../text/lookup/glyphs';
-import { toSearchKey } from '../../text/searchKey';
+import { getTextOffsets } from '../../text/searchKey';
 import type { TextBox, TextLine } from '../../text/types';
 
 export interface Region {
@@ -16,18 +16,9 @@ export interface Span extends Region {
   textAfter: string;
 }
 
-/** For each symbol of the line's search key, its offset in the line's text. */
-function getTextOffsets({ text }: TextLine): number[] {
-  return text
-    .split('')
-    .flatMap((character, offset) =>
-      Array.from(toSearchKey(character), () => offset),
-    );
-}
-
 function createSpan(line: TextLine, first: number, last: number): Span {
   const { text, box, distributions } = line;
-  const offsets = getTextOffsets(line);
+  const offsets = getTextOffsets(text);
   const [start, end] = [offsets[first]!, offsets[last]! + 1];
   const pitch = box.width / distributions.length;
   const shift = (pitch * (first + last + 1) - box.width) / 2;

@@ -33,6 +33,7 @@ const FIRST_FRANCHISE_YEAR = 1977;
 const MIN_FILM_POSTER_SCORE = 2;
 /** A long description need not be read whole if it is most of the lettering. */
 const LONG_DESCRIPTION = { minScore: 35, minAreaShare: 0.45 };
+const NEAR_DUPLICATE_TOLERANCE = 0.15;
 
 /** True when the names or the dates speak for `own` and against `rival`. */
 function isRuledOut(rival: TextEvidence, own: TextEvidence): boolean {
@@ -48,7 +49,8 @@ function isRuledOut(rival: TextEvidence, own: TextEvidence): boolean {
 
 /** A sequel's number is often drawn as artwork, so its absence proves nothing. */
 function mayBeOtherPart(own: TextEvidence, rivals: TextEvidence[]): boolean {
-  const { text, key, hasUnreadNumber, glyphs } = own.title;
+  const { text, key, hasUnreadNumber, glyphs, isRepeated } = own.title;
+  if (isRepeated) return false;
   const { seriesKey, numerals } = parseSequelTitle(text);
   const isSubtitleRead = text.includes(':') && glyphs.length > 0.8 * key.length;
   if (numerals.length > 0 && (!hasUnreadNumber || isSubtitleRead)) return false;
@@ -96,7 +98,7 @@ function getMinDistinctiveLength({
     return MIN_DISTINCTIVE_LENGTHS.onFilmPoster;
   if (getMajorWords(title.text).length > 1)
     return MIN_DISTINCTIVE_LENGTHS.severalWords;
-  return isFilm && filmScore >= 0 && isRareWord(title.key)
+  return isFilm && filmScore > -MIN_FILM_POSTER_SCORE && isRareWord(title.key)
     ? MIN_DISTINCTIVE_LENGTHS.oneRareWord
     : MIN_DISTINCTIVE_LENGTHS.oneWord;
 }
@@ -145,6 +147,18 @@ function isFilmCorroborated(
     (isTitleRead(title) && (hasSecondFact || evidence.hasSameYear)) ||
     creditCount >=
       (title.similarity >= HALF_READ_SIMILARITY ? TWO_NAMES : THREE_NAMES)
+  );
+}
+
+/** True when another title with nearly the same words was read as fully. */
+function hasNearDuplicate(own: TextEvidence, rivals: TextEvidence[]): boolean {
+  return rivals.some(
+    ({ work, title, filmScore }) =>
+      (work.kind === 'movie'
+        ? filmScore > -MIN_FILM_POSTER_SCORE
+        : title.key !== own.title.key) &&
+      title.similarity >= own.title.similarity - NEAR_DUPLICATE_TOLERANCE &&
+      title.score >= own.title.score * (1 - NEAR_DUPLICATE_TOLERANCE),
   );
 }
 
@@ -200,5 +214,6 @@ export function isCorroborated(
   const hasSecondFact = isArtworkMatch || evidence.creditCount >= ONE_SURNAME;
   return evidence.work.kind === 'movie'
     ? isFilmCorroborated(evidence, rivals, hasSecondFact)
-    : isDescriptionCorroborated(evidence, hasSecondFact);
+    : isDescriptionCorroborated(evidence, hasSecondFact) &&
+        (hasSecondFact || !hasNearDuplicate(evidence, rivals));
 }

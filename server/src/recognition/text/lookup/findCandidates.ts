@@ -66,7 +66,6 @@ function scoreWorks(
 function scoreDescribedWorks(words: TermMatch[]): Map<number, number> {
   const scores = new Map<number, number>();
   for (const { score, glyphs, workIndexes } of words) {
-    if (score <= CHANCE_WORD_SCORE) continue;
     const wordScore =
       ((score - CHANCE_WORD_SCORE) * (0.3 + glyphs[0]!.prominence)) /
       (2 + Math.log(workIndexes.length));
@@ -87,12 +86,12 @@ export function createTermMatcher(glyphs: Glyph[], align: Aligner) {
     }));
 }
 
-/** The works worth a close comparison, and the catalog's names that were read. */
+/** The works worth a close comparison, and the names and title words that were read. */
 export function findCandidates(
   index: TextIndex,
   glyphs: Glyph[],
   align: Aligner,
-): { works: IndexedWork[]; names: TermMatch[] } {
+): { works: IndexedWork[]; names: TermMatch[]; words: TermMatch[] } {
   const matchTerms = createTermMatcher(glyphs, align);
   const names = matchTerms(index.names, MAX_NAME_COUNT);
   const scores = scoreWorks(
@@ -100,15 +99,16 @@ export function findCandidates(
     names,
     matchTerms(index.surnames, MAX_SURNAME_COUNT),
   );
-  const wordScores = scoreDescribedWorks(
-    matchTerms(index.words, MAX_WORD_COUNT),
+  const words = matchTerms(index.words, MAX_WORD_COUNT).filter(
+    ({ score }) => score > CHANCE_WORD_SCORE,
   );
   const workIndexes = union(
     getBestKeys(scores, MAX_CANDIDATE_COUNT),
-    getBestKeys(wordScores, MAX_DESCRIBED_CANDIDATE_COUNT),
+    getBestKeys(scoreDescribedWorks(words), MAX_DESCRIBED_CANDIDATE_COUNT),
   );
   return {
     works: workIndexes.map(workIndex => getWork(index, workIndex)),
     names,
+    words,
   };
 }

@@ -3,6 +3,7 @@ import { getSimilarity, PHRASE_COST, type Alignment } from './alignment';
 import type { Glyph } from './glyphs';
 import type { PosterEvidence } from './posterEvidence';
 import {
+  getMajorWords,
   getQuotedParts,
   getSpellings,
   getTitleParts,
@@ -12,6 +13,8 @@ import {
 import { getTitles, type IndexedWork } from './textIndex';
 
 const MIN_SIMILARITY = 0.6;
+/** A longer title is slow to align, and seldom printed in one piece. */
+const MAX_UNBROKEN_WORD_COUNT = 12;
 export const FULLY_READ_SIMILARITY = 0.8;
 export const HALF_READ_SIMILARITY = 0.45;
 
@@ -37,6 +40,14 @@ function alignTitle(key: string, poster: PosterEvidence): Alignment {
     : best;
 }
 
+/** A word that a title repeats counts twice only when it is printed twice. */
+function alignDistinctPhrases(words: string[], poster: PosterEvidence) {
+  const { score, phrases } = poster.alignPhrases(words);
+  const glyphs = phrases.flat();
+  const distinctShare = uniq(glyphs).length / Math.max(1, glyphs.length);
+  return { score: score * distinctShare, phrases };
+}
+
 function matchForms(
   text: string,
   isFilm: boolean,
@@ -49,14 +60,20 @@ function matchForms(
       return { text, form, score, glyphs, phrases: [glyphs], similarity };
     });
   const words = splitWords(text);
-  const { score, phrases } = poster.alignPhrases(words);
+  const { score, phrases } = alignDistinctPhrases(words, poster);
+  const parts = isFilm ? getTitleParts(text) : getQuotedParts(text);
   return [
-    ...matchWords('whole', words),
-    ...matchWords(
-      'majorWords',
-      words.filter(word => !isMinorWord(word)),
-    ),
-    ...(isFilm ? getTitleParts(text) : getQuotedParts(text)).flatMap(part => [
+    ...(words.length > MAX_UNBROKEN_WORD_COUNT
+      ? []
+      : [
+          ...matchWords('whole', words),
+          ...matchWords('majorWords', getMajorWords(text)),
+        ]),
+    // A subtitle may stand above the title.
+    ...(isFilm && parts.length > 0
+      ? matchWords('whole', parts.toReversed().flat())
+      : []),
+    ...parts.flatMap(part => [
       ...matchWords('part', part),
       ...matchWords(
         'part',

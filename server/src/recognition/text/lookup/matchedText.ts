@@ -1,4 +1,4 @@
-import { toSearchKey } from '../searchKey';
+import { getTextOffsets } from '../searchKey';
 import type { TextLine } from '../types';
 import { getLines, type Glyph } from './glyphs';
 import { isTitleRead } from './matchTitle';
@@ -13,15 +13,10 @@ function quoteLine(line: TextLine, glyphs: Glyph[]): string {
   const positions = glyphs
     .filter(glyph => glyph.line === line)
     .map(glyph => glyph.position);
-  // Spaces and punctuation have no position in the search key.
-  const textIndexes = line.text
-    .split('')
-    .flatMap((character, index) =>
-      Array.from(toSearchKey(character), () => index),
-    );
+  const offsets = getTextOffsets(line.text);
   return line.text.slice(
-    textIndexes[Math.min(...positions)],
-    textIndexes[Math.max(...positions)]! + 1,
+    offsets[Math.min(...positions)],
+    offsets[Math.max(...positions)]! + 1,
   );
 }
 

@@ -1,4 +1,4 @@
-import { findCues, type Cues } from '../../naming/cues';
+import { findCues, MIN_SUBJECT_SCORE, type Cues } from '../../naming/cues';
 import { findCueYears, type YearRange } from '../../naming/eraCues';
 import { isLegible, selectDistinctLines } from '../layout';
 import type { TextLine } from '../types';
@@ -18,6 +18,9 @@ import type { IndexedWork, TextIndex } from './textIndex';
 /** From these on, a name is taken to be on the poster. */
 const CERTAIN_NAME = { minScore: 17, minSimilarity: 0.68 };
 const HEADLINE_SIZE_COST = 18;
+const MIN_COMMON_WORD_WORK_COUNT = 20;
+const RELEASE_DATE =
+  /^(?:(?:jan|febr)uary|march|april|may|june|july|august|(?:septem|octo|novem|decem)ber) ?\d\d?(?:st|nd|rd|th)?$/m;
 
 /** What the poster's text says, whichever work it is compared with. */
 export interface PosterEvidence {
@@ -35,11 +38,15 @@ export interface PosterEvidence {
   /** The names credited anywhere in the catalog that were read. */
   names: TermMatch[];
   nameGlyphs: Set<Glyph>;
+  /** Of words that many descriptive titles share, such as a sponsor's name. */
+  commonGlyphs: Set<Glyph>;
   years: number[];
   /** From the first to the last work of each of `names`. */
   careers: YearRange[];
   /** The years in which each studio, process and the like was printed. */
   cueYears: YearRange[];
+  /** True for a line of just a month and a day, with no other sign of an event. */
+  hasReleaseDate: boolean;
   cues: Cues;
 }
 
@@ -83,6 +90,7 @@ export function findPosterEvidence(
     .filter(isLegible)
     .map(line => line.text.toLowerCase())
     .join('\n');
+  const cues = findCues(lines);
   return {
     lines,
     distinctLines: selectDistinctLines(lines),
@@ -94,9 +102,16 @@ export function findPosterEvidence(
     candidates: candidates.works,
     names,
     nameGlyphs: new Set(names.flatMap(name => name.glyphs)),
+    commonGlyphs: new Set(
+      candidates.words
+        .filter(word => word.workIndexes.length >= MIN_COMMON_WORD_WORK_COUNT)
+        .flatMap(word => word.glyphs),
+    ),
     years: findYears(lines),
     careers: getCareers(index, names),
     cueYears: findCueYears(text),
-    cues: findCues(lines),
+    hasReleaseDate:
+      cues.eventScore < MIN_SUBJECT_SCORE && RELEASE_DATE.test(text),
+    cues,
   };
 }

@@ -42,6 +42,7 @@ export function hasBetterRival(
   return rivals.some(
     ({ title: other }) =>
       other.form !== 'part' &&
+      !other.hasSequelSuffix &&
       isBetter(other) &&
       intersection(title.glyphs, other.glyphs).length > title.glyphs.length / 2,
   );

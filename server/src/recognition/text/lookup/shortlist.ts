@@ -1,15 +1,31 @@
 import { toSearchKey } from '../searchKey';
+import type { TextLine } from '../types';
 import type { Glyph } from './glyphs';
 import { countLists, getIntegers } from './sharedLists';
 import { getTrigrams, type TermIndex } from './textIndex';
 
 const MIN_TRIGRAM_SHARE = 0.3;
+const MIN_ALTERNATIVE_PROBABILITY = 0.1;
 
 /** A line with the ends of the lines that lead into it and follow it. */
 interface Passage {
   trigrams: Set<number>;
   lineTrigramCount: number;
   weight: number;
+}
+
+/** The line's key with each doubtful letter replaced by the next likeliest. */
+function getAlternativeKey({ distributions }: TextLine): string {
+  return distributions
+    .map(distribution => {
+      const [best, second] = Object.entries(distribution).sort(
+        (a, b) => b[1] - a[1],
+      );
+      return second && second[1] >= MIN_ALTERNATIVE_PROBABILITY
+        ? second[0]
+        : best![0];
+    })
+    .join('');
 }
 
 export function createPassages(glyphs: Glyph[]): Passage[] {
@@ -21,8 +37,10 @@ export function createPassages(glyphs: Glyph[]): Passage[] {
         index =>
           toSearchKey(glyphs[index]!.line.text).slice(-16) + key.slice(0, 2),
       );
+      // One misread letter leaves a short title without a right trigram.
+      const keys = [key, getAlternativeKey(line), ...joinedKeys];
       return {
-        trigrams: new Set([key, ...joinedKeys].flatMap(getTrigrams)),
+        trigrams: new Set(keys.flatMap(getTrigrams)),
         lineTrigramCount: getTrigrams(key).length,
         weight: line.confidence * (0.5 + prominence),
       };

@@ -19,6 +19,12 @@ const NUMBER_WORDS =
     ' ',
   );
 const ROMAN_NUMERALS = ['ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
+const ABBREVIATIONS = [
+  ['dr', 'doctor'],
+  ['mr', 'mister'],
+  ['st', 'saint'],
+  ['vol', 'volume'],
+];
 
 export function splitWords(text: string): string[] {
   return normalizeText(text.replace(TRAILING_NOTE, '').replace(INSERTION, ''))
@@ -39,6 +45,11 @@ function swapNumberWord(word: string): string {
   return wordIndex >= 0
     ? String(wordIndex + 1)
     : (NUMBER_WORDS[Number(word) - 1] ?? word);
+}
+
+function swapAbbreviation(word: string): string {
+  const pair = ABBREVIATIONS.find(forms => forms.includes(word));
+  return pair?.find(form => form !== word) ?? word;
 }
 
 /** Divides `title` at a sequel's number from 2 to 9, which may precede a subtitle. */
@@ -79,6 +90,7 @@ export function getSpellings(words: string[]): string[] {
       spelling.join(''),
       spelling.map(swapNumeral).join(''),
       spelling.map(swapNumberWord).join(''),
+      spelling.map(swapAbbreviation).join(''),
       spelling.join(' ').replace(/ part (?=\w+$)| /g, ''),
     ]),
   );

@@ -1,4 +1,4 @@
-import { sumBy, uniqBy } from 'es-toolkit';
+import { differenceBy, memoize, sumBy } from 'es-toolkit';
 import { getSupport, scoreWords, SUBJECTS } from '../../naming/cues';
 import { isOverlapping } from '../boxes';
 import type { TextLine } from '../types';
@@ -74,14 +74,26 @@ function getTextEvidence(
   };
 }
 
-/** Compares the poster's text with the works that resemble it and `extraWorks`. */
-export function findTextEvidence(
-  index: TextIndex,
+/** Compares `lines` with the works that resemble them, and with `extraWorks`. */
+export type EvidenceFinder = (
   lines: TextLine[],
-  extraWorks: IndexedWork[],
-): TextEvidence[] {
-  const poster = findPosterEvidence(index, lines);
-  return uniqBy([...poster.candidates, ...extraWorks], work => work.id).map(
-    work => getTextEvidence(work, poster),
-  );
+  extraWorks?: IndexedWork[],
+) => TextEvidence[];
+
+/** For one photo. The finder keeps its results for each `lines` array. */
+export function createEvidenceFinder(index: TextIndex): EvidenceFinder {
+  const parseLines = memoize((lines: TextLine[]) => {
+    const poster = findPosterEvidence(index, lines);
+    const texts = poster.candidates.map(work => getTextEvidence(work, poster));
+    return { poster, texts };
+  });
+  return (lines, extraWorks = []) => {
+    const { poster, texts } = parseLines(lines);
+    const extraTexts = differenceBy(
+      extraWorks,
+      poster.candidates,
+      work => work.id,
+    ).map(work => getTextEvidence(work, poster));
+    return [...texts, ...extraTexts];
+  };
 }

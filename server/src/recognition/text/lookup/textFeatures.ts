@@ -1,5 +1,10 @@
 import { clamp } from 'es-toolkit';
-import { hasLikelierNamesake, isArticleUnread, isRemake } from './namesakes';
+import {
+  hasLikelierNamesake,
+  isArticleUnread,
+  isRemake,
+  listNamesakes,
+} from './namesakes';
 import {
   hasBetterRival,
   hasLargerRival,
@@ -24,6 +29,8 @@ function getCommonFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
     titleNarrowness:
       credits.length === 0 &&
       clamp(2 * (1 - title.width / MIN_TITLE_WIDTH), 0, 1),
+    // Any pattern may be read as a letter or two.
+    isBareInitials: credits.length === 0 && title.glyphs.length <= 2,
     isAlias: title.text !== work.title,
     isPartOfLongerTitle: isPartOfLongerTitle(evidence, rivals),
     hasBetterRival: hasBetterRival(evidence, rivals),
@@ -60,6 +67,11 @@ function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
     titleNameShare: title.similarity * title.nameShare,
     isShortened: title.form === 'part' && title.similarity,
     isArticleUnread: credits.length === 0 && isArticleUnread(title),
+    hasNamesakeWithoutArticle:
+      isArticleUnread(title) &&
+      listNamesakes(evidence, rivals).some(
+        rival => !isArticleUnread(rival.title),
+      ),
     isScattered: title.form === 'phrases' && title.similarity,
     isCited: title.isCited && title.similarity,
     hasLargerRival: credits.length === 0 && hasLargerRival(evidence, rivals),
@@ -80,7 +92,8 @@ function getFilmFeatures(evidence: TextEvidence, rivals: TextEvidence[]) {
         ),
     otherNameCount:
       Math.log1p(evidence.otherNameCount) * (1 - title.similarity),
-    otherKindScore: clamp(-filmScore / 3, 0, 2),
+    // A release date alone gives a score of -1.
+    otherKindScore: clamp((-filmScore - 1) / 2, 0, 2),
   };
 }
 
@@ -98,6 +111,10 @@ function getDescriptionFeatures(
     isQuotationOnly: title.form === 'part' && title.similarity,
     descriptionProminence: clamp(title.score / 15, 0, 1) * title.prominence,
     descriptionAreaShare: clamp(title.score / 15, 0, 1) * title.areaShare,
+    descriptionCommonShare: title.commonShare,
+    isWholeHeadline:
+      title.form === 'whole' &&
+      title.prominence * title.blockShare ** 2 * (1 - title.nameShare),
     descriptionCreditInformation: Math.log1p(creditCount),
     filmScore: clamp(filmScore / 3, 0, 2),
   };

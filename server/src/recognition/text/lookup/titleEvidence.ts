@@ -1,4 +1,5 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, union } from 'es-toolkit';
+import { getShare } from '../../statistics';
 import { getLetterSize, getReadingGap, isLegible } from '../layout';
 import { toSearchKey } from '../searchKey';
 import type { TextLine } from '../types';
@@ -19,23 +20,32 @@ export interface TitleEvidence extends TitleMatch {
   key: string;
   /** The letter size relative to the largest lettering that is not a name. */
   prominence: number;
-  /** The width of its widest line, in long edges of the sheet. */
+  /** Of its widest line or any wider legible one, in long edges of the sheet. */
   width: number;
   blockShare: number;
   /** Its share of the area of all lettering other than names. */
   areaShare: number;
   /** The share of its glyphs that spell a credited name. */
   nameShare: number;
+  /** The share of its glyphs that spell words of many other titles. */
+  commonShare: number;
   isCited: boolean;
   hasSequelSuffix: boolean;
   hasUnreadNumber: boolean;
   hasSubtitle: boolean;
+  /** True when another line is just the title, as in a billing block. */
+  isRepeated: boolean;
 }
 
 /** True when the glyphs follow a cue such as "from the makers of". */
-function isCitedTitle([first]: Glyph[], lines: TextLine[]): boolean {
+function isCitedTitle(
+  { text, glyphs: [first] }: TitleMatch,
+  lines: TextLine[],
+): boolean {
   if (!first) return false;
-  if (CITATION_CUE.test(toSearchKey(first.line.text).slice(0, first.position)))
+  // "Star of India" holds a cue, and "The Producers" is part of one.
+  const end = CITATION_CUE.test(toSearchKey(text)) ? first.position : undefined;
+  if (CITATION_CUE.test(toSearchKey(first.line.text).slice(0, end)))
     return true;
   return lines.some(
     line =>
@@ -99,22 +109,29 @@ function getAreaShare(titleGlyphs: Glyph[], otherGlyphs: Glyph[]): number {
 export function describeTitle(
   match: TitleMatch,
   otherGlyphs: Glyph[],
-  { lines, nameGlyphs }: PosterEvidence,
+  { lines, nameGlyphs, commonGlyphs }: PosterEvidence,
 ): TitleEvidence {
   const { glyphs, text } = match;
   return {
     ...match,
     key: getMajorWords(text).join('') || toSearchKey(text),
     prominence: getProminence(glyphs, otherGlyphs),
-    width: Math.max(0, ...getLines(glyphs).map(({ box }) => box.width)),
+    width: Math.max(
+      0,
+      ...union(getLines(glyphs), lines.filter(isLegible)).map(
+        ({ box }) => box.width,
+      ),
+    ),
     blockShare: getBlockShare(glyphs, otherGlyphs),
     areaShare: getAreaShare(glyphs, otherGlyphs),
-    nameShare:
-      glyphs.filter(glyph => nameGlyphs.has(glyph)).length /
-      Math.max(1, glyphs.length),
-    isCited: isCitedTitle(glyphs, lines),
+    nameShare: getShare(glyphs, glyph => nameGlyphs.has(glyph)),
+    commonShare: getShare(glyphs, glyph => commonGlyphs.has(glyph)),
+    isCited: isCitedTitle(match, lines),
     hasSequelSuffix: hasSequelSuffix(text, glyphs, lines),
     hasUnreadNumber: hasUnreadNumber(text, glyphs),
     hasSubtitle: hasSubtitle(glyphs, otherGlyphs),
+    isRepeated: getLines(otherGlyphs).some(
+      line => toSearchKey(line.text) === toSearchKey(text),
+    ),
   };
 }

@@ -15,7 +15,7 @@ import type { OcrModels } from './models';
 /** Both sides of the detector's input must be multiples of this. */
 const DETECTOR_STRIDE = 32;
 
-interface DetectionScale {
+export interface DetectionScale {
   /** The length in pixels of one unit of the view. */
   longEdge: number;
   /** Below 1, this closes the gaps of widely spaced lettering. */

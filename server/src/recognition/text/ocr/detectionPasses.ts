@@ -3,7 +3,11 @@ import { getImageQuad, getQuadSize } from '../../sheet/quad';
 import { warpQuad } from '../../sheet/warp';
 import type { Quad, RgbImage } from '../../types';
 import type { TextBox } from '../types';
-import { detectBoxes, getDetectionSize } from './detectBoxes';
+import {
+  detectBoxes,
+  getDetectionSize,
+  type DetectionScale,
+} from './detectBoxes';
 import type { OcrModels } from './models';
 import { joinSpacedLetters } from './regroupBoxes';
 import { createView, type View } from './view';
@@ -13,10 +17,17 @@ const MIN_MAIN_EDGE = 704;
 const MAX_MAIN_EDGE = 864;
 const MIN_SPACED_HEIGHT = 0.022;
 /** These find the spaced and the very large lettering that the main pass misses. */
-const HEADLINE_SCALES = [
+const HEADLINE_SCALES: HeadlineScale[] = [
   { longEdge: 576, widthFactor: 0.5, minHeight: MIN_SPACED_HEIGHT },
   { longEdge: 256, minHeight: 0.06 },
 ];
+/** These find very narrow lettering, and some that lies between the other scales. */
+const CONDENSED_SCALES: HeadlineScale[] = [
+  { longEdge: 384, widthFactor: 2, minHeight: 0.03 },
+  { longEdge: 416, minHeight: 0.03 },
+];
+
+type HeadlineScale = DetectionScale & { minHeight: number };
 
 export interface MainPass {
   view: View;
@@ -52,16 +63,35 @@ export async function runMainPass(
   return { view, image, boxes };
 }
 
-export async function runHeadlinePasses(
+async function detectHeadlines(
   models: OcrModels,
-  { view, image, boxes }: MainPass,
+  { view, image }: MainPass,
+  scales: HeadlineScale[],
 ): Promise<TextBox[]> {
-  const headlines = joinSpacedLetters(boxes).filter(
-    box => box.height >= MIN_SPACED_HEIGHT,
-  );
-  for (const scale of HEADLINE_SCALES) {
-    const found = await detectBoxes(models, image, view, scale);
-    headlines.push(...found.filter(box => box.height >= scale.minHeight));
+  const headlines = [];
+  for (const scale of scales) {
+    const boxes = await detectBoxes(models, image, view, scale);
+    headlines.push(...boxes.filter(box => box.height >= scale.minHeight));
   }
   return headlines.filter(box => !isLongLine(box));
+}
+
+export async function runHeadlinePasses(
+  models: OcrModels,
+  mainPass: MainPass,
+): Promise<TextBox[]> {
+  return [
+    ...joinSpacedLetters(mainPass.boxes).filter(
+      box => box.height >= MIN_SPACED_HEIGHT && !isLongLine(box),
+    ),
+    ...(await detectHeadlines(models, mainPass, HEADLINE_SCALES)),
+  ];
+}
+
+export async function runCondensedPasses(
+  models: OcrModels,
+  mainPass: MainPass,
+): Promise<TextBox[]> {
+  const boxes = await detectHeadlines(models, mainPass, CONDENSED_SCALES);
+  return boxes.sort((a, b) => b.height - a.height);
 }

@@ -1,5 +1,11 @@
 import { sumBy } from 'es-toolkit';
-import { cropBox, getCoveredShare, isOverlapping, isStacked } from '../boxes';
+import {
+  cropBox,
+  getCoveredShare,
+  isInMargin,
+  isOverlapping,
+  isStacked,
+} from '../boxes';
 import { isLegible } from '../layout';
 import { toSearchKey } from '../searchKey';
 import type { TextBox, TextLine } from '../types';
@@ -29,8 +35,9 @@ export function isAlreadyRead(box: TextBox, lines: TextLine[]): boolean {
     top: 0.25,
     bottom: 0.75,
   });
-  const coveredShare = sumBy(lines.filter(isFinalReading), line =>
-    getCoveredShare(middle, line.box),
+  const coveredShare = sumBy(
+    lines.filter(line => isFinalReading(line) && !isInMargin(box, line.box)),
+    line => getCoveredShare(middle, line.box),
   );
   return coveredShare > 0.85;
 }

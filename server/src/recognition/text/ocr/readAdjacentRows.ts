@@ -25,7 +25,7 @@ function isUnread(row: TextBox, lines: TextLine[]): boolean {
 
 /**
  * Reads the space above and below the largest of `lines`. The detector often
- * marks only one row of a title that is set on several.
+ * marks only one row of a title that is set on several. Returns all the lines.
  */
 export async function readAdjacentRows(
   recognizer: LineRecognizer,
@@ -41,5 +41,7 @@ export async function readAdjacentRows(
     .flatMap(({ box }) => ADJACENT_ROWS.map(row => cropBox(box, row)))
     .filter(row => isUnread(row, legibleLines));
   const rows = await readBoxesOnce(recognizer, view, boxes);
-  return rows.filter(row => isLegible(row) && row.distributions.length > 1);
+  return lines.concat(
+    rows.filter(row => isLegible(row) && row.distributions.length > 1),
+  );
 }

@@ -26,7 +26,10 @@ const MIN_LINE_CONFIDENCE = 0.55;
 /** Of the tallest legible line's height. */
 const MIN_HEADLINE_SHARE = 0.45;
 
-function mergeReadings(lines: TextLine[], readings: BoxReading[]): TextLine[] {
+export function mergeReadings(
+  lines: TextLine[],
+  readings: BoxReading[],
+): TextLine[] {
   return readings
     .filter(({ confidence }) => confidence >= MIN_LINE_CONFIDENCE)
     .map(reading => ({
@@ -36,7 +39,7 @@ function mergeReadings(lines: TextLine[], readings: BoxReading[]): TextLine[] {
     .reduce(mergeLine, lines);
 }
 
-function isHeadline(box: TextBox, lines: TextLine[]): boolean {
+export function isHeadline(box: TextBox, lines: TextLine[]): boolean {
   const words = lines.filter(isLegibleWord);
   return (
     box.height >= MIN_HEADLINE_HEIGHT &&
