@@ -21,8 +21,12 @@ export async function connectDatabase(databaseUrl: string): Promise<Sequelize> {
     pool: { max: 10, acquire: 10_000 },
     logging: false,
     hooks: {
-      afterConnect: client =>
-        monitorConnection(client as pg.Client, databaseUrl),
+      async afterConnect(connection) {
+        const client = connection as pg.Client;
+        await monitorConnection(client, databaseUrl);
+        // Compiling these queries takes longer than it saves.
+        await client.query('SET jit = off');
+      },
     },
   });
   try {

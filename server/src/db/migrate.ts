@@ -19,6 +19,7 @@ import { createBuyerTables } from './migrations/016-buyer';
 import { addPhotosAndOwner } from './migrations/017-photos-and-owner';
 import { addPhotoVersion } from './migrations/018-photo-version';
 import { addPrintingTitles } from './migrations/019-printing-titles';
+import { dropTitleIndexes } from './migrations/020-title-indexes';
 
 const MIGRATIONS = {
   '001-accounts': createAccountTables,
@@ -39,6 +40,7 @@ const MIGRATIONS = {
   '017-photos-and-owner': addPhotosAndOwner,
   '018-photo-version': addPhotoVersion,
   '019-printing-titles': addPrintingTitles,
+  '020-title-indexes': dropTitleIndexes,
 };
 
 /** Umzug's SequelizeStorage cannot write inside the migrations' transaction. */

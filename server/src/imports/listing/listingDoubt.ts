@@ -78,6 +78,7 @@ export function findListingDoubt(
 ): ExclusionReason | null {
   const { type, sizeKey } = description;
   if (type === 'reproduction') return null;
+  if (hasTerm(terms, 'uncertainty')) return 'unverified_original';
   const { stated, saleYear } = context;
   const isEditionStated = stated.type !== null || stated.variantKey !== '';
   if (

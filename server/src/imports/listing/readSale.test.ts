@@ -254,6 +254,12 @@ describe('printings', () => {
     ['Jaws original 1sh, ships to Canada', 'original'],
     ['Uncharted original 1sh Tom Holland', 'original'],
     ['Jaws original withdrawn 1sh', 'recalled'],
+    ['Jaws 1975 original one sheet export', 'international'],
+    ['Jaws 1975 original one sheet "Night Swim" 27" x 41"', 'night swim'],
+    [
+      'Jaws 1975 original one sheet "See it before you go swimming"',
+      'original',
+    ],
     ["Jaws original 1sh printer's proof", 'printers proof'],
     ['Jaws 25th Anniversary original 1sh', '25th anniversary'],
     ['Jaws 1975 original 1sh Circus Style', 'circus style'],
@@ -349,6 +355,10 @@ test.each([
   'Jaws 1975 original 8x10 still',
   'Jaws poster magnet',
   'Jaws 1975 original herald poster',
+  'Jaws 1975 original one sheet, 8x10 photo of the poster',
+  'Jaws 1975 original three sheet top half',
+  'Jaws 1975 original one sheet dollhouse miniature',
+  'Jaws 1975 original one sheet linen backing service',
   'Jaws 1975 original magazine ad 11x14',
   'Jaws 1975 original DVD insert',
 ])('%p matches no poster', title => {
@@ -400,4 +410,12 @@ describe('any title', () => {
       FUZZ_OPTIONS,
     );
   });
+});
+
+test.each([
+  'Jaws 1975 one sheet original??',
+  'Jaws 1975 one sheet, believed to be original',
+  'Jaws 1975 original one sheet, age unknown',
+])('the seller\'s own doubt in "%s" makes it no comp', title => {
+  expect(interpretTitle(title).doubt).toBe('unverified_original');
 });

@@ -1,4 +1,4 @@
-import { workerData } from 'piscina';
+import { once } from 'es-toolkit';
 import { CatalogIndex } from '../../catalog/CatalogIndex';
 import type { CatalogWork } from '../../catalog/types';
 import {
@@ -14,10 +14,20 @@ export interface SentReading {
   facts: SaleFacts;
 }
 
-const catalog = new CatalogIndex(JSON.parse(workerData));
+export interface ReaderTask {
+  /** The catalog's works as JSON. It is the same in every task. */
+  catalogBytes: SharedArrayBuffer;
+  salesJson: string;
+}
+
+const loadCatalog = once(
+  (bytes: SharedArrayBuffer) =>
+    new CatalogIndex(JSON.parse(Buffer.from(bytes).toString())),
+);
 
 /** Takes and returns JSON, which threads exchange faster than many small objects. */
-export function readSales(salesJson: string): string {
+export function readSales({ catalogBytes, salesJson }: ReaderTask): string {
+  const catalog = loadCatalog(catalogBytes);
   const sales: SaleDescription[] = JSON.parse(salesJson);
   const readings = sales.map((sale): SentReading => {
     const { match, facts } = readSale(sale, catalog);

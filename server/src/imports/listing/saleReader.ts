@@ -1,13 +1,9 @@
 import { Piscina } from 'piscina';
-import type { CatalogIndex } from '../../catalog/CatalogIndex';
 import type { CatalogWork } from '../../catalog/types';
-import type { SentReading } from './readerWorker';
-import { readSale, type SaleDescription, type SaleReading } from './readSale';
+import type { ReaderTask, SentReading } from './readerWorker';
+import type { SaleDescription, SaleReading } from './readSale';
 
-export interface SaleReader {
-  readSales(sales: SaleDescription[]): Promise<SaleReading[]>;
-  close(): Promise<void>;
-}
+export type SaleReader = (sales: SaleDescription[]) => Promise<SaleReading[]>;
 
 function toDescription(sale: SaleDescription): SaleDescription {
   const { source, title, credits, soldAt, conditionText, statedFacts } = sale;
@@ -35,34 +31,44 @@ function toReading(
   return { match: { work, description, doubt }, facts };
 }
 
-/** Each thread holds a copy of `catalog`. With none, sales are read on this one. */
-export function createSaleReader(
-  catalog: CatalogIndex,
-  threadCount: number,
+function createThreadedReader(
+  pool: Piscina<ReaderTask, string>,
+  works: readonly CatalogWork[],
 ): SaleReader {
-  if (threadCount === 0) {
-    return {
-      readSales: async sales => sales.map(sale => readSale(sale, catalog)),
-      close: async () => {},
-    };
-  }
-  const works = catalog.listWorks();
   const worksById = new Map(works.map(work => [work.id, work]));
-  const pool = new Piscina<string, string>({
+  const catalogJson = JSON.stringify(works.map(omitRegularPrintings));
+  const catalogBytes = new SharedArrayBuffer(Buffer.byteLength(catalogJson));
+  Buffer.from(catalogBytes).write(catalogJson);
+
+  const readSales: SaleReader = async sales => {
+    const salesJson = JSON.stringify(sales.map(toDescription));
+    const readings: SentReading[] = JSON.parse(
+      await pool.run({ catalogBytes, salesJson }),
+    );
+    return readings.map(reading => toReading(reading, worksById));
+  };
+  // Each thread indexes the catalog now. A failure recurs with the first batch.
+  void Promise.allSettled(pool.threads.map(() => readSales([])));
+  return readSales;
+}
+
+/** The threads start at once, and each later holds a copy of the catalog. */
+export function startReaderThreads(threadCount: number) {
+  const pool = new Piscina<ReaderTask, string>({
     filename: require.resolve('./readerWorker'),
     name: 'readSales',
-    workerData: JSON.stringify(works.map(omitRegularPrintings)),
     minThreads: threadCount,
     maxThreads: threadCount,
     // A queued batch keeps a thread busy while this one is.
     concurrentTasksPerWorker: 2,
+    // A batch's objects then die young, which halves the garbage collection.
+    resourceLimits: { maxYoungGenerationSizeMb: 192 },
   });
   return {
-    async readSales(sales) {
-      const json = await pool.run(JSON.stringify(sales.map(toDescription)));
-      const readings: SentReading[] = JSON.parse(json);
-      return readings.map(reading => toReading(reading, worksById));
-    },
+    createReader: (works: readonly CatalogWork[]) =>
+      createThreadedReader(pool, works),
     close: () => pool.destroy(),
   };
 }
+
+export type ReaderThreads = ReturnType<typeof startReaderThreads>;

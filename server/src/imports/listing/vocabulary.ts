@@ -75,6 +75,12 @@ export const TERM_SOURCES = {
   // Usual words for art, but not for a poster that hung in a theater.
   print: ['(?:art )?print|glossy|matte|premium|laminated'],
   new: [raw`brand[- ]new|sealed|new(?=\W*$)`],
+  // The seller does not vouch for the word "original".
+  uncertainty: [
+    raw`orig(?:inal)?(?= ?\(?\?)|(?:not |un)(?:sure|certain|verified|authenticated)`,
+    raw`(?:probably|possibly|maybe|likely|presumed|(?:believed|appears|seems)(?: to be)?|looks) orig(?:inal)?`,
+    raw`(?:age|origin|authenticity) unknown|unknown (?:age|origin|authenticity)`,
+  ],
   original: ['orig(?:inal)?'],
   homeVideo: ['dvd|vhs|blu-? ?ray|laser ?disc'],
   variant: [
@@ -93,6 +99,7 @@ export const TERM_SOURCES = {
   signed: [
     raw`(?:(?:hand|cast|band|artist)[- ]?)?signed(?: x ?\d+)?|inscribed`,
     raw`autograph(?:s|ed)?|auto(?:s|'?e?d)?(?! (?:rac|show|club))`,
+    raw`(?:w/ ?|with |photo |exact )proof`,
     raw`signatures?|sigs?|sgd|s/n|[cl]oa|acoa|jsa|psa(?:/dna)?|bas|beckett|aftal`,
   ],
   merchandise: [
@@ -104,6 +111,10 @@ export const TERM_SOURCES = {
     raw`(?:newspaper|magazine|print|trade|movie) (?:ad|advert(?:isement)?|page)s?`,
     raw`fl[yi]ers?|chirashi|brochure|leaflet|playbill|centerfold|pull-?out`,
     raw`(?:half|panel|section) only|incomplete|fragment`,
+    raw`(?:top|bottom|upper|lower) (?:half|panel)(?![- ]?sh)|doll ?house|miniature`,
+    raw`(?:photo(?:graph)?|picture|scan|slide) of (?:an? |the )?(?:original )?(?:movie )?poster`,
+    raw`empty (?:tube|frame|box)|deposit|(?:backing|restoration|framing) service`,
+    raw`wtb|want(?:ed|ing)? to buy`,
     raw`glass slide|film cells?|(?:frame|tube|sleeves?) only|top ?loaders?`,
   ],
   // Not a poster, unless the listing also says that it is one.

@@ -12,6 +12,8 @@ export class MalformedCsvError extends Error {}
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINE_BREAK = /\r\n|\r|\n/g;
 const MAX_RECORD_BYTES = 1_000_000;
+/** A chunk is parsed without a pause, in which a finished query would wait. */
+const CHUNK_BYTES = 16 * 1024;
 
 /** Workbooks and JSON are parsed in memory. Delimited text is streamed. */
 const MAX_MEGABYTES: Record<string, number> = { '.xlsx': 20, '.json': 100 };
@@ -80,5 +82,7 @@ export async function openRecordSources(
   }
   if (extension === '.xlsx') return openWorkbook(await readFile(filePath));
   if (extension === '.json') return openFilmList(filePath);
-  return createDelimitedSources(() => createReadStream(filePath));
+  return createDelimitedSources(() =>
+    createReadStream(filePath, { highWaterMark: CHUNK_BYTES }),
+  );
 }

@@ -204,14 +204,14 @@ describe('a film', () => {
     expect(identifyWork(rows)).toBe('firm lighthouses');
   });
 
-  test('is offered from its cast alone', () => {
+  test('is firm from three of its cast alone', () => {
     expect(
       identifyWork([
         ['JULIAN ASHGROVE', MEDIUM],
         ['INES CALVERA', MEDIUM],
         ['PIET LINDQVAR', MEDIUM],
       ]),
-    ).toBe('uncertain cipher');
+    ).toBe('firm cipher');
   });
 
   test('is not named from a distant sign', () => {

@@ -178,11 +178,13 @@ export async function saveCatalogChanges(
     workId: work.id,
     ...printing,
   }));
-  await queryRows(
-    INSERT_STATEMENTS.printings,
-    { rows: JSON.stringify(rows) },
-    transaction,
-  );
+  if (rows.length > 0) {
+    await queryRows(
+      INSERT_STATEMENTS.printings,
+      { rows: JSON.stringify(rows) },
+      transaction,
+    );
+  }
   return works.length;
 }
 

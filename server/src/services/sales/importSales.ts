@@ -2,6 +2,11 @@ import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import type { Transaction } from 'sequelize';
 import { queryRows } from '../../db/connection';
+import { SaleLinker } from '../../imports/listing/SaleLinker';
+import {
+  startReaderThreads,
+  type ReaderThreads,
+} from '../../imports/listing/saleReader';
 import {
   createReport,
   recordRefusal,
@@ -13,12 +18,12 @@ import {
   type RefusedRow,
   type SalesFile,
 } from '../../imports/sales/openSalesFile';
-import { saveCatalogChanges } from '../catalog/catalogStore';
+import { loadPublicWorks, saveCatalogChanges } from '../catalog/catalogStore';
 import { runImportTransaction } from '../catalog/importTransaction';
 import { loadWithdrawnShareKeys } from '../sharing/shareStatus';
 import { applySalesChange } from '../valuation';
 import { readLinkedRows } from './readLinkedRows';
-import { loadLinker, relinkProvisionalSales } from './relinkSales';
+import { relinkProvisionalSales } from './relinkSales';
 import { writeRowReport } from './report/writeReport';
 import { findOrCreateSaleImport, type SaleImportOptions } from './saleImports';
 import {
@@ -61,7 +66,7 @@ async function chooseThreadCount(filePath: string): Promise<number> {
 async function storeFile(
   filePath: string,
   file: SalesFile,
-  options: SalesImportOptions & { now: Date },
+  options: SalesImportOptions & { now: Date; threads?: ReaderThreads },
   transaction: Transaction,
 ): Promise<SalesImportReport> {
   const { reportPath, onProgress } = options;
@@ -73,7 +78,11 @@ async function storeFile(
     noteCounts: {},
     unreadColumnNames: file.unreadColumnNames,
   };
-  const linker = await loadLinker(transaction);
+  const works = await loadPublicWorks(transaction);
+  const readSales = options.threads?.createReader(
+    works.filter(work => work.source === 'catalog'),
+  );
+  const linker = new SaleLinker(works);
   const { saleImport, isNew } = await findOrCreateSaleImport(
     filePath,
     options,
@@ -83,9 +92,7 @@ async function storeFile(
   const reportedRows: (AcceptedRow | RefusedRow)[] = [];
   let doneCount = 0;
 
-  const threadCount =
-    options.threadCount ?? (await chooseThreadCount(filePath));
-  for await (const batch of readLinkedRows(file, linker, threadCount)) {
+  for await (const batch of readLinkedRows(file, linker, readSales)) {
     await saveCatalogChanges(linker.catalog, transaction);
     for (const row of await writer.writeRows(batch)) {
       if (reportPath) reportedRows.push(row);
@@ -101,7 +108,11 @@ async function storeFile(
   }
 
   report.removedCount = await writer.removeUnsoldSales();
-  await queryRows('ANALYZE sales', undefined, transaction);
+  await queryRows(
+    'ANALYZE sales (import_id, work_id, printing_id, doubt, is_excluded, is_sample)',
+    undefined,
+    transaction,
+  );
   await relinkProvisionalSales(linker, transaction, saleImport.id, onProgress);
   Object.assign(
     report.noteCounts,
@@ -130,10 +141,14 @@ export async function importSales(
     ...options,
     withdrawnShareKeys: await loadWithdrawnShareKeys(),
   });
+  const threadCount =
+    options.threadCount ?? (await chooseThreadCount(filePath));
+  const threads = threadCount > 0 ? startReaderThreads(threadCount) : undefined;
   const report = await runImportTransaction(
-    transaction => storeFile(filePath, file, { ...options, now }, transaction),
+    transaction =>
+      storeFile(filePath, file, { ...options, now, threads }, transaction),
     options,
-  );
+  ).finally(() => threads?.close());
   // Also after a repeat, which completes a run that stopped while revaluing.
   if (!isDryRun && (report.importId !== null || report.unchangedCount > 0)) {
     options.onProgress?.('Revaluing posters', 0);

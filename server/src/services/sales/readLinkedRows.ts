@@ -1,9 +1,6 @@
 import { Readable } from 'node:stream';
 import type { SaleLinker } from '../../imports/listing/SaleLinker';
-import {
-  createSaleReader,
-  type SaleReader,
-} from '../../imports/listing/saleReader';
+import type { SaleReader } from '../../imports/listing/saleReader';
 import type {
   RefusedRow,
   SalesFile,
@@ -11,7 +8,7 @@ import type {
 } from '../../imports/sales/openSalesFile';
 import type { LinkedRow } from './SaleWriter';
 
-const BATCH_SIZE = 2_000;
+const BATCH_SIZE = 5_000;
 /** Later batches are parsed and read while PostgreSQL inserts this one. */
 const PENDING_BATCH_COUNT = 4;
 
@@ -29,30 +26,28 @@ async function* readBatches(file: SalesFile): AsyncGenerator<SalesFileRow[]> {
 
 async function linkBatch(
   rows: SalesFileRow[],
-  reader: SaleReader,
   linker: SaleLinker,
+  readSales?: SaleReader,
 ): Promise<(LinkedRow | RefusedRow)[]> {
-  const readings = await reader.readSales(rows.flatMap(row => row.sale ?? []));
+  const readings = await readSales?.(rows.flatMap(row => row.sale ?? []));
   return rows.map(row => {
     if (row.sale === null) return row;
     const { line, sale } = row;
-    return { line, sale, link: linker.linkOrDefer(sale, readings.shift()) };
+    return { line, sale, link: linker.linkOrDefer(sale, readings?.shift()) };
   });
 }
 
-/** Streams the file's rows in batches, with each sale linked or deferred. */
-export async function* readLinkedRows(
+/**
+ * Streams the file's rows in batches, with each sale linked or deferred. Without
+ * `readSales`, titles are read on this thread.
+ */
+export function readLinkedRows(
   file: SalesFile,
   linker: SaleLinker,
-  threadCount: number,
-): AsyncGenerator<(LinkedRow | RefusedRow)[]> {
-  const reader = createSaleReader(linker.catalog, threadCount);
-  try {
-    yield* Readable.from(readBatches(file)).map(
-      (rows: SalesFileRow[]) => linkBatch(rows, reader, linker),
-      { concurrency: PENDING_BATCH_COUNT },
-    );
-  } finally {
-    await reader.close();
-  }
+  readSales?: SaleReader,
+): AsyncIterable<(LinkedRow | RefusedRow)[]> {
+  return Readable.from(readBatches(file)).map(
+    (rows: SalesFileRow[]) => linkBatch(rows, linker, readSales),
+    { concurrency: PENDING_BATCH_COUNT },
+  );
 }
