@@ -43,8 +43,11 @@ function createPhoneProject(platform, testMatch) {
 }
 
 module.exports = {
-  // Each worker runs a server with its own threads and database connections.
-  maxWorkers: 2,
+  // Each worker runs a server with its own threads and database connections. The
+  // third keeps two cores busy while others wait for PostgreSQL or a timer.
+  maxWorkers: 3,
+  // A worker never frees a test file's modules, and its collections slow down.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 30_000,
   projects: [
     {

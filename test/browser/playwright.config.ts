@@ -14,6 +14,8 @@ export default defineConfig({
     ...PHONE_OPTIONS,
     actionTimeout: 20_000,
     launchOptions: getLaunchOptions(),
+    // A new context compiles the app again, which takes longer than most tests.
+    reuseContext: true,
     screenshot: 'only-on-failure',
   },
 });

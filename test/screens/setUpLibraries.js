@@ -2,6 +2,9 @@
 /* global jest */
 require('react-native-gesture-handler/jestSetup');
 
+// React captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -11,7 +14,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => {
   const { useImperativeHandle } = require('react');
   function BottomSheet({ ref, onClose, footerComponent: Footer, children }) {
-    useImperativeHandle(ref, () => ({ close: onClose }));
+    useImperativeHandle(ref, () => ({ close: onClose, expand() {} }));
     return (
       <>
         {children}

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useGoBack } from '../navigation/useGoBack';
-import { ConfirmDialog } from './Dialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface FormExitGuardProps {
   isDirty: boolean;
@@ -28,15 +28,8 @@ export function FormExitGuard({ isDirty, isSaved }: FormExitGuardProps) {
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      title="Discard your changes?"
-      message="They have not been saved."
-      confirm={{
-        label: 'Discard changes',
-        variant: 'destructive',
-        onPress: () => navigation.dispatch(blockedAction),
-      }}
-      cancelLabel="Keep editing"
+    <DiscardChangesDialog
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onCancel={() => setBlockedAction(undefined)}
     />
   );

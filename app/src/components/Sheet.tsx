@@ -10,6 +10,7 @@ import { layout } from '../styles/layout';
 import { space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { BottomBar } from './BottomBar';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import type { RowList } from './RowList';
@@ -22,7 +23,8 @@ import {
 } from './SheetParts';
 
 // Under reduced motion Reanimated skips the opening animation, and the sheet can
-// stay closed. An animation that ends in its first frame has the same look.
+// stay closed (see the library's utilities/animate.ts). An animation that ends in
+// its first frame has the same look.
 const REDUCED_MOTION_PROPS = {
   overrideReduceMotion: ReduceMotion.Never,
   animationConfigs: { duration: 1, reduceMotion: ReduceMotion.Never },
@@ -32,6 +34,8 @@ export interface SheetProps<Item> {
   title: string;
   description?: string;
   onClose: () => void;
+  /** With unsaved input, closing asks first. */
+  isDirty?: boolean;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   /** Drawn through a portal, so a text input must keep its state inside. */
@@ -45,6 +49,7 @@ export function Sheet<Item>({
   title,
   description,
   onClose,
+  isDirty = false,
   footer,
   children,
   list,
@@ -53,7 +58,13 @@ export function Sheet<Item>({
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const closeSheet = () => sheetRef.current?.close();
+
+  function reopenSheet() {
+    setIsConfirmingClose(false);
+    sheetRef.current?.expand();
+  }
   const footerBar = footer && (
     <BottomBar
       onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
@@ -89,36 +100,41 @@ export function Sheet<Item>({
   );
 
   return (
-    <Overlay label={title} onDismiss={closeSheet}>
-      <FooterContext value={footerBar}>
-        <BottomSheet
-          ref={sheetRef}
-          // An accessible container would hide its children from VoiceOver.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          {...(isMotionReduced && REDUCED_MOTION_PROPS)}
-          enablePanDownToClose
-          topInset={insets.top + space.xl}
-          onClose={onClose}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          footerComponent={Footer}>
-          {list ? (
-            <BottomSheetFlatList
-              {...scrollProps}
-              {...list}
-              ListHeaderComponent={content}
-            />
-          ) : (
-            <BottomSheetScrollView {...scrollProps}>
-              {content}
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </FooterContext>
-    </Overlay>
+    <>
+      <Overlay label={title} onDismiss={closeSheet}>
+        <FooterContext value={footerBar}>
+          <BottomSheet
+            ref={sheetRef}
+            // An accessible container would hide its children from VoiceOver.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            {...(isMotionReduced && REDUCED_MOTION_PROPS)}
+            enablePanDownToClose
+            topInset={insets.top + space.xl}
+            onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            footerComponent={Footer}>
+            {list ? (
+              <BottomSheetFlatList
+                {...scrollProps}
+                {...list}
+                ListHeaderComponent={content}
+              />
+            ) : (
+              <BottomSheetScrollView {...scrollProps}>
+                {content}
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </FooterContext>
+      </Overlay>
+      {isConfirmingClose && (
+        <DiscardChangesDialog onDiscard={onClose} onCancel={reopenSheet} />
+      )}
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import { Console } from 'node:console';
+import { constants, getPriority, setPriority } from 'node:os';
 import type { MessagePort } from 'node:worker_threads';
 import Piscina from 'piscina';
 import { withAbortCheck, type AbortFlag } from './abortFlag';
@@ -16,6 +17,7 @@ export { buildTextIndex } from './text';
 
 /** Every worker starts this many threads for each network. */
 const MAX_OCR_THREAD_COUNT = 4;
+const { PRIORITY_BELOW_NORMAL } = constants.priority;
 
 export interface WorkerSettings {
   /** The pool's size. One scan's OCR may use as many cores. */
@@ -39,6 +41,12 @@ export interface RecognitionTask extends CatalogIndexes {
 // libheif reports a damaged file with console.log. Standard output is kept for
 // the results of `identify` and the server's JSON log.
 globalThis.console = new Console(process.stderr);
+
+// Requests then take the CPU before scans. On Linux a priority belongs to one
+// thread and to those that it starts. Elsewhere it would slow the whole process.
+if (process.platform === 'linux' && getPriority() < PRIORITY_BELOW_NORMAL) {
+  setPriority(PRIORITY_BELOW_NORMAL);
+}
 
 let ocrModels: Promise<OcrModels> | undefined;
 

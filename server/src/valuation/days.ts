@@ -4,6 +4,7 @@ import {
   toUtcDate,
   type IsoDate,
 } from '@foldline/contract';
+import { memoize } from 'es-toolkit';
 
 /** A UTC date as the number of days since `EPOCH_DATE`. */
 export type EpochDay = number;
@@ -15,9 +16,10 @@ export function toEpochDay(instant: Date): EpochDay {
   return countDaysBetween(EPOCH_DATE, toUtcDate(instant));
 }
 
-export function toIsoDate(day: EpochDay): IsoDate {
-  return addDays(EPOCH_DATE, day);
-}
+/** Replies repeat the same few hundred days. */
+export const toIsoDate = memoize((day: EpochDay): IsoDate =>
+  addDays(EPOCH_DATE, day),
+);
 
 export function getCalendarYear(day: EpochDay): number {
   return Number(toIsoDate(day).slice(0, 4));

@@ -62,6 +62,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
     await use(new AppDriver(page, previewUrl));
 
+    // The context is reused, and its reset leaves this state.
+    await page.context().setOffline(false);
     server.reset();
     await getDatabase().query(
       'DELETE FROM users; DELETE FROM sale_imports; DELETE FROM works',

@@ -1,8 +1,6 @@
 import {
   EXCLUSION_LABELS,
-  formatDate,
   MIN_COMP_COUNT,
-  MIN_YEAR,
   type AddedSale,
   type Description,
   type Valuation,
@@ -10,13 +8,13 @@ import {
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAddSale, type OwnRecord } from '../../hooks/useSales';
-import { useServices } from '../../hooks/useServices';
 import { space } from '../../styles/tokens';
 import { formatGrade, formatSize, joinDetails } from '../../utils/labels';
 import { toLocalDate } from '../../utils/localDate';
 import { getSelectedPrinting } from '../../utils/printings';
 import { ActionError } from '../ActionError';
 import { Button } from '../Button';
+import { DateField } from '../DateField';
 import { OptionSheet } from '../OptionSheet';
 import { SelectField } from '../SelectField';
 import { Sheet } from '../Sheet';
@@ -41,11 +39,8 @@ export function AddSaleSheet({
   valuation,
   onClose,
 }: AddSaleSheetProps) {
-  const { Picker: DatePicker } = useServices().datePicker;
   const addSale = useAddSale(record);
-  const [openField, setOpenField] = useState<
-    'date' | 'source' | 'grade' | null
-  >(null);
+  const [openField, setOpenField] = useState<'source' | 'grade' | null>(null);
   // A sheet's text inputs are uncontrolled, so a new key is what empties them.
   const [addedCount, setAddedCount] = useState(0);
   const today = toLocalDate(new Date());
@@ -73,6 +68,7 @@ export function AddSaleSheet({
       <Sheet
         title="Add a sale"
         description={`${joinDetails(poster.title, poster.year, printingLabel)}. Only you see the sales that you add, unless you share one.`}
+        isDirty={form.dirty}
         onClose={onClose}
         footer={
           <>
@@ -95,12 +91,12 @@ export function AddSaleSheet({
             onChangeText={form.handleChange('price')}
             style={styles.halfField}
           />
-          <SelectField
+          <DateField
             label="Date"
-            icon="calendar"
-            value={formatDate(values.soldAt)}
+            value={values.soldAt}
+            today={today}
             error={errors.soldAt}
-            onPress={() => setOpenField('date')}
+            onChange={date => form.setFieldValue('soldAt', date)}
             style={styles.halfField}
           />
           <SelectField
@@ -132,18 +128,6 @@ export function AddSaleSheet({
           />
         </View>
       </Sheet>
-      {openField === 'date' && (
-        <DatePicker
-          value={values.soldAt}
-          minimumDate={`${MIN_YEAR}-01-01`}
-          maximumDate={today}
-          onConfirm={date => {
-            setOpenField(null);
-            void form.setFieldValue('soldAt', date);
-          }}
-          onCancel={() => setOpenField(null)}
-        />
-      )}
       {openField === 'source' && (
         <OptionSheet
           title="Where did it sell?"

@@ -5,13 +5,20 @@ import { Button } from '../Button';
 import { ConfirmDialog } from '../Dialog';
 import { showErrorToast } from '../Toast';
 
-export function DiscardScanButton({ scanId }: { scanId: string }) {
+export function DiscardScanButton({
+  scanId,
+  onConfirm,
+}: {
+  scanId: string;
+  onConfirm?: () => void;
+}) {
   const goBack = useGoBack();
   const discardScan = useDiscardScan();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDiscard() {
     setIsConfirming(false);
+    onConfirm?.();
     discardScan.mutateAsync(scanId).then(goBack, showErrorToast);
   }
 

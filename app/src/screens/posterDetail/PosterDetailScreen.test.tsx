@@ -126,6 +126,18 @@ describe('Mark as sold', () => {
     return rendered;
   }
 
+  test('asks before closing with a typed price, and can keep it', async () => {
+    await renderPoster({ purchasePriceCents: 100_00 });
+    await press('Mark as sold');
+    await fillField('Sold for', '300');
+
+    await press('Close');
+    await press('Keep editing');
+    await press('Save the sale');
+
+    expect(screen.getByText('Realized gain +$200.00')).toBeVisible();
+  });
+
   test('shows the realized gain to the cent', async () => {
     await markAsSold('$1,200.50');
 

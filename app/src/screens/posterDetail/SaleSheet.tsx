@@ -66,6 +66,7 @@ export function SaleSheet({
     <Sheet
       title={isSold(poster) ? 'Edit the sale' : 'Mark as sold'}
       description="A sold poster leaves your totals and trends. Its record stays under Sold."
+      isDirty={form.dirty}
       onClose={onClose}
       footer={
         <>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormScreen } from '../../components/FormScreen';
 import { Pill } from '../../components/Pill';
 import { DiscardScanButton } from '../../components/scan/DiscardScanButton';
@@ -32,11 +33,19 @@ export function NoMatchResult({
   const form = useManualEntryForm(getInitialEntry(scan), manual =>
     updateScan.mutate({ manual }),
   );
+  // Discarding the scan also gives up its form, so the exit guard must not ask.
+  const markFormClean = () => form.resetForm({ values: form.values });
+
+  function retakePhoto() {
+    markFormClean();
+    discardScan.mutateAsync(scan.id).then(onRetake, showErrorToast);
+  }
+
   const footer = (
     <>
       <ActionError error={updateScan.error} />
       <View style={layout.row}>
-        <DiscardScanButton scanId={scan.id} />
+        <DiscardScanButton scanId={scan.id} onConfirm={markFormClean} />
         <Button
           label="Get its value"
           isBusy={updateScan.isPending}
@@ -63,14 +72,13 @@ export function NoMatchResult({
             icon="camera"
             label="Retake"
             disabled={discardScan.isPending}
-            onPress={() =>
-              discardScan.mutateAsync(scan.id).then(onRetake, showErrorToast)
-            }
+            onPress={retakePhoto}
           />
         </View>
       </View>
       <RetakeTip problem={scan.photoProblem} />
       <ManualEntryFields form={form} />
+      <FormExitGuard isDirty={form.dirty} isSaved={false} />
     </FormScreen>
   );
 }

@@ -72,8 +72,8 @@ test('"That’s it" confirms a name that was read from the poster', async () => 
   expect(await screen.findByText('Confirmed by you')).toBeVisible();
 });
 
-test('no match shows the form and Retake on one screen', async () => {
-  await renderResult({
+describe('no match', () => {
+  const NO_MATCH = {
     status: 'failed',
     errorCode: 'no_match',
     candidates: [],
@@ -81,10 +81,34 @@ test('no match shows the form and Retake on one screen', async () => {
     identity: null,
     valuation: null,
     prefill: { title: 'Village Fair', year: null, kind: null },
+  };
+
+  test('shows the form and Retake on one screen', async () => {
+    await renderResult(NO_MATCH);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Village Fair');
+    expect(screen.getByRole('button', { name: 'Retake' })).toBeVisible();
   });
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Village Fair');
-  expect(screen.getByRole('button', { name: 'Retake' })).toBeVisible();
+  test('asks before closing with a typed title', async () => {
+    await renderResult(NO_MATCH);
+    await fillField('Title', 'Harvest Fair');
+
+    await press('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  test('asks only once when the scan is discarded', async () => {
+    const { api, navigation } = await renderResult(NO_MATCH);
+    api.setRoutes({ 'DELETE /scans/:id': null });
+    await fillField('Title', 'Harvest Fair');
+
+    await press('Discard');
+    await press('Discard scan');
+
+    expect(navigation.getCurrentRoute().name).not.toBe('Result');
+  });
 });
 
 test('a price far below an unconfirmed original is a warning', async () => {

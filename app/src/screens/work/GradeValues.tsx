@@ -1,21 +1,20 @@
-import { formatDollars, type Grade, type Valuation } from '@foldline/contract';
+import { type Grade, type Valuation } from '@foldline/contract';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Touchable } from '../../components/Touchable';
 import { colors, radius, space } from '../../styles/tokens';
-import { formatGrade } from '../../utils/labels';
+import { formatEstimatedValue, formatGrade } from '../../utils/labels';
 
-interface GradeValuesProps extends Pick<Valuation, 'gradeValues'> {
-  isApproximate: boolean;
+interface GradeValuesProps extends Pick<Valuation, 'gradeValues' | 'estimate'> {
   selectedGrade: Grade;
   onSelect: (grade: Grade) => void;
 }
 
 export function GradeValues({
   gradeValues,
-  isApproximate,
+  estimate,
   selectedGrade,
   onSelect,
 }: GradeValuesProps) {
@@ -39,7 +38,7 @@ export function GradeValues({
                 {formatGrade(grade)}
               </AppText>
               <AppText variant="label">
-                {(isApproximate ? '≈ ' : '') + formatDollars(fairCents)}
+                {formatEstimatedValue(fairCents, estimate)}
               </AppText>
             </Touchable>
           );

@@ -92,7 +92,7 @@ export function WorkScreen({ route }: ScreenProps<'Work'>) {
           />
           <GradeValues
             gradeValues={valuation.gradeValues}
-            isApproximate={valuation.estimate?.method === 'model'}
+            estimate={valuation.estimate}
             selectedGrade={conditionGrade ?? valuation.conditionGrade}
             onSelect={setConditionGrade}
           />

@@ -3,7 +3,6 @@ import {
   MAX_IMAGE_EDGE,
   MAX_IMAGE_PIXELS,
 } from '@foldline/contract';
-import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 import type { RgbImage } from '../types';
 import { flattenImage } from './flattenImage';
@@ -58,6 +57,8 @@ async function openWithSharp(bytes: Uint8Array): Promise<Sharp> {
 
 /** The prebuilt sharp has no HEVC decoder. libheif applies the rotation. */
 async function openHeic(bytes: Uint8Array): Promise<Sharp> {
+  // Loaded on first use, since it compiles 1 MB of WebAssembly.
+  const { default: decodeHeic } = await import('heic-decode');
   const images = await decodeHeic.all({ buffer: bytes });
   try {
     const [image] = images;

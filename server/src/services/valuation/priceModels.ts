@@ -1,14 +1,18 @@
 import { deserialize } from 'node:v8';
+import { sumBy } from 'es-toolkit';
 import Piscina from 'piscina';
 import type { Transaction } from 'sequelize';
 import { getDatabase, queryRows } from '../../db/connection';
 import { NO_MODELS } from '../../valuation/model/defaults';
 import { MIN_TITLE_COUNT } from '../../valuation/model/fitModels';
+import { fitSerializedModels } from '../../valuation/model/fitWorker';
 import type { PriceModels } from '../../valuation/model/types';
 import { SELECT_WORK_SALES } from './workSalesSql';
 
 /** Bounds a refit's time and memory, for each kind of real or sample sales. */
 const MAX_TRAINING_SALE_COUNT = 60_000;
+/** A few hundred sales are fitted faster than a thread starts. */
+const MIN_THREADED_JSON_LENGTH = 30_000;
 
 // Above the bound, whole titles are sampled, which keeps their repeat sales.
 const TRAINING_WORKS_SQL = `
@@ -43,7 +47,10 @@ export async function loadPriceModels(
   return cachedFit.models;
 }
 
-async function fitInWorkerThread(workRows: string[]): Promise<Buffer> {
+async function fitModels(workRows: string[]): Promise<Buffer> {
+  if (sumBy(workRows, json => json.length) < MIN_THREADED_JSON_LENGTH) {
+    return Buffer.from(fitSerializedModels(workRows));
+  }
   const pool = new Piscina<string[], Uint8Array>({
     filename: require.resolve('../../valuation/model/fitWorker'),
     name: 'fitSerializedModels',
@@ -72,7 +79,7 @@ export async function refitPriceModels(now: Date): Promise<void> {
       transaction,
     );
     if (rows.length < MIN_TITLE_COUNT) return;
-    const bytes = await fitInWorkerThread(rows.map(row => row.json));
+    const bytes = await fitModels(rows.map(row => row.json));
     await database.query(
       'INSERT INTO price_model_fits (fitted_at, serialized_models) VALUES ($now, $bytes)',
       { bind: { now, bytes }, transaction },
