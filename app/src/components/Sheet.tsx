@@ -71,10 +71,15 @@ export function Sheet<Item>({
       {footer}
     </BottomBar>
   );
-  const paddingBottom = space.lg + (footer ? footerHeight : insets.bottom);
+  // A view, since not every platform measures the sheet again for new padding.
+  const bottomSpacer = (
+    <View
+      style={{ height: space.lg + (footer ? footerHeight : insets.bottom) }}
+    />
+  );
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: { paddingHorizontal: space.page, paddingBottom },
+    contentContainerStyle: { paddingHorizontal: space.page },
   } as const;
   const content = (
     <View style={styles.content}>
@@ -122,10 +127,17 @@ export function Sheet<Item>({
                 {...scrollProps}
                 {...list}
                 ListHeaderComponent={content}
+                ListFooterComponent={
+                  <>
+                    {list.ListFooterComponent}
+                    {bottomSpacer}
+                  </>
+                }
               />
             ) : (
               <BottomSheetScrollView {...scrollProps}>
                 {content}
+                {bottomSpacer}
               </BottomSheetScrollView>
             )}
           </BottomSheet>

@@ -48,6 +48,14 @@ export function ResultContent({
     title,
     isDifferentWork: true,
   };
+  // Once answered, it goes below the asking price, which must stay in view.
+  const decadePrompt = needsDecade(description, valuation.estimate) && (
+    <DecadePrompt
+      decade={decade}
+      onSelect={value => onChange({ decade: value })}
+    />
+  );
+
   // Without comps, finding sales comes first. The keys keep an open sheet open.
   const printingPanel = (
     <PrintingPanel
@@ -76,12 +84,7 @@ export function ResultContent({
         assumedType={
           isPrintingConfirmed ? null : getSelectedPrinting(valuation)?.type
         }>
-        {needsDecade(description, valuation.estimate) && (
-          <DecadePrompt
-            decade={decade}
-            onSelect={value => onChange({ decade: value })}
-          />
-        )}
+        {decade === null && decadePrompt}
         <Divider />
         <AskingPriceRow
           text={askingPrice}
@@ -89,6 +92,7 @@ export function ResultContent({
           isPrintingConfirmed={isPrintingConfirmed}
           onChangeText={onChangeAskingPrice}
         />
+        {decade !== null && decadePrompt}
       </ValuePanel>
       <OwnedRow workId={valuation.workId} printingId={valuation.printingId} />
       <WantListLink valuation={valuation} />

@@ -1,5 +1,11 @@
 import { meanBy } from 'es-toolkit';
-import { getKnownShare, getWords, isClearlyRead } from './layout/blocks';
+import {
+  getBlockSize,
+  getKnownShare,
+  getWords,
+  isClearlyRead,
+} from './layout/blocks';
+import { MAX_SMALL_PRINT_SIZE } from './layout/rows';
 import { isFragment } from './layout/slogan';
 import { getMargin, type Subject } from './cues';
 import type { Headline } from './layout/headline';
@@ -16,6 +22,8 @@ const HEADLINE_WEIGHTS = {
   isFragment: -1.5,
   isLong: -1,
   isOtherRole: -1.5,
+  // Then the real headline is probably a logo that was not read.
+  isSmallPrint: -2,
   hasNoSubject: -0.8,
   // Most films are listed, so one that the lookup missed was probably misread.
   isFilm: -1.8,
@@ -37,6 +45,7 @@ function getHeadlineLogOdds(
     isFragment: !isBandName && isFragment(rows),
     isLong: getWords(rows).length > MAX_USUAL_WORD_COUNT,
     isOtherRole: role !== 'text',
+    isSmallPrint: getBlockSize(rows) <= MAX_SMALL_PRINT_SIZE,
     hasNoSubject: subject === null,
     isFilm: subject === 'film',
   };

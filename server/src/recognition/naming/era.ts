@@ -6,7 +6,7 @@ import type { EventDate } from './dates';
 import { findCueYears, WPA_YEARS, type YearRange } from './eraCues';
 import type { Cast } from './names/findCast';
 import type { PosterText } from './posterText';
-import type { Row } from './layout/rows';
+import { MAX_SMALL_PRINT_SIZE, type Row } from './layout/rows';
 
 /** Years that date something else: a founding, or an artist's life or works. */
 const HISTORICAL_YEARS =
@@ -15,7 +15,6 @@ const HISTORICAL_YEARS =
 const NSS_NUMBER =
   /(?<![\dR/])(?:([4-7]\d)\/\d{1,3}|(7[7-9]|8\d)0\d{3})(?![\d/])/;
 const BORDER_TOP = 0.9;
-const MAX_SMALL_PRINT_SIZE = 0.016;
 const MIN_CAST_FILM_COUNT = 5;
 /** Evidence that allows more years than this gives no decade. */
 const MAX_YEAR_SPAN = 35;

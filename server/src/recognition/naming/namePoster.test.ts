@@ -156,6 +156,25 @@ test.each([
   expect(nameRows(rows).prefill.title).toBe('Night Orchard');
 });
 
+test('a short subject stays before the legible part of its slogan', () => {
+  const rows = [
+    ['RODIN', 1.2 * LARGE],
+    ['xq years of art', 0.7 * LARGE],
+    ['Federal Art Project', SMALL],
+  ];
+
+  expect(readName(...rows).title).toBe('Rodin, Years of Art');
+});
+
+test("an artist's credit is not offered as a concert's name", () => {
+  const name = readName(
+    ['ARTWORK BY ORLA VOSS', SMALL],
+    ['ORPHELINE BALLROOM, MAY 3', SMALL],
+  );
+
+  expect(name?.confidence ?? 0).toBeLessThan(MIN_CONFIDENCE);
+});
+
 test('a slogan does not run on past words that it would leave out', () => {
   const rows = [
     ['FREE EVENING', LARGE],

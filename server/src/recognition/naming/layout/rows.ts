@@ -7,6 +7,8 @@ import { selectReadings } from './readings';
 import { repairSpelling } from '../words/repairSpelling';
 import { isKnownWord, splitWords } from '../words/vocabulary';
 
+/** A letter size, in long edges of the sheet. */
+export const MAX_SMALL_PRINT_SIZE = 0.016;
 /** In line heights. */
 const MAX_WORD_GAP = 1;
 /** Joined to a headline beside it, a time would make that a detail. */

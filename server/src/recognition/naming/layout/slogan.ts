@@ -109,7 +109,9 @@ function skipsWords([upper, lower]: [Block, Block], blocks: RoleBlock[]) {
 
 /** Beside a title, a whole sentence is a tagline. */
 function endsSentence(block: Block): boolean {
-  return getWords(block).length > 2 && /[.!?]$/.test(getBlockText(block));
+  return (
+    getWords(block).length > 2 && /^\p{Lu}.*[.!?]$/u.test(getBlockText(block))
+  );
 }
 
 /** A tall word comes before the smaller rows that stand beside it. */

@@ -23,6 +23,7 @@ const MIN_PHRASE_LENGTH = 8;
 /** Doubtful words that make up most of a headline are probably a name. */
 const MIN_NAME_AREA_SHARE = 0.5;
 const MIN_NAME_LENGTH = 3;
+const MIN_SUBJECT_SHARE = 0.8;
 
 interface Word {
   text: string;
@@ -120,7 +121,12 @@ export function getLegiblePhrase(slogan: Block): string {
     word => !word.isLegible && word.text.length >= MIN_NAME_LENGTH,
   );
   const isName = getArea(nameWords) > MIN_NAME_AREA_SHARE * getArea(words);
-  return largest && runs.length > 1 && !isName
-    ? joinWords(largest)
-    : getBlockText(slogan);
+  if (!largest || runs.length === 1 || isName) return getBlockText(slogan);
+  // One short word in much larger type is the subject of the words after it.
+  const [first = []] = runs;
+  const hasSubject =
+    first !== largest &&
+    first.length === 1 &&
+    getArea(first) >= MIN_SUBJECT_SHARE * getArea(largest);
+  return (hasSubject ? [first, largest] : [largest]).map(joinWords).join(', ');
 }
