@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetFlatList,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -60,6 +60,11 @@ export function Sheet<Item>({
   const [footerHeight, setFooterHeight] = useState(0);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const closeSheet = () => sheetRef.current?.close();
+
+  // A request that was in flight may have saved the input since.
+  useEffect(() => {
+    if (isConfirmingClose && !isDirty) onClose();
+  }, [isConfirmingClose, isDirty, onClose]);
 
   function reopenSheet() {
     setIsConfirmingClose(false);

@@ -41,7 +41,7 @@ export const ANNIVERSARY = raw`(?:\d+(?:st|nd|rd|th) )?anniv(?:ersary)?`;
 
 /** Terms that name a separate design or run wherever they stand. */
 export const VARIANT_NAME = [
-  "teaser|advance|adv|video|international|int'?l|export|awards?|reviews?|wilding",
+  "teaser|advance|adv|video|international|int'?l|awards?|reviews?|wilding",
   'recall(?:ed)?|withdrawn|banned|(?:un)?censored|rejected|unreleased',
   'alternat(?:iv)?e (?:art(?:work)?|design|image)|lucky strikes?|twin towers|wtc',
   'misprint(?:ed)?|error|prototype|test print(?:ing)?|uncut sheet',
@@ -75,7 +75,6 @@ export const VARIANT_SYNONYMS: Record<string, string> = {
   banned: 'recalled',
   misprinted: 'misprint',
   intl: 'international',
-  export: 'international',
   '3 d': '3d',
   gid: 'glow in the dark',
   ap: 'artists proof',

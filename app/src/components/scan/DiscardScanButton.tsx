@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDiscardScan } from '../../hooks/useScanResult';
+import type { useDiscardScan } from '../../hooks/useScanResult';
 import { useGoBack } from '../../navigation/useGoBack';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../Dialog';
@@ -7,18 +7,16 @@ import { showErrorToast } from '../Toast';
 
 export function DiscardScanButton({
   scanId,
-  onConfirm,
+  discardScan,
 }: {
   scanId: string;
-  onConfirm?: () => void;
+  discardScan: ReturnType<typeof useDiscardScan>;
 }) {
   const goBack = useGoBack();
-  const discardScan = useDiscardScan();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDiscard() {
     setIsConfirming(false);
-    onConfirm?.();
     discardScan.mutateAsync(scanId).then(goBack, showErrorToast);
   }
 

@@ -1,8 +1,10 @@
 import type { Scan } from '@foldline/contract';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormScreen } from '../../components/FormScreen';
 import { Pill } from '../../components/Pill';
@@ -33,11 +35,12 @@ export function NoMatchResult({
   const form = useManualEntryForm(getInitialEntry(scan), manual =>
     updateScan.mutate({ manual }),
   );
+  const [isConfirmingRetake, setIsConfirmingRetake] = useState(false);
   // Discarding the scan also gives up its form, so the exit guard must not ask.
-  const markFormClean = () => form.resetForm({ values: form.values });
+  const isDiscarding = discardScan.isPending || discardScan.isSuccess;
 
   function retakePhoto() {
-    markFormClean();
+    setIsConfirmingRetake(false);
     discardScan.mutateAsync(scan.id).then(onRetake, showErrorToast);
   }
 
@@ -45,7 +48,7 @@ export function NoMatchResult({
     <>
       <ActionError error={updateScan.error} />
       <View style={layout.row}>
-        <DiscardScanButton scanId={scan.id} onConfirm={markFormClean} />
+        <DiscardScanButton scanId={scan.id} discardScan={discardScan} />
         <Button
           label="Get its value"
           isBusy={updateScan.isPending}
@@ -72,13 +75,21 @@ export function NoMatchResult({
             icon="camera"
             label="Retake"
             disabled={discardScan.isPending}
-            onPress={retakePhoto}
+            onPress={
+              form.dirty ? () => setIsConfirmingRetake(true) : retakePhoto
+            }
           />
         </View>
       </View>
       <RetakeTip problem={scan.photoProblem} />
       <ManualEntryFields form={form} />
-      <FormExitGuard isDirty={form.dirty} isSaved={false} />
+      <FormExitGuard isDirty={form.dirty && !isDiscarding} isSaved={false} />
+      {isConfirmingRetake && (
+        <DiscardChangesDialog
+          onDiscard={retakePhoto}
+          onCancel={() => setIsConfirmingRetake(false)}
+        />
+      )}
     </FormScreen>
   );
 }

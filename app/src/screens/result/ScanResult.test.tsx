@@ -90,14 +90,17 @@ describe('no match', () => {
     expect(screen.getByRole('button', { name: 'Retake' })).toBeVisible();
   });
 
-  test('asks before closing with a typed title', async () => {
-    await renderResult(NO_MATCH);
-    await fillField('Title', 'Harvest Fair');
+  test.each(['Close', 'Retake'])(
+    '%s asks before it drops a typed title',
+    async name => {
+      await renderResult(NO_MATCH);
+      await fillField('Title', 'Harvest Fair');
 
-    await press('Close');
+      await press(name);
 
-    expect(screen.getByText('Discard your changes?')).toBeVisible();
-  });
+      expect(screen.getByText('Discard your changes?')).toBeVisible();
+    },
+  );
 
   test('asks only once when the scan is discarded', async () => {
     const { api, navigation } = await renderResult(NO_MATCH);

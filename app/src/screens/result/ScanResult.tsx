@@ -19,7 +19,11 @@ import { ShareCardButton } from '../../components/ShareCardButton';
 import { showErrorToast } from '../../components/Toast';
 import { TopBar } from '../../components/TopBar';
 import { GradeSheet } from '../../components/value/GradeSheet';
-import { useSaveScan, useUpdateScan } from '../../hooks/useScanResult';
+import {
+  useDiscardScan,
+  useSaveScan,
+  useUpdateScan,
+} from '../../hooks/useScanResult';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/tokens';
 import { ResultContent } from './ResultContent';
@@ -44,6 +48,7 @@ export function ScanResult({
   const { id: scanId, chosenIndex } = scan;
   const navigation = useNavigation();
   const updateScan = useUpdateScan(scanId);
+  const discardScan = useDiscardScan();
   // Not in the sheet, which the user may close while the request is in flight.
   const saveScan = useSaveScan(scanId);
   const [openSheet, setOpenSheet] = useState<'grade' | 'save' | null>(null);
@@ -75,7 +80,7 @@ export function ScanResult({
     <>
       {openSheet !== 'save' && <ActionError error={saveScan.error} />}
       <View style={layout.row}>
-        <DiscardScanButton scanId={scanId} />
+        <DiscardScanButton scanId={scanId} discardScan={discardScan} />
         <Button
           label="Save to a collection"
           isBusy={saveScan.isPending}

@@ -24,11 +24,7 @@ import {
   type Token,
 } from './tokenize';
 import { CONNECTORS, NAME_ENDINGS } from './vocabulary';
-import {
-  findCreditTokens,
-  findQuotedVariant,
-  markCataloguedVariant,
-} from './workTokens';
+import { findCreditTokens, markCataloguedVariant } from './workTokens';
 
 const MAX_DOUBLE_BILL_GAP_YEARS = 10;
 
@@ -96,7 +92,7 @@ function linkWork(
   const hasSeriesNumber = work.kind !== 'movie' && isSeriesNumber(span, work);
   if (!hasClearEnds && !hasCredit && !hasSeriesNumber) return null;
 
-  const terms = [...getTerms(remainder), ...findQuotedVariant(unknownTokens)];
+  const terms = getTerms(remainder);
   const description = describeSale(terms, work, context);
   description.titleKey = nameTokens.map(token => token.word).join(' ');
   if (hasCredit && description.credits.length === 0) {

@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import { CatalogIndex } from '../../catalog/CatalogIndex';
 import type { CatalogWork } from '../../catalog/types';
 import {
@@ -20,10 +19,12 @@ export interface ReaderTask {
   salesJson: string;
 }
 
-const loadCatalog = once(
-  (bytes: SharedArrayBuffer) =>
-    new CatalogIndex(JSON.parse(Buffer.from(bytes).toString())),
-);
+let cachedCatalog: CatalogIndex | undefined;
+
+function loadCatalog(bytes: SharedArrayBuffer): CatalogIndex {
+  cachedCatalog ??= new CatalogIndex(JSON.parse(Buffer.from(bytes).toString()));
+  return cachedCatalog;
+}
 
 /** Takes and returns JSON, which threads exchange faster than many small objects. */
 export function readSales({ catalogBytes, salesJson }: ReaderTask): string {

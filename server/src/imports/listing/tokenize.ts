@@ -27,7 +27,6 @@ export interface Token {
   separator: string;
   /** True after punctuation or a change to or from capitals. */
   startsPhrase: boolean;
-  isQuoted: boolean;
   term: Term | undefined;
   /** The offset of `text` in the title. */
   start: number;
@@ -47,8 +46,6 @@ const TERM = new RegExp(
 );
 const WORD =
   /\d{1,3}(?:,\d{3})+\b|[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:'\p{L}+)*|&/gu;
-/** An inch mark follows a digit, and so opens no quotation. */
-const QUOTATION = /(?<![^\s(])["“][a-z][^"“”]*["”]/gi;
 
 /** `matchAll` copies the pattern on each call, which costs more than matching. */
 function findMatches(pattern: RegExp, text: string): RegExpExecArray[] {
@@ -85,7 +82,6 @@ export function tokenize(title: string): Token[] {
   // Both replacements keep the offsets of `title`.
   const text = title.replace(/[‘’`]/g, "'").replace(/l@@k/gi, 'look');
   const terms = findTerms(text);
-  const quotations = findMatches(QUOTATION, text);
   const tokens: Token[] = [];
   let previousWord = '';
   let previousEnd = 0;
@@ -97,9 +93,6 @@ export function tokenize(title: string): Token[] {
       separator,
       startsPhrase:
         /[^.']/.test(separator) || hasCaseChange(previousWord, word),
-      isQuoted: quotations.some(
-        match => match.index < index && index < match.index + match[0].length,
-      ),
       term: terms.find(({ start, end }) => start <= index && index < end),
       start: index,
     });

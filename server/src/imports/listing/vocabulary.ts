@@ -29,7 +29,7 @@ export const TERM_SOURCES = {
     raw`original (?:art(?:work)?|size|design|image|cast|trilogy|series|score)`,
     raw`(?:linen|paper|canvas)[- ]?backed|on linen|(?:double|single)[- ]sided|[ds]/?s`,
     raw`(?:un)?(?:folded|restored)|rolled|unused|fine art|(?:19|20)?\d0'?s`,
-    raw`out of print|awards?[- ]win(?:ner|ning)|u\.s(?:\.a)?`,
+    raw`proof of \w+|out of print|awards?[- ]win(?:ner|ning)|u\.s(?:\.a)?`,
     raw`james bond(?: 007)?|007|ship(?:s|ping) (?:to|from) \w+`,
     // An artist's life dates, and the size of an edition.
     raw`(?:18|19)\d\d ?[-–] ?\d{4}(?=\))|(?:edition of|ed\.) ?\d+`,
@@ -77,7 +77,7 @@ export const TERM_SOURCES = {
   new: [raw`brand[- ]new|sealed|new(?=\W*$)`],
   // The seller does not vouch for the word "original".
   uncertainty: [
-    raw`orig(?:inal)?(?= ?\(?\?)|(?:not |un)(?:sure|certain|verified|authenticated)`,
+    raw`orig(?:inal)?(?= ?\(?\?)|(?:not |un)(?:sure|certain) (?:if|whether)(?: it'?s| it is)? orig(?:inal)?`,
     raw`(?:probably|possibly|maybe|likely|presumed|(?:believed|appears|seems)(?: to be)?|looks) orig(?:inal)?`,
     raw`(?:age|origin|authenticity) unknown|unknown (?:age|origin|authenticity)`,
   ],
@@ -85,6 +85,7 @@ export const TERM_SOURCES = {
   homeVideo: ['dvd|vhs|blu-? ?ray|laser ?disc'],
   variant: [
     raw`style[- ]["“']?[a-h]|[b-f][- ]style|a/p`,
+    raw`(?<=sheet )export|export(?= (?:one|1)[- ]?sh)`,
     allowPunctuation(edition.VARIANT_NAME),
   ],
   variantNoun: [edition.VARIANT_NOUN],
@@ -99,7 +100,7 @@ export const TERM_SOURCES = {
   signed: [
     raw`(?:(?:hand|cast|band|artist)[- ]?)?signed(?: x ?\d+)?|inscribed`,
     raw`autograph(?:s|ed)?|auto(?:s|'?e?d)?(?! (?:rac|show|club))`,
-    raw`(?:w/ ?|with |photo |exact )proof`,
+    raw`(?:w/ ?|with |photo |exact )proof(?! of)`,
     raw`signatures?|sigs?|sgd|s/n|[cl]oa|acoa|jsa|psa(?:/dna)?|bas|beckett|aftal`,
   ],
   merchandise: [
@@ -111,9 +112,9 @@ export const TERM_SOURCES = {
     raw`(?:newspaper|magazine|print|trade|movie) (?:ad|advert(?:isement)?|page)s?`,
     raw`fl[yi]ers?|chirashi|brochure|leaflet|playbill|centerfold|pull-?out`,
     raw`(?:half|panel|section) only|incomplete|fragment`,
-    raw`(?:top|bottom|upper|lower) (?:half|panel)(?![- ]?sh)|doll ?house|miniature`,
-    raw`(?:photo(?:graph)?|picture|scan|slide) of (?:an? |the )?(?:original )?(?:movie )?poster`,
-    raw`empty (?:tube|frame|box)|deposit|(?:backing|restoration|framing) service`,
+    raw`(?<=sheet )(?:top|bottom) half|doll ?house (?:miniature|scale|size)`,
+    raw`(?<=\d )photo(?:graph)? of (?:an? |the )?(?:original )?(?:movie )?poster`,
+    raw`empty (?:tube|frame|box)|deposit (?:for|only)|(?:backing|restoration|framing) service`,
     raw`wtb|want(?:ed|ing)? to buy`,
     raw`glass slide|film cells?|(?:frame|tube|sleeves?) only|top ?loaders?`,
   ],

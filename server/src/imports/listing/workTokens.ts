@@ -1,15 +1,8 @@
-import { inRange } from 'es-toolkit';
 import { getCreditWords } from '../../catalog/credits';
 import type { CatalogWork } from '../../catalog/types';
-import {
-  createVariantTerm,
-  isNameWord,
-  type Term,
-  type Token,
-} from './tokenize';
+import { createVariantTerm, isNameWord, type Token } from './tokenize';
 
 const MIN_SURNAME_LENGTH = 4;
-const MIN_TAGLINE_WORD_COUNT = 4;
 
 /** Also true for a possessive, whose apostrophe the token has lost. */
 function isWord(token: Token | undefined, word: string): boolean {
@@ -74,12 +67,4 @@ export function markCataloguedVariant(
     );
   }
   return tokens;
-}
-
-/** Sellers put a design's nickname in quotation marks: "Star Child". */
-export function findQuotedVariant(unknownTokens: Token[]): Term[] {
-  const quotedTokens = unknownTokens.filter(token => token.isQuoted);
-  return inRange(quotedTokens.length, 1, MIN_TAGLINE_WORD_COUNT)
-    ? [createVariantTerm(quotedTokens)]
-    : [];
 }

@@ -23,7 +23,7 @@ const HEADLINE_WEIGHTS = {
   isLong: -1,
   isOtherRole: -1.5,
   // Then the real headline is probably a logo that was not read.
-  isSmallPrint: -2,
+  isSmallPrint: -2.5,
   hasNoSubject: -0.8,
   // Most films are listed, so one that the lookup missed was probably misread.
   isFilm: -1.8,

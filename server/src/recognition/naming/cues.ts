@@ -35,7 +35,7 @@ export const MIN_SUBJECT_SCORE = 2;
 const CUES: Record<Subject, { strong: RegExp; weak: RegExp }> = {
   film: {
     strong:
-      /directed ?by|screen ?play|a ?film ?by|(?:techni|eastman ?|metro)colou?r|(?:pana|vista)vision|cinemascope|in ?(?:theaters|theatres|cinemas)|motion ?picture|photoplay|all[ -]?talking|pictures? ?(?:present|release)|warner ?bro|goldwyn|pixar|dream ?works|lions ?gate|miramax|marvel ?studios|from ?the ?(?:director|producer|creator|maker)|(?:paramount|columbia|universal|radio) ?(?:pict|release)|united ?artists|century[ -]?fox|\b(?:un|ein|en) ?film|\bregi[ae]?\b|\ban? \w+ picture\b/g,
+      /directed ?by|screen ?play|a ?film ?by|(?:techni|eastman ?|metro)colou?r|(?:pana|vista)vision|cinemascope|in ?(?:theaters|theatres|cinemas)|motion ?picture|photoplay|all[ -]?talking|pictures? ?(?:present|release)|warner ?bro|goldwyn|pixar|dream ?works|lions ?gate|miramax|marvel ?studios|from ?the ?(?:director|producer|creator)|(?:paramount|columbia|universal|radio) ?(?:pict|release)|united ?artists|century[ -]?fox|\b(?:un|ein|en) ?film|\bregi[ae]?\b|\ban? \w+ picture\b/g,
     weak: /starring|produc(?:ed|er|tion)|\bpictures?\b|\bfilms?\b|\bmovie|coming ?soon|(?:written|story|music|color) ?by|based ?on|release|\bimax|\bdolby|disney|\b(?:in|real ?d) ?3-?d\b/g,
   },
   sports: {

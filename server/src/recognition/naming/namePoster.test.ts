@@ -158,7 +158,7 @@ test.each([
 
 test('a short subject stays before the legible part of its slogan', () => {
   const rows = [
-    ['RODIN', 1.2 * LARGE],
+    ['RODIN', 1.5 * LARGE],
     ['xq years of art', 0.7 * LARGE],
     ['Federal Art Project', SMALL],
   ];

@@ -17,7 +17,6 @@ const MIN_FIRM_PROBABILITY = 0.72;
 /** The share of a title's score that weighs between similar designs. */
 const DESIGN_TITLE_WEIGHT = 0.3;
 const DESIGN_YEAR_LOG_ODDS = 2;
-const CONCLUSIVE = { minConfidence: 0.98, minCreditCount: 0.9 };
 const MIN_LISTED_CONFIDENCE = 0.002;
 
 export interface RankedMatch extends WorkMatch {

@@ -25,6 +25,7 @@ const ROLE_WEIGHTS: Record<RowRole, number> = {
 const MAX_COUNTED_LETTERS = 14;
 const TAGLINE_WEIGHT = 0.6;
 const FRAGMENT_WEIGHT = 0.4;
+const MIN_INITIAL_SCALE = 1.3;
 const REPEATED_TITLE_WEIGHT = 1.5;
 
 export interface Headline {
@@ -44,11 +45,15 @@ function isNoise(row: Row): boolean {
   return isShort && isDoubtful && !row.words.every(isKnownWord);
 }
 
-/** A large initial is read apart from its word, which the word list completes. */
+/** A large initial "A" is read apart from its word, and is then no article. */
 function isInitial(row: Row, rows: Row[]): boolean {
-  return rows.every(
-    other =>
-      other.distributions.length === 1 || other.box.height < row.box.height,
+  return (
+    /^a$/i.test(row.text) &&
+    rows.every(
+      other =>
+        other.distributions.length === 1 ||
+        row.box.height >= MIN_INITIAL_SCALE * other.box.height,
+    )
   );
 }
 

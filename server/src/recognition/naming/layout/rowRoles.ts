@@ -20,7 +20,7 @@ const ADDRESS = /\d.* (?:st|street|ave|avenue|blvd)\b|www|\.(?:com|org|net)\b/;
 const INSTRUCTION =
   /^for (?:(?:more|further|full) )?(?:information|details|particulars|reservations)/;
 const CREDIT =
-  /(?:directed|produced|written|story|play|color|released|art|artwork|poster|design|designed|printed) ?by|starring|featuring|presents?\b|production|^an? .* (?:picture|film|release)\W*$|\ba film\b|pictures|\bdolby|technicolor|cinemascope|vistavision|panavision|warner ?bro|paramount|goldwyn|disney|pixar|dream ?works|^based ?on|in (?:theaters|theatres|cinemas)|academy award|^by |sponsored|auspices|works progress|^federal (?:theat|music)|(?:art|music) project$/;
+  /(?:directed|produced|written|story|play|color|released|^art|artwork|poster|design|designed|printed) ?by|starring|featuring|presents?\b|production|^an? .* (?:picture|film|release)\W*$|\ba film\b|pictures|\bdolby|technicolor|cinemascope|vistavision|panavision|warner ?bro|paramount|goldwyn|^(?:(?:walt|disney|pixar|dream ?works)\W*)+$|^based ?on|in (?:theaters|theatres|cinemas)|academy award|^by |sponsored|auspices|works progress|^federal (?:theat|music)|(?:art|music) project$/;
 
 /** "PARK" above "PLAYHOUSE", or "GRAND" above "OPERA" and "HOUSE". */
 function isAboveVenueWord(row: Row, rows: Row[]): boolean {

@@ -38,10 +38,7 @@ export function isFragment(block: Block): boolean {
 
 /** A slogan reads better one row short than with a guess at its start or end. */
 function trimDoubtfulRows(block: Block): Block {
-  const isClear = (row: Row) =>
-    row.confidence >= MIN_EDGE_ROW_CONFIDENCE &&
-    // After a few words, a number is more often a price or a date.
-    (row.words.length > 0 || getWords(block).length < 4);
+  const isClear = (row: Row) => row.confidence >= MIN_EDGE_ROW_CONFIDENCE;
   const clearRows = block.slice(
     block.findIndex(isClear),
     block.findLastIndex(isClear) + 1,

@@ -3,9 +3,6 @@ import type { YearRange } from '../../naming/eraCues';
 import type { PosterEvidence } from './posterEvidence';
 import type { IndexedWork } from './textIndex';
 
-/** Earlier films opened town by town, so their posters print no date. */
-const RELEASE_DATE_YEARS: YearRange = [1980, Infinity];
-
 export interface EraEvidence {
   hasSameYear: boolean;
   hasOnlyOtherYears: boolean;
@@ -17,7 +14,7 @@ export interface EraEvidence {
 
 export function compareEra(
   { title, kind, year, usYear }: IndexedWork,
-  { years, careers, cueYears, hasReleaseDate }: PosterEvidence,
+  { years, careers, cueYears }: PosterEvidence,
 ): EraEvidence {
   if (year === null)
     return {
@@ -38,9 +35,6 @@ export function compareEra(
     hasSameYear: years.includes(year) || years.includes(lastYear),
     hasOnlyOtherYears: years.length > 0 && years.every(isOtherYear),
     careerGap: careers.length > 0 ? median(careers.map(getGap)) : 0,
-    cueGap: Math.max(
-      kind === 'movie' && hasReleaseDate ? getGap(RELEASE_DATE_YEARS) : 0,
-      ...cueYears.map(getGap),
-    ),
+    cueGap: Math.max(0, ...cueYears.map(getGap)),
   };
 }

@@ -1,4 +1,4 @@
-import { findCues, MIN_SUBJECT_SCORE, type Cues } from '../../naming/cues';
+import { findCues, type Cues } from '../../naming/cues';
 import { findCueYears, type YearRange } from '../../naming/eraCues';
 import { isLegible, selectDistinctLines } from '../layout';
 import type { TextLine } from '../types';
@@ -19,8 +19,6 @@ import type { IndexedWork, TextIndex } from './textIndex';
 const CERTAIN_NAME = { minScore: 17, minSimilarity: 0.68 };
 const HEADLINE_SIZE_COST = 18;
 const MIN_COMMON_WORD_WORK_COUNT = 20;
-const RELEASE_DATE =
-  /^(?:(?:jan|febr)uary|march|april|may|june|july|august|(?:septem|octo|novem|decem)ber) ?\d\d?(?:st|nd|rd|th)?$/m;
 
 /** What the poster's text says, whichever work it is compared with. */
 export interface PosterEvidence {
@@ -45,8 +43,6 @@ export interface PosterEvidence {
   careers: YearRange[];
   /** The years in which each studio, process and the like was printed. */
   cueYears: YearRange[];
-  /** True for a line of just a month and a day, with no other sign of an event. */
-  hasReleaseDate: boolean;
   cues: Cues;
 }
 
@@ -90,7 +86,6 @@ export function findPosterEvidence(
     .filter(isLegible)
     .map(line => line.text.toLowerCase())
     .join('\n');
-  const cues = findCues(lines);
   return {
     lines,
     distinctLines: selectDistinctLines(lines),
@@ -110,8 +105,6 @@ export function findPosterEvidence(
     years: findYears(lines),
     careers: getCareers(index, names),
     cueYears: findCueYears(text),
-    hasReleaseDate:
-      cues.eventScore < MIN_SUBJECT_SCORE && RELEASE_DATE.test(text),
-    cues,
+    cues: findCues(lines),
   };
 }
