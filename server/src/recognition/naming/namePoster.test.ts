@@ -175,6 +175,12 @@ test("an artist's credit is not offered as a concert's name", () => {
   expect(name?.confidence ?? 0).toBeLessThan(MIN_CONFIDENCE);
 });
 
+test('an unlisted festival does not take the name of a listed one', () => {
+  const { title } = readName(['ERICAN', LARGE], ['MUSIC FESTIVAL', LARGE]);
+
+  expect(title).toMatch(/erican Music Festival$/i);
+});
+
 test('a slogan does not run on past words that it would leave out', () => {
   const rows = [
     ['FREE EVENING', LARGE],

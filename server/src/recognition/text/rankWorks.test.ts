@@ -454,6 +454,25 @@ test('a first film is firm when its billing block repeats the title without a nu
   ).toBe('firm meridian');
 });
 
+test("a sequel's number in a doubtful line gives no firm match", () => {
+  const lines = createLines(['CHROME MERIDIAN II', LARGE]);
+  lines[0].confidence = 0.85;
+
+  expect(rankLines(INDEX, lines, [])[0]).toMatchObject({
+    workId: 'meridian-2',
+    confidence: MATCH_CONFIDENCE - 0.01,
+  });
+});
+
+test('a numeric release date selects the remake', () => {
+  expect(
+    identifyWork([
+      ['RAIN ON CALLOWAY PIER', LARGE],
+      ['4.23.04', SMALL],
+    ]),
+  ).toBe('firm pier-remake');
+});
+
 test('two descriptions with the same words in another order are both uncertain', () => {
   const index = buildTextIndex(
     [

@@ -1,4 +1,5 @@
 import { meanBy, sum, sumBy } from 'es-toolkit';
+import { distance } from 'fastest-levenshtein';
 import {
   PERFECT_SYMBOL_SCORE,
   type Aligner,
@@ -26,6 +27,9 @@ const MAX_EVIDENCE_OVER_SCORE = 3;
 const FURTHER_WORD_WEIGHT = 0.4;
 /** Beyond the aligner's own. Losing several letters seldom leaves English words. */
 const LOST_LETTER_COSTS = { inWords: 3, other: 1.5 };
+/** Matches search keys. */
+const GENERIC_ENDING =
+  /(?:(?:music|jazz|folk|blues|pop)?festival|auditorium|amphitheatre|ballroom|orchestra)$/;
 
 export interface NameMatch extends NameEntry {
   spans: Span[];
@@ -103,6 +107,15 @@ function isOtherWord({ key, list, spans }: NameMatch): boolean {
   );
 }
 
+/** Any "Music Festival" aligns well with a listed one, whatever comes before it. */
+function sharesOnlyEnding({ key, spans }: NameMatch): boolean {
+  const ending = GENERIC_ENDING.exec(key)?.[0];
+  if (!ending) return false;
+  const readKey = toSearchKey(spans.map(span => span.text).join(''));
+  const start = key.slice(0, -ending.length);
+  return distance(start, readKey.slice(0, -ending.length)) > start.length / 2;
+}
+
 /** The negative log probability that OCR gives `text` for the name of `key`. */
 function getMisreadingCost(
   key: string,
@@ -169,6 +182,7 @@ export function findNames(glyphs: Glyph[], align: Aligner): NameMatch[] {
     .map(entry => createMatch(entry, align(entry.key)))
     .filter(match => match.isExact || match.evidence >= MIN_EVIDENCE)
     .filter(match => !match.spans.some(isPartOfWord) && !isOtherWord(match))
+    .filter(match => !sharesOnlyEnding(match))
     .sort((a, b) => b.evidence - a.evidence);
   const distinct: NameMatch[] = [];
   for (const match of matches) {

@@ -1,6 +1,7 @@
 import { inRange } from 'es-toolkit';
 import { loadNameLists } from '../../naming/names/nameLists';
 import { isCommonWord } from '../../naming/words/vocabulary';
+import { CERTAIN_CONFIDENCE } from '../ocr/readLine';
 import {
   FULLY_READ_SIMILARITY,
   HALF_READ_SIMILARITY,
@@ -53,7 +54,11 @@ function mayBeOtherPart(own: TextEvidence, rivals: TextEvidence[]): boolean {
   if (isRepeated) return false;
   const { seriesKey, numerals } = parseSequelTitle(text);
   const isSubtitleRead = text.includes(':') && glyphs.length > 0.8 * key.length;
-  if (numerals.length > 0 && (!hasUnreadNumber || isSubtitleRead)) return false;
+  // In a doubtful line, artwork may add a stroke to "II" or take one from "III".
+  const isNumberRead =
+    !hasUnreadNumber &&
+    (glyphs.at(-1)?.line.confidence ?? 0) >= CERTAIN_CONFIDENCE;
+  if (numerals.length > 0 && (isNumberRead || isSubtitleRead)) return false;
   const otherParts = rivals.filter(
     ({ work, title }) =>
       work.kind === 'movie' &&

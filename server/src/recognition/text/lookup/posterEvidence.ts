@@ -1,4 +1,5 @@
 import { findCues, type Cues } from '../../naming/cues';
+import { findDates } from '../../naming/dates';
 import { findCueYears, type YearRange } from '../../naming/eraCues';
 import { isLegible, selectDistinctLines } from '../layout';
 import type { TextLine } from '../types';
@@ -82,10 +83,11 @@ export function findPosterEvidence(
   const align = createAligner(glyphs);
   const candidates = findCandidates(index, glyphs, align);
   const names = selectCertainNames(candidates.names);
-  const text = lines
-    .filter(isLegible)
-    .map(line => line.text.toLowerCase())
-    .join('\n');
+  const text = lines.map(line => line.text.toLowerCase()).join('\n');
+  const dateYears = findDates(
+    lines.filter(isLegible).map(line => line.text),
+    new Date().getUTCFullYear(),
+  ).flatMap(date => date.year ?? []);
   return {
     lines,
     distinctLines: selectDistinctLines(lines),
@@ -102,7 +104,7 @@ export function findPosterEvidence(
         .filter(word => word.workIndexes.length >= MIN_COMMON_WORD_WORK_COUNT)
         .flatMap(word => word.glyphs),
     ),
-    years: findYears(lines),
+    years: [...findYears(lines), ...dateYears],
     careers: getCareers(index, names),
     cueYears: findCueYears(text),
     cues: findCues(lines),

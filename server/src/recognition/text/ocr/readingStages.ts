@@ -18,7 +18,7 @@ import {
   readStretched,
 } from './readStretched';
 
-const LONG_LINE_COLUMN_BUDGET = 1000;
+const SMALL_PRINT_COLUMN_BUDGET = 1200;
 
 export interface ReadingContext extends MainPass {
   models: OcrModels;
@@ -63,14 +63,15 @@ async function completeHeadlines(context: ReadingContext, lines: TextLine[]) {
   return readAdjacentRows(recognizer, view, reread);
 }
 
-/** Spaced and very large lettering, then the long lines of small print. */
+/** Spaced and very large lettering, then the small print that is left. */
 async function readRemainingLines(context: ReadingContext, lines: TextLine[]) {
   const { models, recognizer, view } = context;
   const boxes = await runHeadlinePasses(models, context);
   const withHeadlines = await readBoxes(recognizer, view, boxes, lines);
   const withRows = await readAdjacentRows(recognizer, view, withHeadlines);
-  recognizer.addBudget(LONG_LINE_COLUMN_BUDGET);
-  return readBoxes(recognizer, view, groupBoxes(context).long, withRows);
+  recognizer.addBudget(SMALL_PRINT_COLUMN_BUDGET);
+  const { short, long } = groupBoxes(context);
+  return readBoxes(recognizer, view, [...short, ...long], withRows);
 }
 
 async function readCondensedHeadlines(
