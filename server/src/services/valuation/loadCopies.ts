@@ -2,23 +2,33 @@
 import { ASSUMED_GRADE, type WorkValuationQuery } from '@foldline/contract';
 import { listPrintings } from '../../catalog/printings';
 import type { CatalogPrinting } from '../../catalog/types';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import { toEpochDay } from '../../valuation/days';
 import type { Copy } from '../../valuation/types';
 import type { Caller } from '../accounts/caller';
 import { createNotFoundError } from '../ApiError';
 import { loadWorksById } from '../catalog/catalogStore';
-import { findOwnPoster } from '../posters/findOwnPoster';
 import { findOwnScan } from '../scans/findOwnScan';
 import { getSelection } from '../scans/selection';
-import { loadCopy, loadMarkets, type CopyInMarket } from './loadMarket';
+import {
+  loadCopy,
+  loadMarkets,
+  type CopyInMarket,
+  type StoredCopy,
+} from './loadMarket';
+import { SELECT_POSTER_COPIES } from './revalueStoredPosters';
 
 export async function loadPosterCopy(
   caller: Caller,
   posterId: string,
   now: Date,
 ): Promise<CopyInMarket> {
-  const poster = await findOwnPoster(caller, posterId);
-  return loadCopy(poster.get(), now);
+  const [poster] = await queryPreparedRows<StoredCopy>(
+    `${SELECT_POSTER_COPIES} WHERE id = $posterId AND user_id = $userId`,
+    { posterId, userId: caller.id },
+  );
+  if (!poster) throw createNotFoundError('poster');
+  return loadCopy(poster, now);
 }
 
 export async function loadScanCopy(

@@ -5,7 +5,7 @@ import {
   type TrendRankingQuery,
   type TrendRow,
 } from '@foldline/contract';
-import { keyBy, sum, sumBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 import { queryPreparedRows } from '../../db/preparedQuery';
 import { toEpochDay, toIsoDate, type EpochDay } from '../../valuation/days';
 import {
@@ -110,18 +110,18 @@ async function loadTrendRows(holdings: Holding[]): Promise<TrendRow[]> {
      FROM posters WHERE id = ANY($posterIds)`,
     { posterIds: holdings.map(({ posterId }) => posterId) },
   );
-  const labelsById = keyBy(labels, ({ posterId }) => posterId);
+  const labelsById = new Map(labels.map(label => [label.posterId, label]));
   return holdings.flatMap(({ posterId, fairCents, span }) => {
-    const label = labelsById[posterId];
+    const label = labelsById.get(posterId);
     // The poster was deleted between the two queries.
     if (!label) return [];
     return {
-      ...label,
-      ...toPriceChange(span),
       fairCents,
       sparklineCents: sumDailyValues(span ? [span] : []).map(
         value => value.fairCents,
       ),
+      ...label,
+      ...toPriceChange(span),
     };
   });
 }

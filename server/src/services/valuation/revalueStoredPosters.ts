@@ -3,7 +3,7 @@ import { queryRows } from '../../db/connection';
 import type { RarityRating } from '../../valuation/rarity';
 import { revaluePosters, type PosterCopy } from './revaluePosters';
 
-const SELECT_POSTER_COPIES = `
+export const SELECT_POSTER_COPIES = `
   SELECT id, user_id AS "userId", work_id AS "workId",
     printing_id AS "printingId", year, decade,
     condition_grade AS "conditionGrade", is_signed AS "isSigned",

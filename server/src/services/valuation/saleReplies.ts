@@ -1,6 +1,6 @@
 import type { Grade, Sale } from '@foldline/contract';
 import type { Transaction } from 'sequelize';
-import { queryRows } from '../../db/connection';
+import { queryPreparedRows } from '../../db/preparedQuery';
 import { adjustPrice } from '../../valuation/compsRule';
 import type { RelatedSale } from '../../valuation/types';
 
@@ -25,7 +25,7 @@ export async function loadListings(
   transaction?: Transaction,
 ): Promise<Map<number, Listing>> {
   if (relatedSales.length === 0) return new Map();
-  const rows = await queryRows<Listing & { saleId: number }>(
+  const rows = await queryPreparedRows<Listing & { saleId: number }>(
     LISTINGS_SQL,
     { saleIds: relatedSales.map(({ sale }) => sale.id) },
     transaction,
@@ -43,13 +43,13 @@ export function toSaleReplies(
     const listing = listings.get(sale.id);
     if (!listing) return [];
     return {
-      ...listing,
       soldPriceCents: sale.priceCents,
       adjustedCents: Math.round(adjustPrice(sale, posterGrade)),
       grade: sale.grade,
       isOwn: sale.isOwn,
       printingId: sale.identity?.printing.id ?? null,
       reason,
+      ...listing,
     };
   });
 }
