@@ -1,6 +1,20 @@
 // Inside a test, process.env is a copy that onnxruntime's native code cannot see.
 process.env.ORT_DISABLE_TELEMETRY = '1';
 
+// In Jest's sandbox, each use of any other global goes through a slow interceptor.
+const sandboxInjectedGlobals = [
+  'Array',
+  'Boolean',
+  'Error',
+  'Float32Array',
+  'Infinity',
+  'JSON',
+  'Math',
+  'Number',
+  'Object',
+  'String',
+];
+
 function createSwcTransform(parser) {
   const transform = {
     react: { runtime: 'automatic' },
@@ -34,6 +48,7 @@ function createPhoneProject(platform, testMatch) {
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFiles: ['<rootDir>/../test/screens/setUpLibraries.js'],
     testMatch,
+    sandboxInjectedGlobals,
     transform: LIBRARY_TRANSFORMS,
     // These packages resolve to code that Node cannot load untranspiled.
     transformIgnorePatterns: [
@@ -59,12 +74,14 @@ module.exports = {
         '<rootDir>/test',
       ],
       testMatch: ['**/*.test.ts'],
+      sandboxInjectedGlobals,
       transform: { '\\.ts$': '@swc/jest' },
     },
     createPhoneProject('ios', ['**/*.test.{ts,tsx}']),
-    // Only screens, components and device adapters can differ by platform.
+    // Every screen renders here too. Beyond that, only what differs by platform.
     createPhoneProject('android', [
-      '**/{screens,components,navigation}/**/*.test.tsx',
+      '**/{navigation,screens/scan,screens/settings,screens/signIn}/*.test.tsx',
+      '**/platformDifferences.test.tsx',
       '**/native/*.test.{ts,tsx}',
     ]),
   ],

@@ -108,10 +108,17 @@ export function useSaveScan(id: string) {
 }
 
 /** Takes the scan's id. Works in every stage, and cancels a running upload. */
-export function useDiscardScan() {
+/** `onDiscardingChange` is called before the discard, and again if it fails. */
+export function useDiscardScan(
+  onDiscardingChange?: (isDiscarding: boolean) => void,
+) {
   const user = useUserServices();
   return useMutation({
     mutationFn: user.scans.discardScan,
-    onError: (_error, id) => refetchScan(user, id),
+    onMutate: () => onDiscardingChange?.(true),
+    onError(_error, id) {
+      onDiscardingChange?.(false);
+      return refetchScan(user, id);
+    },
   });
 }

@@ -34,6 +34,7 @@ export async function checkScreen(page: Page, name: string) {
       : 'html';
   const { violations } = await new AxeBuilder({ page })
     .include(scope)
+    .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
   const findings = violations

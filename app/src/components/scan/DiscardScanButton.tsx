@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { useDiscardScan } from '../../hooks/useScanResult';
+import { useDiscardScan } from '../../hooks/useScanResult';
 import { useGoBack } from '../../navigation/useGoBack';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../Dialog';
@@ -7,12 +7,13 @@ import { showErrorToast } from '../Toast';
 
 export function DiscardScanButton({
   scanId,
-  discardScan,
+  onDiscardingChange,
 }: {
   scanId: string;
-  discardScan: ReturnType<typeof useDiscardScan>;
+  onDiscardingChange?: (isDiscarding: boolean) => void;
 }) {
   const goBack = useGoBack();
+  const discardScan = useDiscardScan(onDiscardingChange);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDiscard() {

@@ -7,7 +7,6 @@ import { DiscardScanButton } from '../../components/scan/DiscardScanButton';
 import { ScanUnavailable } from '../../components/scan/ScanUnavailable';
 import { StateMessage } from '../../components/StateMessage';
 import { TopBar } from '../../components/TopBar';
-import { useDiscardScan } from '../../hooks/useScanResult';
 import { useScanProgress } from '../../hooks/useScans';
 import type { ScreenProps } from '../../navigation/types';
 import type { ScanProgress } from '../../services/scans/scanProgress';
@@ -43,7 +42,6 @@ export function ProcessingScreen({
   route,
 }: ScreenProps<'Processing'>) {
   const { scanId, collectionId } = route.params;
-  const discardScan = useDiscardScan();
   const progress = useScanProgress(scanId);
   const isFocused = useIsFocused();
   const stage = progress?.stage;
@@ -87,7 +85,7 @@ export function ProcessingScreen({
           {progress.error && (
             <RecoveryButton scan={progress} onRetake={retakePhoto} />
           )}
-          <DiscardScanButton scanId={scanId} discardScan={discardScan} />
+          <DiscardScanButton scanId={scanId} />
         </BottomBar>
       )}
     </View>

@@ -31,13 +31,13 @@ export function NoMatchResult({
   onRetake: () => void;
 }) {
   const updateScan = useUpdateScan(scan.id);
-  const discardScan = useDiscardScan();
   const form = useManualEntryForm(getInitialEntry(scan), manual =>
     updateScan.mutate({ manual }),
   );
   const [isConfirmingRetake, setIsConfirmingRetake] = useState(false);
   // Discarding the scan also gives up its form, so the exit guard must not ask.
-  const isDiscarding = discardScan.isPending || discardScan.isSuccess;
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const discardScan = useDiscardScan(setIsDiscarding);
 
   function retakePhoto() {
     setIsConfirmingRetake(false);
@@ -48,7 +48,10 @@ export function NoMatchResult({
     <>
       <ActionError error={updateScan.error} />
       <View style={layout.row}>
-        <DiscardScanButton scanId={scan.id} discardScan={discardScan} />
+        <DiscardScanButton
+          scanId={scan.id}
+          onDiscardingChange={setIsDiscarding}
+        />
         <Button
           label="Get its value"
           isBusy={updateScan.isPending}

@@ -19,11 +19,7 @@ import { ShareCardButton } from '../../components/ShareCardButton';
 import { showErrorToast } from '../../components/Toast';
 import { TopBar } from '../../components/TopBar';
 import { GradeSheet } from '../../components/value/GradeSheet';
-import {
-  useDiscardScan,
-  useSaveScan,
-  useUpdateScan,
-} from '../../hooks/useScanResult';
+import { useSaveScan, useUpdateScan } from '../../hooks/useScanResult';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/tokens';
 import { ResultContent } from './ResultContent';
@@ -48,7 +44,6 @@ export function ScanResult({
   const { id: scanId, chosenIndex } = scan;
   const navigation = useNavigation();
   const updateScan = useUpdateScan(scanId);
-  const discardScan = useDiscardScan();
   // Not in the sheet, which the user may close while the request is in flight.
   const saveScan = useSaveScan(scanId);
   const [openSheet, setOpenSheet] = useState<'grade' | 'save' | null>(null);
@@ -80,7 +75,7 @@ export function ScanResult({
     <>
       {openSheet !== 'save' && <ActionError error={saveScan.error} />}
       <View style={layout.row}>
-        <DiscardScanButton scanId={scanId} discardScan={discardScan} />
+        <DiscardScanButton scanId={scanId} />
         <Button
           label="Save to a collection"
           isBusy={saveScan.isPending}
