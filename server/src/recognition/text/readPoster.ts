@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit';
 import { estimateAspectRatio } from '../sheet/aspectRatio';
 import { cropQuad, getImageQuad, rotateQuad } from '../sheet/quad';
 import type { Quad, RgbImage } from '../types';
@@ -8,7 +9,7 @@ import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
 import {
   READING_STAGES,
-  readDetectedLines,
+  readHeadlines,
   type ReadingContext,
 } from './ocr/readingStages';
 import { findQuarterTurnCount } from './ocr/textDirection';
@@ -35,11 +36,13 @@ async function readLines(
   context: ReadingContext,
   getCertainty: CertaintyCheck,
 ): Promise<TextLine[]> {
-  let lines = await readDetectedLines(context);
+  let lines = await readHeadlines(context);
   for (const stage of READING_STAGES) {
     if (getCertainty(lines) >= stage.skippedFrom) break;
     context.recognizer.addBudget(stage.columnBudget);
-    lines = await stage.readLines(context, lines);
+    const nextLines = await stage.readLines(context, lines);
+    // The look-up is not repeated for the same array.
+    if (xor(lines, nextLines).length > 0) lines = nextLines;
   }
   return lines;
 }

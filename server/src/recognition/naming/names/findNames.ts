@@ -1,5 +1,6 @@
-import { meanBy, sum, sumBy } from 'es-toolkit';
+import { meanBy, once, sum, sumBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
+import { getShare } from '../../statistics';
 import {
   PERFECT_SYMBOL_SCORE,
   type Aligner,
@@ -45,6 +46,14 @@ function getBigrams(key: string): string[] {
   return Array.from(key.slice(1), (_, index) => key.slice(index, index + 2));
 }
 
+const loadLogoNames = once(() =>
+  loadNameLists()
+    .entries.filter(
+      ({ list, key }) => list === 'performers' && key.length >= MIN_LOGO_LENGTH,
+    )
+    .map(entry => ({ entry, nameBigrams: getBigrams(entry.key) })),
+);
+
 /** A band's logo is often read too badly to share a trigram with its name. */
 function shortlistLogos(glyphs: Glyph[]): NameEntry[] {
   const lines = getLines(
@@ -53,16 +62,12 @@ function shortlistLogos(glyphs: Glyph[]): NameEntry[] {
   const bigrams = new Set(
     lines.flatMap(line => getBigrams(toSearchKey(line.text))),
   );
-  return loadNameLists()
-    .entries.filter(
-      ({ list, key }) => list === 'performers' && key.length >= MIN_LOGO_LENGTH,
-    )
-    .map(entry => ({
+  return loadLogoNames()
+    .map(({ entry, nameBigrams }) => ({
       entry,
-      share: meanBy(getBigrams(entry.key), bigram =>
-        Number(bigrams.has(bigram)),
-      ),
+      share: getShare(nameBigrams, bigram => bigrams.has(bigram)),
     }))
+    .filter(({ share }) => share > 0)
     .sort((a, b) => b.share - a.share)
     .slice(0, MAX_LOGO_COUNT)
     .map(({ entry }) => entry);
