@@ -18,9 +18,9 @@ export function getCertainty(texts: TextEvidence[]): number {
   const isFullyRead = text.title.similarity >= FULLY_READ_SIMILARITY;
   if (best.confidence < MIN_FIRM_CONFIDENCE)
     return isFullyRead ? CERTAINTY.likely : CERTAINTY.none;
-  // Such a poster has no sequel, and its title may quote unread small print.
-  if (text.work.kind === 'other') return CERTAINTY.conclusive;
-  if (!isFullyRead) return CERTAINTY.likely;
+  // An archive's title also quotes small print, which need not be read.
+  if (!isFullyRead)
+    return text.work.kind === 'movie' ? CERTAINTY.likely : CERTAINTY.firm;
   return best.confidence >= CONCLUSIVE.minConfidence &&
     text.creditCount >= CONCLUSIVE.minCreditCount
     ? CERTAINTY.conclusive

@@ -9,7 +9,7 @@ import { LineRecognizer } from './ocr/LineRecognizer';
 import type { OcrModels } from './ocr/models';
 import {
   READING_STAGES,
-  readHeadlines,
+  readDetectedLines,
   type ReadingContext,
 } from './ocr/readingStages';
 import { findQuarterTurnCount } from './ocr/textDirection';
@@ -36,7 +36,7 @@ async function readLines(
   context: ReadingContext,
   getCertainty: CertaintyCheck,
 ): Promise<TextLine[]> {
-  let lines = await readHeadlines(context);
+  let lines = await readDetectedLines(context);
   for (const stage of READING_STAGES) {
     if (getCertainty(lines) >= stage.skippedFrom) break;
     context.recognizer.addBudget(stage.columnBudget);

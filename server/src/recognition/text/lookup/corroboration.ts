@@ -34,7 +34,7 @@ const FIRST_FRANCHISE_YEAR = 1977;
 const MIN_FILM_POSTER_SCORE = 2;
 /** A long description need not be read whole if it is most of the lettering. */
 const LONG_DESCRIPTION = { minScore: 35, minAreaShare: 0.45 };
-const NEAR_DUPLICATE_TOLERANCE = 0.15;
+const NEAR_DUPLICATE_TOLERANCE = 0.2;
 
 /** True when the names or the dates speak for `own` and against `rival`. */
 function isRuledOut(rival: TextEvidence, own: TextEvidence): boolean {
@@ -126,8 +126,10 @@ function isFilmCorroborated(
   hasSecondFact: boolean,
 ): boolean {
   const { title, creditCount, otherNameCount, hasOnlyOtherYears } = evidence;
+  // A director or a star may return in a remake, so one name does not date a film.
   const mayBeUnlistedRemake =
-    (otherNameCount >= 2 || hasOnlyOtherYears) && creditCount < ONE_FULL_NAME;
+    (otherNameCount >= 2 && creditCount < ONE_FULL_NAME) ||
+    (hasOnlyOtherYears && creditCount < TWO_NAMES);
   const hasSubtitle =
     title.hasSubtitle &&
     (evidence.work.year ?? Infinity) >= FIRST_FRANCHISE_YEAR;

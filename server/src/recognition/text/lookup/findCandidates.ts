@@ -10,12 +10,12 @@ import {
   type TextIndex,
 } from './textIndex';
 
-const MAX_TITLE_COUNT = 70;
+const MAX_TITLE_COUNT = 100;
 const MAX_NAME_COUNT = 60;
 const MAX_SURNAME_COUNT = 30;
 const MAX_WORD_COUNT = 40;
-const MAX_CANDIDATE_COUNT = 24;
-const MAX_DESCRIBED_CANDIDATE_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 36;
+const MAX_DESCRIBED_CANDIDATE_COUNT = 12;
 /** Among 100,000 names, one often reaches this alignment score by chance. */
 const CHANCE_NAME_SCORE = 12;
 const CHANCE_SURNAME_SCORE = 6;

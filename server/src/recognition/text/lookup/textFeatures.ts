@@ -117,6 +117,7 @@ function getDescriptionFeatures(
       title.prominence * title.blockShare ** 2 * (1 - title.nameShare),
     descriptionCreditInformation: Math.log1p(creditCount),
     filmScore: clamp(filmScore / 3, 0, 2),
+    nonFilmScore: clamp(-filmScore / 3, 0, 1),
   };
 }
 

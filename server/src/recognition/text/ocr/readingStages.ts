@@ -43,20 +43,16 @@ function groupBoxes({ boxes }: MainPass) {
   return { large, short, long };
 }
 
-/** One reading of each large box of the main pass. */
-export function readHeadlines(context: ReadingContext): Promise<TextLine[]> {
+/** One reading of each box of the main pass, except the long small ones. */
+export async function readDetectedLines(
+  context: ReadingContext,
+): Promise<TextLine[]> {
   const { recognizer, view } = context;
-  return readBoxesOnce(recognizer, view, groupBoxes(context).large);
-}
-
-async function readShortLines(context: ReadingContext, lines: TextLine[]) {
-  const { recognizer, view } = context;
-  const shortLines = await readBoxes(
-    recognizer,
-    view,
-    groupBoxes(context).short,
-  );
-  return [...lines, ...shortLines];
+  const { large, short } = groupBoxes(context);
+  return [
+    ...(await readBoxesOnce(recognizer, view, large)),
+    ...(await readBoxes(recognizer, view, short)),
+  ];
 }
 
 /** Finds a sequel's number and the other rows of a title. */
@@ -101,13 +97,8 @@ function readBillingBlock(
   );
 }
 
-/** What follows `readHeadlines`, in order of the gain for the time taken. */
+/** What follows `readDetectedLines`, in order of the gain for the time taken. */
 export const READING_STAGES: ReadingStage[] = [
-  {
-    readLines: readShortLines,
-    columnBudget: 0,
-    skippedFrom: CERTAINTY.conclusive,
-  },
   {
     readLines: completeHeadlines,
     columnBudget: 2000,
