@@ -107,8 +107,10 @@ export function useSaveScan(id: string) {
   });
 }
 
-/** Takes the scan's id. Works in every stage, and cancels a running upload. */
-/** `onDiscardingChange` is called before the discard, and again if it fails. */
+/**
+ * Takes the scan's id. Works in every stage, and cancels a running upload.
+ * `onDiscardingChange` is called before the discard, and again if it fails.
+ */
 export function useDiscardScan(
   onDiscardingChange?: (isDiscarding: boolean) => void,
 ) {

@@ -28,10 +28,6 @@ export class CatalogIndex {
     for (const work of works) this.addWork(work);
   }
 
-  listWorks(): CatalogWork[] {
-    return [...this.works];
-  }
-
   hasWork(work: CatalogWork): boolean {
     return this.works.has(work);
   }

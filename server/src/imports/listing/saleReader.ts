@@ -61,7 +61,7 @@ export function startReaderThreads(threadCount: number) {
     maxThreads: threadCount,
     // A queued batch keeps a thread busy while this one is.
     concurrentTasksPerWorker: 2,
-    // A batch's objects then die young, which halves the garbage collection.
+    // A batch's objects then die young, which reduces garbage collection.
     resourceLimits: { maxYoungGenerationSizeMb: 192 },
   });
   return {

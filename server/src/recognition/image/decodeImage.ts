@@ -57,7 +57,7 @@ async function openWithSharp(bytes: Uint8Array): Promise<Sharp> {
 
 /** The prebuilt sharp has no HEVC decoder. libheif applies the rotation. */
 async function openHeic(bytes: Uint8Array): Promise<Sharp> {
-  // Loaded on first use, since it compiles 1 MB of WebAssembly.
+  // Loaded on first use, since it compiles a WebAssembly module.
   const { default: decodeHeic } = await import('heic-decode');
   const images = await decodeHeic.all({ buffer: bytes });
   try {

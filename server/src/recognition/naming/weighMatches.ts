@@ -11,7 +11,7 @@ import {
   type IndexedWork,
   type TextIndex,
 } from '../text/lookup/textIndex';
-import type { RankedMatch } from '../text/rankWorks';
+import { MAX_TEXT_CONFIDENCE, type RankedMatch } from '../text/rankWorks';
 import { toSearchKey } from '../text/searchKey';
 import {
   getSupport,
@@ -28,7 +28,6 @@ import { isKnownWord, splitWords } from './words/vocabulary';
 const PARTIAL_TITLE_COST = 2;
 const OTHER_EVENT_COST = 2;
 const MIN_READ_WORD_SHARE = 0.75;
-const MAX_TEXT_PROBABILITY = 0.995;
 
 function getTitleKey(title: string): string {
   return toSearchKey(normalizeTitle(title));
@@ -118,7 +117,7 @@ function findPrintedTitle(
 }
 
 function lowerMatch(match: RankedMatch, cost: number): RankedMatch {
-  const prior = Math.min(match.probability, MAX_TEXT_PROBABILITY);
+  const prior = Math.min(match.probability, MAX_TEXT_CONFIDENCE);
   const odds = (prior / (1 - prior)) * Math.exp(-cost);
   const probability = odds / (1 + odds);
   const confidence = Math.min(match.confidence, probability);

@@ -10,7 +10,7 @@ import { getMatchedText } from './lookup/matchedText';
 import { type TextEvidence } from './lookup/textEvidence';
 import { getTextOdds } from './lookup/textOdds';
 
-const MAX_CONFIDENCE = 0.995;
+export const MAX_TEXT_CONFIDENCE = 0.995;
 const MAX_UNCERTAIN_CONFIDENCE = MATCH_CONFIDENCE - 0.01;
 /** Text answers below this are wrong too often to be shown as a match. */
 const MIN_FIRM_PROBABILITY = 0.72;
@@ -63,7 +63,7 @@ export function rankWorks(
 ): RankedMatch[] {
   const pictureProbabilities = weighDesigns(pictures, texts);
   const noPictureProbability = Math.max(
-    1 - MAX_CONFIDENCE,
+    1 - MAX_TEXT_CONFIDENCE,
     1 - sumBy(pictures, ({ confidence }) => confidence),
   );
   const candidates = texts.map(text => {
@@ -97,7 +97,7 @@ export function rankWorks(
         probability,
         confidence: Math.min(
           probability,
-          mayBeFirm ? MAX_CONFIDENCE : MAX_UNCERTAIN_CONFIDENCE,
+          mayBeFirm ? MAX_TEXT_CONFIDENCE : MAX_UNCERTAIN_CONFIDENCE,
         ),
         evidence: { isArtworkMatch, matchedText: getMatchedText(text) },
       };

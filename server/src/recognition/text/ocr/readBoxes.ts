@@ -26,10 +26,7 @@ const MIN_LINE_CONFIDENCE = 0.55;
 /** Of the tallest legible line's height. */
 const MIN_HEADLINE_SHARE = 0.45;
 
-export function mergeReadings(
-  lines: TextLine[],
-  readings: BoxReading[],
-): TextLine[] {
+function mergeReadings(lines: TextLine[], readings: BoxReading[]): TextLine[] {
   return readings
     .filter(({ confidence }) => confidence >= MIN_LINE_CONFIDENCE)
     .map(reading => ({
@@ -54,18 +51,23 @@ function selectReadings(readings: BoxReading[]): BoxReading[] {
   return ranked.slice(0, ranked[0]!.confidence >= UNRIVALED_CONFIDENCE ? 1 : 2);
 }
 
-/** Reads each of `boxes` once, with no second crop. */
+/**
+ * Reads each of `boxes` once, with no second crop. Returns the previous and the
+ * new lines.
+ */
 export async function readBoxesOnce(
   recognizer: LineRecognizer,
   view: View,
   boxes: TextBox[],
+  previousLines: TextLine[] = [],
+  widthFactor?: number,
 ): Promise<TextLine[]> {
   const readings = [];
   for (const box of boxes) {
     if (recognizer.hasBudget())
-      readings.push(await recognizer.readBox(view, box));
+      readings.push(await recognizer.readBox(view, box, widthFactor));
   }
-  return mergeReadings([], readings);
+  return mergeReadings(previousLines, readings);
 }
 
 async function addBox(

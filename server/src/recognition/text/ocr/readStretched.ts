@@ -1,7 +1,7 @@
 import { selectDistinctLines } from '../layout';
 import type { TextBox, TextLine } from '../types';
 import type { LineRecognizer } from './LineRecognizer';
-import { isHeadline, mergeReadings } from './readBoxes';
+import { isHeadline, readBoxesOnce } from './readBoxes';
 import { UNRIVALED_CONFIDENCE } from './readLine';
 import type { View } from './view';
 
@@ -45,16 +45,11 @@ export function findDoubtfulBillingLines(lines: TextLine[]): TextBox[] {
 }
 
 /** Adds a stretched reading of each of `boxes` to `lines`, within the budget. */
-export async function readStretched(
+export function readStretched(
   recognizer: LineRecognizer,
   view: View,
   boxes: TextBox[],
   lines: TextLine[],
 ): Promise<TextLine[]> {
-  const readings = [];
-  for (const box of boxes) {
-    if (recognizer.hasBudget())
-      readings.push(await recognizer.readBox(view, box, WIDTH_FACTOR));
-  }
-  return mergeReadings(lines, readings);
+  return readBoxesOnce(recognizer, view, boxes, lines, WIDTH_FACTOR);
 }
